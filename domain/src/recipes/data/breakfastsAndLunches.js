@@ -1,0 +1,3 @@
+import { EGG_BREAKFASTS } from './eggBreakfasts.js';
+
+export const BREAKFASTS_AND_LUNCHES = [...EGG_BREAKFASTS];
