@@ -1,0 +1,5 @@
+export default {
+  displayName: 'domain',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  transform: {},
+};

@@ -1,0 +1,1 @@
+export { fromCents, sumPrices, toCents } from './cents.js';
