@@ -1,0 +1,67 @@
+import { expandFractionGlyphs, parseAmount } from './parseAmount.js';
+import { createUnitPattern } from './unitWords.js';
+
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const DOZEN = 12;
+const MILLILITERS_BY_PREFIX = { c: 10, d: 100 };
+
+const NUMBER = '(?:\\d+ \\d+/\\d+|\\d+/\\d+|\\d+(?:\\.\\d+)?|\\.\\d+)';
+const AMOUNT = `${NUMBER}(?:(?: ?- ?|-? to | or )${NUMBER})?`;
+const MEASURE = createUnitPattern('mass', 'volume');
+const PACK = createUnitPattern('pack');
+const UNIT = createUnitPattern('count', 'mass', 'volume', 'pack', 'portion');
+const LENGTH = `${AMOUNT}[ -]?(?:(?:inch(?:es)?|in|cm|mm)\\b\\.?|["”])(?:[ -](?:thick|long|wide))?`;
+const SIZE_WORD =
+  '(?:extra[ -]large|large|medium|small|big|thin|thick|heaped|heaping|level|rounded|scant|generous|good|packed|whole|fresh|fat)(?:[ -]sized?)?';
+
+const createRule = (source, replacement, flags = 'i') => ({ pattern: new RegExp(source, flags), replacement });
+
+/** Applied in order. Text that is moved into parentheses becomes the note. */
+const REWRITE_RULES = [
+  // "- about 2 cups"
+  createRule('^(?:[-–*•·▢□☐]+ ?)?(?:(?:about|approximately|approx\\.?|around|roughly|at least|up to) |~ ?)?', ''),
+  createRule('[–—]', '-', 'g'),
+  // "1,5 l", "1,500 g"
+  createRule('\\d+,\\d+', (number) => parseAmount(number) ?? number, 'g'),
+  // "two eggs", "half a lemon", "a dozen eggs", "an onion"
+  createRule(`^(${NUMBER_WORDS.join('|')}) (?!spice)`, (_, word) => `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 1} `),
+  createRule('^(?:a |one-)?half (?!and |& |fat )(?:of )?(?:an? )?', '1/2 '),
+  createRule('^(?:a )?couple (?:of )?', '2 '),
+  createRule('^(?:an? (?!few |little |bit )|(?=dozen ))', '1 '),
+  createRule(`^(${NUMBER}) dozen\\b`, (_, count) => parseAmount(count) * DOZEN),
+  // "1-1/2 cups", "1 and 1/2 cups", "1/2 of a lemon"
+  createRule('^(\\d+)(?: ?- ?| and | & )(\\d/\\d)', '$1 $2'),
+  createRule('^(\\d/\\d) (?:of )?an? ', '$1 '),
+  createRule('(\\d|\\b)(?:fl\\.? ?|fluid )(?:oz|ounces?)\\b', '$1floz', 'gi'),
+  // "2 dl cream"
+  createRule(
+    `^(${NUMBER}) ?([cd])l\\b`,
+    (_, amount, prefix) => `${parseAmount(amount) * MILLILITERS_BY_PREFIX[prefix.toLowerCase()]} ml`,
+  ),
+  // "Juice of 1 lemon"
+  createRule(`^([a-z ]*(?:juice|zest|rind|peel|seeds|leaves)) (?:of|from) (${AMOUNT} [^,]+)`, '$2 ($1)'),
+  // "milk x2", "chicken 500g", "eggs: 6"
+  createRule(`^(.+?),? \\(?[x×] ?(${NUMBER})\\)?$`, '$2 x $1'),
+  createRule(`^([^\\d,(]+?)(?:,|:| -)? \\(?((?!00)${AMOUNT}(?: ?${UNIT})?)x?\\)?$`, '$2 $1'),
+  createRule(`^(${NUMBER}) ?[x×](?: |(?=\\d))`, '$1 '),
+  // "100g/3 1/2oz butter"
+  createRule(`(\\d ?${MEASURE}) ?/ ?${AMOUNT} ?${MEASURE}(?: ?${NUMBER} ?(?:oz|floz)\\b)?`, '$1'),
+  // "2 8-ounce bags", "400g can"
+  createRule(`^(${AMOUNT}) (?!\\d+/)(${AMOUNT}[ -]?${MEASURE})`, '$1 ($2)'),
+  createRule(`^(${NUMBER})-(?=${MEASURE})`, '$1 '),
+  createRule(`^(${AMOUNT} ?${MEASURE}(?: \\([^()]*\\))?) (?:can|tin)s? (?:of )?`, '$1 canned '),
+  createRule(`^(${AMOUNT} ?${MEASURE}(?: \\([^()]*\\))?) ${PACK} (?:of )?`, '$1 '),
+  // "1 2-inch piece ginger", "5cm/2in piece ginger"
+  createRule(`^(${AMOUNT} )?(${LENGTH}(?: ?/ ?${LENGTH})?) `, '$1($2) '),
+  // "2 heaped tbsp", "scant 1 cup"
+  createRule(`^(${SIZE_WORD}) (${AMOUNT} )`, '$2($1) '),
+  createRule(`^(${AMOUNT} )?(${SIZE_WORD}|(?:a )?few|several) (?=${UNIT} )`, '$1($2) '),
+];
+
+/** Rewrites line in the form "amount unit name, note", which is the only one that the parser library reads. */
+export function normalizeIngredientLine(line) {
+  return REWRITE_RULES.reduce(
+    (text, { pattern, replacement }) => text.replace(pattern, replacement),
+    expandFractionGlyphs(line),
+  );
+}

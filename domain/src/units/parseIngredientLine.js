@@ -1,0 +1,90 @@
+import { parseIngredient } from '@jlucaspains/sharp-recipe-parser';
+import { attempt } from 'es-toolkit';
+import { normalizeIngredientLine } from './normalizeIngredientLine.js';
+import { parseAmount } from './parseAmount.js';
+import { findUnit, getUnitKind } from './unitWords.js';
+
+const MAX_LINE_LENGTH = 500;
+const OPTIONAL_MARKER = /\b(?:optional(?:ly)?|if (?:desired|using|you like))\b:?/gi;
+const PARENTHESES = /\(((?:[^()]|\([^()]*\))*)\)/g;
+const EDGE_PUNCTUATION = /^[\s,;:.*-]+|[\s,;:.*-]+$/g;
+/** Excludes numbers that belong to a name: "2% milk", "5-spice powder", "00 flour", "7up". */
+const LEADING_AMOUNT = /^(?!00|[\d.]+ ?%|\d+-[a-z]|7 ?up\b)\.?\d/i;
+const RANGE_SEPARATOR = /-|to|or|and/;
+const LEADING_WORD = /^([a-z]+)\.?(?:,? (?:each )?(?:of )?|$)/i;
+/** A comma after one of these adjectives does not start the note: "boneless, skinless chicken". */
+const ADJECTIVE_COMMA = /\b(boneless|skinless|bone-in|skin-on|large|medium|small|firm|ripe|fresh|cold|raw|peeled),/gi;
+const ADDED_AMOUNT = /^(?:plus|\+|and) [\d/ .]+[a-z]+\.? |^or (?:more|less|so) /i;
+const TRAILING_PORTION = /^(.+) (cloves?|stalks?|sprigs?|slices?|rashers?)$/i;
+const CELERY_RIB = /\bribs? (?:of )?celery|celery ribs?\b/i;
+/** Names that start or end with a unit word. */
+const NAME_WITH_UNIT_WORD =
+  /^(?:pound cake|bottle gourd|leaf lettuce|fillet steak|cup noodle|t bone|(?:whole|ground) cloves?$)/i;
+const UNMODELED_MEASURE =
+  /^(?:drop|knob|splash|glug|drizzle|dollop|shot|strip|wedge|square|scoop|cube|part|recipe|batch|mg|dessertspoon)(?:e?s)? /i;
+
+const trimPunctuation = (text) => text.replace(/\s+/g, ' ').replace(EDGE_PUNCTUATION, '');
+
+function extractParentheses(text) {
+  const notes = [];
+  const remainder = text.replace(PARENTHESES, (_, note) => {
+    notes.push(note);
+    return ' ';
+  });
+  return { notes, remainder: trimPunctuation(remainder) };
+}
+
+/** Splits off the leading amount. The library delimits it; its own value is rounded to 2 decimals (1/8 to 0.13). */
+function extractAmount(text) {
+  if (!LEADING_AMOUNT.test(text)) return { amount: null, remainder: text };
+
+  // The library throws on a malformed fraction and on an amount with no text after it.
+  const [, parsed] = attempt(() => parseIngredient(text, 'en', { includeExtra: false }));
+  const amount = parsed ? parseAmount(parsed.quantityText.split(RANGE_SEPARATOR)[0]) : null;
+  return { amount, remainder: amount === null ? text : text.slice(parsed.quantityText.length).trim() };
+}
+
+function extractLeadingUnit(text, hasAmount) {
+  const match = LEADING_WORD.exec(text);
+  const unit = match && findUnit(match[1]);
+  if (!unit) return null;
+
+  const name = text.slice(match[0].length);
+  // In "4 cloves" the unit word is the name.
+  const isName = name === '' && (!hasAmount || getUnitKind(unit) === 'portion');
+  return isName ? null : { unit, name };
+}
+
+function extractTrailingUnit(text) {
+  const match = TRAILING_PORTION.exec(text);
+  return match && { unit: findUnit(match[2]), name: match[1] };
+}
+
+function extractUnit(text, hasAmount) {
+  const countedName = { unit: hasAmount && !UNMODELED_MEASURE.test(text) ? 'item' : null, name: text };
+  if (NAME_WITH_UNIT_WORD.test(text)) return countedName;
+  return extractLeadingUnit(text, hasAmount) ?? (hasAmount ? extractTrailingUnit(text) : null) ?? countedName;
+}
+
+/**
+ * Parses a recipe line or a typed grocery into { amount, unit, name, note, optional }. A range gives its lower bound
+ * and "2 (15 oz) cans" gives the container. A measure without a unit id ("3 drops") stays in name, with a null unit.
+ * Text beyond MAX_LINE_LENGTH is ignored.
+ */
+export function parseIngredientLine(line) {
+  const fullText = line.slice(0, MAX_LINE_LENGTH);
+  const requiredText = fullText.replace(OPTIONAL_MARKER, '');
+  const { notes, remainder: mainText } = extractParentheses(normalizeIngredientLine(requiredText));
+  const { amount, remainder } = extractAmount(mainText);
+  const [description, ...comments] = remainder.replace(ADJECTIVE_COMMA, '$1').split(/[,;]| - /);
+  const { unit, name } = extractUnit(description.trim().replace(CELERY_RIB, 'celery stalk'), amount !== null);
+  const addedAmount = ADDED_AMOUNT.exec(name)?.[0] ?? '';
+
+  return {
+    amount,
+    unit,
+    name: trimPunctuation(name.slice(addedAmount.length)),
+    note: [...notes, addedAmount, ...comments].map(trimPunctuation).filter(Boolean).join(', ') || null,
+    optional: requiredText !== fullText,
+  };
+}
