@@ -1,0 +1,126 @@
+import { addDays } from '../dates/calendarDate.js';
+import { roundQuantity, UNITS } from '../units/index.js';
+import { getDaysLeft, getItemRisk, isExpired } from './expiry.js';
+import {
+  estimateShelfDays,
+  estimateThawedDays,
+  getStorageRules,
+  hasOpenedShelfLife,
+  requiresFridgeWhenOpened,
+} from './shelfLife.js';
+
+const EXTENSION_DAYS_BY_RISK = { perishable: 3, stable: 30 };
+const UNKNOWN_FOOD_FREEZER_DAYS = 60;
+
+/**
+ * Subtracts qty (in item.unit) from item, not below 0, and returns the one or two rows to save.
+ * What remains of a partly used sealed pack becomes an opened batch.
+ */
+export function consumeBatch(item, qty, { today, createId }) {
+  if (!(qty >= 0)) {
+    throw new RangeError(`qty must be at least 0, received ${qty}`);
+  }
+  const remainder = { ...item, qty: Math.max(0, roundQuantity(item.qty - qty)) };
+  const sealedQty = isCountedInPacks(item) ? Math.floor(remainder.qty) : 0;
+  if (qty === 0 || sealedQty === remainder.qty || !canOpenBatch(item)) {
+    return [remainder];
+  }
+  return splitOpenedBatch(remainder, sealedQty, { today, createId });
+}
+
+/** Returns true for a sealed, unfrozen batch of a food whose shelf life changes once it is open. */
+export function canOpenBatch(item) {
+  return item.qty > 0 && !item.openedOn && item.location !== 'freezer' && hasOpenedShelfLife(getStorageRules(item));
+}
+
+/** Opens one pack of item and returns the one or two rows to save. The opened batch is last. */
+export function openBatch(item, { today, createId }) {
+  const sealedQty = isCountedInPacks(item) ? Math.ceil(item.qty) - 1 : 0;
+  return splitOpenedBatch(item, sealedQty, { today, createId });
+}
+
+/** Returns item at location, with the date that freezing, thawing or the new temperature gives it. */
+export function moveBatch(item, location, today) {
+  if (location === item.location) {
+    return item;
+  }
+  if (location === 'freezer') {
+    return freezeBatch(item, today);
+  }
+  const storageRules = getStorageRules(item);
+  const isOpened = Boolean(item.openedOn);
+  if (item.location === 'freezer') {
+    const thawedDays = estimateThawedDays(storageRules, { location, isOpened });
+    return limitExpiry({ ...item, location, thawedOn: today }, thawedDays, today);
+  }
+  const previousDays = estimateShelfDays(storageRules, { location: item.location, isOpened });
+  const shelfDays = estimateShelfDays(storageRules, { location, isOpened });
+  if (shelfDays < previousDays) {
+    return limitExpiry({ ...item, location }, shelfDays, today);
+  }
+  return scaleEstimatedExpiry({ ...item, location }, { previousDays, shelfDays }, today);
+}
+
+/** Returns where item goes when it is thawed: bread to the cupboard, anything chilled to the fridge. */
+export function getThawLocation(item) {
+  return getStorageRules(item).location === 'cupboard' && !item.openedOn ? 'cupboard' : 'fridge';
+}
+
+/** Returns true if "Still good" applies: item has reached its date and is not a high-risk food. */
+export function canExtendExpiry(item, today) {
+  return item.qty > 0 && isExpired(item, addDays(today, 1)) && getItemRisk(item) !== 'high';
+}
+
+/** Returns item with a later estimated date, after the user has checked that it is still good. */
+export function extendExpiry(item, today) {
+  if (!canExtendExpiry(item, today)) {
+    return item;
+  }
+  return estimateExpiry(item, EXTENSION_DAYS_BY_RISK[getItemRisk(item)], today);
+}
+
+/** A batch in grams, cups or slices counts as one pack, since the size of its packs is unknown. */
+function isCountedInPacks(item) {
+  return item.unit === 'item' || UNITS[item.unit]?.kind === 'pack';
+}
+
+function splitOpenedBatch(item, sealedQty, { today, createId }) {
+  const storageRules = getStorageRules(item);
+  const location = requiresFridgeWhenOpened(storageRules) ? 'fridge' : item.location;
+  const openedDays = estimateShelfDays(storageRules, { location, isOpened: true });
+  const openedBatch = limitExpiry({ ...item, location, openedOn: today }, openedDays, today);
+  if (sealedQty === 0) {
+    return [openedBatch];
+  }
+  return [
+    { ...item, qty: sealedQty },
+    { ...openedBatch, id: createId(), qty: roundQuantity(item.qty - sealedQty) },
+  ];
+}
+
+function freezeBatch(item, today) {
+  const frozenBatch = { ...item, location: 'freezer', thawedOn: null };
+  const freezerDays = estimateShelfDays(getStorageRules(item), { location: 'freezer' }) ?? UNKNOWN_FOOD_FREEZER_DAYS;
+  const daysLeft = getDaysLeft(item.expiresOn, today);
+  const isExtended = daysLeft !== null && daysLeft >= 0 && daysLeft < freezerDays;
+  return isExtended ? estimateExpiry(frozenBatch, freezerDays, today) : frozenBatch;
+}
+
+/** Keeps the remaining fraction of an estimated shelf life when it grows from previousDays to shelfDays. */
+function scaleEstimatedExpiry(item, { previousDays, shelfDays }, today) {
+  const daysLeft = getDaysLeft(item.expiresOn, today);
+  if (!item.isExpiryEstimated || item.thawedOn || daysLeft <= 0 || daysLeft > previousDays) {
+    return item;
+  }
+  return estimateExpiry(item, Math.floor((daysLeft * shelfDays) / previousDays), today);
+}
+
+/** Shortens the date of item to at most maxDays from today. It never extends it. */
+function limitExpiry(item, maxDays, today) {
+  const daysLeft = getDaysLeft(item.expiresOn, today) ?? Infinity;
+  return maxDays !== null && maxDays < daysLeft ? estimateExpiry(item, maxDays, today) : item;
+}
+
+function estimateExpiry(item, daysLeft, today) {
+  return { ...item, expiresOn: addDays(today, daysLeft), isExpiryEstimated: true };
+}

@@ -1,0 +1,17 @@
+import { getFoodKey, resolveFood } from '../foods/index.js';
+
+/** Returns the catalog food of a pantry item or draft, or null. Leftovers have none, whatever their title contains. */
+export function resolveItemFood(item) {
+  return item.recipeId ? null : resolveFood(item);
+}
+
+/** Returns the key that all batches of one food share. */
+export function getItemKey(item) {
+  return item.recipeId ? `leftovers:${item.recipeId}` : getFoodKey(item);
+}
+
+/** Returns the items that are batches of the same food as item, including item itself if it is among them. */
+export function listBatches(pantryItems, item) {
+  const itemKey = getItemKey(item);
+  return pantryItems.filter((candidate) => getItemKey(candidate) === itemKey);
+}
