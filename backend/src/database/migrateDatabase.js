@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import { noop } from 'es-toolkit';
+import { runner } from 'node-pg-migrate';
+
+const MIGRATION_DIRECTORY = fileURLToPath(new URL('migration', import.meta.url));
+
+/** Applies the pending migrations. Instances that start together wait for each other on an advisory lock. */
+export async function migrateDatabase(databaseUrl) {
+  await runner({
+    databaseUrl,
+    dir: MIGRATION_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    singleTransaction: true,
+    log: noop,
+  });
+}

@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { createPool } from '@thyme-left/backend/src/database/createPool.js';
+import { migrateDatabase } from '@thyme-left/backend/src/database/migrateDatabase.js';
+import pg from 'pg';
+
+const SOCKET_DIRECTORY = process.platform === 'darwin' ? '/tmp' : '/var/run/postgresql';
+
+/** Returns DATABASE_URL, by default the local socket as the OS user. */
+function getServerUrl() {
+  const localUrl = `postgresql://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(SOCKET_DIRECTORY)}/postgres`;
+  return process.env.DATABASE_URL || localUrl;
+}
+
+function describeFailure(error) {
+  if (error instanceof pg.DatabaseError) {
+    return (
+      `PostgreSQL refused the request: ${error.message}.\n` +
+      `Run "sudo -u postgres createuser --createdb ${userInfo().username}", ` +
+      'or set DATABASE_URL to a role that may create databases.'
+    );
+  }
+  return `PostgreSQL is unreachable: ${error.message || error.code}.\nStart it, or set DATABASE_URL to a running server.`;
+}
+
+async function queryServer(text, values) {
+  const pool = createPool(getServerUrl());
+  try {
+    return await pool.query(text, values);
+  } catch (error) {
+    throw new Error(describeFailure(error), { cause: error });
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Creates the database if it does not exist, migrates it and returns its URL. */
+export async function prepareDatabase(databaseName) {
+  const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
+  if (rowCount === 0) {
+    await queryServer(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
+  }
+  const databaseUrl = new URL(getServerUrl());
+  databaseUrl.pathname = databaseName;
+  await migrateDatabase(databaseUrl.href);
+  return databaseUrl.href;
+}
+
+export async function dropDatabase(databaseName) {
+  await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+}
+
+/** Returns { databaseUrl, pool, drop } for a new, migrated database with a random name. */
+export async function createTemporaryDatabase() {
+  const databaseName = `thyme_left_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = await prepareDatabase(databaseName);
+  const pool = createPool(databaseUrl);
+  async function drop() {
+    await pool.end();
+    await dropDatabase(databaseName);
+  }
+  return { databaseUrl, pool, drop };
+}
