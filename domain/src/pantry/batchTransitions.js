@@ -1,5 +1,5 @@
 import { addDays } from '../dates/calendarDate.js';
-import { roundQuantity, UNITS } from '../units/index.js';
+import { getUnitKind, roundQuantity } from '../units/index.js';
 import { getDaysLeft, getItemRisk, isExpired } from './expiry.js';
 import {
   estimateShelfDays,
@@ -61,6 +61,12 @@ export function moveBatch(item, location, today) {
   return scaleEstimatedExpiry({ ...item, location }, { previousDays, shelfDays }, today);
 }
 
+/** Returns true if freezing item on date would save it: it freezes well, is in date and was not thawed before. */
+export function isWorthFreezing(item, date) {
+  const freezesWell = item.category === 'leftovers' || Boolean(getStorageRules(item).freezesWell);
+  return freezesWell && item.location !== 'freezer' && !item.thawedOn && !isExpired(item, date);
+}
+
 /** Returns where item goes when it is thawed: bread to the cupboard, anything chilled to the fridge. */
 export function getThawLocation(item) {
   return getStorageRules(item).location === 'cupboard' && !item.openedOn ? 'cupboard' : 'fridge';
@@ -81,7 +87,7 @@ export function extendExpiry(item, today) {
 
 /** A batch in grams, cups or slices counts as one pack, since the size of its packs is unknown. */
 function isCountedInPacks(item) {
-  return item.unit === 'item' || UNITS[item.unit]?.kind === 'pack';
+  return ['count', 'pack'].includes(getUnitKind(item.unit));
 }
 
 function splitOpenedBatch(item, sealedQty, { today, createId }) {

@@ -78,3 +78,8 @@ export function compareByExpiry(first, second) {
   }
   return Number(!first.openedOn) - Number(!second.openedOn);
 }
+
+/** Orders items by expiry, then by name and id, so that the order does not depend on how they were loaded. */
+export function compareForDisplay(first, second) {
+  return compareByExpiry(first, second) || (`${first.name} ${first.id}` < `${second.name} ${second.id}` ? -1 : 1);
+}

@@ -1,9 +1,11 @@
+export { addBatches } from './addBatches.js';
 export {
   canExtendExpiry,
   canOpenBatch,
   consumeBatch,
   extendExpiry,
   getThawLocation,
+  isWorthFreezing,
   moveBatch,
   openBatch,
 } from './batchTransitions.js';
@@ -20,4 +22,20 @@ export {
 } from './expiry.js';
 export { createPantryItem, resolveItemDefaults } from './itemDefaults.js';
 export { getItemKey, listBatches, resolveItemFood } from './itemFood.js';
+export { createItemFormSchema, createQuantityTextSchema, createThresholdTextSchema } from './itemFormSchema.js';
+export { findRecipesUsingItem } from './itemRecipes.js';
+export { listQuickAddItems, suggestItems } from './itemSuggestions.js';
+export { findCorrections, learnFoodDefaults } from './learnDefaults.js';
+export { copyLowThreshold, findLowStockBatches, listLowStockUpdates, sumUsableQuantity } from './lowStock.js';
+export { createPantryEvent } from './pantryEvent.js';
+export {
+  buildExpiringStrip,
+  buildPantryList,
+  listExpiredItems,
+  listExpiringItems,
+  listVisibleItems,
+} from './pantryViews.js';
+export { MAX_LIST_ROWS, parseItemList } from './parseItemList.js';
+export { PANTRY_RECORD_SCHEMAS } from './recordSchemas.js';
 export { createStockIndex, listSatisfiedFoodKeys } from './stockIndex.js';
+export { updatePantryItem } from './updateItem.js';

@@ -42,10 +42,8 @@ export function resolveItemDefaults(draft, foodDefaults = {}) {
  */
 export function createPantryItem(draft, { now, createId, foodDefaults }) {
   const { food, shelfDays, ...fields } = resolveItemDefaults(draft, foodDefaults);
-  const today = toCalendarDate(now);
-  const purchasedOn = draft.purchasedOn ?? today;
+  const purchasedOn = draft.purchasedOn ?? toCalendarDate(now);
   const isExpiryEstimated = !draft.expiresOn && !draft.isUndated && shelfDays !== null;
-  const addedAt = purchasedOn === today ? now : toLocalInstant(purchasedOn, BACKDATED_PURCHASE_TIME);
 
   return {
     id: draft.id ?? createId(),
@@ -61,8 +59,13 @@ export function createPantryItem(draft, { now, createId, foodDefaults }) {
     lowStockNotifiedAt: null,
     labelAllergens: draft.labelAllergens ?? [],
     recipeId: draft.recipeId ?? null,
-    addedAt: addedAt.toISOString(),
+    addedAt: getPurchaseInstant(purchasedOn, now),
   };
+}
+
+export function getPurchaseInstant(purchasedOn, now) {
+  const instant = purchasedOn === toCalendarDate(now) ? now : toLocalInstant(purchasedOn, BACKDATED_PURCHASE_TIME);
+  return instant.toISOString();
 }
 
 /** Returns the whole number of units closest to one usual pack of food: 12 eggs, 1 carton, 454 g. */

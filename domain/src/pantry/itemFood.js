@@ -1,4 +1,5 @@
 import { getFoodKey, resolveFood } from '../foods/index.js';
+import { indexByKeys } from './indexByKeys.js';
 
 /** Returns the catalog food of a pantry item or draft, or null. Leftovers have none, whatever their title contains. */
 export function resolveItemFood(item) {
@@ -14,4 +15,9 @@ export function getItemKey(item) {
 export function listBatches(pantryItems, item) {
   const itemKey = getItemKey(item);
   return pantryItems.filter((candidate) => getItemKey(candidate) === itemKey);
+}
+
+/** Returns a Map from each item key to its batches. */
+export function groupBatchesByKey(pantryItems) {
+  return indexByKeys(pantryItems, (item) => [getItemKey(item)]);
 }

@@ -1,5 +1,6 @@
 import { getFoodKey, isAssumedOnHand, isFoodAllowed, listSatisfiedFoodIds, resolveFood } from '../foods/index.js';
 import { compareByExpiry, isUsableOn } from './expiry.js';
+import { indexByKeys } from './indexByKeys.js';
 import { getItemKey, resolveItemFood } from './itemFood.js';
 
 const NO_BATCHES = Object.freeze([]);
@@ -9,16 +10,8 @@ const NO_BATCHES = Object.freeze([]);
  * Without a profile, no batch is treated as conflicting with an allergy or diet.
  */
 export function createStockIndex({ pantryItems, today, profile = null }) {
-  const batchesByFoodKey = new Map();
   const usableBatches = pantryItems.filter((item) => isUsableOn(item, today)).sort(compareByExpiry);
-  for (const batch of usableBatches) {
-    for (const foodKey of listSatisfiedFoodKeys(batch, profile)) {
-      if (!batchesByFoodKey.has(foodKey)) {
-        batchesByFoodKey.set(foodKey, []);
-      }
-      batchesByFoodKey.get(foodKey).push(batch);
-    }
-  }
+  const batchesByFoodKey = indexByKeys(usableBatches, (batch) => listSatisfiedFoodKeys(batch, profile));
   const emptyFoodKeys = new Set(pantryItems.filter((item) => item.qty === 0).map(getItemKey));
 
   return {

@@ -1,0 +1,56 @@
+import { getDaysBetween, toCalendarDate } from '../dates/calendarDate.js';
+import { resolveItemDefaults } from './itemDefaults.js';
+import { getItemKey, resolveItemFood } from './itemFood.js';
+import { estimateShelfDays } from './shelfLife.js';
+
+const REMEMBERED_FIELDS = ['category', 'unit', 'qty', 'location'];
+const EMPTY_DEFAULTS = { category: null, unit: null, qty: null, location: null, shelfDays: null };
+
+/** A typed shelf life below this fraction of the catalog's indicates an old pack, not a correction. */
+const MIN_SHELF_LIFE_RATIO = 0.5;
+
+/** Returns the fields, among category, unit, qty, location and shelfDays, in which a new item corrects its defaults. */
+export function findCorrections(item, foodDefaults) {
+  const identity = { name: item.name, foodId: item.foodId };
+  const defaults = resolveItemDefaults(identity, foodDefaults);
+  const correctedFields = REMEMBERED_FIELDS.filter((field) => item[field] !== defaults[field]);
+  const { location, ...corrections } = Object.fromEntries(correctedFields.map((field) => [field, item[field]]));
+  if (corrections.unit) {
+    corrections.qty = item.qty;
+  }
+  // A remembered freezer would give the next fresh chicken a date that is months too late.
+  if (location === 'freezer' && defaults.food?.risk === 'high') {
+    return corrections;
+  }
+  const shelfDays = getTypedShelfDays(item);
+  const defaultDays = resolveItemDefaults({ ...identity, ...corrections, location }, foodDefaults).shelfDays;
+  return {
+    ...corrections,
+    ...(location && { location }),
+    ...(shelfDays !== null && shelfDays !== defaultDays && { shelfDays }),
+  };
+}
+
+/** Returns the foodDefaults row to save after item is added, or null if the defaults are already right. */
+export function learnFoodDefaults(item, foodDefaults) {
+  const id = getItemKey(item);
+  const existingRow = Object.hasOwn(foodDefaults, id) ? foodDefaults[id] : null;
+  const corrections = findCorrections(item, foodDefaults);
+  const isKnownFood = item.foodId !== null || existingRow !== null;
+  if (isKnownFood && Object.keys(corrections).length === 0) {
+    return null;
+  }
+  // A remembered shelf life belongs to the remembered location.
+  const outdatedFields = corrections.location ? { shelfDays: null } : {};
+  return { ...EMPTY_DEFAULTS, ...existingRow, ...outdatedFields, ...corrections, id, name: item.name };
+}
+
+function getTypedShelfDays(item) {
+  if (!item.expiresOn || item.isExpiryEstimated) {
+    return null;
+  }
+  const food = resolveItemFood(item);
+  const catalogDays = (food && estimateShelfDays(food, { location: item.location })) ?? 0;
+  const shelfDays = getDaysBetween(toCalendarDate(item.addedAt), item.expiresOn);
+  return shelfDays >= Math.max(1, catalogDays * MIN_SHELF_LIFE_RATIO) ? shelfDays : null;
+}

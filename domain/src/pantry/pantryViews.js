@@ -1,0 +1,95 @@
+import { countBy, groupBy, partition } from 'es-toolkit';
+import { addDays } from '../dates/calendarDate.js';
+import { CATEGORIES, normalizeFoodName } from '../foods/index.js';
+import { compareForDisplay, EXPIRING_DAYS, getDaysLeft, getExpiryStatus, isExpired } from './expiry.js';
+import { getItemKey, groupBatchesByKey, resolveItemFood } from './itemFood.js';
+import { findLowStockBatches } from './lowStock.js';
+
+/** With more expired items than this, the expiring strip shows one tile for all of them. */
+const MAX_EXPIRED_TILES = 2;
+
+/** Returns the batches that hold stock, and one empty batch for each food that is out. */
+export function listVisibleItems(pantryItems) {
+  return [...groupBatchesByKey(pantryItems).values()].flatMap((batches) => {
+    const stockedBatches = batches.filter((batch) => batch.qty > 0);
+    return stockedBatches.length > 0 ? stockedBatches : batches.slice(0, 1);
+  });
+}
+
+/** Returns the items in stock with at most EXPIRING_DAYS left, expired ones included, earliest first. */
+export function listExpiringItems(pantryItems, today) {
+  const firstFreshDate = addDays(today, EXPIRING_DAYS + 1);
+  return listExpiredItems(pantryItems, firstFreshDate);
+}
+
+export function listExpiredItems(pantryItems, date) {
+  return pantryItems.filter((item) => item.qty > 0 && isExpired(item, date)).sort(compareForDisplay);
+}
+
+/** Returns the expiring strip: its tiles' items, and the number of expired items collapsed into one tile. */
+export function buildExpiringStrip(pantryItems, today) {
+  const items = listExpiringItems(pantryItems, today);
+  const [expiredItems, unexpiredItems] = partition(items, (item) => isExpired(item, today));
+  if (expiredItems.length > MAX_EXPIRED_TILES) {
+    return { items: unexpiredItems, collapsedCount: expiredItems.length };
+  }
+  return { items, collapsedCount: 0 };
+}
+
+/**
+ * Returns the pantry list: sections ([{ category, items }], sorted by expiry), the keys of the low foods, and counts by
+ * expiry status, 'low' and 'all'. view is 'all', 'soon' or 'low'. The counts follow location, but not view or query.
+ */
+export function buildPantryList({ pantryItems, today, location = null, view = 'all', query = '' }) {
+  const lowItemKeys = new Set(findLowStockBatches(pantryItems, today).keys());
+  const items = listVisibleItems(pantryItems).filter((item) => location === null || item.location === location);
+  const [stockedItems, emptyItems] = partition(items, (item) => item.qty > 0);
+  const sortedItems = [...stockedItems.sort(compareForDisplay), ...emptyItems.sort(compareForDisplay)];
+  const itemsByView = {
+    all: sortedItems,
+    soon: listExpiringItems(sortedItems, today),
+    low: sortedItems.filter((item) => item.qty === 0 || lowItemKeys.has(getItemKey(item))),
+  };
+  const statusCounts = countBy(stockedItems, (item) => getExpiryStatus(getDaysLeft(item.expiresOn, today)));
+
+  return {
+    sections: groupByCategory(searchItems(itemsByView[view], query)),
+    lowItemKeys,
+    counts: {
+      expired: 0,
+      today: 0,
+      soon: 0,
+      fresh: 0,
+      undated: 0,
+      ...statusCounts,
+      low: itemsByView.low.length,
+      all: items.length,
+    },
+  };
+}
+
+function groupByCategory(items) {
+  const itemsByCategory = groupBy(items, (item) => item.category);
+  return CATEGORIES.filter((category) => itemsByCategory[category]).map((category) => ({
+    category,
+    items: itemsByCategory[category],
+  }));
+}
+
+/** Each word of query must occur in the item's name, its catalog name or its general food: "cheese" finds cheddar. */
+function searchItems(items, query) {
+  const words = normalizeFoodName(query).split(' ').filter(Boolean);
+  return words.length === 0 ? items : items.filter((item) => words.every((word) => getSearchText(item).includes(word)));
+}
+
+const searchTextByItem = new WeakMap();
+
+function getSearchText(item) {
+  if (!searchTextByItem.has(item)) {
+    const food = resolveItemFood(item);
+    const names = [item.name, food?.name, food?.parentId].filter(Boolean).join(' ');
+    // Normalization makes words singular, so the name as typed is needed to match a prefix such as "berri".
+    searchTextByItem.set(item, `${normalizeFoodName(names)} ${item.name.toLowerCase()}`);
+  }
+  return searchTextByItem.get(item);
+}

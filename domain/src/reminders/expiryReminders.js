@@ -1,0 +1,61 @@
+import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { addDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
+import { isWorthFreezing } from '../pantry/batchTransitions.js';
+import { compareForDisplay } from '../pantry/expiry.js';
+import { getItemKey } from '../pantry/itemFood.js';
+import { findRecipesUsingItem } from '../pantry/itemRecipes.js';
+import { createReminder } from './reminderId.js';
+
+export const EXPIRY_ALERT_TIME = '09:00';
+export const EXPIRY_WARNING_DAYS = 2;
+
+/** Returns the dates of the alerts still to come for an item that expires on expiresOn. */
+export function listExpiryAlertDates(expiresOn, now) {
+  const today = toCalendarDate(now);
+  return [addDays(expiresOn, -EXPIRY_WARNING_DAYS), expiresOn].filter(
+    (date) => date > today || (date === today && toLocalInstant(date, EXPIRY_ALERT_TIME) > now),
+  );
+}
+
+/** Returns the earliest maxCount expiry reminders. One reminder covers every item that has an alert on its date. */
+export function buildExpiryReminders({ pantryItems, recipes, profile, now, maxCount }) {
+  const today = toCalendarDate(now);
+  const datedItems = pantryItems.filter((item) => item.qty > 0 && item.expiresOn >= today);
+  const itemsByExpiry = groupBy(datedItems, (item) => item.expiresOn);
+  // Each expiry date after today has an alert of its own, so later dates cannot be among the earliest maxCount.
+  const expiryDates = Object.keys(itemsByExpiry)
+    .sort()
+    .slice(0, maxCount + 1 + EXPIRY_WARNING_DAYS);
+  const alertDates = uniq(expiryDates.flatMap((expiresOn) => listExpiryAlertDates(expiresOn, now))).sort();
+
+  return alertDates.slice(0, maxCount).map((date) => {
+    const dueItems = listDistinctFoods(itemsByExpiry[date]);
+    const upcomingItems = listDistinctFoods(itemsByExpiry[addDays(date, EXPIRY_WARNING_DAYS)]);
+    const items = [...dueItems, ...upcomingItems];
+    return createReminder({
+      kind: 'expiry',
+      key: date,
+      targetId: items.length === 1 ? items[0].id : null,
+      date: toLocalInstant(date, EXPIRY_ALERT_TIME),
+      dueNames: dueItems.map((item) => item.name),
+      upcomingNames: upcomingItems.map((item) => item.name),
+      recipeSuggestion: suggestRecipe(items, { recipes, profile }),
+      freezableName: items.find((item) => isWorthFreezing(item, date))?.name ?? null,
+    });
+  });
+}
+
+function listDistinctFoods(items = []) {
+  return uniqBy([...items].sort(compareForDisplay), getItemKey);
+}
+
+/** Returns { itemName, title } for the first of items that an allowed recipe uses, or null. */
+function suggestRecipe(items, { recipes, profile }) {
+  for (const item of items) {
+    const [recipe] = findRecipesUsingItem(item, { recipes, profile, limit: 1 });
+    if (recipe) {
+      return { itemName: item.name, title: recipe.title };
+    }
+  }
+  return null;
+}
