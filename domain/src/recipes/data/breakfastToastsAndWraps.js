@@ -40,7 +40,7 @@ export const BREAKFAST_TOASTS_AND_WRAPS = [
     tags: ['comfort'],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [4, 'item', 'egg'],
       [3, 'slice', 'bacon', 'chopped'],
       [1.5, 'oz', 'cheddar', 'grated'],

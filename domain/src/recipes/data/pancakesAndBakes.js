@@ -237,7 +237,7 @@ export const PANCAKES_AND_BAKES = [
     optionalIngredients: [],
     steps: [
       'Simmer the berries with a third of the sugar over medium heat for 6 minutes, until syrupy.',
-      'Whisk the yolks, milk, flour and salt. Beat the whites with half of the remaining sugar to firm peaks and fold them in with the raisins.',
+      'Whisk the egg yolks, milk, flour and salt. Beat the whites with half of the remaining sugar to firm peaks and fold them in with the raisins.',
       'Melt half of the butter in a skillet over medium-low heat. Add the batter, cover and cook for 6 minutes, until golden underneath.',
       'Cut into quarters, flip and cook for 3 minutes, until set. Tear into bite-sized pieces.',
       'Add the remaining butter and sugar and toss over medium-high heat for 2 minutes, until caramelized. Serve with the berries.',

@@ -128,7 +128,7 @@ export const VEGAN_TOASTS_AND_BAKES = [
     tags: ['comfort'],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [7, 'oz', 'tofu', 'firm, crumbled'],
       [1, 'item', 'potato', 'cut into small dice'],
       [0.5, 'cup', 'salsa'],

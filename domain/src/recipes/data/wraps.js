@@ -12,7 +12,7 @@ export const WRAPS = [
     tags: [],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [0.75, 'cup', 'hummus'],
       [1, 'item', 'carrot', 'grated'],
       [1, 'item', 'bell pepper', 'cut into strips'],
@@ -42,7 +42,7 @@ export const WRAPS = [
     tags: [],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [1, 'can', 'chickpeas', 'drained'],
       [1, 'item', 'avocado'],
       [0.25, 'head', 'lettuce', 'shredded'],
@@ -139,7 +139,7 @@ export const WRAPS = [
     tags: [],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [10, 'oz', 'chicken breast', 'cut into strips'],
       [0.5, 'cup', 'Greek yogurt'],
       [0.5, 'item', 'cucumber', 'grated'],
@@ -171,7 +171,7 @@ export const WRAPS = [
     tags: ['keeps_well'],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [5, 'oz', 'ham', 'thinly sliced'],
       [3, 'oz', 'cream cheese', 'softened'],
       [1.5, 'oz', 'spinach'],
@@ -199,7 +199,7 @@ export const WRAPS = [
     tags: [],
     picture: '🌯',
     ingredients: [
-      [2, 'item', 'flour tortilla', 'large'],
+      [4, 'item', 'flour tortilla'],
       [4, 'item', 'egg'],
       [0.5, 'item', 'red onion', 'thinly sliced'],
       [0.5, 'bunch', 'cilantro'],
@@ -214,7 +214,7 @@ export const WRAPS = [
     steps: [
       'Toss the onion with the lime juice. Blend the cilantro, jalapeño and yogurt with half of the salt to make a chutney.',
       'Beat the eggs with the garam masala and remaining salt.',
-      'For each roll, heat some oil over medium heat, pour in one serving of egg and press a tortilla on top. Cook for 2 minutes, until set, then flip for 1 minute.',
+      'For each roll, heat some oil over medium heat, pour in a share of the egg and press a tortilla on top. Cook for 2 minutes, until set, then flip for 1 minute.',
       'Top the egg side with the onion and some chutney and roll up. Serve the rest of the chutney for dipping.',
     ],
   },
