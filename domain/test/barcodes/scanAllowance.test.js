@@ -1,0 +1,19 @@
+import { countScansLeft, recordScan } from '../../src/barcodes/index.js';
+
+const EXHAUSTED_USAGE = { month: '2027-01', scansThisMonth: 10 };
+
+test('leaves 9 scans after the first', () => {
+  expect(countScansLeft(recordScan(null, '2027-01-11'), '2027-01-11')).toBe(9);
+});
+
+test('leaves no scan after 10 in one calendar month', () => {
+  expect(countScansLeft(EXHAUSTED_USAGE, '2027-01-31')).toBe(0);
+});
+
+test('resets on the first day of the next month', () => {
+  expect(countScansLeft(EXHAUSTED_USAGE, '2027-02-01')).toBe(10);
+});
+
+test('keeps the count when the clock moves back a month', () => {
+  expect(countScansLeft(EXHAUSTED_USAGE, '2026-12-31')).toBe(0);
+});
