@@ -164,7 +164,7 @@ export const CENTRAL_EUROPEAN_MAINS = [
   {
     id: 'sausages_with_braised_cabbage_and_apple',
     title: 'Sausages with braised cabbage and apple',
-    shortTitle: 'Sausage, cabbage',
+    shortTitle: 'Braised sausages',
     cuisine: 'central_european',
     dishType: 'skillet',
     meals: ['dinner'],

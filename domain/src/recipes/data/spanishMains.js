@@ -68,7 +68,7 @@ export const SPANISH_MAINS = [
   {
     id: 'sevillian_spinach_and_chickpeas',
     title: 'Sevillian spinach and chickpeas',
-    shortTitle: 'Spinach chickpea',
+    shortTitle: 'Seville spinach',
     cuisine: 'spanish',
     dishType: 'skillet',
     meals: ['lunch', 'dinner'],
