@@ -1,4 +1,5 @@
 import { BREAKFAST_TOASTS_AND_WRAPS } from './breakfastToastsAndWraps.js';
+import { CANNED_TUNA_LUNCHES } from './cannedTunaLunches.js';
 import { EGG_BREAKFASTS } from './eggBreakfasts.js';
 import { FRITTATAS_AND_HASHES } from './frittatasAndHashes.js';
 import { LIGHT_SOUPS } from './lightSoups.js';
@@ -14,6 +15,7 @@ import { YOGURT_BOWLS_AND_PORRIDGES } from './yogurtBowlsAndPorridges.js';
 
 export const BREAKFASTS_AND_LUNCHES = [
   ...BREAKFAST_TOASTS_AND_WRAPS,
+  ...CANNED_TUNA_LUNCHES,
   ...EGG_BREAKFASTS,
   ...FRITTATAS_AND_HASHES,
   ...LIGHT_SOUPS,
