@@ -17,7 +17,7 @@ export const CANNED_TUNA_LUNCHES = [
       [1, 'item', 'tomato', 'finely diced'],
       [0.25, 'item', 'red onion', 'minced'],
       [1, 'item', 'lime', 'juiced'],
-      [1, 'tbsp', 'olive oil'],
+      [2, 'tbsp', 'olive oil'],
       [0.25, 'tsp', 'salt'],
     ],
     optionalIngredients: [[1, 'tsp', 'hot sauce']],

@@ -446,6 +446,7 @@ export const VEGAN_SALADS_AND_BOWLS = [
       [1, 'item', 'mango', 'firm, diced'],
       [1, 'item', 'carrot', 'grated'],
       [0.25, 'cup', 'shredded coconut'],
+      [3, 'tbsp', 'peanut'],
       [1, 'item', 'lime', 'juiced'],
       [1.5, 'tbsp', 'vegetable oil'],
       [2, 'tsp', 'ginger', 'grated'],
@@ -455,7 +456,7 @@ export const VEGAN_SALADS_AND_BOWLS = [
     ],
     optionalIngredients: [],
     steps: [
-      'Heat the oil over medium heat and fry the mustard seeds for 1 minute, until they pop. Stir in the ginger and pepper flakes.',
+      'Heat the oil over medium heat and fry the mustard seeds and peanuts for 1 minute, until the seeds pop. Stir in the ginger and pepper flakes.',
       'Add the chickpeas, coconut and salt. Toss for 3 minutes, until hot and fragrant.',
       'Off the heat, fold in the mango, carrot and lime juice. Serve warm or cold.',
     ],
