@@ -379,7 +379,7 @@ export const EGG_BREAKFASTS = [
     steps: [
       'Steam the asparagus with the water and salt in a covered skillet over medium-high heat for 4 minutes, until just tender.',
       'Drain, arrange on plates and cover the tips with half of the Parmesan.',
-      'Melt the butter in the dry skillet over medium heat. Fry the eggs for 3 minutes, basting, until the whites are firm and the butter is nut brown.',
+      'Melt the butter in the dry skillet over medium heat. Fry the eggs for 3 minutes, basting, until the whites are firm and the butter is golden brown.',
       'Slide the eggs and butter over the asparagus. Finish with the pepper and remaining Parmesan.',
     ],
   },

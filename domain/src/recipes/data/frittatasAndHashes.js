@@ -32,9 +32,9 @@ export const FRITTATAS_AND_HASHES = [
     ],
   },
   {
-    id: 'spanish_potato_tortilla',
-    title: 'Spanish potato tortilla',
-    shortTitle: 'Spanish tortilla',
+    id: 'spanish_potato_omelet',
+    title: 'Spanish potato omelet',
+    shortTitle: 'Spanish omelet',
     cuisine: 'spanish',
     dishType: 'eggs',
     meals: ['breakfast', 'lunch', 'dinner'],

@@ -168,7 +168,7 @@ export const SANDWICHES = [
       'Boil the eggs for 10 minutes, cool in cold water, then peel and slice them.',
       'Split the baguette and sprinkle the cut sides with the oil, vinegar and salt.',
       'Fill with the tomato, tuna, eggs, olives and basil.',
-      'Wrap tightly and refrigerate under a heavy pan for at least 1 hour, so that the bread absorbs the juices.',
+      'Wrap tightly and refrigerate under a heavy pan for at least 1 hour, so that the baguette absorbs the juices.',
     ],
   },
   {

@@ -147,8 +147,8 @@ export const VEGAN_PORRIDGES_AND_SMOOTHIES = [
     ],
   },
   {
-    id: 'chocolate_peanut_and_banana_smoothie',
-    title: 'Chocolate, peanut and banana smoothie',
+    id: 'cocoa_peanut_and_banana_smoothie',
+    title: 'Cocoa, peanut and banana smoothie',
     shortTitle: 'Cocoa smoothie',
     cuisine: 'american',
     dishType: 'smoothie',

@@ -364,7 +364,7 @@ export const VEGAN_SALADS_AND_BOWLS = [
     optionalIngredients: [[0.25, 'cup', 'parsley', 'chopped']],
     steps: [
       'Rub the onion with the sumac and half of the salt for 1 minute, until limp.',
-      'Whisk the tahini, lemon juice, water and remaining salt to a thin cream and stir in the beans.',
+      'Whisk the tahini, lemon juice, water and remaining salt to a thin sauce and stir in the beans.',
       'Top with the tomatoes, onion, oil and the parsley, if using.',
     ],
   },

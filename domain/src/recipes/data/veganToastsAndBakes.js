@@ -178,8 +178,8 @@ export const VEGAN_TOASTS_AND_BAKES = [
     ],
   },
   {
-    id: 'eggless_orange_french_toast',
-    title: 'Eggless orange French toast',
+    id: 'golden_skillet_toast_with_oranges',
+    title: 'Golden skillet toast with oranges',
     shortTitle: 'Orange toast',
     cuisine: 'american',
     dishType: 'toast',
