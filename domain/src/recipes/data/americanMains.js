@@ -130,7 +130,7 @@ export const AMERICAN_MAINS = [
       [2, 'tsp', 'cumin'],
       [2, 'tsp', 'smoked paprika'],
       [2, 'tsp', 'cocoa powder'],
-      [1, 'tsp', 'salt'],
+      [0.75, 'tsp', 'salt'],
     ],
     steps: [
       'Brown the onion in the oil in a large pot over medium heat for 7 minutes.',
@@ -265,7 +265,7 @@ export const AMERICAN_MAINS = [
       'Mix the paprika, garlic powder, thyme, cayenne and most of the salt. Pat the salmon dry and press the spices onto it.',
       'Sear in the oil over medium-high heat, flesh side down, for 3 minutes, until very dark.',
       'Turn, lower the heat to medium and cook for 4–5 minutes, until it flakes and is 145°F (63°C).',
-      "Meanwhile, toss the avocado, mango and jalapeño with the lime's juice and remaining salt. Heap it beside the salmon.",
+      'Meanwhile, toss the avocado, mango and jalapeño with the lime juice and remaining salt. Heap it beside the salmon.',
     ],
   },
   {

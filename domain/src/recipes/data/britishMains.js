@@ -58,7 +58,7 @@ export const BRITISH_MAINS = [
       [1, 'tsp', 'Dijon mustard'],
       [1, 'tsp', 'vegetable oil'],
       [1, 'cup', 'water'],
-      [0.5, 'tsp', 'salt'],
+      [0.25, 'tsp', 'salt'],
     ],
     steps: [
       'Boil the potatoes for 18 minutes, until tender. Drain and mash with the milk, butter and half the salt.',
@@ -192,7 +192,7 @@ export const BRITISH_MAINS = [
     ],
     steps: [
       'Boil the potatoes for 12 minutes, until tender. Drain, mash and spread out to cool for 5 minutes.',
-      "Mix in the tuna, mayonnaise, capers, salt, pepper and the lemon's zest. Shape into palm-size cakes.",
+      'Mix in the tuna, mayonnaise, capers, salt, pepper and the lemon zest. Shape into palm-size cakes.',
       'Dip each in the egg, then press into the breadcrumbs.',
       'Fry in the oil over medium heat for 4 minutes a side, until crisp and 165°F (74°C) inside.',
       'Boil the peas for 3 minutes. Serve with the fishcakes and wedges of the lemon.',

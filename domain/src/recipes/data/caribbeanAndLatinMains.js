@@ -95,7 +95,7 @@ export const CARIBBEAN_AND_LATIN_MAINS = [
       [1.75, 'tsp', 'salt'],
     ],
     steps: [
-      "Blend the scallions, jalapeños, garlic, ginger, lime's juice, sugar, oil and allspice with half the thyme and salt.",
+      'Blend the scallions, jalapeños, garlic, ginger, lime juice, sugar, oil and allspice with half the thyme and salt.',
       'Coat the chicken in the paste and leave for 20 minutes while the oven heats to 450°F (230°C).',
       'Roast on a lined pan for 22–25 minutes, until dark at the edges and at least 165°F (74°C).',
       'Meanwhile, bring the rice, beans, coconut milk, water and remaining thyme and salt to a boil. Cover and cook on low for 20 minutes.',
@@ -129,7 +129,7 @@ export const CARIBBEAN_AND_LATIN_MAINS = [
       [1.5, 'tsp', 'salt'],
     ],
     steps: [
-      "Toss the cod with the garlic, the limes' juice and half the salt. Keep it in the fridge.",
+      'Toss the cod with the garlic, the lime juice and half the salt. Keep it in the fridge.',
       COOK_RICE_STEP,
       'Meanwhile, soften the onion and bell peppers in the oil in a wide pot over medium heat for 6 minutes.',
       'Add the tomatoes, paprika, coconut milk and remaining salt and simmer for 8 minutes.',
@@ -229,7 +229,7 @@ export const CARIBBEAN_AND_LATIN_MAINS = [
       [0.75, 'tsp', 'salt'],
     ],
     steps: [
-      "Mix the orange's juice, half the lime's juice, the garlic, cumin, oregano and most of the salt. Marinate the chops in it for 15 minutes.",
+      'Mix the orange juice, half the lime juice, the garlic, cumin, oregano and most of the salt. Marinate the chops in it for 15 minutes.',
       'Pat the chops dry, saving the marinade. Sear in half the oil over medium-high heat for 4 minutes a side, until 145°F (63°C). Rest on a plate.',
       'Fry the onion in the pan for 3 minutes. Add the marinade, boil for 2 minutes and pour over the chops.',
       'Dress the lettuce and avocado with the remaining oil, lime juice and salt. Serve alongside.',

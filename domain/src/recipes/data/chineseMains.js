@@ -228,7 +228,7 @@ export const CHINESE_MAINS = [
     ],
     steps: [
       COOK_RICE_STEP,
-      "Mix the oranges' juice and half their zest with the tamari, vinegar, sugar, garlic and ginger.",
+      'Mix the orange juice and half the zest with the tamari, vinegar, sugar, garlic and ginger.',
       'Toss the tofu in the cornstarch. Fry in the oil in a nonstick pan over medium-high heat for 10 minutes, turning, until crisp. Lift out.',
       'Add the broccoli and sauce to the pan. Cover for 2 minutes, then boil uncovered for 2 minutes, until syrupy.',
       'Toss in the tofu until glazed and serve on the rice.',
@@ -280,7 +280,7 @@ export const CHINESE_MAINS = [
     ingredients: [
       [12, 'oz', 'cod', 'in fillets'],
       [0.75, 'cup', 'rice'],
-      [8, 'oz', 'broccoli', 'in florets'],
+      [8, 'oz', 'asparagus', 'thick spears, trimmed'],
       [4, 'item', 'scallion', 'shredded'],
       [2, 'tbsp', 'ginger', 'in fine matchsticks'],
       [2, 'tbsp', 'tamari'],
@@ -290,16 +290,16 @@ export const CHINESE_MAINS = [
     ],
     steps: [
       COOK_RICE_STEP,
-      'Lay the cod on a heatproof plate with half the ginger. Set it on a rack over boiling water and tuck the broccoli around it.',
+      'Lay the cod on a heatproof plate with half the ginger. Set it on a rack over boiling water and tuck the asparagus around it.',
       'Cover and steam for 7–9 minutes, until the fish flakes and is 145°F (63°C). Pour off the liquid on the plate.',
       'Mix the tamari, water and sugar and pour over the fish. Pile on the scallions and remaining ginger.',
       'Heat the oil until it shimmers and carefully pour it over the scallions. Serve with the rice.',
     ],
   },
   {
-    id: 'pork_and_cabbage_egg_roll_skillet',
-    title: 'Pork and cabbage egg roll skillet',
-    shortTitle: 'Egg roll skillet',
+    id: 'ginger_pork_and_cabbage_stir_fry',
+    title: 'Ginger pork and cabbage stir-fry',
+    shortTitle: 'Pork and cabbage',
     cuisine: 'chinese',
     dishType: 'stir_fry',
     meals: ['lunch', 'dinner'],

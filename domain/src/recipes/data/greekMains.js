@@ -25,7 +25,7 @@ export const GREEK_MAINS = [
       [0.75, 'tsp', 'salt'],
     ],
     steps: [
-      "Toss the chicken with the oil, oregano, lemon's juice, half the garlic and two thirds of the salt. Leave for 10 minutes.",
+      'Toss the chicken with the oil, oregano, lemon juice, half the garlic and two thirds of the salt. Leave for 10 minutes.',
       'Squeeze the cucumber dry and stir it into the yogurt with the remaining garlic and salt.',
       'Sear the chicken in a skillet or grill pan over medium-high heat for 8–10 minutes, turning, until charred in spots and 165°F (74°C).',
       'Warm the pitas in a dry pan for 30 seconds a side. Serve with the chicken, lettuce, tomato and tzatziki.',
@@ -56,7 +56,7 @@ export const GREEK_MAINS = [
       [0.5, 'tsp', 'black pepper'],
     ],
     steps: [
-      "Heat the oven to 425°F (220°C). Whisk the lemons' juice with the oil, garlic, oregano, salt and pepper.",
+      'Heat the oven to 425°F (220°C). Whisk the lemon juice with the oil, garlic, oregano, salt and pepper.',
       'Toss the potatoes with half the dressing and the water in a roasting pan. Roast for 25 minutes.',
       'Coat the green beans, then the chicken, in the remaining dressing.',
       'Turn the potatoes, add the beans and lay the chicken on top.',
@@ -118,7 +118,7 @@ export const GREEK_MAINS = [
       [1, 'cup', 'water'],
       [1, 'tbsp', 'dried oregano'],
       [0.25, 'tsp', 'cinnamon'],
-      [1.25, 'tsp', 'salt'],
+      [1, 'tsp', 'salt'],
     ],
     steps: [
       'Heat the oven to 400°F (200°C). Toss the potatoes with a third each of the oil, oregano and salt. Roast for 45 minutes, turning once.',
@@ -156,7 +156,7 @@ export const GREEK_MAINS = [
       'Soften the scallions and garlic in two thirds of the oil in a pot over medium heat for 3 minutes.',
       'Add the spinach by the handful and stir for 3 minutes, until wilted.',
       'Add the rice, water, salt and pepper. Cover and simmer on low for 18 minutes, until the rice is soft and still moist.',
-      "Stir in the dill and the lemon's juice and rest for 5 minutes. Top with the feta and remaining oil.",
+      'Stir in the dill and the lemon juice and rest for 5 minutes. Top with the feta and remaining oil.',
     ],
   },
   {
@@ -212,16 +212,16 @@ export const GREEK_MAINS = [
       [3, 'item', 'tomato', 'grated'],
       [0.5, 'item', 'onion', 'sliced'],
       [2, 'clove', 'garlic', 'sliced'],
-      [0.5, 'cup', 'parsley', 'chopped'],
       [0.25, 'cup', 'olive oil'],
       [1, 'cup', 'water'],
       [0.75, 'tsp', 'salt'],
     ],
+    optionalIngredients: [[0.25, 'cup', 'parsley', 'chopped']],
     steps: [
       'Soften the onion in the oil in a pot over medium heat for 5 minutes. Add the garlic for 1 minute.',
       'Add the green beans and potato and turn them in the oil for 2 minutes.',
       'Add the tomatoes, water and salt. Cover and simmer on low for 25 minutes.',
-      'Add the chickpeas and parsley. Cook uncovered for 10 minutes, until the beans are very soft and the sauce is thick. Serve warm.',
+      'Add the chickpeas and the parsley, if using. Cook uncovered for 10 minutes, until the beans are very soft and the sauce is thick. Serve warm.',
     ],
   },
   {

@@ -35,7 +35,7 @@ export const INDIAN_MAINS = [
       'Meanwhile, fry the onion in the oil over medium-high heat for 8 minutes, until well browned.',
       'Add the garlic, ginger, cumin, coriander and cayenne for 1 minute. Add the tomatoes and cook for 5 minutes, until the oil separates.',
       'Add the chickpeas, water and salt. Simmer for 12 minutes, crushing a few chickpeas to thicken the sauce.',
-      "Stir in the garam masala and the lemon's juice. Serve on the rice with the cilantro, if using.",
+      'Stir in the garam masala and the lemon juice. Serve on the rice with the cilantro, if using.',
     ],
   },
   {
@@ -244,7 +244,7 @@ export const INDIAN_MAINS = [
       'Mix half the yogurt with the ginger, oil, paprika, garam masala and two thirds of the salt.',
       'Coat the paneer, bell peppers and onion in it. Leave for 10 minutes while the broiler heats.',
       'Spread on a foil-lined pan and broil for 10–12 minutes, turning once, until charred at the edges.',
-      "Blend the mint, cilantro and lemon's juice with the remaining yogurt and salt. Serve with the hot paneer and vegetables.",
+      'Blend the mint, cilantro and lemon juice with the remaining yogurt and salt. Serve with the hot paneer and vegetables.',
     ],
   },
   {
@@ -455,7 +455,7 @@ export const INDIAN_MAINS = [
       'Mix the yogurt, garlic, ginger, oil, paprika, garam masala, cayenne and most of the salt.',
       'Slash the chicken, coat it well and leave for 20 minutes while the oven heats to 475°F (245°C).',
       'Roast on a rack over a lined pan for 20 minutes, until charred at the edges and at least 165°F (74°C).',
-      "Toss the cucumber, tomatoes and mint with the lemon's juice and remaining salt. Serve with the chicken.",
+      'Toss the cucumber, tomatoes and mint with the lemon juice and remaining salt. Serve with the chicken.',
     ],
   },
   {
@@ -511,7 +511,7 @@ export const INDIAN_MAINS = [
       [1.25, 'cup', 'red lentils', 'rinsed'],
       [1.25, 'cup', 'rice'],
       [1, 'item', 'eggplant', 'cubed'],
-      [2, 'item', 'carrot', 'sliced'],
+      [0.5, 'item', 'butternut squash', 'peeled and cubed'],
       [2, 'item', 'tomato', 'chopped'],
       [1, 'item', 'onion', 'in chunks'],
       [2, 'item', 'lime'],
@@ -525,10 +525,10 @@ export const INDIAN_MAINS = [
     ],
     steps: [
       'Bring the lentils and water to a boil in a large pot. Skim, then simmer for 10 minutes.',
-      'Add the eggplant, carrots, tomatoes, onion, curry powder and salt. Simmer for 20 minutes, until the vegetables are soft, while you cook the rice.',
+      'Add the eggplant, squash, tomatoes, onion, curry powder and salt. Simmer for 20 minutes, until the vegetables are soft, while you cook the rice.',
       COOK_RICE_STEP,
       'Heat the mustard seeds in the oil over medium-high heat until they pop. Off the heat, stir in the coriander and pepper flakes.',
-      "Pour the spiced oil into the pot and add the limes' juice until it tastes tangy. Ladle over the rice.",
+      'Pour the spiced oil into the pot and add the lime juice until it tastes tangy. Ladle over the rice.',
     ],
   },
 ];

@@ -14,7 +14,8 @@ export const ITALIAN_MAINS = [
     ingredients: [
       [1, 'cup', 'arborio rice'],
       [8, 'oz', 'mushroom', 'sliced'],
-      [4, 'cup', 'vegetable stock'],
+      [2, 'cup', 'vegetable stock'],
+      [2, 'cup', 'water'],
       [0.5, 'item', 'onion', 'finely chopped'],
       [2, 'clove', 'garlic', 'minced'],
       [1.5, 'oz', 'Parmesan', 'grated'],
@@ -24,7 +25,7 @@ export const ITALIAN_MAINS = [
       [0.25, 'tsp', 'salt'],
     ],
     steps: [
-      'Keep the stock hot in a saucepan. In a wide pot, brown the mushrooms in the oil with the salt over high heat for 6 minutes. Lift out.',
+      'Dilute the stock with the water and keep it hot in a saucepan. In a wide pot, brown the mushrooms in the oil with the salt over high heat for 6 minutes. Lift out.',
       'Soften the onion in half the butter over medium heat for 4 minutes. Add the garlic, thyme and rice and stir for 1 minute.',
       'Add the stock a ladle at a time, stirring until each is absorbed, for 18–20 minutes, until the rice is creamy with a slight bite.',
       'Off the heat, beat in the mushrooms, Parmesan and remaining butter. Cover for 2 minutes, then serve.',
@@ -116,7 +117,7 @@ export const ITALIAN_MAINS = [
       [6, 'tbsp', 'olive oil'],
       [5, 'cup', 'water'],
       [1, 'tsp', 'dried thyme'],
-      [1.25, 'tsp', 'salt'],
+      [1, 'tsp', 'salt'],
     ],
     steps: [
       'Soften the onion, carrots and celery in two thirds of the oil in a large pot over medium heat for 10 minutes. Stir in the garlic and thyme.',
@@ -177,7 +178,7 @@ export const ITALIAN_MAINS = [
       [3, 'tbsp', 'olive oil'],
       [3, 'cup', 'water'],
       [0.5, 'tsp', 'dried thyme'],
-      [0.75, 'tsp', 'salt'],
+      [0.5, 'tsp', 'salt'],
       [0.25, 'tsp', 'black pepper'],
     ],
     optionalIngredients: [[2, 'tbsp', 'nutritional yeast']],
@@ -275,7 +276,7 @@ export const ITALIAN_MAINS = [
     steps: [
       'Cook the garlic and pepper flakes in two thirds of the oil in a deep skillet over medium heat for 2 minutes, until pale gold.',
       'Add the kale, water and salt. Cover and cook for 4 minutes, until wilted.',
-      'Add the beans and mash about a quarter of them. Simmer uncovered for 5 minutes, until the broth is creamy and the kale is tender.',
+      'Add the beans and mash about a quarter of them. Simmer uncovered for 5 minutes, until the sauce is creamy and the kale is tender.',
       'Squeeze in the lemon and finish with the remaining oil.',
     ],
   },

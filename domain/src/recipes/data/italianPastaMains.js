@@ -54,7 +54,7 @@ export const ITALIAN_PASTA_MAINS = [
       'Warm most of the oil in a saucepan over medium heat. Cook the garlic, pepper flakes and rosemary, if using, for 2 minutes, until pale gold.',
       'Stir in the tomato paste and fry for 1 minute, until it darkens.',
       'Add the chickpeas and crush about a quarter of them. Add the water and salt and bring to a boil.',
-      'Add the pasta and simmer for 12–15 minutes, stirring often, until it is tender and the broth is thick.',
+      'Add the pasta and simmer for 12–15 minutes, stirring often, until it is tender and the sauce is thick.',
       'Spoon into bowls and finish with the rest of the oil.',
     ],
   },
@@ -209,7 +209,7 @@ export const ITALIAN_PASTA_MAINS = [
     steps: [
       'Boil the spaghetti for 9–10 minutes, until just tender. Save a mugful of the cooking water, then drain.',
       'Meanwhile, pat the shrimp dry and season with the salt. Sear in the oil over medium-high heat for 2 minutes a side, until pink and opaque. Lift out.',
-      "Melt the butter in the pan over medium heat. Cook the garlic and pepper flakes for 1 minute, then add the lemon's zest and juice.",
+      'Melt the butter in the pan over medium heat. Cook the garlic and pepper flakes for 1 minute, then add the lemon zest and juice.',
       'Toss in the spaghetti, shrimp and parsley with a splash of cooking water until the sauce is glossy.',
     ],
   },
@@ -261,7 +261,7 @@ export const ITALIAN_PASTA_MAINS = [
     picture: '🍝',
     ingredients: [
       [12, 'oz', 'pasta', 'ziti or penne'],
-      [3, 'cup', 'marinara sauce'],
+      [24, 'oz', 'marinara sauce'],
       [8, 'oz', 'mozzarella', 'grated'],
       [5, 'oz', 'spinach'],
       [0.75, 'cup', 'sour cream'],
@@ -336,7 +336,7 @@ export const ITALIAN_PASTA_MAINS = [
       'Meanwhile, season the salmon with the salt and pepper. Sear in the oil over medium-high heat for 4–5 minutes, turning, to 145°F (63°C). Lift out.',
       'Add the garlic and spinach to the pan and stir over medium heat for 2 minutes, until wilted.',
       'Melt in the cream cheese with enough cooking water to make a smooth sauce.',
-      "Fold in the pasta, the salmon and the lemon's zest and juice.",
+      'Fold in the pasta, the salmon and the lemon zest and juice.',
     ],
   },
   {
@@ -397,7 +397,7 @@ export const ITALIAN_PASTA_MAINS = [
       'Boil the spaghetti for 9–10 minutes, until just tender. Save a mugful of the cooking water, then drain.',
       'Meanwhile, toast the breadcrumbs and almonds in a third of the oil over medium heat for 2 minutes, until golden. Tip onto a plate.',
       'Soften the onion in the remaining oil with the salt for 5 minutes. Add the raisins, pepper flakes and sardines and warm for 1 minute.',
-      "Toss in the spaghetti with the lemon's juice and a splash of cooking water. Top with the crumbs.",
+      'Toss in the spaghetti with the lemon juice and a splash of cooking water. Top with the crumbs.',
     ],
   },
 ];

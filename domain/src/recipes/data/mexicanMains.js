@@ -29,7 +29,7 @@ export const MEXICAN_MAINS = [
       [1, 'tsp', 'hot sauce'],
     ],
     steps: [
-      "Scrunch the cabbage with the lime's juice and half the salt.",
+      'Scrunch the cabbage with the lime juice and half the salt.',
       'Fry the garlic, cumin and paprika in the oil over medium heat for 1 minute.',
       'Add the beans, water and remaining salt. Simmer for 4 minutes, mashing about half, until thick.',
       'Warm the tortillas in a hot dry pan for 30 seconds a side.',
@@ -95,7 +95,7 @@ export const MEXICAN_MAINS = [
       [0.5, 'tsp', 'salt'],
     ],
     steps: [
-      "Mix the sour cream, mayonnaise, lime's juice and half the salt. Toss half of it with the cabbage and cilantro.",
+      'Mix the sour cream, mayonnaise, lime juice and half the salt. Toss half of it with the cabbage and cilantro.',
       'Pat the cod dry and rub with the chili powder, cumin and remaining salt.',
       'Sear in the oil in a nonstick pan over medium-high heat for 2–3 minutes a side, until it flakes and is 145°F (63°C).',
       'Warm the tortillas in a hot dry pan for 30 seconds a side. Fill with the slaw, fish and remaining sauce.',
@@ -127,7 +127,7 @@ export const MEXICAN_MAINS = [
       [1, 'tsp', 'salt'],
     ],
     steps: [
-      "Rub the steak with the garlic, chili powder, cumin and half each of the oil, salt and lime's juice. Leave for 10 minutes.",
+      'Rub the steak with the garlic, chili powder, cumin and half each of the oil, salt and lime juice. Leave for 10 minutes.',
       'Sear in a skillet over high heat for 3–4 minutes a side, until 145°F (63°C) inside. Rest on a board.',
       'Fry the bell peppers and onion in the remaining oil with the remaining salt for 6 minutes, until charred but still firm.',
       'Slice the steak thinly across the grain and toss with the vegetables and remaining lime juice.',
@@ -195,7 +195,7 @@ export const MEXICAN_MAINS = [
     ],
     steps: [
       'Fry the mushrooms, bell pepper and onion in the oil in a wide skillet over high heat for 7 minutes, until charred in spots.',
-      "Meanwhile, mash the avocado with half the lime's juice and a little of the salt.",
+      'Meanwhile, mash the avocado with half the lime juice and a little of the salt.',
       'Add the beans, chili powder, cumin and remaining salt to the skillet. Toss for 2 minutes, then add the remaining lime juice.',
       'Warm the tortillas in a hot dry pan for 30 seconds a side. Spread with the guacamole and fill.',
     ],
@@ -228,7 +228,7 @@ export const MEXICAN_MAINS = [
     ],
     steps: [
       'Fry the tofu in the oil in a nonstick pan over high heat for 7 minutes, stirring little, until browned.',
-      "Meanwhile, toss the avocado and tomato with the lime's juice and a little of the salt.",
+      'Meanwhile, toss the avocado and tomato with the lime juice and a little of the salt.',
       'Stir the chipotle, tomato paste, cumin, garlic powder, water and remaining salt into the tofu. Simmer for 3 minutes, until the sauce clings.',
       'Warm the tortillas in a hot dry pan for 30 seconds a side. Fill with the tofu and avocado.',
     ],

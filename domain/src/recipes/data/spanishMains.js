@@ -159,7 +159,7 @@ export const SPANISH_MAINS = [
       'Fry the chorizo in the oil in a large pot over medium heat for 4 minutes, until its fat runs red.',
       'Add the onion and carrots and soften for 5 minutes. Stir in the garlic and paprika.',
       'Add the lentils, potato, water and salt. Bring to a boil, then simmer, partly covered, for 25 minutes.',
-      'Add the kale and simmer for 8 minutes, until the lentils are soft and the broth is thick. Stir in the vinegar.',
+      'Add the kale and simmer for 8 minutes, until the lentils are soft and the stew is thick. Stir in the vinegar.',
     ],
   },
   {
@@ -215,7 +215,7 @@ export const SPANISH_MAINS = [
       [2, 'clove', 'garlic', 'sliced'],
       [1, 'tbsp', 'olive oil'],
       [0.5, 'tsp', 'smoked paprika'],
-      [0.25, 'tsp', 'salt'],
+      [0.125, 'tsp', 'salt'],
     ],
     optionalIngredients: [[2, 'tbsp', 'parsley', 'chopped']],
     steps: [

@@ -30,7 +30,7 @@ export const THAI_AND_VIETNAMESE_MAINS = [
     ],
     steps: [
       'Soak the noodles in boiling water, off the heat, for 6 minutes, until pliable but firm. Drain and rinse.',
-      "Mix the fish sauce, sugar, vinegar, pepper flakes and half the lime's juice.",
+      'Mix the fish sauce, sugar, vinegar, pepper flakes and half the lime juice.',
       'Stir-fry the shrimp, carrot and garlic in the oil over high heat for 3 minutes, until the shrimp are pink and opaque.',
       'Push them aside, crack in the eggs and scramble for 1 minute, until set.',
       'Add the noodles, sauce and scallions and toss for 2 minutes, until absorbed. Serve with the peanuts and remaining lime.',
@@ -129,7 +129,7 @@ export const THAI_AND_VIETNAMESE_MAINS = [
     ],
     steps: [
       'Boil the noodles, broccoli and edamame together for 4–5 minutes, until just tender.',
-      "Meanwhile, whisk the peanut butter, tamari, sugar, sriracha, garlic, ginger and lime's juice in a large bowl.",
+      'Meanwhile, whisk the peanut butter, tamari, sugar, sriracha, garlic, ginger and lime juice in a large bowl.',
       'Whisk in hot cooking water, a spoonful at a time, until the sauce pours easily.',
       'Drain the noodles and vegetables, toss them in the sauce and serve at once.',
     ],
@@ -229,7 +229,7 @@ export const THAI_AND_VIETNAMESE_MAINS = [
       'Pat the salmon dry. Sear it in the oil in a wide skillet over medium-high heat for 2 minutes a side, then lift out.',
       'Fry the curry paste in the pan for 1 minute. Stir in the coconut milk, fish sauce, sugar and green beans and simmer for 4 minutes.',
       'Return the salmon and simmer for 4 minutes, basting, until it is 145°F (63°C) and the sauce is thick.',
-      "Finish with the basil and the lime's zest and juice.",
+      'Finish with the basil and the lime zest and juice.',
     ],
   },
   {
@@ -342,7 +342,7 @@ export const THAI_AND_VIETNAMESE_MAINS = [
     ingredients: [
       [12, 'oz', 'chicken breast'],
       [6, 'oz', 'rice noodles'],
-      [4, 'cup', 'chicken stock'],
+      [2, 'cup', 'chicken stock'],
       [1, 'item', 'onion', 'thickly sliced'],
       [1, 'oz', 'ginger', 'sliced'],
       [0.5, 'bunch', 'cilantro'],
@@ -351,7 +351,7 @@ export const THAI_AND_VIETNAMESE_MAINS = [
       [1, 'item', 'lime', 'in wedges'],
       [2, 'tsp', 'fish sauce'],
       [1, 'tsp', 'sugar'],
-      [1, 'cup', 'water'],
+      [2.5, 'cup', 'water'],
       [0.5, 'tsp', 'five-spice powder'],
     ],
     steps: [
