@@ -203,7 +203,7 @@ export const VEGAN_TOASTS_AND_BAKES = [
     steps: [
       'Grate the zest of half of the oranges into a shallow dish. Whisk in the chickpea flour, soy milk, cinnamon and salt until smooth.',
       'Soak the bread in the batter for 15 seconds a side.',
-      'Fry in the oil in a large nonstick skillet over medium heat for 4 minutes a side, until deep golden with no wet batter.',
+      'Fry in the oil in a large nonstick skillet over medium heat for 4 minutes a side, until deep golden and set in the middle.',
       'Peel and slice all the oranges and serve on the toast with the maple syrup.',
     ],
   },
