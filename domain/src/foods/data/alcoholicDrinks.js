@@ -1,0 +1,37 @@
+// prettier-ignore
+export const ALCOHOLIC_DRINKS = [
+  {
+    id: 'red_wine', name: 'red wine', pluralName: 'red wine', parentId: 'wine', picture: '🍷',
+    aliases: ['dry red wine', 'Merlot', 'Cabernet Sauvignon', 'Pinot Noir', 'Malbec', 'Shiraz', 'Burgundy', 'Chianti'],
+    category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 1095, openedCupboard: 3, fridge: 1095, openedFridge: 5 },
+    pack: { name: 'bottle', size: 750, unit: 'ml', price: 8 }, density: 0.99,
+    allergens: ['sulphites'], attributes: ['alcohol'],
+    nutrition: { kcal: 85, protein: 0.1, carbs: 2.6, fat: 0, fiber: 0, sugar: 0.6, saturatedFat: 0,
+      sodium: 4, cholesterol: 0, potassium: 127, iron: 0.5, calcium: 8 },
+    sources: { usdaId: '14096', foodKeeperId: 462,
+      estimated: ['shelfDays.openedCupboard', 'shelfDays.fridge', 'shelfDays.openedFridge', 'pack'] },
+  },
+  {
+    id: 'white_wine', name: 'white wine', pluralName: 'white wine', parentId: 'wine', picture: '🥂',
+    aliases: ['dry white wine', 'Chardonnay', 'Sauvignon Blanc', 'Pinot Grigio', 'Riesling'],
+    category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 548, fridge: 365, openedFridge: 5 },
+    pack: { name: 'bottle', size: 750, unit: 'ml', price: 8 }, density: 0.99,
+    allergens: ['sulphites'], attributes: ['alcohol'],
+    nutrition: { kcal: 82, protein: 0.1, carbs: 2.6, fat: 0, fiber: 0, sugar: 1, saturatedFat: 0,
+      sodium: 5, cholesterol: 0, potassium: 71, iron: 0.3, calcium: 9 },
+    sources: { usdaId: '14106', foodKeeperId: 463, estimated: ['shelfDays.fridge', 'shelfDays.openedFridge', 'pack'] },
+  },
+  {
+    id: 'wine', name: 'wine', pluralName: 'wine', picture: '🍷',
+    aliases: ['cooking wine', 'table wine'],
+    category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 548, fridge: 365, openedFridge: 5 },
+    pack: { name: 'bottle', size: 750, unit: 'ml', price: 9 }, density: 1,
+    allergens: ['sulphites'], attributes: ['alcohol'],
+    nutrition: { kcal: 83, protein: 0.1, carbs: 2.7, fat: 0, fiber: 0, sugar: 0.8, saturatedFat: 0,
+      sodium: 5, cholesterol: 0, potassium: 99, iron: 0.4, calcium: 8 },
+    sources: { usdaId: '14084', foodKeeperId: 463, estimated: ['shelfDays.fridge', 'shelfDays.openedFridge', 'pack'] },
+  },
+];

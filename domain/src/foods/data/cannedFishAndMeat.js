@@ -1,0 +1,37 @@
+// prettier-ignore
+export const CANNED_FISH_AND_MEAT = [
+  {
+    id: 'anchovy', name: 'anchovy', pluralName: 'anchovies', picture: '🐟',
+    aliases: ['anchovy fillet', 'anchovy paste'],
+    category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 365, fridge: 365, openedFridge: 4, freezer: 60 },
+    pack: { name: 'can', size: 56, unit: 'g', price: 2.3 }, density: 1, pieceGrams: 4, unitGrams: { fillet: 4 },
+    allergens: ['fish'], attributes: ['fish'],
+    nutrition: { kcal: 210, protein: 28.9, carbs: 0, fat: 9.7, fiber: 0, sugar: 0, saturatedFat: 2.2,
+      sodium: 3668, cholesterol: 85, potassium: 544, iron: 4.6, calcium: 232 },
+    sources: { usdaId: '15002', foodKeeperId: 673,
+      estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'density', 'pack'] },
+  },
+  {
+    id: 'canned_sardines', name: 'canned sardines', pluralName: 'canned sardines', picture: '🐟',
+    aliases: ['sardines', 'tinned sardines', 'pilchards'],
+    category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, fridge: 730, openedFridge: 3 },
+    pack: { name: 'can', size: 106, unit: 'g', price: 1.9 }, density: 0.63, pieceGrams: 24, unitGrams: { fillet: 12 },
+    allergens: ['fish'], attributes: ['fish'],
+    nutrition: { kcal: 208, protein: 24.6, carbs: 0, fat: 11.4, fiber: 0, sugar: 0, saturatedFat: 1.5,
+      sodium: 307, cholesterol: 142, potassium: 397, iron: 2.9, calcium: 382 },
+    sources: { usdaId: '15088', foodKeeperId: 372, estimated: ['shelfDays.fridge', 'pieceGrams', 'pack'] },
+  },
+  {
+    id: 'canned_tuna', name: 'canned tuna', pluralName: 'canned tuna', picture: '🐟',
+    aliases: ['tuna', 'tinned tuna', 'tuna fish', 'albacore', 'tuna in oil', 'tuna in water', 'chunk light tuna'],
+    category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 1095, fridge: 730, openedFridge: 3 },
+    pack: { name: 'can', size: 142, unit: 'g', price: 1.3 }, density: 0.65,
+    allergens: ['fish'], attributes: ['fish'],
+    nutrition: { kcal: 86, protein: 19.4, carbs: 0, fat: 1, fiber: 0, sugar: 0, saturatedFat: 0.2,
+      sodium: 247, cholesterol: 36, potassium: 179, iron: 1.6, calcium: 17 },
+    sources: { usdaId: '15121', foodKeeperId: 618, estimated: ['shelfDays.fridge', 'shelfDays.openedFridge', 'pack'] },
+  },
+];

@@ -1,0 +1,37 @@
+// prettier-ignore
+export const CHEESES = [
+  {
+    id: 'cheddar', name: 'cheddar', pluralName: 'cheddar', parentId: 'cheese', picture: '🧀',
+    aliases: ['cheddar cheese', 'mature cheddar', 'sharp cheddar', 'white cheddar'],
+    category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
+    shelfDays: { fridge: 180, openedFridge: 24, freezer: 180, thawed: 14 },
+    pack: { name: 'block', size: 227, unit: 'g', price: 3.2 }, density: 0.48, unitGrams: { slice: 21, handful: 30 },
+    allergens: ['milk'], attributes: ['dairy'],
+    nutrition: { kcal: 404, protein: 22.9, carbs: 3.1, fat: 33.3, fiber: 0, sugar: 0.5, saturatedFat: 18.9,
+      sodium: 653, cholesterol: 99, potassium: 76, iron: 0.1, calcium: 710 },
+    sources: { usdaId: '01009', foodKeeperId: 3, estimated: ['shelfDays.thawed', 'unitGrams', 'pack'] },
+  },
+  {
+    id: 'cheese', name: 'cheese', pluralName: 'cheese', picture: '🧀',
+    aliases: ['hard cheese', 'block cheese'],
+    category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
+    shelfDays: { fridge: 60, openedFridge: 24, freezer: 180, thawed: 14 },
+    pack: { name: 'block', size: 227, unit: 'g', price: 3 }, density: 0.48, unitGrams: { slice: 21, handful: 30 },
+    allergens: ['milk'], attributes: ['dairy'],
+    nutrition: { kcal: 404, protein: 22.9, carbs: 3.1, fat: 33.3, fiber: 0, sugar: 0.5, saturatedFat: 18.9,
+      sodium: 653, cholesterol: 99, potassium: 76, iron: 0.1, calcium: 710 },
+    sources: { usdaId: '01009', foodKeeperId: 3,
+      estimated: ['nutrition', 'shelfDays.fridge', 'shelfDays.thawed', 'density', 'unitGrams', 'pack'] },
+  },
+  {
+    id: 'parmesan', name: 'Parmesan', pluralName: 'Parmesan', picture: '🧀',
+    aliases: ['Parmesan cheese', 'Parmigiano-Reggiano', 'Parmigiano', 'parm', 'Grana Padano'],
+    category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
+    shelfDays: { fridge: 180, openedFridge: 28, freezer: 180, thawed: 14 },
+    pack: { name: 'block', size: 142, unit: 'g', price: 4.5 }, density: 0.42, unitGrams: { slice: 21, handful: 30 },
+    allergens: ['milk'], attributes: ['dairy', 'animal_rennet'],
+    nutrition: { kcal: 392, protein: 35.8, carbs: 3.2, fat: 25.8, fiber: 0, sugar: 0.8, saturatedFat: 16.4,
+      sodium: 1376, cholesterol: 68, potassium: 92, iron: 0.8, calcium: 1184 },
+    sources: { usdaId: '01033', foodKeeperId: 3, estimated: ['shelfDays.thawed', 'density', 'unitGrams', 'pack'] },
+  },
+];
