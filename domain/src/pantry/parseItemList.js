@@ -8,9 +8,8 @@ export const MAX_LIST_LENGTH = 20_000;
 
 /** A comma separates entries unless it is between digits ("1,5 l") or inside parentheses. */
 const ENTRY_SEPARATOR = /[\r\n;•·▪◦、，]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,80}\))|(?<=[a-z]{4})(?<!tbsp)\. /i;
-const LIST_MARKER = /^(?:[-–—*+>☐☑✓✔]+(?!\d)|\d+[.)](?!\d)|\[[ x]?\]|and |\s)+/i;
+const LIST_MARKER = /^(?:[-–—*+>☐☑✓✔]|\d+[.)](?!\d)|\[[ x]?\]|and |\s)+/i;
 const HEADING_OR_PUNCTUATION = /:$|^[\s.,!?_=#-]*$/;
-const NEGATIVE_AMOUNT = /^-\d/;
 const CONJUNCTION = / (?:and|&|plus) /i;
 const SPACE_BEFORE_AMOUNT = /(?<=[a-z]) (?=\d|(?:an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve) )/i;
 
@@ -54,8 +53,7 @@ function namesFoodExactly(entry) {
 function parseEntry(text, decimalSeparator) {
   const line = text.replace(/\d+[.,]\d+/g, (number) => parseAmount(number, { decimalSeparator }) ?? number);
   const { amount, unit, name } = parseIngredientLine(line);
-  const qty = NEGATIVE_AMOUNT.test(text) ? -amount : amount;
-  const draft = { name: upperFirst(name), ...(unit && { qty: qty ?? 1, unit }) };
+  const draft = { name: upperFirst(name), ...(unit && { qty: amount ?? 1, unit }) };
   const error = itemNameSchema.safeParse(draft.name).error ?? quantitySchema.safeParse(draft.qty ?? 1).error;
   return { text, draft, error: error?.issues[0].message ?? null };
 }

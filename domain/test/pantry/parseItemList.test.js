@@ -1,0 +1,68 @@
+import { parseItemList } from '../../src/pantry/index.js';
+
+function parseDrafts(text, options) {
+  return parseItemList(text, options).rows.map((row) => row.draft);
+}
+
+test('parses names, counts, packs and weights', () => {
+  expect(parseDrafts('milk, 6 eggs, 2 cans black beans, 500g chicken')).toEqual([
+    { name: 'Milk' },
+    { name: 'Eggs', qty: 6, unit: 'item' },
+    { name: 'Black beans', qty: 2, unit: 'can' },
+    { name: 'Chicken', qty: 500, unit: 'g' },
+  ]);
+});
+
+test.each([
+  ['lines with empty rows', 'milk\r\n\r\neggs\n  \nbread\n'],
+  ['bullets', '• milk • eggs • bread'],
+  ['a checklist under a heading', 'Groceries:\n- [ ] milk\n- [x] eggs\n* bread'],
+  ['a numbered list', '1. milk\n2) eggs\n3. bread'],
+  ['semicolons and stray commas', ',milk;eggs,,bread,'],
+  ['a sentence', 'Milk, eggs, and bread.'],
+  ['dictated sentences', 'Milk. Eggs. Bread.'],
+  ['dictation without punctuation', 'milk six eggs and a loaf of bread'],
+])('splits %s', (_, text) => {
+  expect(parseDrafts(text).map((draft) => draft.name)).toEqual(['Milk', 'Eggs', 'Bread']);
+});
+
+test.each(['half and half', 'mac and cheese', 'salt and vinegar chips', 'beans (black, canned)', 'chicken 500g'])(
+  'keeps "%s" as one item',
+  (text) => {
+    expect(parseDrafts(text)).toHaveLength(1);
+  },
+);
+
+test('reads a decimal comma', () => {
+  expect(parseDrafts('1,5 l milk, 2 lemons')).toMatchObject([{ qty: 1.5, unit: 'l' }, { qty: 2 }]);
+});
+
+test.each([
+  ['.', 1500],
+  [',', 1.5],
+])('reads "1,500" with the decimal separator "%s" as %d', (decimalSeparator, qty) => {
+  expect(parseDrafts('1,500 kg flour', { decimalSeparator })).toMatchObject([{ qty }]);
+});
+
+test.each([
+  ['0 eggs', 'pantry.errors.quantityInvalid'],
+  ['500g', 'pantry.errors.nameRequired'],
+  ['x'.repeat(81), 'pantry.errors.nameTooLong'],
+])('reports the row "%s" with %s', (text, expectedError) => {
+  expect(parseItemList(`milk, ${text}`).rows.map((row) => row.error)).toEqual([null, expectedError]);
+});
+
+test('reads a dash before an amount as a bullet', () => {
+  expect(parseDrafts('-2 lemons')).toMatchObject([{ qty: 2 }]);
+});
+
+test('accepts 200 rows', () => {
+  expect(parseDrafts('milk\n'.repeat(200))).toHaveLength(200);
+});
+
+test.each([
+  ['201 rows', 'milk\n'.repeat(201)],
+  ['a megabyte of text', 'a'.repeat(1_000_000)],
+])('refuses %s', (_, text) => {
+  expect(parseItemList(text)).toEqual({ rows: [], error: 'pantry.errors.listTooLong' });
+});
