@@ -6,7 +6,7 @@ const DOZEN = 12;
 const MILLILITERS_BY_PREFIX = { c: 10, d: 100 };
 
 const NUMBER = '(?:\\d+ \\d+/\\d+|\\d+/\\d+|\\d+(?:\\.\\d+)?|\\.\\d+)';
-const AMOUNT = `${NUMBER}(?:(?: ?- ?|-? to | or )${NUMBER})?`;
+const AMOUNT = `${NUMBER}(?:(?: ?- ?|-? to |-? or )${NUMBER})?`;
 const MEASURE = createUnitPattern('mass', 'volume');
 const PACK = createUnitPattern('pack');
 const UNIT = createUnitPattern('count', 'mass', 'volume', 'pack', 'portion');
@@ -45,7 +45,7 @@ const REWRITE_RULES = [
   createRule(`^([^\\d,(]+?)(?:,|:| -)? \\(?((?!00)${AMOUNT}(?: ?${UNIT})?)x?\\)?$`, '$2 $1'),
   createRule(`^(${NUMBER}) ?[x×](?: |(?=\\d))`, '$1 '),
   // "100g/3 1/2oz butter"
-  createRule(`(\\d ?${MEASURE}) ?/ ?${AMOUNT} ?${MEASURE}(?: ?${NUMBER} ?(?:oz|floz)\\b)?`, '$1'),
+  createRule(`(\\d ?${MEASURE})(?: ?/ ?${AMOUNT} ?${MEASURE}(?: ?${NUMBER} ?(?:oz|floz)\\b)?)+`, '$1'),
   // "2 8-ounce bags", "400g can"
   createRule(`^(${AMOUNT}) (?!\\d+/)(${AMOUNT}[ -]?${MEASURE})`, '$1 ($2)'),
   createRule(`^(${NUMBER})-(?=${MEASURE})`, '$1 '),
@@ -55,7 +55,7 @@ const REWRITE_RULES = [
   createRule(`^(${AMOUNT} )?(${LENGTH}(?: ?/ ?${LENGTH})?) `, '$1($2) '),
   // "2 heaped tbsp", "scant 1 cup"
   createRule(`^(${SIZE_WORD}) (${AMOUNT} )`, '$2($1) '),
-  createRule(`^(${AMOUNT} )?(${SIZE_WORD}|(?:a )?few|several) (?=${UNIT} )`, '$1($2) '),
+  createRule(`^(${AMOUNT} )?(${SIZE_WORD}(?:,? ${SIZE_WORD})?|(?:a )?few|several) (?=${UNIT} )`, '$1($2) '),
 ];
 
 /** Rewrites line in the form "amount unit name, note", which is the only one that the parser library reads. */

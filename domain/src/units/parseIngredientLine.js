@@ -2,7 +2,8 @@ import { parseIngredient } from '@jlucaspains/sharp-recipe-parser';
 import { attempt } from 'es-toolkit';
 import { normalizeIngredientLine } from './normalizeIngredientLine.js';
 import { parseAmount } from './parseAmount.js';
-import { findUnit, getUnitKind } from './unitWords.js';
+import { getUnitKind } from './units.js';
+import { findUnit } from './unitWords.js';
 
 const MAX_LINE_LENGTH = 500;
 const OPTIONAL_MARKER = /\b(?:optional(?:ly)?|if (?:desired|using|you like))\b:?/gi;

@@ -1,0 +1,83 @@
+import { tokenizeFoodText } from './normalizeFoodName.js';
+
+const PREPARATIONS = `beaten blanched boiled boiling boned broken bruised chilled chopped cleaned cold cooked cool cooled
+  cored cracked crumbled crushed cubed cut defrosted deseeded deveined dice diced divided drained filtered flaked grated
+  grilled halved heated hulled husked julienned lukewarm mashed melted milled minced packed peeled picked pitted
+  prepared quartered rinsed roasted scrubbed seeded separated shaved shelled shredded shucked sifted skinned sliced
+  slivered smashed snipped soaked softened split squeezed steamed stemmed stoned strained tepid thawed toasted torn
+  trimmed uncooked unpeeled unsifted warm warmed washed whisked brewed leftover`;
+const ADVERBS = `coarsely finely firmly freshly lightly loosely roughly slightly thickly thinly tightly very well
+  preferably about additional extra more some few little a an the of your any other each optional pre`;
+const QUALITIES = `aged assorted baby best big boneless chunky classic coarse creamy crisp crispy crunchy crusty dark
+  favorite favourite fine firm flaky fresh good hard homemade jumbo kosher large lean light lite long lowfat mature
+  medium mild mini miniature mixed natural new nonfat organic original plain premium pure quality raw real refined
+  regular ripe overripe runny rustic salted seedless sharp skinless small smooth soft stale strong thick thin tiny
+  unbleached unflavored unrefined unsalted unsmoked unsweetened unwaxed virgin whole wild young tart tender fruity
+  pasteurized imported instant bottled`;
+const FORMS = 'canned tinned jarred dried dry frozen ground smoked hot sweet';
+const COLORS = 'black brown golden green pink purple red white yellow';
+const ORIGINS = 'asian atlantic chinese english french greek indian italian japanese korean mexican spanish thai';
+const PARTS = `ball block bulb bunch chunk clove cube dash dollop drizzle drop fillet floret glug half handful head
+  knob leaf loaf peel piece pinch rasher rind ring scoop segment sheet shot slice spear splash sprig square stalk
+  steak stem stick strip wedge zest yolk shaving`;
+const BRANDS = `aldi alpro anchor arla asda barilla bertolli birdseye cabot campbells chobani colmans daisy dannon danone
+  dole fage goya heinz hellmanns hersheys horizon hunts jif kelloggs kerrygold kikkoman kirkland knorr kraft kroger
+  lidl lurpak mccormick morrisons morton mutti nestle oikos perdue pillsbury progresso quaker sainsburys sargento
+  skippy smuckers swanson tesco tillamook tropicana tyson waitrose warburtons yoplait`;
+
+const DESCRIPTOR_PHRASES = [
+  '(?:low|lower|reduced|full|half|non|no|no added) (?:fat|sodium|salt|sugar)(?: added)?',
+  '(?:fat|sugar|cage) free',
+  '(?:good|high|best|top) quality',
+  '(?:small|medium|large|bite) sized?',
+  '(?:at )?room temperature',
+  'free range|grass fed|wild caught|store bought|shop bought|ready made|ready rolled|ready to eat|bone in|skin on',
+  'ice cold|part skim|stone ground|day old|cold pressed|full cream|(?:country|rustic|italian) style',
+  'trader joe|great value|land o lake|bob red mill|king arthur|de cecco|del monte|green giant|bird eye|oscar mayer',
+];
+const DESCRIPTOR_PHRASE = new RegExp(`\\b(?:${DESCRIPTOR_PHRASES.join('|')})\\b`, 'g');
+const PHRASE_OR_NUMBER = /_|^\d+$/;
+
+const DESCRIPTOR_WORDS = new Set(
+  [PREPARATIONS, ADVERBS, QUALITIES, FORMS, COLORS, ORIGINS, PARTS, BRANDS].flatMap(tokenizeFoodText),
+);
+
+const isDescriptor = (word) => DESCRIPTOR_WORDS.has(word) || PHRASE_OR_NUMBER.test(word);
+
+/** Separates the words that identify a food (coreWords) from those that only describe it (descriptors). */
+export function separateDescriptors(name) {
+  const words = tokenizeFoodText(name)
+    .join(' ')
+    .replace(DESCRIPTOR_PHRASE, (phrase) => phrase.replace(/ /g, '_'))
+    .split(' ');
+  return { coreWords: words.filter((word) => !isDescriptor(word)), descriptors: words.filter(isDescriptor) };
+}
+
+/** Each rule names descriptors that turn the foods selected by `excludes` into a different product. */
+const EXCLUSION_RULES = [
+  { words: 'dried', excludes: (food) => food.risk !== 'stable' || food.category === 'canned' },
+  {
+    words: 'dry',
+    excludes: (food) => ['produce', 'canned', 'condiments'].includes(food.category) || food.id === 'milk',
+  },
+  { words: 'ground', excludes: (food) => ['produce', 'meat', 'grains', 'condiments'].includes(food.category) },
+  { words: 'canned tinned jarred', excludes: (food) => ['produce', 'meat', 'frozen'].includes(food.category) },
+  { words: 'fresh', excludes: (food) => /^(?:dried|canned) /.test(food.name) },
+  { words: 'smoked', excludes: (food) => food.attributes.includes('fish') },
+  { words: 'steak', excludes: (food) => food.category !== 'meat' },
+  { words: 'leaf', excludes: (food) => food.attributes.includes('fruit') },
+  { words: 'stick ball ring', excludes: (food) => ['meat', 'bakery', 'grains'].includes(food.category) },
+  { words: 'peel rind zest', excludes: (food) => !food.attributes.includes('citrus') },
+  { words: 'hot', excludes: (food) => /bell_pepper|chocolate/.test(food.id) },
+  { words: 'sweet wild black red brown', excludes: (food) => food.id === 'rice' },
+  { words: COLORS, excludes: (food) => ['black_pepper', 'chocolate', 'beans'].includes(food.id) },
+  {
+    words: 'hot sweet large medium small baby mini chopped diced sliced roasted thai',
+    excludes: (food) => food.id === 'black_pepper',
+  },
+].map(({ words, excludes }) => ({ words: new Set(words.split(' ')), excludes }));
+
+/** Returns true when descriptor makes food a different product: dried mango is not mango. */
+export function isExcludedByDescriptor(food, descriptor) {
+  return EXCLUSION_RULES.some(({ words, excludes }) => words.has(descriptor) && excludes(food));
+}

@@ -1,0 +1,100 @@
+import { once, union } from 'es-toolkit';
+import { ALLERGEN_FREE_TERMS, TERMS_BY_ALLERGENS } from './allergenTerms.js';
+import { listFoodNames } from './catalog.js';
+import { FOODS } from './data/index.js';
+import { tokenizeFoodText } from './normalizeFoodName.js';
+
+const CLAUSE_SEPARATOR = /[,;:.!?()[\]/\n]/;
+const CONTEXT_WORD_COUNT = 3;
+const ANIMAL_ALLERGENS = ['milk', 'eggs', 'fish', 'crustaceans', 'molluscs'];
+/** The allergens that "<word>-free" removes from the food that follows it. */
+const ALLERGENS_BY_FREE_FROM_WORD = new Map([
+  ['gluten', ['gluten']],
+  ['dairy', ['milk']],
+  ['egg', ['eggs']],
+  ['nut', ['peanuts', 'tree_nuts']],
+  ['peanut', ['peanuts']],
+  ['soy', ['soy']],
+]);
+
+function addTerm(trie, name, { food = null, allergens }) {
+  const words = tokenizeFoodText(name);
+  let node = trie;
+  for (const word of words) {
+    node.children ??= new Map();
+    if (!node.children.has(word)) node.children.set(word, {});
+    node = node.children.get(word);
+  }
+  node.term = { words, food: node.term?.food ?? food, allergens: union(node.term?.allergens ?? [], allergens) };
+}
+
+const getTermTrie = once(() => {
+  const trie = {};
+  for (const food of FOODS) {
+    listFoodNames(food).forEach((name) => addTerm(trie, name, { food, allergens: food.allergens }));
+  }
+  for (const [allergenIds, terms] of Object.entries(TERMS_BY_ALLERGENS)) {
+    terms.split(',').forEach((name) => addTerm(trie, name, { allergens: allergenIds.split(' ') }));
+  }
+  ALLERGEN_FREE_TERMS.split(',').forEach((name) => addTerm(trie, name, { allergens: [] }));
+  return trie;
+});
+
+function findLongestTerm(words, startIndex) {
+  let term = null;
+  let node = getTermTrie();
+  for (let index = startIndex; node && index < words.length; index += 1) {
+    node = node.children?.get(words[index]);
+    term = node?.term ?? term;
+  }
+  return term;
+}
+
+function listNegatedAllergens(precedingWords) {
+  if (precedingWords.at(-1) === 'vegan') return ANIMAL_ALLERGENS;
+  return (precedingWords.at(-1) === 'free' && ALLERGENS_BY_FREE_FROM_WORD.get(precedingWords.at(-2))) || [];
+}
+
+/** Returns the term that shares its noun with the next one: "whole milk" in "whole or soy milk". */
+function findEllipticalTerm(term, precedingWords) {
+  if (precedingWords.at(-1) !== 'or' || term.words.length === 1) return null;
+
+  const words = [precedingWords.at(-2), term.words.at(-1)];
+  return findLongestTerm(words, 0) ?? findLongestTerm(words, 1);
+}
+
+function createMention({ words, food, allergens }, precedingWords) {
+  const negatedAllergens = listNegatedAllergens(precedingWords);
+  return {
+    phrase: words.join(' '),
+    precedingWords,
+    food: precedingWords.at(-1) === 'vegan' ? null : food,
+    allergens: allergens.filter((allergen) => !negatedAllergens.includes(allergen)),
+  };
+}
+
+function findClauseMentions(words) {
+  const mentions = [];
+  let endIndex = 0;
+  for (let index = 0; index < words.length; index += 1) {
+    const term = findLongestTerm(words, index);
+    if (!term || index + term.words.length <= endIndex) continue;
+
+    endIndex = index + term.words.length;
+    if (words[endIndex] === 'free' && words[endIndex + 1] !== 'range') continue;
+
+    const precedingWords = words.slice(Math.max(0, index - CONTEXT_WORD_COUNT), index);
+    const ellipticalTerm = findEllipticalTerm(term, precedingWords);
+    mentions.push(createMention(term, precedingWords));
+    if (ellipticalTerm) mentions.push(createMention(ellipticalTerm, precedingWords));
+  }
+  return mentions;
+}
+
+/**
+ * Returns every food name and allergen term in text as { phrase, precedingWords, food, allergens }. A term inside a
+ * longer one is skipped ("butter" in "peanut butter"); overlapping terms both count ("almond milk chocolate").
+ */
+export function findFoodMentions(text) {
+  return text.split(CLAUSE_SEPARATOR).flatMap((clause) => findClauseMentions(tokenizeFoodText(clause)));
+}

@@ -1,0 +1,38 @@
+import { findAvoidedFoods } from './avoidedFoods.js';
+import { violatesDiet } from './exclusionDiets.js';
+import { findFoodMentions } from './findFoodMentions.js';
+import { getFoodContents } from './getFoodContents.js';
+import { memoizeBounded } from './memoizeBounded.js';
+import { resolveFood } from './resolveFood.js';
+
+const findNameMentions = memoizeBounded(findFoodMentions);
+
+/** Returns the allergies, exclusion diets and avoided foods of profile that contents or texts conflict with. */
+export function findProfileConflicts({ foods, allergens, traits }, texts, profile) {
+  return {
+    allergens: allergens.filter((allergen) => profile.allergies?.includes(allergen)),
+    diets: (profile.diets ?? []).filter((dietId) => violatesDiet(traits, dietId)),
+    avoidedFoods: findAvoidedFoods(profile.avoidedFoods ?? [], { foods, texts }),
+  };
+}
+
+export function hasRestrictions(profile) {
+  return [profile?.allergies, profile?.diets, profile?.avoidedFoods].some((entries) => entries?.length > 0);
+}
+
+export function hasConflicts(conflicts) {
+  return Object.values(conflicts).some((entries) => entries.length > 0);
+}
+
+/** Checks a pantry item, list item or scanned product, including the `allergens` and `traces` of its label. */
+export function getFoodConflicts(record, profile) {
+  const food = resolveFood(record);
+  const name = record.name ?? '';
+  const nameMentions = name.toLowerCase() === food?.name.toLowerCase() ? [] : findNameMentions(name);
+  const label = { allergens: [...(record.allergens ?? []), ...(record.traces ?? [])] };
+  return findProfileConflicts(getFoodContents(food ? [food] : [], [...nameMentions, label]), [name], profile);
+}
+
+export function isFoodAllowed(record, profile) {
+  return !hasRestrictions(profile) || !hasConflicts(getFoodConflicts(record, profile));
+}

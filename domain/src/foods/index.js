@@ -1,0 +1,13 @@
+export { getFoodById, isAssumedOnHand, listSatisfiedFoodIds } from './catalog.js';
+export { listCommonFoods } from './commonFoods.js';
+export { AISLES, ALLERGENS, CATEGORIES, LOCATIONS } from './constants.js';
+export { FOODS } from './data/index.js';
+export { detectAllergens } from './detectAllergens.js';
+export { findFood } from './findFood.js';
+export { getFoodConflicts, isFoodAllowed } from './foodConflicts.js';
+export { CATEGORY_PICTURES, getFoodPicture } from './getFoodPicture.js';
+export { getShelfDays } from './getShelfDays.js';
+export { inflectFoodName } from './inflectFoodName.js';
+export { normalizeFoodName } from './normalizeFoodName.js';
+export { getFoodKey, resolveFood } from './resolveFood.js';
+export { suggestFoods } from './suggestFoods.js';
