@@ -12,6 +12,9 @@ import {
 const EXTENSION_DAYS_BY_RISK = { perishable: 3, stable: 30 };
 const UNKNOWN_FOOD_FREEZER_DAYS = 60;
 
+/** Thawing takes a night. */
+const MIN_THAWED_DAYS = 1;
+
 /**
  * Subtracts qty (in item.unit) from item, not below 0, and returns the one or two rows to save.
  * What remains of a partly used sealed pack becomes an opened batch.
@@ -47,12 +50,11 @@ export function moveBatch(item, location, today) {
   if (location === 'freezer') {
     return freezeBatch(item, today);
   }
+  if (item.location === 'freezer') {
+    return thawBatch(item, location, today);
+  }
   const storageRules = getStorageRules(item);
   const isOpened = Boolean(item.openedOn);
-  if (item.location === 'freezer') {
-    const thawedDays = estimateThawedDays(storageRules, { location, isOpened });
-    return limitExpiry({ ...item, location, thawedOn: today }, thawedDays, today);
-  }
   const previousDays = estimateShelfDays(storageRules, { location: item.location, isOpened });
   const shelfDays = estimateShelfDays(storageRules, { location, isOpened });
   if (shelfDays < previousDays) {
@@ -67,9 +69,10 @@ export function isWorthFreezing(item, date) {
   return freezesWell && item.location !== 'freezer' && !item.thawedOn && !isExpired(item, date);
 }
 
-/** Returns where item goes when it is thawed: bread to the cupboard, anything chilled to the fridge. */
+/** Returns where item goes when it is thawed: bread and dry goods to the cupboard, the rest to the fridge. */
 export function getThawLocation(item) {
-  return getStorageRules(item).location === 'cupboard' && !item.openedOn ? 'cupboard' : 'fridge';
+  const thawsUnchilled = item.category === 'bakery' || getItemRisk(item) === 'stable';
+  return thawsUnchilled && getStorageRules(item).location === 'cupboard' ? 'cupboard' : 'fridge';
 }
 
 /** Returns true if "Still good" applies: item has reached its date and is not a high-risk food. */
@@ -105,11 +108,19 @@ function splitOpenedBatch(item, sealedQty, { today, createId }) {
 }
 
 function freezeBatch(item, today) {
-  const frozenBatch = { ...item, location: 'freezer', thawedOn: null };
   const freezerDays = estimateShelfDays(getStorageRules(item), { location: 'freezer' }) ?? UNKNOWN_FOOD_FREEZER_DAYS;
   const daysLeft = getDaysLeft(item.expiresOn, today);
+  const frozenBatch = { ...item, location: 'freezer', thawedOn: null, daysLeftWhenFrozen: daysLeft };
   const isExtended = daysLeft !== null && daysLeft >= 0 && daysLeft < freezerDays;
   return isExtended ? estimateExpiry(frozenBatch, freezerDays, today) : frozenBatch;
+}
+
+/** Freezing pauses a shelf life but does not renew it, so thawed food keeps no longer than it would have before. */
+function thawBatch(item, location, today) {
+  const thawedDays = estimateThawedDays(getStorageRules(item), { location, isOpened: Boolean(item.openedOn) });
+  const pausedDays = Math.max(MIN_THAWED_DAYS, item.daysLeftWhenFrozen ?? Infinity);
+  const thawedBatch = { ...item, location, thawedOn: today, daysLeftWhenFrozen: null };
+  return limitExpiry(thawedBatch, Math.min(thawedDays ?? Infinity, pausedDays), today);
 }
 
 /** Keeps the remaining fraction of an estimated shelf life when it grows from previousDays to shelfDays. */

@@ -55,6 +55,7 @@ export function createPantryItem(draft, { now, createId, foodDefaults }) {
     isExpiryEstimated,
     openedOn: draft.openedOn ?? null,
     thawedOn: null,
+    daysLeftWhenFrozen: null,
     lowThreshold: draft.lowThreshold ?? null,
     lowStockNotifiedAt: null,
     labelAllergens: draft.labelAllergens ?? [],
@@ -68,7 +69,7 @@ export function getPurchaseInstant(purchasedOn, now) {
   return instant.toISOString();
 }
 
-/** Returns the whole number of units closest to one usual pack of food: 12 eggs, 1 carton, 454 g. */
+/** Returns the whole number of units closest to one usual pack of food: 6 eggs, 1 carton, 454 g. */
 function getPackQuantity(food, unit) {
   const amount = food && convertAmount(food.pack.size, food.pack.unit, unit, food);
   return Math.max(1, Math.round(amount ?? 1));

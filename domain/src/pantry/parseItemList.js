@@ -7,10 +7,10 @@ export const MAX_LIST_ROWS = 200;
 export const MAX_LIST_LENGTH = 20_000;
 
 /** A comma separates entries unless it is between digits ("1,5 l") or inside parentheses. */
-const ENTRY_SEPARATOR = /[\r\n;•·▪◦、，]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,80}\))|(?<=[a-z]{4})(?<!tbsp)\. /i;
-const LIST_MARKER = /^(?:[-–—*+>☐☑✓✔]|\d+[.)](?!\d)|\[[ x]?\]|and |\s)+/i;
+const ENTRY_SEPARATOR = /[\r\n;|•·▪◦、，]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,80}\))|(?<=[a-z]{4})(?<!tbsp)\. /i;
+const LIST_MARKER = /^(?:[-–—*+>☐☑✓✔]|\d+[.)](?!\d)|\[[ x]?\]|and |some |\s)+/i;
 const HEADING_OR_PUNCTUATION = /:$|^[\s.,!?_=#-]*$/;
-const CONJUNCTION = / (?:and|&|plus) /i;
+const CONJUNCTION = / (?:and|&|plus) |(?<!\d)\//i;
 const SPACE_BEFORE_AMOUNT = /(?<=[a-z]) (?=\d|(?:an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve) )/i;
 
 /**
@@ -52,8 +52,22 @@ function namesFoodExactly(entry) {
 
 function parseEntry(text, decimalSeparator) {
   const line = text.replace(/\d+[.,]\d+/g, (number) => parseAmount(number, { decimalSeparator }) ?? number);
-  const { amount, unit, name } = parseIngredientLine(line);
-  const draft = { name: upperFirst(name), ...(unit && { qty: amount ?? 1, unit }) };
+  const draft = toDraft(parseIngredientLine(line.replace('(', ' (')));
   const error = itemNameSchema.safeParse(draft.name).error ?? quantitySchema.safeParse(draft.qty ?? 1).error;
   return { text, draft, error: error?.issues[0].message ?? null };
+}
+
+function toDraft({ amount, unit, name }) {
+  if (!unit) {
+    return { name: upperFirst(name) };
+  }
+  const food = findFood(name);
+  // "2 milk" counts the usual packs, since milk has no pieces.
+  if (unit === 'item' && food && !food.pieceGrams) {
+    return { name: upperFirst(name), qty: amount ?? 1 };
+  }
+  // "2 cans tomatoes" must not get the date of fresh ones.
+  const cannedFood = unit === 'can' ? findFood(`canned ${name}`) : null;
+  const draftName = cannedFood && cannedFood !== food ? cannedFood.pluralName : name;
+  return { name: upperFirst(draftName), qty: amount ?? 1, unit };
 }

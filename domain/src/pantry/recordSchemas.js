@@ -22,6 +22,7 @@ export const PANTRY_RECORD_SCHEMAS = {
     isExpiryEstimated: z.boolean(),
     openedOn: z.iso.date().nullable(),
     thawedOn: z.iso.date().nullable(),
+    daysLeftWhenFrozen: z.int().nullish(),
     lowThreshold: z.number().nonnegative().nullable(),
     lowStockNotifiedAt: z.iso.datetime().nullable(),
     labelAllergens: z.array(z.enum(ALLERGENS)).max(ALLERGENS.length),

@@ -84,6 +84,12 @@ describe('moveBatch', () => {
     expect(chicken.expiresOn <= getDateIn(2)).toBe(true);
   });
 
+  test('does not renew a shelf life by freezing and thawing', () => {
+    const frozenButter = moveBatch(buildItem('butter', { daysLeft: 3 }), 'freezer', TODAY);
+
+    expect(moveBatch(frozenButter, 'fridge', getDateIn(30)).expiresOn).toBe(getDateIn(33));
+  });
+
   test('dates meat that is moved to the cupboard today', () => {
     expect(moveBatch(buildItem('chicken breast'), 'cupboard', TODAY).expiresOn).toBe(TODAY);
   });

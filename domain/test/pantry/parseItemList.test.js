@@ -66,3 +66,11 @@ test.each([
 ])('refuses %s', (_, text) => {
   expect(parseItemList(text)).toEqual({ rows: [], error: 'pantry.errors.listTooLong' });
 });
+
+test('leaves the unit to the defaults when a count is not of pieces', () => {
+  expect(parseDrafts('milk x2')).toEqual([{ name: 'Milk', qty: 2 }]);
+});
+
+test('reads cans of a fresh food as the canned food', () => {
+  expect(parseDrafts('2 tins tomatoes')).toEqual([{ name: 'Canned tomatoes', qty: 2, unit: 'can' }]);
+});

@@ -13,6 +13,7 @@ export const CREATE_PANTRY_TABLES = `
     isExpiryEstimated BOOLEAN NOT NULL DEFAULT 0,
     openedOn TEXT,
     thawedOn TEXT,
+    daysLeftWhenFrozen INTEGER,
     lowThreshold REAL,
     lowStockNotifiedAt TEXT,
     labelAllergens JSON_TEXT NOT NULL DEFAULT '[]',
