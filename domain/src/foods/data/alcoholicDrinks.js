@@ -194,7 +194,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'sherry', name: 'sherry', pluralName: 'sherry', picture: '🍷',
-    aliases: ['dry sherry', 'cooking sherry', 'fino sherry', 'amontillado'],
+    aliases: ['dry sherry', 'cooking sherry', 'fino sherry', 'amontillado', 'cream sherry'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 30, fridge: 730, openedFridge: 60 },
     pack: { name: 'bottle', size: 750, unit: 'ml', price: 9 }, density: 1,

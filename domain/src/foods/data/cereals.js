@@ -13,7 +13,7 @@ export const CEREALS = [
   },
   {
     id: 'breakfast_cereal', name: 'breakfast cereal', pluralName: 'breakfast cereal', picture: '🥣',
-    aliases: ['cereal', 'Cheerios', 'Special K', 'Froot Loops'],
+    aliases: ['cereal', 'Cheerios', 'Special K', 'Froot Loops', 'Lucky Charms', 'Chex'],
     category: 'grains', aisle: 'breakfast', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, openedCupboard: 75 },
     pack: { name: 'box', size: 340, unit: 'g', price: 4 }, density: 0.12,

@@ -26,7 +26,10 @@ export const CHEESES = [
   },
   {
     id: 'cheddar', name: 'cheddar', pluralName: 'cheddar', parentId: 'cheese', picture: '🧀',
-    aliases: ['cheddar cheese', 'mature cheddar', 'sharp cheddar', 'white cheddar'],
+    aliases: [
+      'cheddar cheese', 'mature cheddar', 'sharp cheddar', 'white cheddar', 'Red Leicester', 'Double Gloucester',
+      'Cheshire cheese',
+    ],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 180, openedFridge: 24, freezer: 180, thawed: 14 },
     pack: { name: 'block', size: 227, unit: 'g', price: 3.2 }, density: 0.48, unitGrams: { slice: 21, handful: 30 },
@@ -49,7 +52,7 @@ export const CHEESES = [
   },
   {
     id: 'colby', name: 'Colby', pluralName: 'Colby', parentId: 'cheese', picture: '🧀',
-    aliases: ['Colby cheese', 'Colby Jack', 'Red Leicester', 'Double Gloucester'],
+    aliases: ['Colby cheese', 'Colby Jack'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 180, openedFridge: 24, freezer: 180, thawed: 14 },
     pack: { name: 'block', size: 227, unit: 'g', price: 3 }, density: 0.48, unitGrams: { slice: 21, handful: 30 },
@@ -165,7 +168,7 @@ export const CHEESES = [
       estimated: ['shelfDays.fridge', 'shelfDays.openedFridge', 'shelfDays.thawed', 'unitGrams', 'pack'] },
   },
   {
-    id: 'parmesan', name: 'Parmesan', pluralName: 'Parmesan', picture: '🧀',
+    id: 'parmesan', name: 'Parmesan', pluralName: 'Parmesan', parentId: 'cheese', picture: '🧀',
     aliases: ['Parmesan cheese', 'Parmigiano-Reggiano', 'Parmigiano', 'parm', 'Grana Padano'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 180, openedFridge: 28, freezer: 180, thawed: 14 },

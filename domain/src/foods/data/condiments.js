@@ -95,8 +95,8 @@ export const CONDIMENTS = [
   {
     id: 'hot_sauce', name: 'hot sauce', pluralName: 'hot sauce', picture: '🌶️',
     aliases: [
-      'Tabasco', 'Tabasco sauce', 'hot pepper sauce', 'pepper sauce', 'buffalo sauce', 'chilli sauce', 'Cholula',
-      "Frank's RedHot", 'peri peri sauce',
+      'Tabasco', 'Tabasco sauce', 'hot pepper sauce', 'pepper sauce', 'buffalo sauce', 'Cholula', "Frank's RedHot",
+      'peri peri sauce', 'red pepper sauce',
     ],
     category: 'condiments', aisle: 'sauces', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 180, fridge: 365, openedFridge: 365 },
@@ -234,7 +234,10 @@ export const CONDIMENTS = [
   {
     id: 'whole_grain_mustard', name: 'whole-grain mustard', pluralName: 'whole-grain mustard', parentId: 'mustard',
     picture: '🫙',
-    aliases: ['wholegrain mustard', 'grainy mustard', 'stone-ground mustard', 'coarse-grain mustard', 'Creole mustard'],
+    aliases: [
+      'wholegrain mustard', 'grainy mustard', 'stone-ground mustard', 'coarse-grain mustard', 'Creole mustard',
+      'grain mustard',
+    ],
     category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, fridge: 365, openedFridge: 365 },
     pack: { name: 'jar', size: 227, unit: 'g', price: 3.5 }, density: 1.05,

@@ -71,7 +71,7 @@ export const DELI_MEATS = [
   },
   {
     id: 'ham', name: 'ham', pluralName: 'ham', picture: '🍖',
-    aliases: ['deli ham', 'cooked ham', 'smoked ham', 'honey ham', 'Black Forest ham', 'ham steak'],
+    aliases: ['deli ham', 'cooked ham', 'smoked ham', 'honey ham', 'Black Forest ham', 'ham steak', 'country ham'],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 7, openedFridge: 4, freezer: 45, thawed: 3 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 4 }, density: 0.6, unitGrams: { slice: 28 },

@@ -13,7 +13,7 @@ export const DIPS = [
   },
   {
     id: 'cheese_dip', name: 'cheese dip', pluralName: 'cheese dip', picture: '🧀',
-    aliases: ['queso dip', 'queso', 'nacho cheese', 'cheese sauce'],
+    aliases: ['queso dip', 'queso', 'nacho cheese', 'cheese sauce', 'Cheez Whiz'],
     category: 'condiments', aisle: 'snacks', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 14, freezer: 90 },
     pack: { name: 'jar', size: 425, unit: 'g', price: 3.8 }, density: 1.07,
@@ -78,6 +78,18 @@ export const DIPS = [
       sodium: 711, cholesterol: 0, potassium: 275, iron: 0.4, calcium: 30 },
     sources: { usdaId: '06164', foodKeeperId: 572,
       estimated: ['nutrition', 'shelfDays.openedFridge', 'density', 'pack'] },
+  },
+  {
+    id: 'red_pesto', name: 'red pesto', pluralName: 'red pesto', picture: '🍅',
+    aliases: ['sun-dried tomato pesto', 'sundried tomato pesto'],
+    category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable', freezesWell: true,
+    shelfDays: { cupboard: 365, fridge: 365, openedFridge: 5, freezer: 90 },
+    pack: { name: 'jar', size: 190, unit: 'g', price: 3.5 }, density: 1.07,
+    allergens: ['tree_nuts', 'milk', 'sulphites'],
+    attributes: ['dairy', 'animal_rennet', 'nut', 'nightshade', 'allium'],
+    nutrition: { kcal: 418, protein: 9.8, carbs: 10.1, fat: 37.6, fiber: 1.8, sugar: 6.3, saturatedFat: 7.1,
+      sodium: 603, cholesterol: 0, potassium: 560, iron: 0.6, calcium: 306 },
+    sources: { usdaId: '06626', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
   },
   {
     id: 'salsa', name: 'salsa', pluralName: 'salsa', picture: '🍅',

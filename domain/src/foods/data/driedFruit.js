@@ -123,7 +123,10 @@ export const DRIED_FRUIT = [
   },
   {
     id: 'dried_fruit', name: 'dried fruit', pluralName: 'dried fruit',
-    aliases: ['mixed dried fruit', 'mixed peel', 'candied peel', 'candied fruit', 'candied orange peel'],
+    aliases: [
+      'mixed dried fruit', 'mixed peel', 'candied peel', 'candied fruit', 'candied orange peel', 'candied citron',
+      'candied pineapple',
+    ],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 365, openedFridge: 180 },
     pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.63, unitGrams: { handful: 35 },

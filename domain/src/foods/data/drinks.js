@@ -286,6 +286,7 @@ export const DRINKS = [
     id: 'soda', name: 'soda', pluralName: 'soda', picture: '🥤',
     aliases: [
       'soft drink', 'pop', 'fizzy drink', 'Sprite', '7UP', 'lemon-lime soda', 'Fanta', 'orange soda', 'root beer',
+      'Mountain Dew',
     ],
     category: 'drinks', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 270, openedFridge: 3 },

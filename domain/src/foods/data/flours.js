@@ -90,7 +90,7 @@ export const FLOURS = [
   },
   {
     id: 'cornstarch', name: 'cornstarch', pluralName: 'cornstarch', picture: '🌽',
-    aliases: ['cornflour', 'corn starch'],
+    aliases: ['cornflour', 'corn starch', 'corn flour'],
     category: 'baking', aisle: 'baking', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 630, openedCupboard: 540 },
     pack: { name: 'box', size: 454, unit: 'g', price: 2 }, density: 0.54,

@@ -142,7 +142,7 @@ export const FRESH_HERBS = [
   },
   {
     id: 'parsley', name: 'parsley', pluralName: 'parsley', picture: '🌿',
-    aliases: ['flat-leaf parsley', 'Italian parsley', 'curly parsley', 'parsley leaves'],
+    aliases: ['flat-leaf parsley', 'Italian parsley', 'curly parsley', 'parsley leaves', 'flatleaf parsley'],
     category: 'produce', aisle: 'produce', unit: 'bunch', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 2, fridge: 7, freezer: 45 },
     pack: { name: 'bunch', size: 60, unit: 'g', price: 1.2 }, density: 0.2,

@@ -73,7 +73,7 @@ export const FROZEN_PRODUCE = [
   },
   {
     id: 'frozen_corn', name: 'frozen corn', pluralName: 'frozen corn', picture: '🌽',
-    aliases: ['corn', 'sweetcorn', 'sweet corn', 'corn kernels'],
+    aliases: ['corn', 'sweetcorn', 'sweet corn', 'corn kernels', 'kernel corn'],
     category: 'frozen', aisle: 'frozen', unit: 'bag', location: 'freezer', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 300, thawed: 3 },
     pack: { name: 'bag', size: 340, unit: 'g', price: 1.5 }, density: 0.57, unitGrams: { handful: 50, ear: 90 },

@@ -167,7 +167,7 @@ export const GRAINS = [
   },
   {
     id: 'pearl_barley', name: 'pearl barley', pluralName: 'pearl barley', picture: '🌾',
-    aliases: ['barley', 'pearled barley'],
+    aliases: ['barley', 'pearled barley', 'pot barley'],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, freezer: 360 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 1.8 }, density: 0.85,

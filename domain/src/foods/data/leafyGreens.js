@@ -176,7 +176,7 @@ export const LEAFY_GREENS = [
   },
   {
     id: 'microgreens', name: 'microgreens', pluralName: 'microgreens', picture: '🌱',
-    aliases: ['pea shoots', 'micro herbs'],
+    aliases: ['pea shoots', 'micro herbs', 'pea tendrils'],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 4, openedFridge: 2 },
     pack: { name: 'pack', size: 57, unit: 'g', price: 4 }, density: 0.21, unitGrams: { handful: 30 },

@@ -17,7 +17,7 @@ export const MUSHROOMS = [
     id: 'dried_mushroom', name: 'dried mushroom', pluralName: 'dried mushrooms',
     aliases: [
       'dried porcini', 'porcini', 'porcini mushroom', 'dried shiitake', 'dried shiitake mushroom',
-      'dried porcini mushroom',
+      'dried porcini mushroom', 'dried cèpe', 'dried cep',
     ],
     category: 'other', aisle: 'world_foods', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 90 },
@@ -81,6 +81,17 @@ export const MUSHROOMS = [
     nutrition: { kcal: 34, protein: 2.2, carbs: 6.8, fat: 0.5, fiber: 2.5, sugar: 2.4, saturatedFat: 0,
       sodium: 9, cholesterol: 0, potassium: 304, iron: 0.4, calcium: 2 },
     sources: { usdaId: '11238', foodKeeperId: 292, estimated: ['density', 'unitGrams', 'pack'] },
+  },
+  {
+    id: 'truffle', name: 'truffle', pluralName: 'truffles',
+    aliases: ['black truffle', 'white truffle'],
+    category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable',
+    shelfDays: { fridge: 5, freezer: 330 },
+    pack: { name: 'item', size: 1, unit: 'item', price: 40 }, density: 0.3, pieceGrams: 25,
+    allergens: [], attributes: ['mushroom', 'vegetable'],
+    nutrition: { kcal: 31, protein: 3.1, carbs: 5.1, fat: 0.6, fiber: 2.8, sugar: 0.6, saturatedFat: 0.1,
+      sodium: 21, cholesterol: 0, potassium: 411, iron: 12.2, calcium: 43 },
+    sources: { usdaId: '11240', foodKeeperId: 292, estimated: ['nutrition', 'density', 'pieceGrams', 'pack'] },
   },
   {
     id: 'wild_mushroom', name: 'wild mushroom', pluralName: 'wild mushrooms', parentId: 'mushroom',

@@ -171,7 +171,7 @@ export const PICKLES = [
   },
   {
     id: 'sun_dried_tomato', name: 'sun-dried tomato', pluralName: 'sun-dried tomatoes', picture: '🍅',
-    aliases: ['sundried tomato', 'dried tomato', 'semi-dried tomato'],
+    aliases: ['sundried tomato', 'dried tomato', 'semi-dried tomato', 'sun-blushed tomato', 'sunblush tomato'],
     category: 'condiments', aisle: 'cans_oils', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 30 },
     pack: { name: 'jar', size: 200, unit: 'g', price: 4 }, density: 0.46, pieceGrams: 5,

@@ -73,7 +73,7 @@ export const PLANT_BASED = [
     id: 'plant_based_mince', name: 'plant-based mince', pluralName: 'plant-based mince',
     aliases: [
       'vegan mince', 'soy crumbles', 'meatless crumbles', 'Beyond Meat', 'Impossible Beef', 'veggie mince',
-      'plant-based ground beef',
+      'plant-based ground beef', 'burger crumbles', 'veggie crumbles',
     ],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 5, openedFridge: 3, freezer: 90, thawed: 3 },

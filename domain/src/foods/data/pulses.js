@@ -79,7 +79,10 @@ export const PULSES = [
   },
   {
     id: 'dried_beans', name: 'dried beans', pluralName: 'dried beans', picture: '🫘',
-    aliases: ['dry beans', 'dried white beans', 'dried navy beans', 'dried cannellini beans'],
+    aliases: [
+      'dry beans', 'dried white beans', 'dried navy beans', 'dried cannellini beans', 'dried lima beans',
+      'dried black-eyed peas', 'dried fava beans',
+    ],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 365 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 1.8 }, density: 0.88,
@@ -178,7 +181,7 @@ export const PULSES = [
   },
   {
     id: 'pinto_beans', name: 'pinto beans', pluralName: 'pinto beans', parentId: 'beans', picture: '🫘',
-    aliases: ['borlotti beans', 'cranberry beans'],
+    aliases: ['borlotti beans', 'cranberry beans', 'romano beans'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 730, openedFridge: 4 },
     pack: { name: 'can', size: 425, unit: 'g', price: 1.1 }, density: 1.05,

@@ -140,7 +140,7 @@ export const RED_MEAT = [
   },
   {
     id: 'lamb', name: 'lamb', pluralName: 'lamb', picture: '🥩',
-    aliases: ['lamb stew meat', 'diced lamb', 'mutton', 'lamb neck'],
+    aliases: ['lamb stew meat', 'diced lamb', 'mutton', 'lamb neck', 'lamb breast'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 10 }, density: 0.95,

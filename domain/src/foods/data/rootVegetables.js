@@ -171,6 +171,17 @@ export const ROOT_VEGETABLES = [
     sources: { usdaId: '11972', foodKeeperId: 505, estimated: ['pieceGrams', 'unitGrams', 'pack'] },
   },
   {
+    id: 'lotus_root', name: 'lotus root', pluralName: 'lotus root',
+    aliases: [],
+    category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
+    shelfDays: { fridge: 10 },
+    pack: { name: 'pack', size: 454, unit: 'g', price: 4.5 }, density: 0.5, pieceGrams: 115,
+    allergens: [], attributes: ['vegetable'],
+    nutrition: { kcal: 74, protein: 2.6, carbs: 17.2, fat: 0.1, fiber: 4.9, sugar: 0, saturatedFat: 0,
+      sodium: 40, cholesterol: 0, potassium: 556, iron: 1.2, calcium: 45 },
+    sources: { usdaId: '11254', estimated: ['shelfDays', 'density', 'pack'] },
+  },
+  {
     id: 'new_potato', name: 'new potato', pluralName: 'new potatoes', parentId: 'potato', picture: '🥔',
     aliases: ['baby potato', 'fingerling potato', 'fingerling', 'salad potato', 'creamer potato'],
     category: 'produce', aisle: 'produce', unit: 'bag', location: 'cupboard', risk: 'perishable',

@@ -188,6 +188,17 @@ export const SEASONINGS = [
     sources: { usdaId: '02038', foodKeeperId: 236, estimated: ['pack'] },
   },
   {
+    id: 'dried_savory', name: 'dried savory', pluralName: 'dried savory', picture: '🌿',
+    aliases: ['summer savory', 'savory'],
+    category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 548, openedCupboard: 548 },
+    pack: { name: 'jar', size: 20, unit: 'g', price: 4 }, density: 0.3,
+    allergens: [], attributes: ['herb'],
+    nutrition: { kcal: 272, protein: 6.7, carbs: 68.7, fat: 5.9, fiber: 45.7, sugar: 0, saturatedFat: 3.3,
+      sodium: 24, cholesterol: 0, potassium: 1051, iron: 37.9, calcium: 2132 },
+    sources: { usdaId: '02039', foodKeeperId: 236, estimated: ['pack'] },
+  },
+  {
     id: 'dried_tarragon', name: 'dried tarragon', pluralName: 'dried tarragon', picture: '🌿',
     aliases: [],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',

@@ -90,7 +90,10 @@ export const SPICES = [
   },
   {
     id: 'cayenne', name: 'cayenne', pluralName: 'cayenne', picture: '🌶️',
-    aliases: ['cayenne pepper', 'ground red pepper', 'red chili powder', 'Kashmiri chili powder', 'cayenne powder'],
+    aliases: [
+      'cayenne pepper', 'ground red pepper', 'red chili powder', 'Kashmiri chili powder', 'cayenne powder',
+      'ground red chile', 'ground chili',
+    ],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 2.5 }, density: 0.36,
@@ -167,7 +170,7 @@ export const SPICES = [
   },
   {
     id: 'fenugreek', name: 'fenugreek', pluralName: 'fenugreek',
-    aliases: ['fenugreek seeds', 'methi', 'kasuri methi'],
+    aliases: ['fenugreek seeds', 'methi', 'kasuri methi', 'kasoori methi'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 2.5 }, density: 0.75,
@@ -416,7 +419,7 @@ export const SPICES = [
   },
   {
     id: 'turmeric', name: 'turmeric', pluralName: 'turmeric',
-    aliases: ['haldi', 'turmeric powder'],
+    aliases: ['haldi', 'turmeric powder', 'tumeric'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 2.5 }, density: 0.55,

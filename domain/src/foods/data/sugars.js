@@ -2,7 +2,9 @@
 export const SUGARS = [
   {
     id: 'brown_sugar', name: 'brown sugar', pluralName: 'brown sugar',
-    aliases: ['light brown sugar', 'dark brown sugar', 'muscovado sugar', 'muscovado', 'soft brown sugar'],
+    aliases: [
+      'light brown sugar', 'dark brown sugar', 'muscovado sugar', 'muscovado', 'soft brown sugar', 'muscavado sugar',
+    ],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 630 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 1.6 }, density: 0.93,

@@ -15,7 +15,7 @@ export const SWEETS = [
   },
   {
     id: 'candy', name: 'candy', pluralName: 'candy', picture: '🍬',
-    aliases: ['sweets', 'hard candy', 'lollipop', 'mints', 'candy cane', 'boiled sweets'],
+    aliases: ['sweets', 'hard candy', 'lollipop', 'candy cane', 'boiled sweets', 'breath mints'],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, openedCupboard: 90 },
     pack: { name: 'bag', size: 200, unit: 'g', price: 2.8 }, density: 0.8, pieceGrams: 6,
@@ -72,7 +72,7 @@ export const SWEETS = [
   },
   {
     id: 'chocolate_candy', name: 'chocolate candy', pluralName: 'chocolate candy', picture: '🍫',
-    aliases: ["M&M's", 'chocolates', 'chocolate truffles', 'Maltesers'],
+    aliases: ["M&M's", 'chocolate truffles', 'Maltesers', "Hershey's Kisses", 'chocolate kisses'],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, openedCupboard: 180, fridge: 270 },
     pack: { name: 'bag', size: 283, unit: 'g', price: 5 }, density: 0.72, pieceGrams: 10,
@@ -178,6 +178,17 @@ export const SWEETS = [
     nutrition: { kcal: 396, protein: 0, carbs: 98.9, fat: 0, fiber: 0.1, sugar: 59, saturatedFat: 0,
       sodium: 44, cholesterol: 0, potassium: 5, iron: 0.4, calcium: 3 },
     sources: { usdaId: '19106', estimated: ['nutrition', 'shelfDays', 'density', 'pieceGrams', 'pack'] },
+  },
+  {
+    id: 'meringue', name: 'meringue', pluralName: 'meringues',
+    aliases: ['meringue nest'],
+    category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 120, openedCupboard: 14 },
+    pack: { name: 'box', size: 100, unit: 'g', price: 4 }, density: 0.21, pieceGrams: 13,
+    allergens: ['eggs'], attributes: ['egg', 'added_sugar'],
+    nutrition: { kcal: 318, protein: 1.8, carbs: 81.3, fat: 0.2, fiber: 0.1, sugar: 57.6, saturatedFat: 0.1,
+      sodium: 80, cholesterol: 0, potassium: 5, iron: 0.2, calcium: 3 },
+    sources: { usdaId: '19116', estimated: ['nutrition', 'shelfDays', 'density', 'pieceGrams', 'pack'] },
   },
   {
     id: 'milk_chocolate', name: 'milk chocolate', pluralName: 'milk chocolate', parentId: 'chocolate', picture: '🍫',

@@ -98,6 +98,7 @@ export const VEGETABLES = [
     id: 'broccolini', name: 'broccolini', pluralName: 'broccolini', parentId: 'broccoli', picture: '🥦',
     aliases: [
       'Tenderstem', 'Tenderstem broccoli', 'sprouting broccoli', 'baby broccoli', 'Chinese broccoli', 'gai lan',
+      'kai lan',
     ],
     category: 'produce', aisle: 'produce', unit: 'bunch', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 4, freezer: 330 },
