@@ -1,0 +1,51 @@
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { getFoodById } from '../../foods/catalog.js';
+import { LIKED_WEIGHT } from '../preferences.js';
+import { ASSUMED, WEIGHTS } from './weights.js';
+
+/** Returns a candidate for each recipe: the figures of one serving that the cost functions read. */
+export function createCandidates(recipes, { ledgers, history, replacedRecipeIds, seed }) {
+  const getNoise = seed === null ? () => 0 : createRandom(seed);
+  return recipes.map((recipe) => {
+    const { portions, price, produceGrams } = measureServing(recipe, ledgers);
+    const replacementCost = replacedRecipeIds.has(recipe.id) ? WEIGHTS.replacedRecipe : 0;
+    return {
+      recipe,
+      portions,
+      price,
+      produceGrams,
+      meals: recipe.meals?.length > 0 ? recipe.meals : ASSUMED.meals,
+      preferenceCost: getHistoryCost(recipe, history) + replacementCost + WEIGHTS.noise * getNoise(),
+      isRecent: history.getRecency(recipe) > 0,
+    };
+  });
+}
+
+/** Returns a function that yields a deterministic sequence of numbers from 0 to 1 for an integer seed. */
+export function createRandom(seed) {
+  const generator = xoroshiro128plus(seed);
+  // The first outputs for consecutive seeds are correlated until the generator jumps ahead.
+  generator.jump();
+  return () => uniformFloat64(generator);
+}
+
+function measureServing(recipe, ledgers) {
+  const serving = { portions: [], price: 0, produceGrams: 0 };
+  for (const { foodKey, foodId, grams: recipeGrams, optional } of recipe.ingredients) {
+    const ledger = ledgers.get(foodKey);
+    if (ledger && !optional) {
+      const grams = (recipeGrams ?? ASSUMED.ingredientGrams) / recipe.servings;
+      serving.portions.push({ ledger, grams });
+      serving.price += grams * ledger.pricePerGram;
+      serving.produceGrams += getFoodById(foodId)?.category === 'produce' ? grams : 0;
+    }
+  }
+  return serving;
+}
+
+function getHistoryCost(recipe, history) {
+  const weight = history.getWeight(recipe);
+  const familiarityCost = weight === LIKED_WEIGHT ? 0 : WEIGHTS.earlierUse * history.getUseCount(recipe);
+  return WEIGHTS.recentRepeat * history.getRecency(recipe) + familiarityCost - WEIGHTS.appeal * weight;
+}

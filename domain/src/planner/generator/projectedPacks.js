@@ -1,0 +1,69 @@
+import { clamp } from 'es-toolkit';
+import { DAYS_PER_WEEK, getDaysBetween } from '../../dates/calendarDate.js';
+import { resolveFood } from '../../foods/resolveFood.js';
+import { canOpenBatch, openBatch } from '../../pantry/batchTransitions.js';
+import { getLastUsableDate } from '../../pantry/expiry.js';
+import { getPack, PACK_SIZE_TOLERANCE } from '../../shopping/packs.js';
+import { createPurchasedBatch, shouldFreezePurchase } from '../../shopping/purchaseStorage.js';
+import { convertToGrams } from '../../units/convertAmount.js';
+import { estimateWasteRisk } from './foodCost.js';
+import { ASSUMED } from './weights.js';
+
+/*
+ * A projected pack is a batch reduced to the numbers that calculateFoodCost reads. Its days count from weekStart,
+ * except openedExpiryDays and openedLastDays, which count from opening. lastDay is the last usable day.
+ */
+
+/** Returns the projected packs of a pantry batch. More packs than days are grouped, which bounds the projection. */
+export function createStockPacks(batch, { weekStart, reuseRate }) {
+  const batchGrams = convertToGrams(batch.qty, batch.unit, resolveFood(batch)) ?? ASSUMED.packGrams;
+  const openedBatch = openUndatedPack(batch, weekStart);
+  const packCount = openedBatch.qty < batch.qty ? clamp(Math.ceil(batch.qty), DAYS_PER_WEEK) : 1;
+  const pack = createPack({ batch, openedBatch, grams: batchGrams / packCount }, { weekStart, reuseRate });
+  return Array(packCount).fill(pack);
+}
+
+/** Returns the projected pack of ingredient when it is bought on shoppingDate, and frozen if the list says so. */
+export function createPurchasePack(ingredient, reuseRate, context) {
+  const { weekStart, shoppingDate, packSizes } = context;
+  const food = resolveFood(ingredient);
+  const retailPack = getPack(food ?? { id: ingredient.foodKey }, packSizes);
+  const grams = convertToGrams(retailPack?.size, retailPack?.unit, food) ?? ASSUMED.packGrams;
+  const freshBatch = createPurchasedBatch(ingredient, context);
+  const shouldFreeze = shouldFreezePurchase(freshBatch, context);
+  const batch = shouldFreeze ? { ...freshBatch, location: 'freezer', expiresOn: null } : freshBatch;
+
+  return {
+    ...createPack({ batch, openedBatch: openUndatedPack(batch, weekStart), grams }, { weekStart, reuseRate }),
+    price: retailPack?.price ?? ASSUMED.packPrice,
+    firstDay: toDay(shoppingDate, weekStart),
+    lastUnfrozenDay: shouldFreeze ? toDay(freshBatch.expiresOn, weekStart) : Infinity,
+  };
+}
+
+function createPack({ batch, openedBatch, grams }, { weekStart, reuseRate }) {
+  const isFrozen = batch.location === 'freezer';
+  const lastDay = toDay(getLastUsableDate(batch), weekStart);
+  return {
+    grams: grams * (1 + PACK_SIZE_TOLERANCE),
+    price: 0,
+    isFrozen,
+    firstDay: 0,
+    lastUnfrozenDay: Infinity,
+    expiryDay: toDay(batch.expiresOn, weekStart),
+    lastDay,
+    openedExpiryDays: toDay(openedBatch.expiresOn, weekStart),
+    openedLastDays: toDay(getLastUsableDate(openedBatch), weekStart),
+    wasteRisk: estimateWasteRisk({ isFrozen }, lastDay, reuseRate),
+  };
+}
+
+/** Returns one pack of batch as if opened on date, with only the expiry that opening gives it. */
+function openUndatedPack(batch, date) {
+  const undatedBatch = { ...batch, expiresOn: null };
+  return canOpenBatch(batch) ? openBatch(undatedBatch, { today: date, createId: () => batch.id }).at(-1) : undatedBatch;
+}
+
+function toDay(date, weekStart) {
+  return date ? getDaysBetween(weekStart, date) : Infinity;
+}

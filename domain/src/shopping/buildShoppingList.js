@@ -1,0 +1,79 @@
+import { uniq } from 'es-toolkit';
+import { resolveFood } from '../foods/resolveFood.js';
+import { fromCents, sumPrices, toCents } from '../money/cents.js';
+import { allocatePlan } from '../planner/allocateStock.js';
+import { groupToMap } from '../planner/groupToMap.js';
+import { createPlanContext } from '../planner/planContext.js';
+import { convertAmount } from '../units/convertAmount.js';
+import { mergeAmounts } from './mergeAmounts.js';
+import { calculatePackCount, getPack, PACK_SIZE_TOLERANCE } from './packs.js';
+import { listSlotIds, planPurchaseStorage } from './purchaseStorage.js';
+
+/** Returns one list item for each food that the pending slots of input.plan need and the pantry lacks. */
+export function buildShoppingList(input) {
+  const context = createPlanContext(input);
+  return buildListItems(allocatePlan(context), context);
+}
+
+export function buildListItems(allocations, context) {
+  const shortages = allocations.filter((allocation) => allocation.isMissing);
+  const shortagesByFoodKey = groupToMap(shortages, ({ ingredient }) => ingredient.foodKey);
+  return [...shortagesByFoodKey.values()].map((foodShortages) => buildListItem(foodShortages, context));
+}
+
+/** Returns the total of the items that have a price. */
+export function sumEstimatedPrices(listItems) {
+  return sumPrices(listItems.map((item) => item.estPrice ?? 0));
+}
+
+function buildListItem(shortages, context) {
+  const { ingredient } = shortages[0];
+  const food = resolveFood(ingredient);
+  const pack = getPack(food ?? { id: ingredient.foodKey }, context.packSizes);
+  const quantities = shortages.map(({ missingAmount, unit }) => ({ amount: missingAmount, unit }));
+  const [total, ...extraAmounts] = mergeAmounts(quantities, { food, preferredUnit: pack?.unit });
+  const need = { qty: total?.amount ?? null, unit: total?.unit ?? null };
+
+  return {
+    foodKey: ingredient.foodKey,
+    foodId: food?.id ?? null,
+    name: food?.name ?? ingredient.name,
+    aisle: food?.aisle ?? 'other',
+    ...need,
+    extraAmounts,
+    pack,
+    packs: null,
+    estPrice: null,
+    freeze: null,
+    unavailableSlotIds: [],
+    checked: false,
+    sourceRecipeIds: uniq(shortages.map(({ slot }) => slot.recipeId)),
+    slotIds: listSlotIds(shortages),
+    ...(pack && planPurchase({ need, pack, food, shortages }, context)),
+  };
+}
+
+function planPurchase({ need, pack, food, shortages }, context) {
+  const { packs, qty } = roundUpToPacks(need, pack, shortages);
+  const uses = shortages.map(({ slot, missingAmount, unit }) => {
+    const amount = convertAmount(missingAmount, unit, pack.unit, food);
+    return { slot, amount: amount === null ? null : amount / pack.size };
+  });
+  return {
+    qty,
+    packs,
+    estPrice: pack.price === null ? null : fromCents(packs * toCents(pack.price)),
+    ...planPurchaseStorage({ ingredient: shortages[0].ingredient, packs, uses }, context),
+  };
+}
+
+/** A need that cannot be expressed in the unit of the pack takes one pack. */
+function roundUpToPacks({ qty, unit }, pack, shortages) {
+  if (unit !== pack.unit) {
+    return { packs: 1, qty };
+  }
+  const isConverted = shortages.some((shortage) => shortage.unit !== pack.unit);
+  const packSize = isConverted ? pack.size * (1 + PACK_SIZE_TOLERANCE) : pack.size;
+  const packs = calculatePackCount({ requiredAmount: qty, packSize });
+  return { packs, qty: Math.min(qty, packs * pack.size) };
+}
