@@ -37,12 +37,11 @@ export function createQuantityFormat({ t, measurementSystem }) {
   /** Returns { quantity, name }. A counted food agrees with its amount, and a measured food is plural. */
   function formatFoodQuantityParts(record) {
     const { amount, unit, name } = record;
-    const isCounted = unit === 'item';
-    if (!Number.isFinite(amount)) return { quantity: unit && !isCounted ? formatUnit(unit) : '', name };
+    if (!Number.isFinite(amount)) return { quantity: unit && unit !== 'item' ? formatUnit(unit) : '', name };
 
     return {
       quantity: formatQuantity(amount, unit, resolveFood(record)),
-      name: unit ? inflectFoodName(record, { isPlural: !isCounted || isPluralAmount(amount) }) : name,
+      name: unit ? inflectFoodName(record, { isPluralCount: isPluralAmount(amount) }) : name,
     };
   }
 

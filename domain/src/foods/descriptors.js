@@ -5,34 +5,44 @@ const PREPARATIONS = `beaten blanched boiled boiling boned broken bruised chille
   grilled halved heated hulled husked julienned lukewarm mashed melted milled minced packed peeled picked pitted
   prepared quartered rinsed roasted scrubbed seeded separated shaved shelled shredded shucked sifted skinned sliced
   slivered smashed snipped soaked softened split squeezed steamed stemmed stoned strained tepid thawed toasted torn
-  trimmed uncooked unpeeled unsifted warm warmed washed whisked brewed leftover`;
+  trimmed uncooked unpeeled unsifted warm warmed washed whisked brewed leftover baked unbaked broiled griddled sauteed
+  scalded wilted butterflied refrigerated reserved dissolved pounded pressed scraped deboned filleted gutted scaled
+  slit flavored flavoured infused cultured`;
 const ADVERBS = `coarsely finely firmly freshly lightly loosely roughly slightly thickly thinly tightly very well
+  fully partially rapidly barely just mostly plus
   preferably about additional extra more some few little a an the of your any other each optional pre`;
 const QUALITIES = `aged assorted baby best big boneless chunky classic coarse creamy crisp crispy crunchy crusty dark
   favorite favourite fine firm flaky fresh good hard homemade jumbo kosher large lean light lite long lowfat mature
   medium mild mini miniature mixed natural new nonfat organic original plain premium pure quality raw real refined
   regular ripe overripe runny rustic salted seedless sharp skinless small smooth soft stale strong thick thin tiny
   unbleached unflavored unrefined unsalted unsmoked unsweetened unwaxed virgin whole wild young tart tender fruity
-  pasteurized imported instant bottled`;
-const FORMS = 'canned tinned jarred dried dry frozen ground smoked hot sweet';
-const COLORS = 'black brown golden green pink purple red white yellow';
+  pasteurized imported instant bottled lg md sm med solid spicy flavorful ordinary standard normal basic
+  commercial country oval wide narrow brand fancy gourmet select nice unflavoured unseasoned unroasted uncured bleached
+  unripe neutral iodized iodised smoky pureed`;
+const FORMS =
+  'canned tinned jarred dried dry dehydrated frozen ground powder powdered smoked hot sweet bittersweet semisweet';
+const COLORS = 'black brown golden green orange pink purple red white yellow';
 const ORIGINS = 'asian atlantic chinese english french greek indian italian japanese korean mexican spanish thai';
 const PARTS = `ball block bulb bunch chunk clove cube dash dollop drizzle drop fillet floret glug half handful head
   knob leaf loaf peel piece pinch rasher rind ring scoop segment sheet shot slice spear splash sprig square stalk
-  steak stem stick strip wedge zest yolk shaving`;
+  steak stem stick strip wedge zest yolk shaving recipe batch part portion serving quantity glass teacup dessertspoon
+  meat slab strand measure spoon spoonful blade link cutlet inch cm tbsp tsp tablespoon teaspoon`;
 const BRANDS = `aldi alpro anchor arla asda barilla bertolli birdseye cabot campbells chobani colmans daisy dannon danone
   dole fage goya heinz hellmanns hersheys horizon hunts jif kelloggs kerrygold kikkoman kirkland knorr kraft kroger
-  lidl lurpak mccormick morrisons morton mutti nestle oikos perdue pillsbury progresso quaker sainsburys sargento
+  lidl lurpak mccormick morrisons morton mutti nestle oikos perdue pillsbury planters progresso quaker sainsburys sargento
   skippy smuckers swanson tesco tillamook tropicana tyson waitrose warburtons yoplait`;
 
 const DESCRIPTOR_PHRASES = [
   '(?:low|lower|reduced|full|half|non|no|no added) (?:fat|sodium|salt|sugar)(?: added)?',
   '(?:fat|sugar|cage) free',
   '(?:good|high|best|top) quality',
-  '(?:small|medium|large|bite) sized?',
+  '(?:small|medium|large|bite|thumb) sized?',
+  '(?:fine|medium|coarse) grind|(?:oil|water) (?:packed|cured)|center cut|oven baked|all natural|quick cook(?:ing)?',
   '(?:at )?room temperature',
   'free range|grass fed|wild caught|store bought|shop bought|ready made|ready rolled|ready to eat|bone in|skin on',
   'ice cold|part skim|stone ground|day old|cold pressed|full cream|(?:country|rustic|italian) style',
+  'semi sweet|whole milk(?= (?:ricotta|mozzarella|greek|cottage))',
+  'market pantry|archer farm|safeway select|signature select|simple truth|good gather|whole food|mark spencer',
   'trader joe|great value|land o lake|bob red mill|king arthur|de cecco|del monte|green giant|bird eye|oscar mayer',
 ];
 const DESCRIPTOR_PHRASE = new RegExp(`\\b(?:${DESCRIPTOR_PHRASES.join('|')})\\b`, 'g');
@@ -42,20 +52,38 @@ const DESCRIPTOR_WORDS = new Set(
   [PREPARATIONS, ADVERBS, QUALITIES, FORMS, COLORS, ORIGINS, PARTS, BRANDS].flatMap(tokenizeFoodText),
 );
 
-const isDescriptor = (word) => DESCRIPTOR_WORDS.has(word) || PHRASE_OR_NUMBER.test(word);
+const NOUN_DESCRIPTORS = new Set(tokenizeFoodText(`${PARTS} ${BRANDS} orange leftover`));
+
+/** Returns true when text has only adjectives, as the start of "boneless, skinless chicken" does. */
+export function hasOnlyAdjectives(text) {
+  const { coreWords, descriptors } = separateDescriptors(text);
+  return coreWords.length === 0 && descriptors.every(isAdjective);
+}
+
+export function isDescriptor(word) {
+  return DESCRIPTOR_WORDS.has(word) || PHRASE_OR_NUMBER.test(word);
+}
+
+const isAdjective = (word) => isDescriptor(word) && !NOUN_DESCRIPTORS.has(word);
 
 /** Separates the words that identify a food (coreWords) from those that only describe it (descriptors). */
 export function separateDescriptors(name) {
   const words = tokenizeFoodText(name)
     .join(' ')
+    .replace('chili pepper', 'chili')
     .replace(DESCRIPTOR_PHRASE, (phrase) => phrase.replace(/ /g, '_'))
     .split(' ');
-  return { coreWords: words.filter((word) => !isDescriptor(word)), descriptors: words.filter(isDescriptor) };
+  // The "and" of "peeled and sliced" is a descriptor too.
+  const joinsAdjectives = (index) =>
+    words[index] === 'and' && isAdjective(words[index - 1]) && isAdjective(words[index + 1]);
+  const coreWords = words.filter((word, index) => !isDescriptor(word) && !joinsAdjectives(index));
+  return { coreWords, descriptors: words.filter(isDescriptor) };
 }
 
 /** Each rule names descriptors that turn the foods selected by `excludes` into a different product. */
 const EXCLUSION_RULES = [
-  { words: 'dried', excludes: (food) => food.risk !== 'stable' || food.category === 'canned' },
+  { words: 'powder powdered', excludes: (food) => food.category !== 'spices' },
+  { words: 'dried dehydrated', excludes: (food) => food.risk !== 'stable' || food.category === 'canned' },
   {
     words: 'dry',
     excludes: (food) => ['produce', 'canned', 'condiments'].includes(food.category) || food.id === 'milk',
@@ -64,12 +92,14 @@ const EXCLUSION_RULES = [
   { words: 'canned tinned jarred', excludes: (food) => ['produce', 'meat', 'frozen'].includes(food.category) },
   { words: 'fresh', excludes: (food) => /^(?:dried|canned) /.test(food.name) },
   { words: 'smoked', excludes: (food) => food.attributes.includes('fish') },
-  { words: 'steak', excludes: (food) => food.category !== 'meat' },
+  { words: 'orange', excludes: (food) => food.category !== 'produce' },
+  { words: 'baked', excludes: (food) => ['canned', 'grains'].includes(food.category) },
+  { words: 'steak meat', excludes: (food) => food.category !== 'meat' },
   { words: 'leaf', excludes: (food) => food.attributes.includes('fruit') },
   { words: 'stick ball ring', excludes: (food) => ['meat', 'bakery', 'grains'].includes(food.category) },
   { words: 'peel rind zest', excludes: (food) => !food.attributes.includes('citrus') },
   { words: 'hot', excludes: (food) => /bell_pepper|chocolate/.test(food.id) },
-  { words: 'sweet wild black red brown', excludes: (food) => food.id === 'rice' },
+  { words: 'sweet wild black red brown', excludes: (food) => ['rice', 'flour'].includes(food.id) },
   { words: COLORS, excludes: (food) => ['black_pepper', 'chocolate', 'beans'].includes(food.id) },
   {
     words: 'hot sweet large medium small baby mini chopped diced sliced roasted thai',

@@ -2,6 +2,7 @@ import { once, union } from 'es-toolkit';
 import { ALLERGEN_FREE_TERMS, TERMS_BY_ALLERGENS } from './allergenTerms.js';
 import { listFoodNames } from './catalog.js';
 import { FOODS } from './data/index.js';
+import { memoizeBounded } from './memoizeBounded.js';
 import { tokenizeFoodText } from './normalizeFoodName.js';
 
 const CLAUSE_SEPARATOR = /[,;:.!?()[\]/\n]/;
@@ -25,7 +26,12 @@ function addTerm(trie, name, { food = null, allergens }) {
     if (!node.children.has(word)) node.children.set(word, {});
     node = node.children.get(word);
   }
-  node.term = { words, food: node.term?.food ?? food, allergens: union(node.term?.allergens ?? [], allergens) };
+  node.term = {
+    words,
+    phrase: words.join(' '),
+    food: node.term?.food ?? food,
+    allergens: union(node.term?.allergens ?? [], allergens),
+  };
 }
 
 const getTermTrie = once(() => {
@@ -63,10 +69,11 @@ function findEllipticalTerm(term, precedingWords) {
   return findLongestTerm(words, 0) ?? findLongestTerm(words, 1);
 }
 
-function createMention({ words, food, allergens }, precedingWords) {
+function createMention({ words, phrase, food, allergens }, precedingWords) {
   const negatedAllergens = listNegatedAllergens(precedingWords);
   return {
-    phrase: words.join(' '),
+    words,
+    phrase,
     precedingWords,
     food: precedingWords.at(-1) === 'vegan' ? null : food,
     allergens: allergens.filter((allergen) => !negatedAllergens.includes(allergen)),
@@ -98,3 +105,6 @@ function findClauseMentions(words) {
 export function findFoodMentions(text) {
   return text.split(CLAUSE_SEPARATOR).flatMap((clause) => findClauseMentions(tokenizeFoodText(clause)));
 }
+
+/** findFoodMentions with a cache, for short texts that repeat. */
+export const findNameMentions = memoizeBounded(findFoodMentions);

@@ -1,11 +1,8 @@
 import { findAvoidedFoods } from './avoidedFoods.js';
 import { violatesDiet } from './exclusionDiets.js';
-import { findFoodMentions } from './findFoodMentions.js';
+import { findNameMentions } from './findFoodMentions.js';
 import { getFoodContents } from './getFoodContents.js';
-import { memoizeBounded } from './memoizeBounded.js';
 import { resolveFood } from './resolveFood.js';
-
-const findNameMentions = memoizeBounded(findFoodMentions);
 
 /** Returns the allergies, exclusion diets and avoided foods of profile that contents or texts conflict with. */
 export function findProfileConflicts({ foods, allergens, traits }, texts, profile) {
@@ -24,12 +21,12 @@ export function hasConflicts(conflicts) {
   return Object.values(conflicts).some((entries) => entries.length > 0);
 }
 
-/** Checks a pantry item, list item or scanned product, including the `allergens` and `traces` of its label. */
+/** Checks a pantry item, list item or scanned product, including the allergens and traces in its `labelAllergens`. */
 export function getFoodConflicts(record, profile) {
   const food = resolveFood(record);
   const name = record.name ?? '';
   const nameMentions = name.toLowerCase() === food?.name.toLowerCase() ? [] : findNameMentions(name);
-  const label = { allergens: [...(record.allergens ?? []), ...(record.traces ?? [])] };
+  const label = { allergens: record.labelAllergens ?? [] };
   return findProfileConflicts(getFoodContents(food ? [food] : [], [...nameMentions, label]), [name], profile);
 }
 

@@ -1,15 +1,31 @@
 import pluralize from 'pluralize';
+import { getUnitKind } from '../units/units.js';
 import { listFoodNames } from './catalog.js';
 import { tokenizeFoodText } from './normalizeFoodName.js';
 import { resolveFood } from './resolveFood.js';
 
+const MAX_PIECE_GRAMS_BY_VOLUME = 130;
+const MAX_PIECE_GRAMS_BY_WEIGHT = 300;
+
 const getLastWord = (text) => tokenizeFoodText(text).at(-1);
 
-/** Returns the record's name in the singular or plural. Mass nouns and unknown foods stay as they are written. */
-export function inflectFoodName(record, { isPlural }) {
+/** A measure that holds several whole pieces takes the plural: "1 cup blueberries", but "2 cups cabbage". */
+function holdsSeveralPieces(unit, food) {
+  const kind = getUnitKind(unit);
+  if (kind === 'portion' && unit !== 'handful') return false;
+  return (food.pieceGrams ?? 0) <= (kind === 'volume' ? MAX_PIECE_GRAMS_BY_VOLUME : MAX_PIECE_GRAMS_BY_WEIGHT);
+}
+
+/**
+ * Returns the record's name in the number that its unit calls for; isPluralCount decides for a counted food.
+ * Mass nouns and unknown foods stay as they are written.
+ */
+export function inflectFoodName(record, { isPluralCount }) {
   const food = resolveFood(record);
   const name = record.name ?? food.name;
   if (!food || food.name === food.pluralName) return name;
+
+  const isPlural = record.unit === 'item' ? isPluralCount : holdsSeveralPieces(record.unit, food);
   if (name === food.name || name === food.pluralName) return isPlural ? food.pluralName : food.name;
 
   const endsWithNoun = listFoodNames(food).map(getLastWord).includes(getLastWord(name));

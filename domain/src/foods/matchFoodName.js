@@ -1,30 +1,38 @@
-import { groupBy, maxBy, once } from 'es-toolkit';
-import { listFoodNames, listSatisfiedFoodIds } from './catalog.js';
+import { maxBy, memoize, once, uniq } from 'es-toolkit';
+import { getFoodById, listFoodNames, listSatisfiedFoodIds } from './catalog.js';
 import { FOODS } from './data/index.js';
 import { isExcludedByDescriptor, separateDescriptors } from './descriptors.js';
 
-/** Foods for which an unknown word before the name is a variety: "Jonagold apple". */
-const FOOD_IDS_WITH_VARIETIES = [
-  'apple',
-  'pear',
-  'avocado',
-  'mango',
-  'potato',
-  'tomato',
-  'onion',
-  'lettuce',
-  'mushroom',
-  'olive',
-  'chili_pepper',
-];
-const MAX_VARIETY_WORD_COUNT = 2;
-/** Connectives and participles ("pickled", "stuffed") are never variety names. */
-const NOT_A_VARIETY = /^(?:and|or|with|in|on|no|not|without|free|for|sea)$|ed$/;
+/** Foods for which unknown words before the name are a variety: "Jonagold apple", "Cheshire cheese". */
+const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mango potato tomato onion lettuce mushroom
+  olive chili_pepper dried_chili winter_squash radish cheese wine red_wine white_wine sherry rum whiskey honey salt
+  olive_oil ham lentils`.split(/\s+/);
+/** Foods for which other foods before the name are a flavor: "banana yogurt", "garlic croutons". */
+const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
+  crouton croutons cracker bagel muffin cookie granola cereal`.split(/\s+/);
+const MAX_PREFIX_WORD_COUNT = 3;
+/** Connectives, participles ("pickled") and words that mark a substitute are never variety names. */
+const NOT_A_VARIETY = /^(?:and|or|with|in|on|no|not|non|without|free|for|sea|vegan|fake|mock|imitation)$|ed$/;
 
+/** Maps the core words of each catalog name to its { food, coreWords, descriptors } entries. */
 const getNameIndex = once(() => {
-  const entries = FOODS.flatMap((food) => listFoodNames(food).map((name) => ({ food, ...separateDescriptors(name) })));
-  return new Map(Object.entries(groupBy(entries, (entry) => entry.coreWords.join(' '))));
+  const index = new Map();
+  for (const food of FOODS) {
+    for (const name of uniq(listFoodNames(food))) {
+      const entry = { food, ...separateDescriptors(name) };
+      const key = entry.coreWords.join(' ');
+      index.set(key, [...(index.get(key) ?? []), entry]);
+    }
+  }
+  return index;
 });
+
+/** Returns the core words of every name of food and of its more general foods. */
+const listOwnCoreWords = memoize((food) =>
+  listSatisfiedFoodIds(food)
+    .flatMap((foodId) => listFoodNames(getFoodById(foodId)))
+    .map((name) => separateDescriptors(name).coreWords),
+);
 
 /** Returns the food that has the same core words and accounts for the most descriptors. */
 function findByCoreWords(coreWords, descriptors) {
@@ -36,23 +44,44 @@ function findByCoreWords(coreWords, descriptors) {
   return maxBy(candidates, (entry) => entry.descriptors.length)?.food ?? null;
 }
 
-/** Matches a name that ends with its general food: "fusilli pasta", "Jonagold apple". */
-function findByGeneralFood(coreWords, descriptors) {
-  const leadingWords = coreWords.slice(0, -1);
-  const generalFood = findByCoreWords(coreWords.slice(-1), descriptors);
-  if (!generalFood || leadingWords.length > MAX_VARIETY_WORD_COUNT) return null;
+/** Matches a name followed by more words for the same food: "fusilli pasta", "chicken breast cutlets". */
+function findWithSynonymSuffix(leadingWords, suffixWords, descriptors) {
+  const food = findByCoreWords(leadingWords, descriptors);
+  if (!food) return null;
 
-  const specificFood = findByCoreWords(leadingWords, descriptors);
-  if (listSatisfiedFoodIds(specificFood).includes(generalFood.id)) return specificFood;
-
-  const isVariety =
-    !specificFood && leadingWords.every((word) => !NOT_A_VARIETY.test(word) && !getNameIndex().has(word));
-  return isVariety && FOOD_IDS_WITH_VARIETIES.includes(generalFood.id) ? generalFood : null;
+  const ownNames = listOwnCoreWords(food);
+  const endsLikeOwnName = ownNames.some((words) => words.at(-1) === suffixWords.at(-1));
+  return endsLikeOwnName && suffixWords.every((word) => ownNames.flat().includes(word)) ? food : null;
 }
 
-/** Matches the name of a single food. Every word must belong to the food's name or be a known descriptor. */
+function findWithVarietyPrefix(prefixWords, trailingWords, descriptors) {
+  const food = prefixWords.length <= MAX_PREFIX_WORD_COUNT ? findByCoreWords(trailingWords, descriptors) : null;
+  if (!food) return null;
+
+  const isFoodWord = (word) => getNameIndex().has(word);
+  if (FOOD_IDS_WITH_FLAVORS.includes(food.id)) return prefixWords.every(isFoodWord) ? food : null;
+
+  const isVariety = ![...prefixWords, prefixWords.join(' ')].some(
+    (word) => NOT_A_VARIETY.test(word) || isFoodWord(word),
+  );
+  return isVariety && FOOD_IDS_WITH_VARIETIES.includes(food.id) ? food : null;
+}
+
+function findAtAnySplit({ coreWords, descriptors }, findFromParts) {
+  for (let index = 1; index < coreWords.length; index += 1) {
+    const food = findFromParts(coreWords.slice(0, index), coreWords.slice(index), descriptors);
+    if (food) return food;
+  }
+  return null;
+}
+
+/** Matches the name of a single food. Every word must name the food, describe it, or give its variety or flavor. */
 export function matchFoodName(name) {
   // In the plural, "peppers" is never the spice.
-  const { coreWords, descriptors } = separateDescriptors(name.replace(/\bpeppers\b/i, 'sweet peppers'));
-  return findByCoreWords(coreWords, descriptors) ?? findByGeneralFood(coreWords, descriptors);
+  const words = separateDescriptors(name.replace(/\bpeppers\b/i, 'sweet peppers'));
+  return (
+    findByCoreWords(words.coreWords, words.descriptors) ??
+    findAtAnySplit(words, findWithSynonymSuffix) ??
+    findAtAnySplit(words, findWithVarietyPrefix)
+  );
 }

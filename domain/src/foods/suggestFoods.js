@@ -3,6 +3,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { listFoodNames } from './catalog.js';
 import { getPopularityRank } from './commonFoods.js';
 import { FOODS } from './data/index.js';
+import { isDescriptor } from './descriptors.js';
 import { findFood } from './findFood.js';
 import { splitWords } from './normalizeFoodName.js';
 
@@ -52,6 +53,13 @@ function searchByPrefixes(prefixGroups) {
   return [...leadingMatches, ...nameMatches, ...matches].map((entry) => entry.food);
 }
 
+/** Tolerates typos, and ignores descriptors before the word that is being typed: "organic spin". */
+function searchApproximately(words) {
+  const significantWords = words.filter((word, index) => index === words.length - 1 || !isDescriptor(word));
+  const foods = searchByPrefixes(significantWords.map((word) => [word]));
+  return foods.length > 0 ? foods : searchByPrefixes(significantWords.map(listSpellings));
+}
+
 /** Returns foods for partly typed text: the exact match, then prefix matches. Typos are tried when there are none. */
 export function suggestFoods(text, { limit = DEFAULT_LIMIT } = {}) {
   const words = splitWords(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
@@ -59,5 +67,5 @@ export function suggestFoods(text, { limit = DEFAULT_LIMIT } = {}) {
 
   const exactMatch = text.length >= MIN_LENGTH_FOR_EXACT_MATCH ? findFood(text) : null;
   const foods = [exactMatch, ...searchByPrefixes(words.map((word) => [word]))].filter(Boolean);
-  return uniq(foods.length > 0 ? foods : searchByPrefixes(words.map(listSpellings))).slice(0, limit);
+  return uniq(foods.length > 0 ? foods : searchApproximately(words)).slice(0, limit);
 }

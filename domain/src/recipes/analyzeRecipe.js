@@ -14,7 +14,8 @@ function createAnalysis(recipe) {
   // Tests verify that the text of a built-in recipe adds no allergen, which saves scanning it at startup.
   const contents = getFoodContents(foods, recipe.source === 'builtin' ? [] : findRecipeMentions(recipe, ingredients));
   const givenNutrition = Number.isFinite(recipe.nutritionPerServing?.kcal) ? recipe.nutritionPerServing : null;
-  const calculatedNutrition = calculateNutritionPerServing(ingredients, recipe.servings);
+  const knownServings = recipe.tags?.includes('unknown_yield') ? null : recipe.servings;
+  const calculatedNutrition = calculateNutritionPerServing(ingredients, knownServings);
   const facts = {
     traits: contents.traits,
     isFullyRecognized: foods.length > 0 && foods.length === ingredients.length,

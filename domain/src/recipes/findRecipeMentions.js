@@ -1,26 +1,43 @@
-import { findFoodMentions } from '../foods/findFoodMentions.js';
+import { findFoodMentions, findNameMentions } from '../foods/findFoodMentions.js';
 
-/** Terms that are usually a verb or the dish being made: "toast the seeds", "pour the batter", "lettuce wraps". */
+/** Terms that are usually a verb or something that the recipe makes: "toast the seeds", "pour the batter". */
 const AMBIGUOUS_TERMS = new Set(
-  `toast roll wrap char batter dough crust crumb loaf cake pancake waffle crepe muffin cookie brownie dumpling flatbread
-  porridge curd custard mousse omelet omelette frittata gravy stuffing vinaigrette caramel brittle mince`.split(/\s+/),
+  `toast, roll, wrap, char, dip, sprinkle, mince, batter, dough, crust, crumb, loaf, cake, pie, waffle, muffin, biscuit,
+  cookie, brownie, dumpling, flatbread, porridge, muesli, curd, custard, mousse, pudding, omelet, omelette, gravy,
+  stuffing, dressing, vinaigrette, marinade, chutney, ragu, soup, burger, meatball, caramel, brittle, juice, baked bean,
+  pickled vegetable`.split(/,\s+/),
 );
 /** After one of these, an ambiguous term is an accompaniment: "serve on toast". */
 const SERVING_PREPOSITIONS = ['with', 'on', 'onto', 'over', 'alongside'];
 /** After one of these, a term refers to something that the recipe already has: "drain the noodles". */
 const DEFINITE_DETERMINERS = ['the', 'each', 'remaining', 'reserved'];
+const CONTEXT_MARKERS = new Set([...SERVING_PREPOSITIONS, ...DEFINITE_DETERMINERS, 'in', 'then']);
 
-const followsAny = (mention, words) => mention.precedingWords.some((word) => words.includes(word));
+/** Returns the nearest marker before mention: in "the pan with butter" it is "with", not "the". */
+const findMarker = (mention) => mention.precedingWords.findLast((word) => CONTEXT_MARKERS.has(word));
 
-/** A determiner before a preposition belongs to another noun: "the pan with butter". */
-function isDefinite({ precedingWords }) {
-  const boundaryIndex = precedingWords.findLastIndex((word) => word === 'in' || SERVING_PREPOSITIONS.includes(word));
-  return precedingWords.slice(boundaryIndex + 1).some((word) => DEFINITE_DETERMINERS.includes(word));
+function isAmbiguous({ food, phrase, words }) {
+  return food?.category === 'leftovers' || AMBIGUOUS_TERMS.has(phrase) || AMBIGUOUS_TERMS.has(words.at(-1));
 }
 
-function isAdditionalFood(mention, ingredientPhrases) {
-  if (AMBIGUOUS_TERMS.has(mention.phrase)) return followsAny(mention, SERVING_PREPOSITIONS) && !isDefinite(mention);
-  return !(isDefinite(mention) && ingredientPhrases.includes(` ${mention.phrase} `));
+/** Returns the foods that a dish is named after: "tuna salad" has tuna, whatever else this one is made of. */
+function findDishNameMentions({ words }) {
+  return words.flatMap((word) => findNameMentions(word)).filter((mention) => !isAmbiguous(mention));
+}
+
+function findTitleMentions(title, isListed) {
+  return findFoodMentions(title)
+    .flatMap((mention) => (isAmbiguous(mention) ? findDishNameMentions(mention) : mention))
+    .filter((mention) => !isListed(mention));
+}
+
+function findStepMentions(steps, isListed) {
+  const isAccompaniment = (mention) => SERVING_PREPOSITIONS.includes(findMarker(mention));
+  return findFoodMentions(steps.join('\n'))
+    .filter((mention) => !(DEFINITE_DETERMINERS.includes(findMarker(mention)) && isListed(mention)))
+    .flatMap((mention) =>
+      isAmbiguous(mention) && !isAccompaniment(mention) ? findDishNameMentions(mention) : mention,
+    );
 }
 
 export function listIngredientTexts({ name, note, line }) {
@@ -33,14 +50,12 @@ export function listIngredientTexts({ name, note, line }) {
  */
 export function findRecipeMentions({ title, steps }, ingredients) {
   const ingredientMentions = findFoodMentions(ingredients.flatMap(listIngredientTexts).join('\n'));
-  const ingredientPhrases = ingredientMentions.map((mention) => ` ${mention.phrase} `).join('|');
-  const titleMentions = findFoodMentions(title ?? '').filter(
-    (mention) => !ingredientPhrases.includes(` ${mention.phrase} `),
-  );
-  const stepMentions = findFoodMentions((steps ?? []).join('\n'));
+  const listedPhrases = ingredientMentions.map((mention) => ` ${mention.phrase} `).join('|');
+  const isListed = (mention) => listedPhrases.includes(` ${mention.phrase} `);
 
   return [
     ...ingredientMentions,
-    ...[...titleMentions, ...stepMentions].filter((mention) => isAdditionalFood(mention, ingredientPhrases)),
+    ...findTitleMentions(title ?? '', isListed),
+    ...findStepMentions(steps ?? [], isListed),
   ];
 }

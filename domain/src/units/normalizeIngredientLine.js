@@ -23,9 +23,12 @@ const REWRITE_RULES = [
   createRule('[–—]', '-', 'g'),
   // "1,5 l", "1,500 g"
   createRule('\\d+,\\d+', (number) => parseAmount(number) ?? number, 'g'),
+  // "Juice of 1 lemon"
+  createRule('^([a-z ]*(?:juice|zest|rind|peel|seeds|leaves)) (?:of|from) ([^,]+)', '$2 ($1)'),
   // "two eggs", "half a lemon", "a dozen eggs", "an onion"
   createRule(`^(${NUMBER_WORDS.join('|')}) (?!spice)`, (_, word) => `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 1} `),
   createRule('^(?:a |one-)?half (?!and |& |fat )(?:of )?(?:an? )?', '1/2 '),
+  createRule('^(?:a )?quarter (?:of )?an? ', '1/4 '),
   createRule('^(?:a )?couple (?:of )?', '2 '),
   createRule('^(?:an? (?!few |little |bit )|(?=dozen ))', '1 '),
   createRule(`^(${NUMBER}) dozen\\b`, (_, count) => parseAmount(count) * DOZEN),
@@ -38,14 +41,19 @@ const REWRITE_RULES = [
     `^(${NUMBER}) ?([cd])l\\b`,
     (_, amount, prefix) => `${parseAmount(amount) * MILLILITERS_BY_PREFIX[prefix.toLowerCase()]} ml`,
   ),
-  // "Juice of 1 lemon"
-  createRule(`^([a-z ]*(?:juice|zest|rind|peel|seeds|leaves)) (?:of|from) (${AMOUNT} [^,]+)`, '$2 ($1)'),
   // "milk x2", "chicken 500g", "eggs: 6"
   createRule(`^(.+?),? \\(?[x×] ?(${NUMBER})\\)?$`, '$2 x $1'),
-  createRule(`^([^\\d,(]+?)(?:,|:| -)? \\(?((?!00)${AMOUNT}(?: ?${UNIT})?)x?\\)?$`, '$2 $1'),
+  createRule(`^(\\d+ x )?([^\\d,(]+?)(?:,|:| -)? \\(?((?!00)${AMOUNT}(?: ?${UNIT})?)x?\\)?$`, '$1$3 $2'),
+  // "2 x 500g pasta" is a total; "2 x 400g tins" and "4 x 150g salmon fillets" are counts.
+  createRule(
+    `^(\\d+) ?[x×] ?(${NUMBER})(?= ?${MEASURE} (?!${UNIT})(?!.*s\\b))`,
+    (_, count, size) => count * parseAmount(size),
+  ),
   createRule(`^(${NUMBER}) ?[x×](?: |(?=\\d))`, '$1 '),
   // "100g/3 1/2oz butter"
   createRule(`(\\d ?${MEASURE})(?: ?/ ?${AMOUNT} ?${MEASURE}(?: ?${NUMBER} ?(?:oz|floz)\\b)?)+`, '$1'),
+  // "2 2% milk": "items" separates the count from the number in the name.
+  createRule('^(\\d+) (?=[\\d.]+ ?%)', '$1 items '),
   // "2 8-ounce bags", "400g can"
   createRule(`^(${AMOUNT}) (?!\\d+/)(${AMOUNT}[ -]?${MEASURE})`, '$1 ($2)'),
   createRule(`^(${NUMBER})-(?=${MEASURE})`, '$1 '),

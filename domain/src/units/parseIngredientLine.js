@@ -1,5 +1,6 @@
 import { parseIngredient } from '@jlucaspains/sharp-recipe-parser';
 import { attempt } from 'es-toolkit';
+import { hasOnlyAdjectives } from '../foods/descriptors.js';
 import { normalizeIngredientLine } from './normalizeIngredientLine.js';
 import { parseAmount } from './parseAmount.js';
 import { getUnitKind } from './units.js';
@@ -13,9 +14,8 @@ const EDGE_PUNCTUATION = /^[\s,;:.*-]+|[\s,;:.*-]+$/g;
 const LEADING_AMOUNT = /^(?!00|[\d.]+ ?%|\d+-[a-z]|7 ?up\b)\.?\d/i;
 const RANGE_SEPARATOR = /-|to|or|and/;
 const LEADING_WORD = /^([a-z]+)\.?(?:,? (?:each )?(?:of )?|$)/i;
-/** A comma after one of these adjectives does not start the note: "boneless, skinless chicken". */
-const ADJECTIVE_COMMA = /\b(boneless|skinless|bone-in|skin-on|large|medium|small|firm|ripe|fresh|cold|raw|peeled),/gi;
-const ADDED_AMOUNT = /^(?:plus|\+|and) [\d/ .]+[a-z]+\.? |^or (?:more|less|so) /i;
+const NOTE_SEPARATOR = /[,;]| - /;
+const ADDED_AMOUNT = /^(?:plus|\+|and) [\d/ .]+[a-z]+\.?(?: |$)|^or (?:more|less|so) /i;
 const TRAILING_PORTION = /^(.+) (cloves?|stalks?|sprigs?|slices?|rashers?)$/i;
 const CELERY_RIB = /\bribs? (?:of )?celery|celery ribs?\b/i;
 /** Names that start or end with a unit word. */
@@ -67,6 +67,16 @@ function extractUnit(text, hasAmount) {
   return extractLeadingUnit(text, hasAmount) ?? (hasAmount ? extractTrailingUnit(text) : null) ?? countedName;
 }
 
+/** Reads unit and name from the first segment, joined to the next while it has no noun: "boneless, skinless thighs". */
+function parseDescription([description, ...comments], hasAmount) {
+  const { unit, name: text } = extractUnit(description.trim().replace(CELERY_RIB, 'celery stalk'), hasAmount);
+  const addedAmount = ADDED_AMOUNT.exec(text)?.[0] ?? '';
+  const name = text.slice(addedAmount.length);
+  const isIncomplete = comments.length > 0 && (name === '' || hasOnlyAdjectives(name));
+  if (!isIncomplete) return { unit, name, comments: [addedAmount, ...comments] };
+  return parseDescription([`${description.trim()} ${comments[0].trim()}`, ...comments.slice(1)], hasAmount);
+}
+
 /**
  * Parses a recipe line or a typed grocery into { amount, unit, name, note, optional }. A range gives its lower bound
  * and "2 (15 oz) cans" gives the container. A measure without a unit id ("3 drops") stays in name, with a null unit.
@@ -77,15 +87,13 @@ export function parseIngredientLine(line) {
   const requiredText = fullText.replace(OPTIONAL_MARKER, '');
   const { notes, remainder: mainText } = extractParentheses(normalizeIngredientLine(requiredText));
   const { amount, remainder } = extractAmount(mainText);
-  const [description, ...comments] = remainder.replace(ADJECTIVE_COMMA, '$1').split(/[,;]| - /);
-  const { unit, name } = extractUnit(description.trim().replace(CELERY_RIB, 'celery stalk'), amount !== null);
-  const addedAmount = ADDED_AMOUNT.exec(name)?.[0] ?? '';
+  const { unit, name, comments } = parseDescription(remainder.split(NOTE_SEPARATOR), amount !== null);
 
   return {
     amount,
     unit,
-    name: trimPunctuation(name.slice(addedAmount.length)),
-    note: [...notes, addedAmount, ...comments].map(trimPunctuation).filter(Boolean).join(', ') || null,
+    name: trimPunctuation(name),
+    note: [...notes, ...comments].map(trimPunctuation).filter(Boolean).join(', ') || null,
     optional: requiredText !== fullText,
   };
 }

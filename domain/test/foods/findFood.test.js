@@ -1,0 +1,95 @@
+import {
+  FOODS,
+  findFood,
+  getFoodKey,
+  isAssumedOnHand,
+  listSatisfiedFoodIds,
+  resolveFood,
+} from '../../src/foods/index.js';
+
+describe('findFood', () => {
+  test.each([
+    ['  MILK ', 'milk'],
+    ['jalapenos', 'jalapeno'],
+    ['courgettes', 'zucchini'],
+    ['Kerrygold butter', 'butter'],
+    ['Trader Joe’s organic baby spinach', 'spinach'],
+    ['finely chopped fresh parsley', 'parsley'],
+    ['boneless, skinless chicken breasts', 'chicken_breast'],
+    ['onion, cut into thin wedges', 'onion'],
+    ['ground lean beef', 'ground_beef'],
+    ['peppers', 'bell_pepper'],
+    ['freshly ground pepper', 'black_pepper'],
+    ['olive oil for frying', 'olive_oil'],
+    ['chicken or vegetable stock', 'chicken_stock'],
+    ['butter or olive oil', 'butter'],
+    ['milk (coconut)', 'coconut_milk'],
+    ['salt and pepper to taste', 'salt'],
+  ])('matches "%s" to %s', (name, expectedId) => {
+    expect(findFood(name)?.id).toBe(expectedId);
+  });
+
+  test.each([
+    ['peanut butter', 'butter'],
+    ['shea butter', 'butter'],
+    ['vegan butter', 'butter'],
+    ['coconut milk', 'milk'],
+    ['garlic powder', 'garlic'],
+    ['dried mango', 'mango'],
+    ['basil, dried', 'basil'],
+    ['ground ginger', 'ginger'],
+    ['canned salmon', 'salmon'],
+    ['white pepper', 'black_pepper'],
+    ['grape leaves', 'grape'],
+    ['mustard greens', 'mustard'],
+    ['pickled onions', 'onion'],
+    ['gluten-free pasta', 'pasta'],
+  ])('does not match "%s" to %s', (name, wrongId) => {
+    expect(findFood(name)?.id).not.toBe(wrongId);
+  });
+
+  test.each(['', '  ', 'mlik', 'chopped', 'ham and lettuce', 'constructor', '__proto__', null])(
+    'returns null for %j',
+    (name) => {
+      expect(findFood(name)).toBeNull();
+    },
+  );
+
+  test('matches every catalog name and alias to its own food', () => {
+    const mismatches = FOODS.flatMap((food) =>
+      [food.name, food.pluralName, ...(food.aliases ?? [])].filter((name) => findFood(name) !== food),
+    );
+
+    expect(mismatches).toEqual([]);
+  });
+});
+
+describe('food identity', () => {
+  test('prefers foodId to the name', () => {
+    expect(resolveFood({ foodId: 'cheddar', name: 'milk' }).id).toBe('cheddar');
+  });
+
+  test('resolves a food that is measured in cans to its canned form', () => {
+    expect(resolveFood({ name: 'diced tomatoes', unit: 'can' }).id).toBe('canned_tomatoes');
+  });
+
+  test('gives spellings of an unknown food the same key', () => {
+    expect(getFoodKey({ name: ' Zorblax  Bites' })).toBe(getFoodKey({ name: 'zorblax bite' }));
+  });
+
+  test('keeps unknown names in other scripts distinct', () => {
+    expect(getFoodKey({ name: '豆腐乳' })).not.toBe(getFoodKey({ name: '皮蛋' }));
+  });
+
+  test('lets a specific food satisfy its general food', () => {
+    expect(listSatisfiedFoodIds(findFood('cheddar'))).toEqual(['cheddar', 'cheese']);
+  });
+
+  test('assumes that only water, salt and black pepper are on hand', () => {
+    expect(
+      FOODS.filter(isAssumedOnHand)
+        .map((food) => food.id)
+        .sort(),
+    ).toEqual(['black_pepper', 'salt', 'water']);
+  });
+});

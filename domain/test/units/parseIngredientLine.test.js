@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import { UNITS, parseIngredientLine } from '../../src/units/index.js';
+
+const RECIPE_LINES = [
+  ['1/8 teaspoon cayenne', 0.125, 'tsp', 'cayenne'],
+  ['1½ cups of milk', 1.5, 'cup', 'milk'],
+  ['1-1/2 c. flour', 1.5, 'cup', 'flour'],
+  ['2 to 3 Tbsp. olive oil', 2, 'tbsp', 'olive oil'],
+  ['3–4 bay leaves', 3, 'item', 'bay leaves'],
+  ['1 T sugar', 1, 'tbsp', 'sugar'],
+  ['1 t sugar', 1, 'tsp', 'sugar'],
+  ['4 fl. oz cream', 4, 'fl_oz', 'cream'],
+  ['2 (15 oz) cans black beans', 2, 'can', 'black beans'],
+  ['1 13 1/2-ounce can coconut milk', 1, 'can', 'coconut milk'],
+  ['2 x 400g tins chickpeas', 2, 'can', 'chickpeas'],
+  ['400g tin tomatoes', 400, 'g', 'canned tomatoes'],
+  ['500g/1lb 2oz potatoes', 500, 'g', 'potatoes'],
+  ['2 heaped tbsp cocoa', 2, 'tbsp', 'cocoa'],
+  ['3 garlic cloves, minced', 3, 'clove', 'garlic'],
+  ['4 whole cloves', 4, 'item', 'whole cloves'],
+  ['2 ribs celery', 2, 'stalk', 'celery'],
+  ['4 boneless, skinless chicken thighs', 4, 'item', 'boneless skinless chicken thighs'],
+  ['Juice of ½ lemon', 0.5, 'item', 'lemon'],
+  ['Juice of half a lemon', 0.5, 'item', 'lemon'],
+  ['1 cup 2% milk', 1, 'cup', '2% milk'],
+  ['1 cup plus 2 tablespoons sugar', 1, 'cup', 'sugar'],
+  ['3 drops vanilla', 3, null, 'drops vanilla'],
+  ['Pinch of salt', null, 'pinch', 'salt'],
+  ['Pastry for a 9-inch pie', null, null, 'Pastry for a 9-inch pie'],
+];
+
+const TYPED_GROCERIES = [
+  ['6 eggs', 6, 'item', 'eggs'],
+  ['500g chicken', 500, 'g', 'chicken'],
+  ['chicken 500g', 500, 'g', 'chicken'],
+  ['milk x2', 2, 'item', 'milk'],
+  ['2x milk', 2, 'item', 'milk'],
+  ['2% milk x2', 2, 'item', '2% milk'],
+  ['2 x 500g pasta', 1000, 'g', 'pasta'],
+  ['milk 1l x2', 2, 'l', 'milk'],
+  ['1,5 l milk', 1.5, 'l', 'milk'],
+  ['1,500 g flour', 1500, 'g', 'flour'],
+  ['2 dl cream', 200, 'ml', 'cream'],
+  ['Eggs: 12', 12, 'item', 'Eggs'],
+  ['a dozen eggs', 12, 'item', 'eggs'],
+  ['half a dozen eggs', 6, 'item', 'eggs'],
+  ['- two jars pesto', 2, 'jar', 'pesto'],
+  ['1. milk', 1, 'item', 'milk'],
+  ['2 LBS GROUND BEEF', 2, 'lb', 'GROUND BEEF'],
+  ['2 tomatoes', 2, 'item', 'tomatoes'],
+  ['half and half', null, null, 'half and half'],
+  ['2% milk', null, null, '2% milk'],
+  ['five spice powder', null, null, 'five spice powder'],
+  ['00 flour', null, null, '00 flour'],
+  ['pound cake', null, null, 'pound cake'],
+  ['', null, null, ''],
+];
+
+test.each([...RECIPE_LINES, ...TYPED_GROCERIES])('parses "%s"', (line, amount, unit, name) => {
+  expect(parseIngredientLine(line)).toMatchObject({ amount, unit, name });
+});
+
+test('keeps the pack size and the preparation as the note', () => {
+  expect(parseIngredientLine('2 (15 oz) cans black beans, drained').note).toBe('15 oz, drained');
+});
+
+test.each(['1 tsp cumin (optional)', '1 tsp cumin, optional', 'Optional: 1 tsp cumin'])(
+  'marks "%s" optional',
+  (line) => {
+    expect(parseIngredientLine(line)).toEqual({ amount: 1, unit: 'tsp', name: 'cumin', note: null, optional: true });
+  },
+);
+
+test('returns a finite amount and a known unit, or null, for any sequence of tokens', () => {
+  const token = fc.constantFrom('1', '0', '½', '/', '.', ',', '-', ' ', ' ', '(', ')', 'x', 'to', 'cup', 'large', '🥑');
+  const property = fc.property(fc.array(token, { maxLength: 12 }), (tokens) => {
+    const { amount, unit } = parseIngredientLine(tokens.join(''));
+
+    expect(amount === null || Number.isFinite(amount)).toBe(true);
+    expect([...UNITS, null]).toContain(unit);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+});
