@@ -12,7 +12,7 @@ export function registerAuthRoutes(server, services) {
 
   server.post('/auth/verify', { schema: { body: verifyRequestSchema } }, (request) => signIn(services, request.body));
 
-  server.delete('/auth/session', { onRequest: requireSession }, async (request, reply) => {
+  server.delete('/auth/session', { preParsing: requireSession }, async (request, reply) => {
     await revokeSession(services, request.session);
     return reply.code(204).send();
   });

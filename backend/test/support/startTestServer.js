@@ -27,10 +27,9 @@ export function generateEmail() {
 }
 
 /** Starts the production server on a temporary database and a loopback SMTP inbox. options go to createServer. */
-export async function startTestServer({ fetchPage, ...options } = {}) {
+export async function startTestServer({ fetchPage, clock = createTestClock(), ...options } = {}) {
   const { pool, databaseUrl, drop } = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();
-  const clock = createTestClock();
   const mailer = createMailer({ smtpUrl: inbox.smtpUrl, mailFrom: 'hello@example.com' });
   const services = { pool, mailer, clock, fetchPage };
   const server = createServer(services, { trustedProxies: 'loopback', ...options });
@@ -43,7 +42,8 @@ export async function startTestServer({ fetchPage, ...options } = {}) {
       method,
       url,
       params: query,
-      data: body,
+      // axios labels a POST without a body as a form, which the API refuses.
+      data: body ?? (method === 'POST' ? {} : undefined),
       headers: { authorization: token && `Bearer ${token}`, 'x-forwarded-for': remoteAddress, ...headers },
     });
     return { status: response.status, headers: { ...response.headers }, body: response.data };

@@ -1,0 +1,15 @@
+import { MAX_PUSH_BYTES, pullQuerySchema, pushRequestSchema } from '@thyme-left/domain/sync';
+import { pullRecords, pushRecords } from '../handler/syncHandler.js';
+import { requireSession } from './guards.js';
+
+export function registerSyncRoutes(server, services) {
+  server.post(
+    '/sync/push',
+    { preParsing: requireSession, bodyLimit: MAX_PUSH_BYTES, schema: { body: pushRequestSchema } },
+    (request) => pushRecords(services, request.session, request.body),
+  );
+
+  server.get('/sync/pull', { preParsing: requireSession, schema: { querystring: pullQuerySchema } }, (request) =>
+    pullRecords(services, request.session, request.query),
+  );
+}

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const memberParamsSchema = z.object({ userId: z.uuid().toLowerCase() });
