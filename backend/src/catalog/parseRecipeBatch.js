@@ -1,0 +1,7 @@
+import { parseBatch } from './parseBatch.js';
+import { parseRecipeLine } from './parseRecipeLine.js';
+
+/** The task of a worker thread in loadRecipes. */
+export function parseRecipeBatch(batch) {
+  return parseBatch(batch, parseRecipeLine);
+}

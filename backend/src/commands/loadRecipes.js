@@ -1,0 +1,4 @@
+import { loadRecipes } from '../catalog/loadCatalog.js';
+import { runCatalogCommand } from './runCatalogCommand.js';
+
+await runCatalogCommand('recipes', loadRecipes);

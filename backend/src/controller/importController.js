@@ -1,0 +1,14 @@
+import { importRequestSchema } from '@thyme-left/domain/online';
+import { importRecipe } from '../handler/importHandler.js';
+import { requireFeature } from './guards.js';
+
+export const IMPORTS_PER_MINUTE = 20;
+
+export function registerImportRoutes(server, services) {
+  const options = {
+    onRequest: requireFeature('recipeImport'),
+    schema: { body: importRequestSchema },
+    config: { rateLimit: { max: IMPORTS_PER_MINUTE, keyGenerator: (request) => request.session.user.id } },
+  };
+  server.post('/import', options, (request) => importRecipe(services, request.body));
+}

@@ -1,0 +1,104 @@
+import { parseIngredientLines, parseStepLines } from '@thyme-left/domain/online';
+import { sumBy } from 'es-toolkit';
+import { classifyCuisine, classifyMeals } from './classifyRecipe.js';
+import { RecipeImportError } from './RecipeImportError.js';
+import { readLines, readMinutes, readNumber, readText, readUrl, toArray } from './schemaValues.js';
+
+const MAX_TITLE_LENGTH = 200;
+const MAX_CREDIT_LENGTH = 200;
+const MAX_INGREDIENT_COUNT = 100;
+const MAX_INGREDIENT_LINE_LENGTH = 500;
+const MAX_STEP_COUNT = 100;
+const MAX_STEP_LENGTH = 5000;
+const MAX_SERVINGS = 100;
+const MAX_MINUTES = 30 * 24 * 60;
+const MAX_NUTRIENT_VALUE = 10_000;
+const KILOJOULES_PER_KCAL = 4.184;
+/** Matches a yield whose first number is a size, not a count: "500 g", "2 cups", "a 9-inch pie". */
+const MEASURED_YIELD =
+  /^\D*[\d.,/ ½–-]+(?:k?g|grams?|ml|l|lit(?:er|re)s?|oz|ounces?|lbs?|cups?|pints?|quarts?|inch|cm)\b/i;
+
+function keepUpTo(value, maximum) {
+  return value !== null && value <= maximum ? value : null;
+}
+
+function readBoundedLines(recipe, property, { maxCount, maxLength }) {
+  const lines = readLines(recipe[property]);
+  if (lines.length > maxCount) {
+    throw new RecipeImportError(`${property} has ${lines.length} lines, more than maxCount=${maxCount}`);
+  }
+  if (lines.some((line) => line.length > maxLength)) {
+    throw new RecipeImportError(`${property} has a line longer than maxLength=${maxLength}`);
+  }
+  return lines;
+}
+
+function readServings(recipeYield) {
+  const text = readLines(recipeYield)
+    .find((line) => /\d/.test(line))
+    ?.slice(0, MAX_TITLE_LENGTH);
+  return text && !MEASURED_YIELD.test(text) ? keepUpTo(Math.round(readNumber(text)) || null, MAX_SERVINGS) : null;
+}
+
+function readTotalMinutes({ totalTime, prepTime, cookTime }) {
+  const minutes = readMinutes(totalTime) ?? sumBy([prepTime, cookTime], (time) => readMinutes(time) ?? 0);
+  return keepUpTo(minutes || null, MAX_MINUTES);
+}
+
+/** Returns the stated nutrition of a serving, or null unless the energy and all three macronutrients are stated. */
+function readNutrition(nutrition) {
+  const [{ calories, proteinContent, carbohydrateContent, fatContent } = {}] = toArray(nutrition);
+  const values = [calories, proteinContent, carbohydrateContent, fatContent].map((value) =>
+    keepUpTo(readNumber(value), MAX_NUTRIENT_VALUE),
+  );
+  if (values.includes(null) || values[0] === 0) {
+    return null;
+  }
+  const [energy, protein, carbs, fat] = values;
+  const isKilojoules = /^[\d., ]+kj/i.test(readText(calories));
+  return { kcal: Math.round(isKilojoules ? energy / KILOJOULES_PER_KCAL : energy), protein, carbs, fat };
+}
+
+function readSource(recipe) {
+  const creditText = readText(recipe.creditText) ?? readText(recipe.publisher) ?? readText(recipe.author);
+  return {
+    sourceUrl: readUrl(recipe.url),
+    creditText: creditText?.slice(0, MAX_CREDIT_LENGTH).toWellFormed() ?? null,
+    license: (readUrl(recipe.license) ?? readText(recipe.license))?.slice(0, MAX_CREDIT_LENGTH).toWellFormed() ?? null,
+  };
+}
+
+/**
+ * Maps a schema.org Recipe to a Recipe draft, for URL import and the catalog alike. A value that the source does not
+ * state is null. Throws RecipeImportError when the name or the ingredients are missing, or a limit is exceeded.
+ */
+export function mapSchemaRecipe(recipe) {
+  const title = readText(recipe.name)?.slice(0, MAX_TITLE_LENGTH).toWellFormed();
+  const ingredients = parseIngredientLines(
+    readBoundedLines(recipe, 'recipeIngredient', {
+      maxCount: MAX_INGREDIENT_COUNT,
+      maxLength: MAX_INGREDIENT_LINE_LENGTH,
+    }),
+  );
+  if (!title || ingredients.length === 0) {
+    throw new RecipeImportError(`${title ? 'recipeIngredient' : 'name'} is missing or empty`);
+  }
+  const source = readSource(recipe);
+  const category = readLines(recipe.recipeCategory).join(', ');
+
+  return {
+    source: 'imported',
+    title,
+    minutes: readTotalMinutes(recipe),
+    servings: readServings(recipe.recipeYield),
+    cuisine: classifyCuisine(readLines(recipe.recipeCuisine).join(', ') || category),
+    meals: classifyMeals({ category, title }),
+    imageUrl: readUrl(recipe.image, source.sourceUrl ?? undefined),
+    ingredients,
+    steps: parseStepLines(
+      readBoundedLines(recipe, 'recipeInstructions', { maxCount: MAX_STEP_COUNT, maxLength: MAX_STEP_LENGTH }),
+    ),
+    nutritionPerServing: readNutrition(recipe.nutrition),
+    ...source,
+  };
+}
