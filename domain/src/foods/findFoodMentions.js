@@ -5,7 +5,7 @@ import { FOODS } from './data/index.js';
 import { memoizeBounded } from './memoizeBounded.js';
 import { tokenizeFoodText } from './normalizeFoodName.js';
 
-const CLAUSE_SEPARATOR = /[,;:.!?()[\]/\n]/;
+const CLAUSE_SEPARATOR = /[,;:.!?()[\]/\n]+/;
 const CONTEXT_WORD_COUNT = 3;
 const ANIMAL_ALLERGENS = ['milk', 'eggs', 'fish', 'crustaceans', 'molluscs'];
 /** The allergens that "<word>-free" removes from the food that follows it. */
@@ -18,12 +18,14 @@ const ALLERGENS_BY_FREE_FROM_WORD = new Map([
   ['soy', ['soy']],
 ]);
 
+const createNode = () => ({ children: null, term: null });
+
 function addTerm(trie, name, { food = null, allergens }) {
   const words = tokenizeFoodText(name);
   let node = trie;
   for (const word of words) {
     node.children ??= new Map();
-    if (!node.children.has(word)) node.children.set(word, {});
+    if (!node.children.has(word)) node.children.set(word, createNode());
     node = node.children.get(word);
   }
   node.term = {
@@ -35,7 +37,7 @@ function addTerm(trie, name, { food = null, allergens }) {
 }
 
 const getTermTrie = once(() => {
-  const trie = {};
+  const trie = createNode();
   for (const food of FOODS) {
     listFoodNames(food).forEach((name) => addTerm(trie, name, { food, allergens: food.allergens }));
   }
@@ -75,6 +77,7 @@ function createMention({ words, phrase, food, allergens }, precedingWords) {
     words,
     phrase,
     precedingWords,
+    // A vegan substitute does not have the attributes of the food that it imitates.
     food: precedingWords.at(-1) === 'vegan' ? null : food,
     allergens: allergens.filter((allergen) => !negatedAllergens.includes(allergen)),
   };
@@ -103,7 +106,11 @@ function findClauseMentions(words) {
  * longer one is skipped ("butter" in "peanut butter"); overlapping terms both count ("almond milk chocolate").
  */
 export function findFoodMentions(text) {
-  return text.split(CLAUSE_SEPARATOR).flatMap((clause) => findClauseMentions(tokenizeFoodText(clause)));
+  const mentions = [];
+  for (const clause of text.split(CLAUSE_SEPARATOR)) {
+    for (const mention of findClauseMentions(tokenizeFoodText(clause))) mentions.push(mention);
+  }
+  return mentions;
 }
 
 /** findFoodMentions with a cache, for short texts that repeat. */

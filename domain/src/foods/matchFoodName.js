@@ -5,22 +5,22 @@ import { isExcludedByDescriptor, separateDescriptors } from './descriptors.js';
 
 /** Foods for which unknown words before the name are a variety: "Jonagold apple", "Cheshire cheese". */
 const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mango potato tomato onion lettuce mushroom
-  olive chili_pepper dried_chili winter_squash radish cheese wine red_wine white_wine sherry rum whiskey honey salt
+  olive chili_pepper dried_chili winter_squash radish cheese wine red_wine white_wine sherry rum whiskey honey
   olive_oil ham lentils`.split(/\s+/);
 /** Foods for which other foods before the name are a flavor: "banana yogurt", "garlic croutons". */
 const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
   crouton croutons cracker bagel muffin cookie granola cereal`.split(/\s+/);
 const MAX_PREFIX_WORD_COUNT = 3;
 /** Connectives, participles ("pickled") and words that mark a substitute are never variety names. */
-const NOT_A_VARIETY = /^(?:and|or|with|in|on|no|not|non|without|free|for|sea|vegan|fake|mock|imitation)$|ed$/;
+const NOT_A_VARIETY = /^(?:and|or|with|in|on|no|not|non|without|free|for|sea|prickly|vegan|fake|mock|imitation)$|ed$/;
 
-/** Maps the core words of each catalog name to its { food, coreWords, descriptors } entries. */
-const getNameIndex = once(() => {
+/** Indexes catalog names by their core words, joined without spaces so that "egg plant" equals "eggplant". */
+export const getNameIndex = once(() => {
   const index = new Map();
   for (const food of FOODS) {
     for (const name of uniq(listFoodNames(food))) {
       const entry = { food, ...separateDescriptors(name) };
-      const key = entry.coreWords.join(' ');
+      const key = entry.coreWords.join('');
       index.set(key, [...(index.get(key) ?? []), entry]);
     }
   }
@@ -36,7 +36,7 @@ const listOwnCoreWords = memoize((food) =>
 
 /** Returns the food that has the same core words and accounts for the most descriptors. */
 function findByCoreWords(coreWords, descriptors) {
-  const candidates = (getNameIndex().get(coreWords.join(' ')) ?? []).filter(
+  const candidates = (getNameIndex().get(coreWords.join('')) ?? []).filter(
     (entry) =>
       entry.descriptors.every((word) => descriptors.includes(word)) &&
       descriptors.every((word) => entry.descriptors.includes(word) || !isExcludedByDescriptor(entry.food, word)),
@@ -61,7 +61,7 @@ function findWithVarietyPrefix(prefixWords, trailingWords, descriptors) {
   const isFoodWord = (word) => getNameIndex().has(word);
   if (FOOD_IDS_WITH_FLAVORS.includes(food.id)) return prefixWords.every(isFoodWord) ? food : null;
 
-  const isVariety = ![...prefixWords, prefixWords.join(' ')].some(
+  const isVariety = ![...prefixWords, prefixWords.join('')].some(
     (word) => NOT_A_VARIETY.test(word) || isFoodWord(word),
   );
   return isVariety && FOOD_IDS_WITH_VARIETIES.includes(food.id) ? food : null;

@@ -5,6 +5,7 @@ import { getPopularityRank } from './commonFoods.js';
 import { FOODS } from './data/index.js';
 import { isDescriptor } from './descriptors.js';
 import { findFood } from './findFood.js';
+import { getNameIndex } from './matchFoodName.js';
 import { splitWords } from './normalizeFoodName.js';
 
 const DEFAULT_LIMIT = 8;
@@ -68,4 +69,10 @@ export function suggestFoods(text, { limit = DEFAULT_LIMIT } = {}) {
   const exactMatch = text.length >= MIN_LENGTH_FOR_EXACT_MATCH ? findFood(text) : null;
   const foods = [exactMatch, ...searchByPrefixes(words.map((word) => [word]))].filter(Boolean);
   return uniq(foods.length > 0 ? foods : searchApproximately(words)).slice(0, limit);
+}
+
+/** Builds the search indexes. Call it when a food field opens, so that no keystroke pays for them. */
+export function prepareFoodSuggestions() {
+  getNameIndex();
+  getVocabulary();
 }

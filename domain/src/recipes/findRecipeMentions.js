@@ -40,8 +40,8 @@ function findStepMentions(steps, isListed) {
     );
 }
 
-export function listIngredientTexts({ name, note, line }) {
-  return line?.includes(name) ? [line] : [line, name, note].filter(Boolean);
+export function getIngredientText({ name, note, line }) {
+  return line?.includes(name) ? line : [line, name, note].join('\n');
 }
 
 /**
@@ -49,7 +49,7 @@ export function listIngredientTexts({ name, note, line }) {
  * ingredient adds nothing: with rice noodles in the list, "the noodles" are not wheat noodles.
  */
 export function findRecipeMentions({ title, steps }, ingredients) {
-  const ingredientMentions = findFoodMentions(ingredients.flatMap(listIngredientTexts).join('\n'));
+  const ingredientMentions = findFoodMentions(ingredients.map(getIngredientText).join('\n'));
   const listedPhrases = ingredientMentions.map((mention) => ` ${mention.phrase} `).join('|');
   const isListed = (mention) => listedPhrases.includes(` ${mention.phrase} `);
 

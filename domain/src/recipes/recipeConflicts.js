@@ -1,11 +1,11 @@
 import { isExclusionDiet } from '../foods/exclusionDiets.js';
 import { findProfileConflicts, hasConflicts, hasRestrictions } from '../foods/foodConflicts.js';
 import { analyzeRecipe, getRecipeAnalysis } from './analyzeRecipe.js';
-import { listIngredientTexts } from './findRecipeMentions.js';
+import { getIngredientText } from './findRecipeMentions.js';
 
 /** Returns the text in which a food outside the catalog can appear. Built-in recipes use catalog foods only. */
 function listFreeTexts({ source, title, ingredients, steps }) {
-  return source === 'builtin' ? [] : [title ?? '', ...ingredients.flatMap(listIngredientTexts), ...(steps ?? [])];
+  return source === 'builtin' ? [] : [title ?? '', ...ingredients.map(getIngredientText), ...(steps ?? [])];
 }
 
 /**

@@ -43,10 +43,11 @@ export function calculateNutritionPerServing(ingredients, servings) {
 
   const nutrition = {};
   for (const nutrient of NUTRIENTS) {
-    const total = portions.reduce((sum, portion) => sum + getNutrientAmount(portion, nutrient), 0);
-    nutrition[nutrient] = round(total / servings, 1);
+    let total = 0;
+    for (const portion of portions) total += getNutrientAmount(portion, nutrient);
+    nutrition[nutrient] = round(total / servings, nutrient === 'kcal' ? 0 : 1);
   }
-  return { ...nutrition, kcal: Math.round(nutrition.kcal) };
+  return nutrition;
 }
 
 const findProteinSource = (food) => food?.attributes.find((attribute) => PROTEIN_SOURCES.includes(attribute));

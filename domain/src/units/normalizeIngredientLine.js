@@ -3,6 +3,7 @@ import { createUnitPattern } from './unitWords.js';
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const DOZEN = 12;
+const OUNCES_PER_POUND = 16;
 const MILLILITERS_BY_PREFIX = { c: 10, d: 100 };
 
 const NUMBER = '(?:\\d+ \\d+/\\d+|\\d+/\\d+|\\d+(?:\\.\\d+)?|\\.\\d+)';
@@ -11,6 +12,7 @@ const MEASURE = createUnitPattern('mass', 'volume');
 const PACK = createUnitPattern('pack');
 const UNIT = createUnitPattern('count', 'mass', 'volume', 'pack', 'portion');
 const LENGTH = `${AMOUNT}[ -]?(?:(?:inch(?:es)?|in|cm|mm)\\b\\.?|["”])(?:[ -](?:thick|long|wide))?`;
+const CUT_OF_MEAT = '(?:fillet|steak|breast|chop|thigh|leg|shank)s';
 const SIZE_WORD =
   '(?:extra[ -]large|large|medium|small|big|thin|thick|heaped|heaping|level|rounded|scant|generous|good|packed|whole|fresh|fat)(?:[ -]sized?)?';
 
@@ -24,7 +26,7 @@ const REWRITE_RULES = [
   // "1,5 l", "1,500 g"
   createRule('\\d+,\\d+', (number) => parseAmount(number) ?? number, 'g'),
   // "Juice of 1 lemon"
-  createRule('^([a-z ]*(?:juice|zest|rind|peel|seeds|leaves)) (?:of|from) ([^,]+)', '$2 ($1)'),
+  createRule('^([a-z ]*(?:juice|zest|rind|peel|(?:seeds|leaves)(?= from \\d))) (?:of|from) ([^,]+)', '$2 ($1)'),
   // "two eggs", "half a lemon", "a dozen eggs", "an onion"
   createRule(`^(${NUMBER_WORDS.join('|')}) (?!spice)`, (_, word) => `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 1} `),
   createRule('^(?:a |one-)?half (?!and |& |fat )(?:of )?(?:an? )?', '1/2 '),
@@ -46,12 +48,17 @@ const REWRITE_RULES = [
   createRule(`^(\\d+ x )?([^\\d,(]+?)(?:,|:| -)? \\(?((?!00)${AMOUNT}(?: ?${UNIT})?)x?\\)?$`, '$1$3 $2'),
   // "2 x 500g pasta" is a total; "2 x 400g tins" and "4 x 150g salmon fillets" are counts.
   createRule(
-    `^(\\d+) ?[x×] ?(${NUMBER})(?= ?${MEASURE} (?!${UNIT})(?!.*s\\b))`,
+    `^(\\d+) ?[x×] ?(${NUMBER})(?= ?${MEASURE} (?!${UNIT})(?!.*${CUT_OF_MEAT}))`,
     (_, count, size) => count * parseAmount(size),
   ),
   createRule(`^(${NUMBER}) ?[x×](?: |(?=\\d))`, '$1 '),
   // "100g/3 1/2oz butter"
   createRule(`(\\d ?${MEASURE})(?: ?/ ?${AMOUNT} ?${MEASURE}(?: ?${NUMBER} ?(?:oz|floz)\\b)?)+`, '$1'),
+  // "1 lb 2 oz flour"
+  createRule(
+    '^(\\d+) ?(?:lb|pound)s?\\.?,? ?(\\d+) ?(?:oz|ounces?)\\b',
+    (_, pounds, ounces) => `${pounds * OUNCES_PER_POUND + Number(ounces)} oz`,
+  ),
   // "2 2% milk": "items" separates the count from the number in the name.
   createRule('^(\\d+) (?=[\\d.]+ ?%)', '$1 items '),
   // "2 8-ounce bags", "400g can"

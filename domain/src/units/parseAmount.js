@@ -1,5 +1,6 @@
 const MAX_AMOUNT_LENGTH = 24;
 const FRACTION_GLYPH = /[¼-¾⅐-⅞]/g;
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
@@ -9,7 +10,7 @@ export function expandFractionGlyphs(text) {
   return text
     .replace(FRACTION_GLYPH, (glyph) => ` ${glyph.normalize('NFKD')}`)
     .replace(/⁄/g, '/')
-    .replace(/\s+/g, ' ')
+    .replace(IRREGULAR_WHITESPACE, ' ')
     .trim();
 }
 

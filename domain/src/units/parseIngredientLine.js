@@ -14,17 +14,17 @@ const EDGE_PUNCTUATION = /^[\s,;:.*-]+|[\s,;:.*-]+$/g;
 const LEADING_AMOUNT = /^(?!00|[\d.]+ ?%|\d+-[a-z]|7 ?up\b)\.?\d/i;
 const RANGE_SEPARATOR = /-|to|or|and/;
 const LEADING_WORD = /^([a-z]+)\.?(?:,? (?:each )?(?:of )?|$)/i;
-const NOTE_SEPARATOR = /[,;]| - /;
+const NOTE_SEPARATOR = /(?:[,;]| -(?= ))+/;
 const ADDED_AMOUNT = /^(?:plus|\+|and) [\d/ .]+[a-z]+\.?(?: |$)|^or (?:more|less|so) /i;
 const TRAILING_PORTION = /^(.+) (cloves?|stalks?|sprigs?|slices?|rashers?)$/i;
 const CELERY_RIB = /\bribs? (?:of )?celery|celery ribs?\b/i;
-/** Names that start or end with a unit word. */
+/** Names that start with a unit word. */
 const NAME_WITH_UNIT_WORD =
-  /^(?:pound cake|bottle gourd|leaf lettuce|fillet steak|cup noodle|t bone|(?:whole|ground) cloves?$)/i;
+  /^(?:pound cake|bottle gourd|leaf lettuce|fillet steak|cup noodle|sticks? (?:of )?cinnamon|t bone)/i;
 const UNMODELED_MEASURE =
   /^(?:drop|knob|splash|glug|drizzle|dollop|shot|strip|wedge|square|scoop|cube|part|recipe|batch|mg|dessertspoon)(?:e?s)? /i;
 
-const trimPunctuation = (text) => text.replace(/\s+/g, ' ').replace(EDGE_PUNCTUATION, '');
+const trimPunctuation = (text) => text.replace(/ {2,}/g, ' ').replace(EDGE_PUNCTUATION, '');
 
 function extractParentheses(text) {
   const notes = [];
@@ -58,7 +58,7 @@ function extractLeadingUnit(text, hasAmount) {
 
 function extractTrailingUnit(text) {
   const match = TRAILING_PORTION.exec(text);
-  return match && { unit: findUnit(match[2]), name: match[1] };
+  return match && !hasOnlyAdjectives(match[1]) ? { unit: findUnit(match[2]), name: match[1] } : null;
 }
 
 function extractUnit(text, hasAmount) {

@@ -28,9 +28,11 @@ const SPELLINGS_BY_UNIT = {
   leaf: ['leaves'],
 };
 
+const listSpellings = (unit) => [unit, ...(SPELLINGS_BY_UNIT[unit] ?? [])];
+
 const UNIT_BY_WORD = new Map(
   UNITS.flatMap((unit) =>
-    [unit, ...(SPELLINGS_BY_UNIT[unit] ?? [])].flatMap((word) => [
+    listSpellings(unit).flatMap((word) => [
       [word, unit],
       [`${word}s`, unit],
     ]),
@@ -44,6 +46,6 @@ export function findUnit(word) {
 
 /** Returns a regular expression source that matches every spelling of the units of the given kinds. */
 export function createUnitPattern(...kinds) {
-  const words = [...UNIT_BY_WORD.keys()].filter((word) => kinds.includes(getUnitKind(findUnit(word))));
-  return `(?:${words.join('|')})(?![a-zà-ÿ'’-])\\.?`;
+  const words = UNITS.filter((unit) => kinds.includes(getUnitKind(unit))).flatMap(listSpellings);
+  return `(?:${words.join('|')})s?(?![a-zà-ÿ'’-])\\.?`;
 }

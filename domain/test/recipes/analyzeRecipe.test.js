@@ -39,6 +39,10 @@ describe('nutrition', () => {
     expect(recipe.nutritionPerServing.kcal).toBe(findFood('rice').nutrition.kcal);
   });
 
+  test('is unknown when the source states no yield', () => {
+    expect(analyzeLines(['200 g rice'], { tags: ['unknown_yield'] }).nutritionPerServing).toBeNull();
+  });
+
   test('keeps given nutrition', () => {
     const nutritionPerServing = { kcal: 500, protein: 30, carbs: 40, fat: 20 };
 
