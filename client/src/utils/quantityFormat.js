@@ -9,7 +9,9 @@ const SINGULAR_AMOUNT = /^(?:1|\D)$/;
 const PLURAL_COUNT = 2;
 
 function formatDecimal(amount) {
-  if (amount === 0 || amount >= MIN_INTEGER_AMOUNT) return String(Math.round(amount));
+  if (amount === 0 || amount >= MIN_INTEGER_AMOUNT) {
+    return String(Math.round(amount));
+  }
   return String(Number(Math.max(amount, MIN_DECIMAL_AMOUNT).toPrecision(SIGNIFICANT_DIGIT_COUNT)));
 }
 
@@ -23,7 +25,9 @@ export function createQuantityFormat({ t, measurementSystem }) {
 
   /** Formats in the given unit, for amounts that the user typed: "100 g". Returns '' when amount is null. */
   function formatExactQuantity(amount, unit) {
-    if (!Number.isFinite(amount)) return '';
+    if (!Number.isFinite(amount)) {
+      return '';
+    }
     const amountText = METRIC_UNITS.includes(unit) ? formatDecimal(amount) : formatFraction(amount);
     return unit && unit !== 'item' ? `${amountText} ${formatUnit(unit, amount)}` : amountText;
   }
@@ -37,7 +41,9 @@ export function createQuantityFormat({ t, measurementSystem }) {
   /** Returns { quantity, name }. A counted food agrees with its amount, and a measured food is plural. */
   function formatFoodQuantityParts(record) {
     const { amount, unit, name } = record;
-    if (!Number.isFinite(amount)) return { quantity: unit && unit !== 'item' ? formatUnit(unit) : '', name };
+    if (!Number.isFinite(amount)) {
+      return { quantity: unit && unit !== 'item' ? formatUnit(unit) : '', name };
+    }
 
     return {
       quantity: formatQuantity(amount, unit, resolveFood(record)),

@@ -21,8 +21,12 @@ const containsPhrase = (text, phrase) => ` ${normalizeFoodName(text)} `.includes
 
 /** Returns true when food only shares a word with avoidedFood: peanut butter has none of the milk in butter. */
 function isNamesake(food, avoidedFood, phrase) {
-  if (UNRELATED_FOOD_IDS.get(phrase)?.includes(food.id)) return true;
-  if (phrase === 'pepper') return food.category !== avoidedFood.category;
+  if (UNRELATED_FOOD_IDS.get(phrase)?.includes(food.id)) {
+    return true;
+  }
+  if (phrase === 'pepper') {
+    return food.category !== avoidedFood.category;
+  }
   const avoidedAllergens = avoidedFood?.allergens ?? [];
   return avoidedAllergens.length > 0 && !avoidedAllergens.some((allergen) => food.allergens.includes(allergen));
 }

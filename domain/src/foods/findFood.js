@@ -35,7 +35,9 @@ const FOOD_BY_EXACT_NAME = new Map(
 /** Matches the first known alternative: "chicken or vegetable stock" is chicken stock. */
 function matchAlternatives(text) {
   const [firstOption, ...otherOptions] = text.split(ALTERNATIVE_SEPARATOR);
-  if (otherOptions.length === 0) return null;
+  if (otherOptions.length === 0) {
+    return null;
+  }
 
   const lastOption = otherOptions.at(-1).trim();
   const sharedWords = lastOption.split(' ').slice(1);
@@ -54,7 +56,9 @@ function matchSeasoningPair(text) {
 
 const matchText = memoizeBounded((text) => {
   const [head, qualifier] = text.split(QUALIFIER_SEPARATOR);
-  if (qualifier && ESSENTIAL_QUALIFIER.test(qualifier)) return matchFoodName(`${qualifier} ${head}`);
+  if (qualifier && ESSENTIAL_QUALIFIER.test(qualifier)) {
+    return matchFoodName(`${qualifier} ${head}`);
+  }
 
   const subject = head.replace(TRAILING_CLAUSE, '');
   return (
@@ -73,7 +77,9 @@ const matchText = memoizeBounded((text) => {
  * words. It does not correct typos, and an unknown word means no match: "shea butter" is not butter.
  */
 export function findFood(name) {
-  if (!name || name.length > MAX_NAME_LENGTH) return null;
+  if (!name || name.length > MAX_NAME_LENGTH) {
+    return null;
+  }
   const text = name.trim().toLowerCase();
   return FOOD_BY_EXACT_NAME.get(text) ?? matchText(text) ?? matchText(name.replace(MARKED_BRAND, '').toLowerCase());
 }

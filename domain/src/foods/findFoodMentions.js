@@ -25,7 +25,9 @@ function addTerm(trie, name, { food = null, allergens }) {
   let node = trie;
   for (const word of words) {
     node.children ??= new Map();
-    if (!node.children.has(word)) node.children.set(word, createNode());
+    if (!node.children.has(word)) {
+      node.children.set(word, createNode());
+    }
     node = node.children.get(word);
   }
   node.term = {
@@ -59,13 +61,17 @@ function findLongestTerm(words, startIndex) {
 }
 
 function listNegatedAllergens(precedingWords) {
-  if (precedingWords.at(-1) === 'vegan') return ANIMAL_ALLERGENS;
+  if (precedingWords.at(-1) === 'vegan') {
+    return ANIMAL_ALLERGENS;
+  }
   return (precedingWords.at(-1) === 'free' && ALLERGENS_BY_FREE_FROM_WORD.get(precedingWords.at(-2))) || [];
 }
 
 /** Returns the term that shares its noun with the next one: "whole milk" in "whole or soy milk". */
 function findEllipticalTerm(term, precedingWords) {
-  if (precedingWords.at(-1) !== 'or' || term.words.length === 1) return null;
+  if (precedingWords.at(-1) !== 'or' || term.words.length === 1) {
+    return null;
+  }
 
   const words = [precedingWords.at(-2), term.words.at(-1)];
   return findLongestTerm(words, 0) ?? findLongestTerm(words, 1);
@@ -88,15 +94,21 @@ function findClauseMentions(words) {
   let endIndex = 0;
   for (let index = 0; index < words.length; index += 1) {
     const term = findLongestTerm(words, index);
-    if (!term || index + term.words.length <= endIndex) continue;
+    if (!term || index + term.words.length <= endIndex) {
+      continue;
+    }
 
     endIndex = index + term.words.length;
-    if (words[endIndex] === 'free' && words[endIndex + 1] !== 'range') continue;
+    if (words[endIndex] === 'free' && words[endIndex + 1] !== 'range') {
+      continue;
+    }
 
     const precedingWords = words.slice(Math.max(0, index - CONTEXT_WORD_COUNT), index);
     const ellipticalTerm = findEllipticalTerm(term, precedingWords);
     mentions.push(createMention(term, precedingWords));
-    if (ellipticalTerm) mentions.push(createMention(ellipticalTerm, precedingWords));
+    if (ellipticalTerm) {
+      mentions.push(createMention(ellipticalTerm, precedingWords));
+    }
   }
   return mentions;
 }
@@ -108,7 +120,9 @@ function findClauseMentions(words) {
 export function findFoodMentions(text) {
   const mentions = [];
   for (const clause of text.split(CLAUSE_SEPARATOR)) {
-    for (const mention of findClauseMentions(tokenizeFoodText(clause))) mentions.push(mention);
+    for (const mention of findClauseMentions(tokenizeFoodText(clause))) {
+      mentions.push(mention);
+    }
   }
   return mentions;
 }

@@ -9,10 +9,18 @@ const MAX_PIECE_GRAMS_BY_WEIGHT = 300;
 
 const getLastWord = (text) => tokenizeFoodText(text).at(-1);
 
+/** A counted alias can have a plural although the catalog name has none: "2 zucchini", but "2 courgettes". */
+function isInvariant(name, unit, food) {
+  const isCountedAlias = unit === 'item' && food.unit === 'item' && getLastWord(name) !== getLastWord(food.name);
+  return food.name === food.pluralName && !isCountedAlias;
+}
+
 /** A measure that holds several whole pieces takes the plural: "1 cup blueberries", but "2 cups cabbage". */
 function holdsSeveralPieces(unit, food) {
   const kind = getUnitKind(unit);
-  if (kind === 'portion' && unit !== 'handful') return false;
+  if (kind === 'portion' && unit !== 'handful') {
+    return false;
+  }
   return (food.pieceGrams ?? 0) <= (kind === 'volume' ? MAX_PIECE_GRAMS_BY_VOLUME : MAX_PIECE_GRAMS_BY_WEIGHT);
 }
 
@@ -23,12 +31,18 @@ function holdsSeveralPieces(unit, food) {
 export function inflectFoodName(record, { isPluralCount }) {
   const food = resolveFood(record);
   const name = record.name ?? food.name;
-  if (!food || food.name === food.pluralName) return name;
+  if (!food || isInvariant(name, record.unit, food)) {
+    return name;
+  }
 
   const isPlural = record.unit === 'item' ? isPluralCount : holdsSeveralPieces(record.unit, food);
-  if (name === food.name || name === food.pluralName) return isPlural ? food.pluralName : food.name;
+  if (name === food.name || name === food.pluralName) {
+    return isPlural ? food.pluralName : food.name;
+  }
 
   const endsWithNoun = listFoodNames(food).map(getLastWord).includes(getLastWord(name));
-  if (!endsWithNoun) return name;
+  if (!endsWithNoun) {
+    return name;
+  }
   return isPlural ? pluralize.plural(name) : pluralize.singular(name);
 }

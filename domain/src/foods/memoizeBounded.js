@@ -5,9 +5,13 @@ export function memoizeBounded(computeValue) {
   const cache = new Map();
   return (key) => {
     const cachedValue = cache.get(key);
-    if (cachedValue !== undefined) return cachedValue;
+    if (cachedValue !== undefined) {
+      return cachedValue;
+    }
 
-    if (cache.size >= MAX_ENTRY_COUNT) cache.clear();
+    if (cache.size >= MAX_ENTRY_COUNT) {
+      cache.clear();
+    }
     const value = computeValue(key);
     cache.set(key, value);
     return value;

@@ -10,7 +10,9 @@ function findCannedFood({ name, unit }) {
 /** Returns the catalog food of a pantry item, list item or ingredient, or null. */
 export function resolveFood(record) {
   const identifiedFood = getFoodById(record.foodId);
-  if (identifiedFood) return identifiedFood;
+  if (identifiedFood) {
+    return identifiedFood;
+  }
 
   const namedFood = findFood(record.name);
   return namedFood?.pack.name === 'can' ? namedFood : (findCannedFood(record) ?? namedFood);

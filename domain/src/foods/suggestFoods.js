@@ -39,7 +39,9 @@ function listTranspositions(word) {
 }
 
 function listSpellings(word) {
-  if (word.length < MIN_LENGTH_FOR_ONE_TYPO) return [word];
+  if (word.length < MIN_LENGTH_FOR_ONE_TYPO) {
+    return [word];
+  }
   const maxEditDistance = word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
   return [word, ...listTranspositions(word), ...getVocabulary().fuzzyGet(word, maxEditDistance).keys()];
 }
@@ -64,7 +66,9 @@ function searchApproximately(words) {
 /** Returns foods for partly typed text: the exact match, then prefix matches. Typos are tried when there are none. */
 export function suggestFoods(text, { limit = DEFAULT_LIMIT } = {}) {
   const words = splitWords(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
-  if (words.length === 0) return [];
+  if (words.length === 0) {
+    return [];
+  }
 
   const exactMatch = text.length >= MIN_LENGTH_FOR_EXACT_MATCH ? findFood(text) : null;
   const foods = [exactMatch, ...searchByPrefixes(words.map((word) => [word]))].filter(Boolean);

@@ -10,7 +10,9 @@ const parseLine = memoizeBounded(parseIngredientLine);
 
 /** Returns the weight of one pack when the note states it, as in "2 (28 oz) cans". */
 function getStatedPackGrams({ unit, note }, food) {
-  if (getUnitKind(unit) !== 'pack' || !LEADING_DIGIT.test(note ?? '')) return null;
+  if (getUnitKind(unit) !== 'pack' || !LEADING_DIGIT.test(note ?? '')) {
+    return null;
+  }
   const size = parseLine(note);
   return ['mass', 'volume'].includes(getUnitKind(size.unit)) ? convertToGrams(size.amount, size.unit, food) : null;
 }

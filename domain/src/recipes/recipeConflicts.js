@@ -29,7 +29,9 @@ export function getRecipeConflicts(recipe, profile) {
 
 /** Returns true when recipe may be suggested automatically: it has no conflict and is known to meet every diet. */
 export function isRecipeAllowed(recipe, profile) {
-  if (!hasRestrictions(profile)) return true;
+  if (!hasRestrictions(profile)) {
+    return true;
+  }
 
   const { diets } = analyzeRecipe(recipe);
   return (

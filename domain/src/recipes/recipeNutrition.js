@@ -39,12 +39,16 @@ function getNutrientAmount({ food, grams }, nutrient) {
 export function calculateNutritionPerServing(ingredients, servings) {
   const portions = listPortions(ingredients);
   const isComplete = portions.every((portion) => portion.food && (portion.grams !== null || isNegligible(portion)));
-  if (!isComplete || !(servings > 0) || !portions.some((portion) => portion.grams > 0)) return null;
+  if (!isComplete || !(servings > 0) || !portions.some((portion) => portion.grams > 0)) {
+    return null;
+  }
 
   const nutrition = {};
   for (const nutrient of NUTRIENTS) {
     let total = 0;
-    for (const portion of portions) total += getNutrientAmount(portion, nutrient);
+    for (const portion of portions) {
+      total += getNutrientAmount(portion, nutrient);
+    }
     nutrition[nutrient] = round(total / servings, nutrient === 'kcal' ? 0 : 1);
   }
   return nutrition;
@@ -56,7 +60,9 @@ const findProteinSource = (food) => food?.attributes.find((attribute) => PROTEIN
 export function findMainProtein(ingredients, servings) {
   const portions = listPortions(ingredients).filter((portion) => findProteinSource(portion.food));
   const mainPortion = maxBy(portions, (portion) => getNutrientAmount(portion, 'protein'));
-  if (!mainPortion) return null;
+  if (!mainPortion) {
+    return null;
+  }
 
   const gramsPerServing = getNutrientAmount(mainPortion, 'protein') / (servings || 1);
   return gramsPerServing >= MIN_MAIN_PROTEIN_GRAMS ? findProteinSource(mainPortion.food) : null;

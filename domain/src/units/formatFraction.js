@@ -17,8 +17,12 @@ const SMALLEST_FRACTION = FRACTIONS[1];
 
 /** Formats amount to the nearest eighth or third: '1⅓'. A positive amount never formats as '0'. */
 export function formatFraction(amount) {
-  if (amount <= 0) return '0';
-  if (amount < SMALLEST_FRACTION.value) return SMALLEST_FRACTION.glyph;
+  if (amount <= 0) {
+    return '0';
+  }
+  if (amount < SMALLEST_FRACTION.value) {
+    return SMALLEST_FRACTION.glyph;
+  }
 
   const fraction = minBy(FRACTIONS, ({ value }) => Math.abs((amount % 1) - value));
   const integerPart = Math.floor(amount) + Math.floor(fraction.value);

@@ -21,10 +21,14 @@ function parseFraction([, integerPart = 0, numerator, denominator]) {
 function parseDecimal(text, decimalSeparator) {
   const decimalValue = DECIMAL.test(text) ? Number(text.replace(',', '.')) : null;
   const groupedMatch = GROUPED_NUMBER.exec(text);
-  if (!groupedMatch) return decimalValue;
+  if (!groupedMatch) {
+    return decimalValue;
+  }
 
   const [, integerPart, groupSeparator, decimalPart = 0] = groupedMatch;
-  if (decimalValue !== null && groupSeparator === decimalSeparator) return decimalValue;
+  if (decimalValue !== null && groupSeparator === decimalSeparator) {
+    return decimalValue;
+  }
   return Number(`${integerPart.replace(/\D/g, '')}.${decimalPart}`);
 }
 
@@ -34,7 +38,9 @@ function parseDecimal(text, decimalSeparator) {
  */
 export function parseAmount(text, { decimalSeparator = '.' } = {}) {
   const amountText = expandFractionGlyphs(String(text ?? ''));
-  if (amountText.length > MAX_AMOUNT_LENGTH) return null;
+  if (amountText.length > MAX_AMOUNT_LENGTH) {
+    return null;
+  }
 
   const fractionMatch = FRACTION.exec(amountText);
   return fractionMatch ? parseFraction(fractionMatch) : parseDecimal(amountText, decimalSeparator);

@@ -37,7 +37,9 @@ function extractParentheses(text) {
 
 /** Splits off the leading amount. The library delimits it; its own value is rounded to 2 decimals (1/8 to 0.13). */
 function extractAmount(text) {
-  if (!LEADING_AMOUNT.test(text)) return { amount: null, remainder: text };
+  if (!LEADING_AMOUNT.test(text)) {
+    return { amount: null, remainder: text };
+  }
 
   // The library throws on a malformed fraction and on an amount with no text after it.
   const [, parsed] = attempt(() => parseIngredient(text, 'en', { includeExtra: false }));
@@ -48,7 +50,9 @@ function extractAmount(text) {
 function extractLeadingUnit(text, hasAmount) {
   const match = LEADING_WORD.exec(text);
   const unit = match && findUnit(match[1]);
-  if (!unit) return null;
+  if (!unit) {
+    return null;
+  }
 
   const name = text.slice(match[0].length);
   // In "4 cloves" the unit word is the name.
@@ -63,7 +67,9 @@ function extractTrailingUnit(text) {
 
 function extractUnit(text, hasAmount) {
   const countedName = { unit: hasAmount && !UNMODELED_MEASURE.test(text) ? 'item' : null, name: text };
-  if (NAME_WITH_UNIT_WORD.test(text)) return countedName;
+  if (NAME_WITH_UNIT_WORD.test(text)) {
+    return countedName;
+  }
   return extractLeadingUnit(text, hasAmount) ?? (hasAmount ? extractTrailingUnit(text) : null) ?? countedName;
 }
 
@@ -73,7 +79,9 @@ function parseDescription([description, ...comments], hasAmount) {
   const addedAmount = ADDED_AMOUNT.exec(text)?.[0] ?? '';
   const name = text.slice(addedAmount.length);
   const isIncomplete = comments.length > 0 && (name === '' || hasOnlyAdjectives(name));
-  if (!isIncomplete) return { unit, name, comments: [addedAmount, ...comments] };
+  if (!isIncomplete) {
+    return { unit, name, comments: [addedAmount, ...comments] };
+  }
   return parseDescription([`${description.trim()} ${comments[0].trim()}`, ...comments.slice(1)], hasAmount);
 }
 

@@ -40,22 +40,30 @@ function roundConvertedAmount(amount) {
 }
 
 function toMetricQuantity({ amount, unit }, food) {
-  if (SPOON_UNITS.includes(unit)) return fitToScale({ amount, unit }, SPOON_SCALE);
+  if (SPOON_UNITS.includes(unit)) {
+    return fitToScale({ amount, unit }, SPOON_SCALE);
+  }
 
   const isMass = getUnitKind(unit) === 'mass';
   if (METRIC_UNITS.includes(unit)) {
     return fitToScale({ amount, unit }, isMass ? METRIC_MASS_SCALE : METRIC_VOLUME_SCALE);
   }
   const grams = isMass || food?.pack?.unit !== 'ml' ? convertToGrams(amount, unit, food) : null;
-  if (grams !== null) return fitToScale({ amount: roundConvertedAmount(grams), unit: 'g' }, METRIC_MASS_SCALE);
+  if (grams !== null) {
+    return fitToScale({ amount: roundConvertedAmount(grams), unit: 'g' }, METRIC_MASS_SCALE);
+  }
 
   const milliliters = roundConvertedAmount(convertAmount(amount, unit, 'ml'));
   return fitToScale({ amount: milliliters, unit: 'ml' }, METRIC_VOLUME_SCALE);
 }
 
 function toUsQuantity({ amount, unit }) {
-  if (unit === 'cup' || SPOON_UNITS.includes(unit)) return fitToScale({ amount, unit }, CUP_SCALE);
-  if (!METRIC_UNITS.includes(unit) && amount >= MINIMUM_US_FRACTION) return { amount, unit };
+  if (unit === 'cup' || SPOON_UNITS.includes(unit)) {
+    return fitToScale({ amount, unit }, CUP_SCALE);
+  }
+  if (!METRIC_UNITS.includes(unit) && amount >= MINIMUM_US_FRACTION) {
+    return { amount, unit };
+  }
   return fitToScale({ amount, unit }, getUnitKind(unit) === 'mass' ? US_MASS_SCALE : US_VOLUME_SCALE);
 }
 
@@ -65,6 +73,8 @@ function toUsQuantity({ amount, unit }) {
  */
 export function toDisplayQuantity({ amount, unit }, { food = null, measurementSystem } = {}) {
   const isScalable = ['mass', 'volume'].includes(getUnitKind(unit)) && !UNSCALED_UNITS.includes(unit);
-  if (!isScalable || !(amount > 0)) return { amount, unit };
+  if (!isScalable || !(amount > 0)) {
+    return { amount, unit };
+  }
   return measurementSystem === 'metric' ? toMetricQuantity({ amount, unit }, food) : toUsQuantity({ amount, unit });
 }

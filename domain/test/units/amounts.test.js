@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatFraction, parseAmount, roundQuantity } from '../../src/units/index.js';
 
 function subtractRepeatedly(start, step, count) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { UNITS, parseIngredientLine } from '../../src/units/index.js';
 
 const RECIPE_LINES = [
