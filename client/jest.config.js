@@ -1,0 +1,24 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@lobehub', '@jlucaspains'];
+const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+module.exports = {
+  displayName: 'client',
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./babel.config.js'),
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+      },
+    ],
+  },
+  transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`), ...otherPatterns],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  testTimeout: 120_000,
+};

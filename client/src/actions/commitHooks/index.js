@@ -1,0 +1,6 @@
+import { awardProgress } from './awardProgress';
+import { enqueueSyncChanges } from './enqueueSyncChanges';
+import { markLowStock } from './markLowStock';
+
+/** Run inside every transaction. enqueueSyncChanges is last, so that it sees the writes of the others. */
+export const COMMIT_HOOKS = [markLowStock, awardProgress, enqueueSyncChanges];

@@ -1,0 +1,3 @@
+export function createPrivacyActions() {
+  return { recordError: (error) => console.warn(error) };
+}

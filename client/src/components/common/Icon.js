@@ -1,0 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useTheme } from '../../hooks/useTheme';
+
+/** A decorative Ionicons glyph. color is a key of the theme's colors. */
+export function Icon({ name, size = 20, color = 'text' }) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SPACE } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+const ICON_BY_TONE = {
+  neutral: 'information-circle',
+  info: 'information-circle',
+  success: 'leaf',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+/** A tinted message, with an optional button. */
+export function Notice({ message, title, tone = 'info', icon = ICON_BY_TONE[tone], actionLabel, onAction, style }) {
+  const { colors } = useTheme();
+
+  return (
+    <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }, style]}>
+      <Icon name={icon} size={19} color={tone} />
+      <Column fills gap="xs" align="flex-start">
+        {title && (
+          <AppText variant="label" color={tone}>
+            {title}
+          </AppText>
+        )}
+        <AppText color={tone}>{message}</AppText>
+        {actionLabel && (
+          <Button isSmall variant="secondary" label={actionLabel} onPress={onAction} style={styles.action} />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACE.md, borderRadius: RADII.control },
+  action: { marginTop: SPACE.xs },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
+import { useFieldStyles } from './fieldStyles';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** A field that shows valueText and opens a picker through onPress. */
+export function PickerField({
+  label,
+  valueText,
+  onPress,
+  icon,
+  trailing = <Icon name="chevron-down" size={18} />,
+  error,
+  hint,
+  style,
+}) {
+  const fieldStyles = useFieldStyles();
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint} style={style}>
+      <Touchable
+        aria-label={`${label}, ${valueText}`}
+        onPress={onPress}
+        style={[fieldStyles.box, Boolean(error) && fieldStyles.invalid]}
+      >
+        {icon && <Icon name={icon} />}
+        <AppText variant="row" maxScale={1.6} style={styles.value}>
+          {valueText}
+        </AppText>
+        {trailing}
+      </Touchable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: SPACE.sm },
+});

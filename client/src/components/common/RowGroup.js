@@ -1,0 +1,17 @@
+import { Children, Fragment } from 'react';
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children, style }) {
+  return (
+    <Card isFlush style={style}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider isInset />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACE } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useDragToClose } from '../../hooks/useDragToClose';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+const ENTER_MS = 220;
+const EXIT_MS = 160;
+
+export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, isScrollable = true, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const contentStyle = !isFlush && styles.content;
+  const fillStyle = !isScrollable && styles.fill;
+  useBackButton(onClose);
+
+  return (
+    <>
+      <Animated.View
+        entering={FadeIn.duration(ENTER_MS)}
+        exiting={FadeOut.duration(EXIT_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.frame, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(ENTER_MS)}
+          exiting={SlideOutDown.duration(EXIT_MS)}
+          style={[styles.shrinking, fillStyle]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, fillStyle, { paddingBottom: Math.max(insets.bottom, SPACE.lg) }, dragStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Row align="flex-start">
+                  <Column fills style={styles.titles}>
+                    <AppText role="heading" variant="heading" maxScale={1.3} numberOfLines={3}>
+                      {title}
+                    </AppText>
+                    {Boolean(subtitle) && (
+                      <AppText variant="caption" color="secondaryText" maxScale={1.4}>
+                        {subtitle}
+                      </AppText>
+                    )}
+                  </Column>
+                  <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
+                </Row>
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroller}
+                contentContainerStyle={contentStyle}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, contentStyle]}>{children}</View>
+            )}
+            {footer && (
+              <Row wraps style={styles.footer}>
+                {footer}
+              </Row>
+            )}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  shrinking: { flexShrink: 1 },
+  fill: { flex: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingBottom: SPACE.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginTop: 10,
+    marginBottom: SPACE.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  titles: { gap: 2, paddingTop: SPACE.sm },
+  scroller: { flexGrow: 0 },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+}));

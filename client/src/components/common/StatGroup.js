@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Column } from './Column';
+
+/** A card of figures side by side. stats is [{ value, label, color? }]. */
+export function StatGroup({ stats, style, ...cardProps }) {
+  return (
+    <Card style={[styles.card, style]} {...cardProps}>
+      {stats.map(({ value, label, color = 'success' }) => (
+        <Column key={label} accessible align="center" style={styles.stat}>
+          <AppText variant="section" color={color} align="center">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" align="center">
+            {label}
+          </AppText>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: 10 },
+  stat: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,69 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACE } from '../../constants/theme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { IconButton } from '../common/IconButton';
+import { AddFoodSheet } from './AddFoodSheet';
+import { TabButton } from './TabButton';
+
+/** The tab bar: two tabs on each side of the button that adds food. */
+export function BottomBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const tabs = state.routes.map((route, index) => (
+    <TabButton
+      key={route.key}
+      name={route.name}
+      isSelected={index === state.index}
+      onPress={() => navigation.navigate(route.name, route.params)}
+    />
+  ));
+
+  return (
+    <View style={styles.container} onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}>
+      <BlurView tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {tabs.slice(0, 2)}
+        </View>
+        <IconButton
+          icon="add"
+          size={30}
+          color="onPrimary"
+          label={t('common.addMenu.open')}
+          onPress={() => setIsAddSheetOpen(true)}
+          style={styles.addButton}
+        />
+        <View role="tablist" style={styles.tabs}>
+          {tabs.slice(2)}
+        </View>
+      </View>
+      {isAddSheetOpen && <AddFoodSheet onClose={() => setIsAddSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.translucentSurface,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  addButton: {
+    width: 54,
+    height: 54,
+    marginHorizontal: SPACE.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
+  },
+}));

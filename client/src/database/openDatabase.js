@@ -1,0 +1,69 @@
+import { Mutex } from 'async-mutex';
+import { intersectionBy } from 'es-toolkit';
+import { createSession, getChangeKey } from './createSession';
+import { migrateDatabase } from './migrateDatabase';
+import { MIGRATIONS } from './migrations';
+import { createRepositories } from './repositories';
+import { revertChanges } from './revertChanges';
+import { readTableSchemas } from './tableSchema';
+
+/**
+ * Migrates the database and returns the only way to read and write it.
+ * A change is { tableName, id, before, after }, where before is null for an insertion and after for a removal.
+ * Each commit hook runs inside the transaction as hook(repositories, { changes, origin, now, tableSchemas }).
+ */
+export async function openDatabase({ connection, clock, commitHooks = [] }) {
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  await migrateDatabase(connection, MIGRATIONS);
+  const tableSchemas = await readTableSchemas(connection);
+  const listeners = new Set();
+  // Overlapping transactions on one expo-sqlite connection roll each other back.
+  const mutex = new Mutex();
+
+  function openSession() {
+    return createSession({ connection, tableSchemas, now: clock.now() });
+  }
+
+  function runQuery(read) {
+    return mutex.runExclusive(() => read(createRepositories(openSession())));
+  }
+
+  /**
+   * Runs write(repositories) atomically, publishes the changes, and resolves to { result, undo }.
+   * write must not call runQuery or runTransaction, which would wait for it forever.
+   */
+  function runTransaction(write, { origin = 'user' } = {}) {
+    return mutex.runExclusive(async () => {
+      const session = openSession();
+      const repositories = createRepositories(session);
+      let result;
+      let ownChanges;
+      await connection.withTransactionAsync(async () => {
+        result = await write(repositories);
+        ownChanges = session.listChanges();
+        for (const runHook of commitHooks) {
+          await runHook(repositories, { changes: session.listChanges(), origin, now: session.now, tableSchemas });
+        }
+      });
+      const changes = session.listChanges();
+      publishChanges(changes, origin);
+      // Undo restores the rows that write changed. The hooks run on the undo too, and correct their own rows.
+      const undoableChanges = intersectionBy(changes, ownChanges, getChangeKey);
+      const undo = () => runTransaction((current) => revertChanges(current, undoableChanges), { origin: 'undo' });
+      return { result, undo };
+    });
+  }
+
+  function publishChanges(changes, origin) {
+    if (changes.length > 0) {
+      listeners.forEach((listener) => listener({ changes, origin }));
+    }
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return { runQuery, runTransaction, subscribe, tableSchemas, waitUntilIdle: () => mutex.waitForUnlock() };
+}

@@ -1,0 +1,5 @@
+import { createTableRepository } from '../createTableRepository';
+
+export function createBackupRepository(session) {
+  return {};
+}

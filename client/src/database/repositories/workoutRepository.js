@@ -1,0 +1,5 @@
+import { createTableRepository } from '../createTableRepository';
+
+export function createWorkoutRepository(session) {
+  return {};
+}

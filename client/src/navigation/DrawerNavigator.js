@@ -1,0 +1,25 @@
+import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigation/drawer';
+import { DrawerPanel } from '../components/shell/DrawerPanel';
+import { RADII } from '../constants/theme';
+import { TabNavigator } from './TabNavigator';
+
+const Drawer = createDrawerNavigator();
+
+const DRAWER_OPTIONS = {
+  headerShown: false,
+  drawerType: 'front',
+  drawerStyle: { width: 288, borderTopRightRadius: RADII.sheet, borderBottomRightRadius: RADII.sheet },
+};
+
+export function DrawerNavigator() {
+  return (
+    <Drawer.Navigator
+      screenOptions={DRAWER_OPTIONS}
+      drawerContent={({ navigation, state }) => (
+        <DrawerPanel navigation={navigation} isOpen={getDrawerStatusFromState(state) === 'open'} />
+      )}
+    >
+      <Drawer.Screen name="Tabs" component={TabNavigator} />
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from 'expo-crypto';
+import { createApiClient } from './apiClient';
+import { createBarcodeScanner } from './barcodeScanner';
+import { createBilling } from './billing';
+import { createClock } from './clock';
+import { createDatabaseService } from './database';
+import { createFileSystem } from './fileSystem';
+import { createLiveDisplay } from './liveDisplay';
+import { readDeviceLocale } from './locale';
+import { createNetworkMonitor } from './networkMonitor';
+import { createNotifier } from './notifier';
+import { createPermissions } from './permissions';
+import { createPhotoPicker } from './photoPicker';
+import { createSharing } from './sharing';
+import { createTokenStore } from './tokenStore';
+import { createWidget } from './widget';
+
+/** Returns the real adapters for the phone and for the backend at apiUrl. */
+export function createPhoneServices({ apiUrl }) {
+  return {
+    apiClient: createApiClient({ apiUrl }),
+    barcodeScanner: createBarcodeScanner(),
+    billing: createBilling(),
+    clock: createClock(),
+    createId: randomUUID,
+    database: createDatabaseService(),
+    fileSystem: createFileSystem(),
+    liveDisplay: createLiveDisplay(),
+    locale: readDeviceLocale(),
+    networkMonitor: createNetworkMonitor(),
+    notifier: createNotifier(),
+    permissions: createPermissions(),
+    photoPicker: createPhotoPicker(),
+    sharing: createSharing(),
+    tokenStore: createTokenStore(),
+    widget: createWidget(),
+  };
+}

@@ -1,0 +1,5 @@
+import { createMirrorStore } from './createMirrorStore';
+
+export function createAccountStore({ database }) {
+  return createMirrorStore(database, []);
+}

@@ -1,0 +1,5 @@
+import { createMirrorStore } from './createMirrorStore';
+
+export function createPantryStore({ database }) {
+  return createMirrorStore(database, ['pantryItems', 'foodDefaults']);
+}

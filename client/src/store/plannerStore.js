@@ -1,0 +1,5 @@
+import { createMirrorStore } from './createMirrorStore';
+
+export function createPlannerStore({ database }) {
+  return createMirrorStore(database, ['mealPlans', 'planSlots', 'rotations']);
+}

@@ -1,0 +1,5 @@
+import { createMirrorStore } from './createMirrorStore';
+
+export function createProgressStore({ database }) {
+  return createMirrorStore(database, []);
+}

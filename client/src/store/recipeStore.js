@@ -1,0 +1,5 @@
+import { createMirrorStore } from './createMirrorStore';
+
+export function createRecipeStore({ database }) {
+  return createMirrorStore(database, ['recipes', 'recipeFeedback']);
+}

@@ -1,0 +1,5 @@
+import { createMirrorStore } from './createMirrorStore';
+
+export function createShoppingStore({ database }) {
+  return createMirrorStore(database, ['shoppingLists', 'listItems', 'packSizes']);
+}

@@ -1,0 +1,3 @@
+export function startNetworkSubscriber({ services, stores }) {
+  return services.networkMonitor.subscribe((isOnline) => stores.network.setState({ isOnline }));
+}

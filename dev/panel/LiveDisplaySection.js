@@ -1,0 +1,3 @@
+export function LiveDisplaySection() {
+  return null;
+}

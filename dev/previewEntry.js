@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createPreviewControls } from './preview/createPreviewControls';
+import { Preview } from './preview/Preview';
+
+const controls = createPreviewControls();
+
+// Playwright drives the same controls as the dev panel.
+window.previewControls = controls;
+
+registerRootComponent(() => <Preview controls={controls} />);

@@ -1,0 +1,23 @@
+// Renders the app icon, the in-app logo and the splash and adaptive icon mark from client/assets/mark.svg.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { chromium } from '@playwright/test';
+import { getChromiumLaunchOptions } from './chromium.mjs';
+import { REPOSITORY_DIRECTORY } from './repositoryDirectory.mjs';
+
+const ASSET_DIRECTORY = join(REPOSITORY_DIRECTORY, 'client/assets');
+const IMAGES = [
+  { fileName: 'icon.png', size: 1024, background: '#2E7D32', padding: 0 },
+  { fileName: 'logo.png', size: 288, background: '#2E7D32', padding: 0 },
+  // Android masks an adaptive icon to its central two thirds.
+  { fileName: 'mark.png', size: 1024, background: 'transparent', padding: 160 },
+];
+
+const markSvg = readFileSync(join(ASSET_DIRECTORY, 'mark.svg'), 'utf8');
+const browser = await chromium.launch(getChromiumLaunchOptions());
+for (const { fileName, size, background, padding } of IMAGES) {
+  const page = await browser.newPage({ viewport: { width: size, height: size } });
+  await page.setContent(`<body style="margin: ${padding}px; background: ${background}">${markSvg}</body>`);
+  await page.screenshot({ path: join(ASSET_DIRECTORY, fileName), omitBackground: true });
+}
+await browser.close();

@@ -1,0 +1,120 @@
+import { basename, join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as baseTest, expect } from '@playwright/test';
+import { REPOSITORY_DIRECTORY } from '../../dev/scripts/repositoryDirectory.mjs';
+import { loadScenario, navigate, openPreview } from './preview.js';
+
+const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'screenshots');
+const SETTLE_MS = 250;
+
+const ALL_VARIANTS = [
+  { theme: 'light', width: 430, height: 900, textScale: 1, isAudited: true },
+  { theme: 'dark', width: 320, height: 680, textScale: 1, isAudited: true },
+  { theme: 'light', width: 375, height: 812, textScale: 2 },
+  { theme: 'dark', width: 430, height: 900, textScale: 1 },
+  { theme: 'light', width: 320, height: 680, textScale: 1 },
+];
+
+// QUICK=1 captures three variants and audits one.
+const VARIANTS = process.env.QUICK
+  ? ALL_VARIANTS.slice(0, 3).map((variant, index) => ({ ...variant, isAudited: index === 0 }))
+  : ALL_VARIANTS;
+
+// Loading a scenario resets the app, so one page serves all the states of a worker.
+const test = baseTest.extend({
+  previewPage: [
+    async ({ browser }, provideFixture, { project }) => {
+      const { baseURL, locale, actionTimeout } = project.use;
+      const context = await browser.newContext({ baseURL, locale, reducedMotion: 'reduce' });
+      const page = await context.newPage();
+      await openPreview(page);
+      page.setDefaultTimeout(actionTimeout);
+      await provideFixture(page);
+    },
+    { scope: 'worker' },
+  ],
+});
+
+/**
+ * Declares one state of a screen and writes its variants side by side to screenshots/<spec file>/<name>.png.
+ * options is { scenario, now, hasPlus, profile, route, params, height }, and prepare(page) reaches the state.
+ * The state fails on a console error or a serious accessibility violation.
+ */
+export function captureState(name, { route, params, height, ...scenarioOptions }, prepare) {
+  test(name, async ({ previewPage: page }, testInfo) => {
+    const errorMessages = collectErrorMessages(page);
+    await page.setViewportSize({ width: VARIANTS[0].width, height: height ?? VARIANTS[0].height });
+    await loadScenario(page, scenarioOptions);
+    if (route) {
+      await navigate(page, route, params);
+    }
+    await prepare?.(page);
+
+    const images = [];
+    const violations = [];
+    for (const variant of VARIANTS) {
+      await applyVariant(page, { ...variant, height: height ?? variant.height });
+      images.push(await page.screenshot());
+      violations.push(...(variant.isAudited ? await listSeriousViolations(page) : []));
+    }
+    await writeContactSheet(
+      page.context(),
+      images,
+      join(OUTPUT_DIRECTORY, basename(testInfo.titlePath[0], '.spec.js'), `${name}.png`),
+    );
+
+    expect([...errorMessages, ...violations]).toEqual([]);
+  });
+}
+
+function collectErrorMessages(page) {
+  const errorMessages = [];
+  page.removeAllListeners('console');
+  page.removeAllListeners('pageerror');
+  page.on('pageerror', (error) => errorMessages.push(error.message));
+  page.on('console', (message) => {
+    // The browser logs each refused request, which error states cause on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+      errorMessages.push(message.text().slice(0, 400));
+    }
+  });
+  return errorMessages;
+}
+
+async function applyVariant(page, { theme, textScale, width, height }) {
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme: theme });
+  await page.evaluate(
+    async (fields) => {
+      await window.previewControls.getRuntime()?.actions.settings.updateProfile(fields);
+    },
+    { textScale },
+  );
+  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+}
+
+async function listSeriousViolations(page) {
+  // scrollable-region-focusable is about scrolling by keyboard in a browser. A phone's screen reader scrolls any list.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(
+      ({ id, nodes }) =>
+        `${id}: ${nodes[0].failureSummary} ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
+    );
+}
+
+async function writeContactSheet(context, images, path) {
+  const page = await context.newPage();
+  const imageTags = images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`);
+  await page.setContent(
+    `<main style="display: inline-flex; align-items: start; gap: 12px; background: #888">${imageTags.join('')}</main>`,
+  );
+  await page.locator('main').screenshot({ path });
+  await page.close();
+}

@@ -1,0 +1,49 @@
+/** A Monday at noon, local time. */
+export const DEFAULT_NOW = '2027-01-11T12:00';
+
+export async function openPreview(page) {
+  // Metro's socket would reload the page whenever a source file is saved.
+  await page.routeWebSocket(/./, () => {});
+  await page.goto('/');
+  await waitForApp(page);
+}
+
+export async function waitForApp(page) {
+  await page.evaluate(async () => {
+    const { error } = await window.previewControls.waitForApp();
+    if (error) {
+      throw error;
+    }
+  });
+}
+
+/** scenario is 'fresh', 'empty', 'sample' or 'large'. */
+export function loadScenario(page, { scenario = 'sample', now = DEFAULT_NOW, hasPlus = false, profile } = {}) {
+  return page.evaluate(
+    ([scenarioName, options]) => window.previewControls.loadScenario(scenarioName, options),
+    [scenario, { now, hasPlus, profile }],
+  );
+}
+
+export async function startScenario(page, options) {
+  await openPreview(page);
+  await loadScenario(page, options);
+}
+
+export function navigate(page, routeName, params) {
+  return page.evaluate((route) => window.previewControls.navigate(...route), [routeName, params]);
+}
+
+/** A string name must match exactly. */
+export function press(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).first().click();
+}
+
+export function typeText(page, label, text) {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Screens below the top one stay in the document, so a text must be filtered by visibility. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
