@@ -4,6 +4,7 @@ import { readServerConfig } from '@thyme-left/backend/src/config.js';
 import { createConfiguredServer, startServer } from '@thyme-left/backend/src/serverLifecycle.js';
 import { registerDevRoutes } from './devRoutes.mjs';
 import { dropDatabase, prepareDatabase } from './localDatabase.mjs';
+import { seedCatalog } from './seedCatalog.mjs';
 import { startSmtpInbox } from './smtpInbox.mjs';
 import { SUBSCRIBER_EMAIL, seedTestLogins } from './testLogins.mjs';
 
@@ -33,6 +34,7 @@ await runCommand(async () => {
   server.register(cors, { origin: PREVIEW_ORIGIN, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
   server.register(async (scope) => registerDevRoutes(scope, server.services, inbox));
   server.addHook('onReady', () => seedTestLogins(server.services));
+  await seedCatalog(server.services);
   server.addHook('onClose', () => inbox.close());
 
   await startServer(server, config);

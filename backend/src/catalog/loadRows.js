@@ -4,7 +4,7 @@ import { uniqBy } from 'es-toolkit';
 const MAX_BATCH_LINE_COUNT = 2000;
 const MAX_BATCH_TEXT_LENGTH = 300_000;
 /** Batches are parsed ahead of the one that PostgreSQL is storing. This limit bounds the loader's memory. */
-const MAX_PENDING_BATCH_COUNT = 4;
+const MAX_PENDING_BATCH_COUNT = 6;
 
 async function* generateBatches(lines) {
   let batch = [];

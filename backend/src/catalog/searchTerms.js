@@ -1,4 +1,4 @@
-import { getFoodById, normalizeFoodName } from '@thyme-left/domain/foods';
+import { getFoodById, tokenizeFoodText } from '@thyme-left/domain/foods';
 import { uniq } from 'es-toolkit';
 
 const MAX_WORD_LENGTH = 40;
@@ -15,7 +15,7 @@ function toTerms(kind, values) {
 
 /** Returns the distinct searchable words of text: lowercase, singular, without accents, and safe inside a tsquery. */
 export function listSearchWords(text) {
-  return uniq(normalizeFoodName(text).split(' ')).filter(
+  return uniq(tokenizeFoodText(text)).filter(
     (word) => word.length <= MAX_WORD_LENGTH && WORD.test(word) && !STOP_WORDS.has(word),
   );
 }

@@ -1,4 +1,4 @@
-import { loadProducts } from '../catalog/loadCatalog.js';
+import { loadProductCatalog } from '../catalog/loadProductCatalog.js';
 import { runCatalogCommand } from './runCatalogCommand.js';
 
-await runCatalogCommand('products', loadProducts);
+await runCatalogCommand('products', loadProductCatalog);

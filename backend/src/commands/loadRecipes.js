@@ -1,4 +1,4 @@
-import { loadRecipes } from '../catalog/loadCatalog.js';
+import { loadRecipeCatalog } from '../catalog/loadRecipeCatalog.js';
 import { runCatalogCommand } from './runCatalogCommand.js';
 
-await runCatalogCommand('recipes', loadRecipes);
+await runCatalogCommand('recipes', loadRecipeCatalog);

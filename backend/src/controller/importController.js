@@ -6,9 +6,9 @@ export const IMPORTS_PER_MINUTE = 20;
 
 export function registerImportRoutes(server, services) {
   const options = {
-    onRequest: requireFeature('recipeImport'),
+    preParsing: requireFeature('recipeImport'),
     schema: { body: importRequestSchema },
-    config: { rateLimit: { max: IMPORTS_PER_MINUTE, keyGenerator: (request) => request.session.user.id } },
+    config: { rateLimit: { max: IMPORTS_PER_MINUTE } },
   };
   server.post('/import', options, (request) => importRecipe(services, request.body));
 }

@@ -5,7 +5,7 @@ import { requireFeature } from './guards.js';
 export function registerRecipeSearchRoutes(server, services) {
   server.get(
     '/recipes',
-    { onRequest: requireFeature('onlineRecipes'), schema: { querystring: recipeSearchSchema } },
+    { preParsing: requireFeature('onlineRecipes'), schema: { querystring: recipeSearchSchema } },
     (request) => searchRecipes(services, request.query),
   );
 }

@@ -31,7 +31,7 @@ function takeListItems(lines) {
   const listLines = lines.slice(lines.findIndex((line) => line.isListItem));
   const isListContinued = (_, index) =>
     listLines.slice(index, index + MAX_LIST_GAP + 1).some((line) => line.isListItem);
-  return takeWhile(listLines, isListContinued).filter((line) => line.isListItem);
+  return takeWhile(listLines, isListContinued).filter((line) => line.isListItem && !line.sectionType);
 }
 
 function isBodyText(line) {

@@ -1,4 +1,4 @@
-export const SCAN_ROW_COUNT = 10_000;
+export const SCAN_ROW_COUNT = 5000;
 
 const MATCH_CONDITION = `
   ($1::tsquery IS NULL OR terms @@ $1)

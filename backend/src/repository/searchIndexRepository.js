@@ -22,7 +22,9 @@ const BUILD_SEARCH_TABLE = `
 const BUILD_LEXICON = `
   CREATE TABLE next_recipe_lexicon (LIKE recipe_lexicon);
   INSERT INTO next_recipe_lexicon (word, recipe_count)
-    SELECT word, ndoc FROM ts_stat('SELECT terms FROM next_recipe_search') WHERE word NOT LIKE '%:%';
+    SELECT word, ndoc FROM ts_stat('SELECT terms FROM next_recipe_search') WHERE word NOT LIKE '%:%'
+    ORDER BY ndoc DESC, word;
+  CREATE INDEX ON next_recipe_lexicon (recipe_count DESC, word);
   CREATE UNIQUE INDEX ON next_recipe_lexicon (word);
   ANALYZE next_recipe_lexicon`;
 

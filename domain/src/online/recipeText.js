@@ -1,3 +1,4 @@
+import { memoizeBounded } from '../foods/memoizeBounded.js';
 import { parseIngredientLine } from '../units/parseIngredientLine.js';
 import { isIngredientGroupHeading } from './sectionHeadings.js';
 
@@ -5,6 +6,9 @@ const MAX_INGREDIENT_WORD_COUNT = 12;
 const LIST_MARKER = /^(?:[-–*•·▢☐□✓]+\s*)/;
 const STEP_NUMBER = /^(?:step\s*\d+\s*[.):–-]?|\d+[.)](?!\d)|\d+- (?!\d)|\d+$)\s*/i;
 const LEADING_AMOUNT = /^[\d¼-¾⅐-⅞]/;
+
+/** Memoized, because a corpus repeats lines such as "1 teaspoon salt". */
+const parseIngredient = memoizeBounded((line) => ({ ...parseIngredientLine(line), line }));
 
 export function stripListMarker(line) {
   return line.replace(LIST_MARKER, '');
@@ -27,7 +31,7 @@ export function parseIngredientLines(lines) {
   return lines
     .map(stripListMarker)
     .filter((line) => /\p{L}/u.test(line) && !isIngredientGroupHeading(line))
-    .map((line) => ({ ...parseIngredientLine(line), line }));
+    .map(parseIngredient);
 }
 
 /** Returns the steps without their list markers and numbers. */

@@ -1,26 +1,24 @@
 import { Piscina } from 'piscina';
-import { countCatalogProducts, upsertCatalogProducts } from '../repository/catalogProductRepository.js';
 import { upsertCatalogRecipes } from '../repository/catalogRecipeRepository.js';
 import { countSearchableRecipes } from '../repository/recipeSearchRepository.js';
 import { rebuildSearchIndex } from '../repository/searchIndexRepository.js';
-import { createProductParser } from './createProductParser.js';
 import { loadRows } from './loadRows.js';
-import { parseBatch } from './parseBatch.js';
 
-/** Parsing and analyzing recipes is CPU-bound, so it runs in worker threads. */
+/** Parsing and analyzing recipes is CPU-bound, so it runs in worker threads. Each needs about 100 MB. */
 const WORKER_OPTIONS = {
   filename: new URL('parseRecipeBatch.js', import.meta.url).href,
   name: 'parseRecipeBatch',
-  minThreads: 2,
-  maxThreads: 2,
-  resourceLimits: { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 24 },
+  minThreads: 1,
+  maxThreads: 3,
+  idleTimeout: Infinity,
+  resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 12 },
 };
 
 /**
  * Loads lines of schema.org Recipe JSON and rebuilds the search index. listeners may have onSkip, onProgress and
  * onIndexStart. Returns { loadedCount, skippedCount, catalogSize }.
  */
-export async function loadRecipes(pool, lines, listeners = {}) {
+export async function loadRecipeCatalog(pool, lines, listeners = {}) {
   const workerPool = new Piscina(WORKER_OPTIONS);
   const counts = await loadRows(lines, {
     ...listeners,
@@ -31,16 +29,4 @@ export async function loadRecipes(pool, lines, listeners = {}) {
   listeners.onIndexStart?.();
   await rebuildSearchIndex(pool);
   return { ...counts, catalogSize: await countSearchableRecipes(pool) };
-}
-
-/** Loads the lines of an Open Food Facts export, with the listeners and the result of loadRecipes. */
-export async function loadProducts(pool, lines, listeners = {}) {
-  const parseProductLine = createProductParser();
-  const counts = await loadRows(lines, {
-    ...listeners,
-    parseLines: (batch) => parseBatch(batch, parseProductLine),
-    getKey: (row) => row.barcode,
-    storeRows: (rows) => upsertCatalogProducts(pool, rows),
-  });
-  return { ...counts, catalogSize: await countCatalogProducts(pool) };
 }
