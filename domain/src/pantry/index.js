@@ -25,7 +25,7 @@ export { getItemKey, listBatches, resolveItemFood } from './itemFood.js';
 export { createItemFormSchema, createQuantityTextSchema, createThresholdTextSchema } from './itemFormSchema.js';
 export { findRecipesUsingItem } from './itemRecipes.js';
 export { listQuickAddItems, suggestItems } from './itemSuggestions.js';
-export { findCorrections, learnFoodDefaults } from './learnDefaults.js';
+export { findCorrections, findEditCorrections, learnFoodDefaults } from './learnDefaults.js';
 export { copyLowThreshold, findLowStockBatches, listLowStockUpdates, sumUsableQuantity } from './lowStock.js';
 export { createPantryEvent } from './pantryEvent.js';
 export {

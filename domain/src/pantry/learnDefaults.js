@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { getDaysBetween, toCalendarDate } from '../dates/calendarDate.js';
 import { resolveItemDefaults } from './itemDefaults.js';
 import { getItemKey, resolveItemFood } from './itemFood.js';
@@ -11,7 +12,7 @@ const MIN_SHELF_LIFE_RATIO = 0.5;
 
 /** Returns the fields, among category, unit, qty, location and shelfDays, in which a new item corrects its defaults. */
 export function findCorrections(item, foodDefaults) {
-  const identity = { name: item.name, foodId: item.foodId };
+  const identity = pick(item, ['name', 'foodId']);
   const defaults = resolveItemDefaults(identity, foodDefaults);
   const correctedFields = REMEMBERED_FIELDS.filter((field) => item[field] !== defaults[field]);
   const { location, ...corrections } = Object.fromEntries(correctedFields.map((field) => [field, item[field]]));
@@ -31,13 +32,23 @@ export function findCorrections(item, foodDefaults) {
   };
 }
 
-/** Returns the foodDefaults row to save after item is added, or null if the defaults are already right. */
-export function learnFoodDefaults(item, foodDefaults) {
+/** Like findCorrections for an edit. A new quantity or location reflects use, so only category and date count. */
+export function findEditCorrections(editedItem, changes, foodDefaults) {
+  const corrections = findCorrections(editedItem, foodDefaults);
+  const { location } = resolveItemDefaults(pick(editedItem, ['name', 'foodId']), foodDefaults);
+  const isAsBought = editedItem.location === location && !editedItem.openedOn && !editedItem.thawedOn;
+  return {
+    ...(changes.category && pick(corrections, ['category'])),
+    ...(changes.expiresOn && isAsBought && pick(corrections, ['shelfDays'])),
+  };
+}
+
+/** Returns the foodDefaults row that stores corrections or a food outside the catalog, or null if none is needed. */
+export function learnFoodDefaults(item, corrections, foodDefaults) {
   const id = getItemKey(item);
   const existingRow = Object.hasOwn(foodDefaults, id) ? foodDefaults[id] : null;
-  const corrections = findCorrections(item, foodDefaults);
   const isKnownFood = item.foodId !== null || existingRow !== null;
-  if (isKnownFood && Object.keys(corrections).length === 0) {
+  if (item.recipeId || (isKnownFood && Object.keys(corrections).length === 0)) {
     return null;
   }
   // A remembered shelf life belongs to the remembered location.

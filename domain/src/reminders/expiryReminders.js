@@ -2,7 +2,7 @@ import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { addDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
 import { isWorthFreezing } from '../pantry/batchTransitions.js';
 import { compareForDisplay } from '../pantry/expiry.js';
-import { getItemKey } from '../pantry/itemFood.js';
+import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
 import { findRecipesUsingItem } from '../pantry/itemRecipes.js';
 import { createReminder } from './reminderId.js';
 
@@ -32,6 +32,7 @@ export function buildExpiryReminders({ pantryItems, recipes, profile, now, maxCo
     const dueItems = listDistinctFoods(itemsByExpiry[date]);
     const upcomingItems = listDistinctFoods(itemsByExpiry[addDays(date, EXPIRY_WARNING_DAYS)]);
     const items = [...dueItems, ...upcomingItems];
+    const freezableItem = items.find((item) => isWorthFreezing(item, date));
     return createReminder({
       kind: 'expiry',
       key: date,
@@ -40,7 +41,7 @@ export function buildExpiryReminders({ pantryItems, recipes, profile, now, maxCo
       dueNames: dueItems.map((item) => item.name),
       upcomingNames: upcomingItems.map((item) => item.name),
       recipeSuggestion: suggestRecipe(items, { recipes, profile }),
-      freezableName: items.find((item) => isWorthFreezing(item, date))?.name ?? null,
+      freezableName: freezableItem ? getMidSentenceName(freezableItem) : null,
     });
   });
 }
@@ -54,8 +55,12 @@ function suggestRecipe(items, { recipes, profile }) {
   for (const item of items) {
     const [recipe] = findRecipesUsingItem(item, { recipes, profile, limit: 1 });
     if (recipe) {
-      return { itemName: item.name, title: recipe.title };
+      return { itemName: getMidSentenceName(item), title: recipe.title };
     }
   }
   return null;
+}
+
+function getMidSentenceName(item) {
+  return resolveItemFood(item)?.pluralName ?? item.name;
 }

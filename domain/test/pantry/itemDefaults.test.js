@@ -1,5 +1,11 @@
 import { findFood } from '../../src/foods/index.js';
-import { createPantryItem, learnFoodDefaults, updatePantryItem } from '../../src/pantry/index.js';
+import {
+  createPantryItem,
+  findCorrections,
+  findEditCorrections,
+  learnFoodDefaults,
+  updatePantryItem,
+} from '../../src/pantry/index.js';
 import { buildItem, CONTEXT, getDateIn } from './pantryFixtures.js';
 
 describe('createPantryItem', () => {
@@ -50,12 +56,14 @@ describe('createPantryItem', () => {
 
 describe('learnFoodDefaults', () => {
   function createNextItem(correctedItem) {
-    const row = learnFoodDefaults(correctedItem, {});
+    const row = learnFoodDefaults(correctedItem, findCorrections(correctedItem, {}), {});
     return createPantryItem({ name: correctedItem.name }, { ...CONTEXT, foodDefaults: row ? { [row.id]: row } : {} });
   }
 
   test('stores nothing when the defaults were accepted', () => {
-    expect(learnFoodDefaults(buildItem('Milk'), {})).toBeNull();
+    const item = buildItem('Milk');
+
+    expect(learnFoodDefaults(item, findCorrections(item, {}), {})).toBeNull();
   });
 
   test('applies a corrected quantity, unit and shelf life to the next purchase', () => {
@@ -77,6 +85,14 @@ describe('learnFoodDefaults', () => {
       location: 'fridge',
       expiresOn: buildItem('Chicken breast').expiresOn,
     });
+  });
+
+  test('learns the date but not the quantity from an edit', () => {
+    const changes = { qty: 0.5, expiresOn: getDateIn(12) };
+
+    const editedItem = updatePantryItem(buildItem('Milk'), changes, CONTEXT);
+
+    expect(findEditCorrections(editedItem, changes, {})).toEqual({ shelfDays: 12 });
   });
 
   test('learns a food that the catalog lacks', () => {

@@ -70,13 +70,13 @@ describe('expiry reminders', () => {
   test('suggest a recipe that uses the food', () => {
     const [reminder] = buildSchedule({ pantryItems: [chicken], recipes: [SATAY] });
 
-    expect(reminder.recipeSuggestion).toEqual({ itemName: 'Chicken breast', title: 'Chicken satay' });
+    expect(reminder.recipeSuggestion).toEqual({ itemName: 'chicken breasts', title: 'Chicken satay' });
   });
 
   test('suggest only the freezer when the recipe conflicts with an allergy', () => {
     const [reminder] = buildSchedule({ pantryItems: [chicken], recipes: [SATAY], profile: { allergies: ['peanuts'] } });
 
-    expect(reminder).toMatchObject({ recipeSuggestion: null, freezableName: 'Chicken breast' });
+    expect(reminder).toMatchObject({ recipeSuggestion: null, freezableName: 'chicken breasts' });
   });
 
   test('are absent when switched off', () => {

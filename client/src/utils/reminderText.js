@@ -1,0 +1,52 @@
+import { EXPIRY_WARNING_DAYS } from '@thyme-left/domain/reminders';
+import { compact } from 'es-toolkit';
+
+const MAX_NAMES_IN_TITLE = 2;
+const MAX_NAMES_IN_BODY = 8;
+
+/** Returns the { title, body } of a reminder's notification. format is the result of createFormat. */
+export function formatReminder(reminder, { t, format }) {
+  if (reminder.kind === 'expiry') {
+    return formatExpiryReminder(reminder, { t, format });
+  }
+  const values = {
+    label: reminder.label,
+    dayCount: reminder.dayCount,
+    names: reminder.names && formatNames(reminder.names, { t, format }),
+    date: reminder.trialEndsOn && format.formatDate(reminder.trialEndsOn, 'long'),
+  };
+  return {
+    title: t(`reminders.kinds.${reminder.kind}.title`, values),
+    body: t(`reminders.kinds.${reminder.kind}.body`, values),
+  };
+}
+
+/** The title covers the most urgent foods. When they are too many for it, the body names them. */
+function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freezableName }, { t, format }) {
+  const formatGroup = (key, names) =>
+    t(`reminders.kinds.expiry.${key}`, {
+      names: formatNames(names, { t, format }),
+      count: names.length,
+      dayCount: EXPIRY_WARNING_DAYS,
+    });
+  const isDue = dueNames.length > 0;
+  const [groupKey, urgentNames] = isDue ? ['due', dueNames] : ['upcoming', upcomingNames];
+  const fitsTitle = urgentNames.length <= MAX_NAMES_IN_TITLE;
+
+  const advice = compact([
+    recipeSuggestion && t('reminders.kinds.expiry.recipe', recipeSuggestion),
+    freezableName && t('reminders.kinds.expiry.freeze', { name: freezableName }),
+  ]);
+  const sentences = compact([
+    !fitsTitle && formatGroup('names', urgentNames),
+    isDue && upcomingNames.length > 0 && formatGroup('alsoUpcoming', upcomingNames),
+    advice.join(' ') || t('reminders.kinds.expiry.check'),
+  ]);
+  return { title: formatGroup(fitsTitle ? groupKey : `${groupKey}Count`, urgentNames), body: sentences.join(' ') };
+}
+
+function formatNames(names, { t, format }) {
+  const omittedCount = names.length - MAX_NAMES_IN_BODY;
+  const suffix = omittedCount > 0 ? [t('reminders.moreNames', { count: omittedCount })] : [];
+  return format.formatList([...names.slice(0, MAX_NAMES_IN_BODY), ...suffix]);
+}
