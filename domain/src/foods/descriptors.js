@@ -7,9 +7,10 @@ const PREPARATIONS = `beaten blanched boiled boiling boned broken bruised chille
   slivered smashed snipped soaked softened split squeezed steamed stemmed stoned strained tepid thawed toasted torn
   trimmed uncooked unpeeled unsifted warm warmed washed whisked brewed leftover baked unbaked broiled griddled sauteed
   scalded wilted butterflied refrigerated reserved dissolved pounded pressed scraped deboned filleted gutted scaled
-  slit flavored flavoured infused cultured`;
+  slit flavored flavoured infused cultured julienne segmented sectioned sieved zested juiced pared scored flattened
+  debearded destemmed parboiled poached charred browned seared ripened shaken stirred homegrown homestyle condensed`;
 const ADVERBS = `coarsely finely firmly freshly lightly loosely roughly slightly thickly thinly tightly very well
-  fully partially rapidly barely just mostly plus
+  fully partially rapidly barely just mostly plus really fairly quite gently evenly diagonally crosswise lengthwise enough several also
   preferably about additional extra more some few little a an the of your any other each optional pre`;
 const QUALITIES = `aged assorted baby best big boneless chunky classic coarse creamy crisp crispy crunchy crusty dark
   favorite favourite fine firm flaky fresh good hard homemade jumbo kosher large lean light lite long lowfat mature
@@ -18,25 +19,34 @@ const QUALITIES = `aged assorted baby best big boneless chunky classic coarse cr
   unbleached unflavored unrefined unsalted unsmoked unsweetened unwaxed virgin whole wild young tart tender fruity
   pasteurized imported instant bottled lg md sm med solid spicy flavorful ordinary standard normal basic
   commercial country oval wide narrow brand fancy gourmet select nice unflavoured unseasoned unroasted uncured bleached
-  unripe neutral iodized iodised smoky pureed`;
+  unripe neutral iodized iodised smoky pureed petite plump juicy meaty slender slim leafy loose giant bulk individual
+  heaped heaping level scant generous rich reduced fatty decent fluffy farmed local sustainable traditional authentic
+  artisan artisanal farmhouse packaged purchased readymade premade storebought precooked unsulphured unsulfured unfiltered
+  unpasteurized unblanched unshelled unsliced sweetened pale clear barista style type variety grade`;
 const FORMS =
   'canned tinned jarred dried dry dehydrated frozen ground powder powdered smoked hot sweet bittersweet semisweet';
-const COLORS = 'black brown golden green orange pink purple red white yellow';
-const ORIGINS = 'asian atlantic chinese english french greek indian italian japanese korean mexican spanish thai';
+export const COLORS = 'black brown golden green orange pink purple red white yellow';
+const ORIGINS = `asian atlantic chinese english french greek indian italian japanese korean mexican spanish thai alaskan
+  california caribbean european german hungarian iranian jamaican lebanese mediterranean moroccan norwegian oriental
+  pacific persian portuguese scottish sicilian turkish vietnamese welsh`;
 const PARTS = `ball block bulb bunch chunk clove cube dash dollop drizzle drop fillet floret glug half handful head
   knob leaf loaf peel piece pinch rasher rind ring scoop segment sheet shot slice spear splash sprig square stalk
   steak stem stick strip wedge zest yolk shaving recipe batch part portion serving quantity glass teacup dessertspoon
-  meat slab strand measure spoon spoonful blade link cutlet inch cm tbsp tsp tablespoon teaspoon`;
+  meat slab strand measure spoon spoonful blade link cutlet inch cm tbsp tsp tablespoon teaspoon mug ladle jigger pat
+  squeeze twist wheel sliver matchstick baton length thumb top tip frond flesh pulp nest pair dusting grind
+  bag box carton jar tub pack packet package bottle gallon dozen`;
 const BRANDS = `aldi alpro anchor arla asda barilla bertolli birdseye cabot campbells chobani colmans daisy dannon danone
   dole fage goya heinz hellmanns hersheys horizon hunts jif kelloggs kerrygold kikkoman kirkland knorr kraft kroger
   lidl lurpak mccormick morrisons morton mutti nestle oikos perdue pillsbury planters progresso quaker sainsburys sargento
-  skippy smuckers swanson tesco tillamook tropicana tyson waitrose warburtons yoplait`;
+  skippy smuckers swanson tesco tillamook tropicana tyson waitrose warburtons yoplait costco
+  walmart wegmans publix safeway hovis ghirardelli lindt`;
 
 const DESCRIPTOR_PHRASES = [
   '(?:low|lower|reduced|full|half|non|no|no added) (?:fat|sodium|salt|sugar)(?: added)?',
   '(?:fat|sugar|cage) free',
   '(?:good|high|best|top) quality',
   '(?:small|medium|large|bite|thumb) sized?',
+  '(?:fine|coarse) grained|(?:firm|white) fleshed|vine ripened|(?:medium|dark|light) roast|home made|shell on',
   '(?:fine|medium|coarse) grind|(?:oil|water) (?:packed|cured)|center cut|oven baked|all natural|quick cook(?:ing)?',
   '(?:at )?room temperature',
   'free range|grass fed|wild caught|store bought|shop bought|ready made|ready rolled|ready to eat|bone in|skin on',
@@ -71,6 +81,7 @@ export function separateDescriptors(name) {
   const words = tokenizeFoodText(name)
     .join(' ')
     .replace('chili pepper', 'chili')
+    .replace('left over', 'leftover')
     .replace(DESCRIPTOR_PHRASE, (phrase) => phrase.replace(/ /g, '_'))
     .split(' ');
   // The "and" of "peeled and sliced" is a descriptor too.
@@ -78,39 +89,4 @@ export function separateDescriptors(name) {
     words[index] === 'and' && isAdjective(words[index - 1]) && isAdjective(words[index + 1]);
   const coreWords = words.filter((word, index) => !isDescriptor(word) && !joinsAdjectives(index));
   return { coreWords, descriptors: words.filter(isDescriptor) };
-}
-
-/** Each rule names descriptors that turn the foods selected by `excludes` into a different product. */
-const EXCLUSION_RULES = [
-  { words: 'powder powdered', excludes: (food) => food.category !== 'spices' },
-  { words: 'dried dehydrated', excludes: (food) => food.risk !== 'stable' || food.category === 'canned' },
-  {
-    words: 'dry',
-    excludes: (food) => ['produce', 'canned', 'condiments'].includes(food.category) || food.id === 'milk',
-  },
-  { words: 'ground', excludes: (food) => ['produce', 'meat', 'grains', 'condiments'].includes(food.category) },
-  { words: 'canned tinned jarred', excludes: (food) => ['produce', 'meat', 'frozen'].includes(food.category) },
-  { words: 'fresh', excludes: (food) => /^(?:dried|canned) /.test(food.name) },
-  { words: 'smoked', excludes: (food) => food.attributes.includes('fish') },
-  { words: 'orange', excludes: (food) => food.category !== 'produce' },
-  { words: 'baked', excludes: (food) => ['canned', 'grains'].includes(food.category) },
-  { words: 'head grilled ball', excludes: (food) => food.id === 'cheese' },
-  { words: 'baby dry', excludes: (food) => ['oil', 'ice'].includes(food.id) },
-  { words: 'french sweet', excludes: (food) => food.id === 'bread' },
-  { words: 'steak meat', excludes: (food) => food.category !== 'meat' },
-  { words: 'leaf', excludes: (food) => food.attributes.includes('fruit') },
-  { words: 'stick ball ring', excludes: (food) => ['meat', 'bakery', 'grains'].includes(food.category) },
-  { words: 'peel rind zest', excludes: (food) => !food.attributes.includes('citrus') },
-  { words: 'hot', excludes: (food) => /bell_pepper|chocolate/.test(food.id) },
-  { words: 'sweet wild black red brown', excludes: (food) => ['rice', 'flour'].includes(food.id) },
-  { words: COLORS, excludes: (food) => ['black_pepper', 'chocolate', 'beans'].includes(food.id) },
-  {
-    words: 'hot sweet large medium small baby mini chopped diced sliced roasted thai',
-    excludes: (food) => food.id === 'black_pepper',
-  },
-].map(({ words, excludes }) => ({ words: new Set(words.split(' ')), excludes }));
-
-/** Returns true when descriptor makes food a different product: dried mango is not mango. */
-export function isExcludedByDescriptor(food, descriptor) {
-  return EXCLUSION_RULES.some(({ words, excludes }) => words.has(descriptor) && excludes(food));
 }

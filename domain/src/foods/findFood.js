@@ -1,14 +1,16 @@
-import { isAssumedOnHand, listFoodNames } from './catalog.js';
+import { getFoodById, isAssumedOnHand, listFoodNames } from './catalog.js';
 import { FOODS } from './data/index.js';
+import { matchAlternatives } from './matchAlternatives.js';
 import { matchFoodName } from './matchFoodName.js';
 import { memoizeBounded } from './memoizeBounded.js';
 
 const MAX_NAME_LENGTH = 300;
 const QUALIFIER_SEPARATOR = /[,;()[\]]| - /;
 const TRAILING_CLAUSE_STARTS = [
-  'for|plus|such as|like|if|from|about|that|including|preferably|available|according|per|weighing|mixed with',
+  'for|plus|such as|like|if|from|about|that|including|preferably|available|according|per|weighing|between|approximately|ideally',
   '(?:or )?(?:more )?(?:to (?!eat)|as (?:needed|required|desired))|of (?:your )?choice|on the (?:vine|bone)',
-  '(?:cut|torn|broken|sliced|chopped|dissolved|soaked) in(?:to)?',
+  '(?:cut|torn|broken|sliced|chopped|dissolved|soaked|separated|tied|dredged) (?:\\w+wise )?in(?:to)?',
+  '(?:mixed|beaten|whisked|blended|tossed|thinned|combined|seasoned) with',
   '(?:packed )?in (?:\\w+ )?(?:oil|water|brine|syrup|juice|shells?)',
   'with(?:out)? (?:their |its |the )?(?:juices?|liquid|skins?|leaves|tops?|bones?|seeds|stems?)',
   '\\d+ ?(?:ml|g|oz|lb|kg|l)',
@@ -16,14 +18,14 @@ const TRAILING_CLAUSE_STARTS = [
 const TRAILING_CLAUSE = new RegExp(` (?:${TRAILING_CLAUSE_STARTS.join('|')})\\b.*`);
 /** A brand that is marked as one: "Market Pantry™ pepper". */
 const MARKED_BRAND = /^.*[®™] /;
+/** A brand or a person, but not an animal: "Rao's marinara" is marinara, and "sheep's milk" is not milk. */
+const POSSESSIVE_PREFIX = /^(?!.*\b(?:sheep|ewe|goat|buffalo|lamb|pig|calf|cow|bird|hen|cat|dog)['’])[^,(]*['’]s /;
+/** Only canned fruit and vegetables come in a liquid: "peaches in syrup". */
+const PACKED_IN_LIQUID = /^(.+?) (?:packed )?(?:in|with) (?:\w+ ){0,2}(?:syrup|juices?|puree|liquid)$/;
+const LEADING_CAN = /^(?:can|tin)s? of /;
+const LEFTOVER_MARKER = /\bleft[ -]?overs?\b/;
 const CUT_OF_MEAT = /^(.+) of (beef|veal|pork|lamb|chicken|turkey|duck)$/;
-const ALTERNATIVE_SEPARATOR = / (?:and\/)?or |\//;
 const CONJUNCTION = / (?:and|&) /;
-/** Nouns that both alternatives share: "walnut or olive oil" does not offer walnuts. */
-const SHARED_NOUN =
-  / (?:oil|stock|broth|juice|vinegar|flour|extract|milk|jam|sauce|paste|powder|seeds|syrup|liqueur|suet|fat)$/;
-
-const STANDALONE_OPTION = /\b(?:butter|ghee|lard|margarine|water|milk|cream|honey|sugar|wine)$/;
 /** Qualifiers that change the food, so that it cannot be matched without them: "basil, dried". */
 const ESSENTIAL_QUALIFIER = /^ ?(?:dried|ground|canned|tinned|pickled|powdered|vegan)$/;
 
@@ -32,26 +34,10 @@ const FOOD_BY_EXACT_NAME = new Map(
   FOODS.flatMap((food) => listFoodNames(food).map((name) => [name.toLowerCase(), food])),
 );
 
-/** Matches the first known alternative: "chicken or vegetable stock" is chicken stock. */
-function matchAlternatives(text) {
-  const [firstOption, ...otherOptions] = text.split(ALTERNATIVE_SEPARATOR);
-  if (otherOptions.length === 0) {
-    return null;
-  }
-
-  const lastOption = otherOptions.at(-1).trim();
-  const sharedWords = lastOption.split(' ').slice(1);
-  const completedOptions = sharedWords.map((_, index) => [firstOption, ...sharedWords.slice(index)].join(' '));
-  const isFirstComplete =
-    STANDALONE_OPTION.test(firstOption) || SHARED_NOUN.test(firstOption) || !SHARED_NOUN.test(lastOption);
-  const options = isFirstComplete ? [firstOption, ...otherOptions] : otherOptions;
-  return [...completedOptions, ...options].map(matchFoodName).find(Boolean) ?? null;
-}
-
-/** Matches "salt and pepper". Any other pair is two foods, and so has no single match. */
+/** Matches "salt and pepper", black or white. Any other pair is two foods, and so has no single match. */
 function matchSeasoningPair(text) {
   const foods = text.split(CONJUNCTION).map(matchFoodName);
-  return foods.every(isAssumedOnHand) ? foods[0] : null;
+  return foods.every((food) => isAssumedOnHand(food) || food?.id === 'white_pepper') ? foods[0] : null;
 }
 
 const matchText = memoizeBounded((text) => {
@@ -65,6 +51,7 @@ const matchText = memoizeBounded((text) => {
     matchFoodName(text) ??
     // An inverted name: "milk (coconut)".
     (qualifier ? matchFoodName(`${qualifier} ${head}`) : null) ??
+    matchFoodName(head.replace(PACKED_IN_LIQUID, 'canned $1')) ??
     matchFoodName(subject) ??
     matchFoodName(subject.replace(CUT_OF_MEAT, '$2 $1')) ??
     matchAlternatives(subject) ??
@@ -80,6 +67,11 @@ export function findFood(name) {
   if (!name || name.length > MAX_NAME_LENGTH) {
     return null;
   }
-  const text = name.trim().toLowerCase();
-  return FOOD_BY_EXACT_NAME.get(text) ?? matchText(text) ?? matchText(name.replace(MARKED_BRAND, '').toLowerCase());
+  const text = name.trim().toLowerCase().replace(LEADING_CAN, 'canned ');
+  return (
+    FOOD_BY_EXACT_NAME.get(text) ??
+    matchText(text) ??
+    matchText(text.replace(MARKED_BRAND, '').replace(POSSESSIVE_PREFIX, '')) ??
+    (LEFTOVER_MARKER.test(text) ? getFoodById('leftovers') : null)
+  );
 }

@@ -1,19 +1,30 @@
 import { maxBy, memoize, once, uniq } from 'es-toolkit';
 import { getFoodById, listFoodNames, listSatisfiedFoodIds } from './catalog.js';
 import { FOODS } from './data/index.js';
-import { isExcludedByDescriptor, separateDescriptors } from './descriptors.js';
+import { isExcludedByDescriptor } from './descriptorExclusions.js';
+import { separateDescriptors } from './descriptors.js';
 
-/** Foods for which unknown words before the name are a variety: "Jonagold apple", "Cheshire cheese". */
+/** Foods for which unknown words before the name are a variety or brand: "Jonagold apple", "Sabra hummus". */
 const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mango potato tomato onion lettuce mushroom
   olive chili_pepper dried_chili winter_squash radish cheese wine red_wine white_wine sherry rum whiskey honey salt
-  olive_oil ham lentils`.split(/\s+/);
+  olive_oil ham lentils orange grapefruit melon fig date carrot beet cabbage kale cucumber eggplant zucchini asparagus
+  basil clam mussel shrimp crab salmon trout bacon salami sausage mustard vinegar mayonnaise ketchup hummus salsa pesto
+  marinara_sauce paprika miso chocolate coffee tea beer vodka gin brandy tequila vermouth port liqueur bitters bagel
+  bread flatbread cracker cookie granola breakfast_cereal pizza pickle`.split(/\s+/);
 /** Foods for which other foods before the name are a flavor: "banana yogurt", "garlic croutons". */
 const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
-  crouton croutons cracker bagel muffin cookie granola cereal`.split(/\s+/);
+  croutons cracker bagel muffin cookie granola breakfast_cereal cake cheesecake doughnut scone frosting cream_cheese
+  sausage pizza sandwich curry stew casserole quiche smoothie vinaigrette salad_dressing bitters flavored_gelatin
+  potato_chips tortellini ravioli`.split(/\s+/);
+/** Foods that name what a product is made of, not its flavor: "almond milk yogurt", "crab cake". */
+const SUBSTITUTE_BASE_WORDS = 'milk soy oat cashew rice tofu veggie cauliflower potato crab salmon yeast'.split(' ');
 const MAX_PREFIX_WORD_COUNT = 3;
-/** Connectives, participles ("pickled") and words that mark a substitute are never variety names. */
-const NOT_A_VARIETY =
-  /^(?:and|or|with|in|on|no|not|non|without|free|for|sea|prickly|epsom|bath|dishwasher|vegan|fake|mock|imitation)$|ed$/;
+/** Connectives, and words that mark a substitute or a product that is not food. */
+const NON_VARIETY_WORDS =
+  `and or with in on no not non without free for sea prickly vegan vegetarian meatless nondairy plant
+  keto nonalcoholic diet quorn tofutti fake mock imitation epsom bath body dishwasher dog cat pet`.split(/\s+/);
+/** A participle names a process, not a variety: "pickled onions". */
+const PARTICIPLE = /[^e]ed$/;
 
 /** Indexes catalog names by their core words, joined without spaces so that "egg plant" equals "eggplant". */
 export const getNameIndex = once(() => {
@@ -57,21 +68,22 @@ function findWithSynonymSuffix(leadingWords, suffixWords, descriptors) {
   return endsLikeOwnName && suffixWords.every((word) => ownNames.flat().includes(word)) ? food : null;
 }
 
+const isFoodWord = (word) => getNameIndex().has(word);
+const isFlavorWord = (word) => isFoodWord(word) && !SUBSTITUTE_BASE_WORDS.includes(word);
+const isVarietyWord = (word) => !isFoodWord(word) && !NON_VARIETY_WORDS.includes(word) && !PARTICIPLE.test(word);
+
 function findWithVarietyPrefix(prefixWords, trailingWords, descriptors) {
   const food = prefixWords.length <= MAX_PREFIX_WORD_COUNT ? findByCoreWords(trailingWords, descriptors) : null;
   if (!food) {
     return null;
   }
 
-  const isFoodWord = (word) => getNameIndex().has(word);
-  if (FOOD_IDS_WITH_FLAVORS.includes(food.id)) {
-    return prefixWords.every(isFoodWord) ? food : null;
-  }
-
-  const isVariety = ![...prefixWords, prefixWords.join('')].some(
-    (word) => NOT_A_VARIETY.test(word) || isFoodWord(word),
-  );
-  return isVariety && FOOD_IDS_WITH_VARIETIES.includes(food.id) ? food : null;
+  const isFlavor = FOOD_IDS_WITH_FLAVORS.includes(food.id) && prefixWords.every(isFlavorWord);
+  // A name of several words is specific enough for any food: "Silk almond milk".
+  const hasVarieties =
+    trailingWords.length > 1 || listSatisfiedFoodIds(food).some((foodId) => FOOD_IDS_WITH_VARIETIES.includes(foodId));
+  const isVariety = hasVarieties && [...prefixWords, prefixWords.join('')].every(isVarietyWord);
+  return isFlavor || isVariety ? food : null;
 }
 
 function findAtAnySplit({ coreWords, descriptors }, findFromParts) {
@@ -87,7 +99,7 @@ function findAtAnySplit({ coreWords, descriptors }, findFromParts) {
 /** Matches the name of a single food. Every word must name the food, describe it, or give its variety or flavor. */
 export function matchFoodName(name) {
   // In the plural, "peppers" is never the spice.
-  const words = separateDescriptors(name.replace(/\bpeppers\b/i, 'sweet peppers'));
+  const words = separateDescriptors(/\bpeppers\b/i.test(name) ? `sweet ${name}` : name);
   return (
     findByCoreWords(words.coreWords, words.descriptors) ??
     findAtAnySplit(words, findWithSynonymSuffix) ??

@@ -5,13 +5,17 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['’‘`®™]/g;
 /** ASCII, Latin-1 and general punctuation. Letters of every script and emoji are kept. */
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f]+/g;
 /** Plurals whose singular is a different thing: "mustard greens" are not green mustard. */
-const INVARIANT_PLURALS = new Set(['greens', 'grounds', 'bitters', 'sweets']);
+const INVARIANT_PLURALS = new Set(['greens', 'grounds', 'bitters', 'sweets', 'crisps']);
 const CANONICAL_SPELLINGS = new Map([
   ...['chile', 'chilli', 'chily', 'chilly'].map((spelling) => [spelling, 'chili']),
   ['yoghurt', 'yogurt'],
   ['filet', 'fillet'],
   ['whisky', 'whiskey'],
   ['soya', 'soy'],
+  ['avocadoe', 'avocado'],
+  ['chkn', 'chicken'],
+  ['mozz', 'mozzarella'],
+  ['yog', 'yogurt'],
 ]);
 
 /** Splits text into lowercase words without accents or punctuation. */

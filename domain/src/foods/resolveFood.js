@@ -2,8 +2,11 @@ import { getFoodById } from './catalog.js';
 import { findFood } from './findFood.js';
 import { normalizeFoodName } from './normalizeFoodName.js';
 
-/** Returns the canned form of a food that is measured in cans: "2 cans tomatoes" are not fresh tomatoes. */
-function findCannedFood({ name, unit }) {
+/** Returns the form of a food that its unit implies: "2 cans tomatoes" are not fresh, "1 stick cinnamon" is not ground. */
+function findFoodByUnit({ name, unit }) {
+  if (unit === 'stick') {
+    return findFood(`${name} stick`);
+  }
   return unit === 'can' ? findFood(`canned ${name}`) : null;
 }
 
@@ -15,7 +18,7 @@ export function resolveFood(record) {
   }
 
   const namedFood = findFood(record.name);
-  return namedFood?.pack.name === 'can' ? namedFood : (findCannedFood(record) ?? namedFood);
+  return namedFood?.pack.name === 'can' ? namedFood : (findFoodByUnit(record) ?? namedFood);
 }
 
 /** Returns the identity of a record's food: the catalog id, or the normalized name of an unknown food. */

@@ -1,5 +1,6 @@
+import { hasOnlyAdjectives } from '../foods/descriptors.js';
 import { expandFractionGlyphs, parseAmount } from './parseAmount.js';
-import { createUnitPattern } from './unitWords.js';
+import { UNMODELED_UNIT_PATTERN, createUnitPattern } from './unitWords.js';
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const DOZEN = 12;
@@ -68,9 +69,20 @@ const REWRITE_RULES = [
   createRule(`^(${AMOUNT} ?${MEASURE}(?: \\([^()]*\\))?) ${PACK} (?:of )?`, '$1 '),
   // "1 2-inch piece ginger", "5cm/2in piece ginger"
   createRule(`^(${AMOUNT} )?(${LENGTH}(?: ?/ ?${LENGTH})?) `, '$1($2) '),
+  // "2 ribs celery", "1 celery stick"
+  createRule('\\brib(s? (?:of )?celery)', 'stalk$1'),
+  createRule('\\bcelery rib', 'celery stalk'),
+  createRule(`^(${AMOUNT} (?:${SIZE_WORD} )?)celery (sticks?)`, '$1$2 celery'),
   // "2 heaped tbsp", "scant 1 cup"
   createRule(`^(${SIZE_WORD}) (${AMOUNT} )`, '$2($1) '),
-  createRule(`^(${AMOUNT} )?(${SIZE_WORD}(?:,? ${SIZE_WORD})?|(?:a )?few|several) (?=${UNIT} )`, '$1($2) '),
+  createRule(
+    `^(${AMOUNT} )?(${SIZE_WORD}(?:,? ${SIZE_WORD})?|(?:a )?few|several) (?=(?:${UNIT}|${UNMODELED_UNIT_PATTERN}) )`,
+    '$1($2) ',
+  ),
+  // "4 very thin slices ham", "2 loosely packed cups basil"
+  createRule(`^(${AMOUNT} )((?:[a-z-]+,? ){1,3}?)(?=${UNIT} (?!or |and |for |with )[a-z])`, (text, amount, words) =>
+    hasOnlyAdjectives(words) ? `${amount}(${words}) ` : text,
+  ),
 ];
 
 /** Rewrites line in the form "amount unit name, note", which is the only one that the parser library reads. */

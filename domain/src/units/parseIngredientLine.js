@@ -4,7 +4,7 @@ import { hasOnlyAdjectives } from '../foods/descriptors.js';
 import { normalizeIngredientLine } from './normalizeIngredientLine.js';
 import { parseAmount } from './parseAmount.js';
 import { getUnitKind } from './units.js';
-import { findUnit } from './unitWords.js';
+import { UNMODELED_UNIT_PATTERN, findUnit } from './unitWords.js';
 
 const MAX_LINE_LENGTH = 500;
 const OPTIONAL_MARKER = /\b(?:optional(?:ly)?|if (?:desired|using|you like))\b:?/gi;
@@ -15,14 +15,12 @@ const LEADING_AMOUNT = /^(?!00|[\d.]+ ?%|\d+-[a-z]|7 ?up\b)\.?\d/i;
 const RANGE_SEPARATOR = /-|to|or|and/;
 const LEADING_WORD = /^([a-z]+)\.?(?:,? (?:each )?(?:of )?|$)/i;
 const NOTE_SEPARATOR = /(?:[,;]| -(?= ))+/;
-const ADDED_AMOUNT = /^(?:plus|\+|and) [\d/ .]+[a-z]+\.?(?: |$)|^or (?:more|less|so) /i;
-const TRAILING_PORTION = /^(.+) (cloves?|stalks?|sprigs?|slices?|rashers?)$/i;
-const CELERY_RIB = /\bribs? (?:of )?celery|celery ribs?\b/i;
+const ADDED_AMOUNT =
+  /^(?:plus|\+|and|or) (?:[\d/ .]+(?:to [\d/ .]+)?|one )[a-z]+\.?(?: |$)|^or (?:more|less|so) (?:of )?/i;
+const TRAILING_PORTION = /^(.+) (cloves?|stalks?|sprigs?|slices?|rashers?|loaf|loaves|heads?)$/i;
 /** Names that start with a unit word. */
-const NAME_WITH_UNIT_WORD =
-  /^(?:pound cake|bottle gourd|leaf lettuce|fillet steak|cup noodle|sticks? (?:of )?cinnamon|t bone)/i;
-const UNMODELED_MEASURE =
-  /^(?:drop|knob|splash|glug|drizzle|dollop|shot|strip|wedge|square|scoop|cube|part|recipe|batch|mg|dessertspoon)(?:e?s)? /i;
+const NAME_WITH_UNIT_WORD = /^(?:pound cake|bottle gourd|leaf lettuce|fillet steak|cup noodle|t bone)/i;
+const UNMODELED_MEASURE = new RegExp(`^${UNMODELED_UNIT_PATTERN} (?!steak)`, 'i');
 
 const trimPunctuation = (text) => text.replace(/ {2,}/g, ' ').replace(EDGE_PUNCTUATION, '');
 
@@ -75,7 +73,7 @@ function extractUnit(text, hasAmount) {
 
 /** Reads unit and name from the first segment, joined to the next while it has no noun: "boneless, skinless thighs". */
 function parseDescription([description, ...comments], hasAmount) {
-  const { unit, name: text } = extractUnit(description.trim().replace(CELERY_RIB, 'celery stalk'), hasAmount);
+  const { unit, name: text } = extractUnit(description.trim(), hasAmount);
   const addedAmount = ADDED_AMOUNT.exec(text)?.[0] ?? '';
   const name = text.slice(addedAmount.length);
   const isIncomplete = comments.length > 0 && (name === '' || hasOnlyAdjectives(name));

@@ -30,6 +30,13 @@ const SPELLINGS_BY_UNIT = {
 
 const listSpellings = (unit) => [unit, ...(SPELLINGS_BY_UNIT[unit] ?? [])];
 
+const UNMODELED_UNITS = `drop knob splash glug drizzle dollop shot strip wedge square scoop cube part recipe batch mg
+  dessertspoon spoonful teacup glass mug ladle jigger measure portion serving quantity pair nest stem slab chunk pat
+  squeeze sprinkle dusting twist grind`.split(/\s+/);
+
+/** A regular expression source that matches the measures that have no unit id. They are not counts of items. */
+export const UNMODELED_UNIT_PATTERN = `(?:${UNMODELED_UNITS.join('|')})(?:e?s)?`;
+
 const UNIT_BY_WORD = new Map(
   UNITS.flatMap((unit) =>
     listSpellings(unit).flatMap((word) => [

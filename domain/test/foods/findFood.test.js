@@ -29,6 +29,17 @@ describe('findFood', () => {
     ['butter or olive oil', 'butter'],
     ['milk (coconut)', 'coconut_milk'],
     ['salt and pepper to taste', 'salt'],
+    ["Rao's marinara", 'marinara_sauce'],
+    ['Silk almond milk', 'almond_milk'],
+    ['Lurpak', 'butter'],
+    ['Milk 2%', 'reduced_fat_milk'],
+    ['bag of spinach', 'spinach'],
+    ['can of tomatoes', 'canned_tomatoes'],
+    ['peaches in light syrup', 'canned_peaches'],
+    ['dried red chile peppers', 'dried_chili'],
+    ['onion bagel or English muffin', 'bagel'],
+    ['left over rice', 'cooked_rice'],
+    ['Thanksgiving leftovers', 'leftovers'],
   ])('matches "%s" to %s', (name, expectedId) => {
     expect(findFood(name)?.id).toBe(expectedId);
   });
@@ -48,6 +59,12 @@ describe('findFood', () => {
     ['mustard greens', 'mustard'],
     ['pickled onions', 'onion'],
     ['gluten-free pasta', 'pasta'],
+    ["sheep's milk", 'milk'],
+    ['almond milk yogurt', 'yogurt'],
+    ['crab cakes', 'cake'],
+    ['meatless chicken nuggets', 'chicken_nugget'],
+    ['orange or red icing', 'orange'],
+    ['crisp potatoes', 'potato_chips'],
   ])('does not match "%s" to %s', (name, wrongId) => {
     expect(findFood(name)?.id).not.toBe(wrongId);
   });
@@ -75,6 +92,10 @@ describe('food identity', () => {
 
   test('resolves a food that is measured in cans to its canned form', () => {
     expect(resolveFood({ name: 'diced tomatoes', unit: 'can' }).id).toBe('canned_tomatoes');
+  });
+
+  test('resolves a spice that is measured in sticks to its whole form', () => {
+    expect(resolveFood({ name: 'cinnamon', unit: 'stick' }).id).toBe('cinnamon_stick');
   });
 
   test('gives spellings of an unknown food the same key', () => {

@@ -68,7 +68,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'hard_cider', name: 'hard cider', pluralName: 'hard cider', picture: '🍺',
-    aliases: [],
+    aliases: ['dry cider'],
     category: 'drinks', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 270, openedFridge: 2 },
     pack: { name: 'can', size: 355, unit: 'ml', price: 2 }, density: 1,
@@ -103,7 +103,8 @@ export const ALCOHOLIC_DRINKS = [
     id: 'liqueur', name: 'liqueur', pluralName: 'liqueur',
     aliases: [
       'Campari', 'Aperol', 'crème de cassis', 'Pernod', 'crème de menthe', 'limoncello', 'elderflower liqueur',
-      'maraschino liqueur', 'Chartreuse', 'amaro', 'schnapps', 'absinthe',
+      'maraschino liqueur', 'Chartreuse', 'amaro', 'schnapps', 'absinthe', 'Bénédictine', 'Drambuie', 'Galliano',
+      'sambuca', 'ouzo', 'pastis', 'St-Germain', 'Chambord', 'Cynar', 'Fernet',
     ],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
@@ -148,7 +149,10 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'red_wine', name: 'red wine', pluralName: 'red wine', parentId: 'wine', picture: '🍷',
-    aliases: ['dry red wine', 'Merlot', 'Cabernet Sauvignon', 'Pinot Noir', 'Malbec', 'Shiraz', 'Burgundy', 'Chianti'],
+    aliases: [
+      'dry red wine', 'Merlot', 'Cabernet Sauvignon', 'Pinot Noir', 'Malbec', 'Shiraz', 'Burgundy', 'Chianti',
+      'Zinfandel', 'Cabernet', 'Rioja', 'Beaujolais',
+    ],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 1095, openedCupboard: 3, fridge: 1095, openedFridge: 5 },
     pack: { name: 'bottle', size: 750, unit: 'ml', price: 8 }, density: 0.99,
@@ -238,7 +242,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'vodka', name: 'vodka', pluralName: 'vodka', picture: '🍸',
-    aliases: [],
+    aliases: ['aquavit'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'bottle', size: 375, unit: 'ml', price: 9 }, density: 0.94,

@@ -189,7 +189,10 @@ export const BAKING = [
   },
   {
     id: 'frosting', name: 'frosting', pluralName: 'frosting', picture: '🧁',
-    aliases: ['icing', 'buttercream', 'vanilla frosting', 'chocolate frosting', 'cream cheese frosting'],
+    aliases: [
+      'icing', 'buttercream', 'vanilla frosting', 'chocolate frosting', 'cream cheese frosting', 'cream cheese icing',
+      'decorating icing', 'royal icing', 'fondant', 'fondant icing',
+    ],
     category: 'baking', aisle: 'baking', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 330, fridge: 330, openedFridge: 18 },
     pack: { name: 'tub', size: 454, unit: 'g', price: 2.2 }, density: 1.1,
@@ -200,7 +203,7 @@ export const BAKING = [
   },
   {
     id: 'gelatin', name: 'gelatin', pluralName: 'gelatin',
-    aliases: ['gelatine', 'unflavored gelatin', 'gelatin powder', 'gelatin sheet'],
+    aliases: ['gelatine', 'unflavored gelatin', 'gelatin powder', 'gelatin sheet', 'leaf gelatine'],
     category: 'baking', aisle: 'baking', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 1095 },
     pack: { name: 'pack', size: 7, unit: 'g', price: 0.6 }, density: 0.63, pieceGrams: 7,
@@ -399,7 +402,10 @@ export const BAKING = [
   },
   {
     id: 'yeast', name: 'yeast', pluralName: 'yeast',
-    aliases: ['active dry yeast', 'instant yeast', 'dried yeast', 'dry yeast', 'fast-action yeast', 'rapid-rise yeast'],
+    aliases: [
+      'active dry yeast', 'instant yeast', 'dried yeast', 'dry yeast', 'fast-action yeast', 'rapid-rise yeast',
+      'quick-rise yeast', 'bread machine yeast', 'easy-blend yeast', 'active yeast',
+    ],
     category: 'baking', aisle: 'baking', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 120, freezer: 180 },
     pack: { name: 'pack', size: 7, unit: 'g', price: 0.7 }, density: 0.63,

@@ -196,7 +196,7 @@ export const BREADS = [
   },
   {
     id: 'focaccia', name: 'focaccia', pluralName: 'focaccia', picture: '🍞',
-    aliases: [],
+    aliases: ['focaccia bread'],
     category: 'bakery', aisle: 'bakery', unit: 'loaf', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 3, fridge: 10, freezer: 90, thawed: 4 },
     pack: { name: 'loaf', size: 340, unit: 'g', price: 4.5 }, unitGrams: { slice: 57 },
@@ -321,7 +321,9 @@ export const BREADS = [
   },
   {
     id: 'sub_roll', name: 'sub roll', pluralName: 'sub rolls', picture: '🥖',
-    aliases: ['hoagie roll', 'sandwich roll', 'kaiser roll', 'hero roll', 'bolillo'],
+    aliases: [
+      'hoagie roll', 'sandwich roll', 'kaiser roll', 'hero roll', 'bolillo', 'hoagie', 'submarine roll', 'hoagie bun',
+    ],
     category: 'bakery', aisle: 'bakery', unit: 'pack', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 3, fridge: 10, freezer: 90, thawed: 4 },
     pack: { name: 'pack', size: 6, unit: 'item', price: 3.5 }, pieceGrams: 75,

@@ -48,7 +48,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'canned_corn', name: 'canned corn', pluralName: 'canned corn', parentId: 'frozen_corn', picture: '🌽',
-    aliases: ['tinned sweetcorn', 'canned sweetcorn', 'baby corn'],
+    aliases: ['tinned sweetcorn', 'canned sweetcorn'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 4 },
     pack: { name: 'can', size: 432, unit: 'g', price: 0.9 }, density: 1.08,
@@ -151,7 +151,7 @@ export const CANNED_PRODUCE = [
     aliases: [
       'tinned tomatoes', 'crushed tomatoes', 'canned diced tomatoes', 'canned chopped tomatoes',
       'whole peeled tomatoes', 'San Marzano tomatoes', 'stewed tomatoes', 'fire-roasted tomatoes',
-      'canned plum tomatoes',
+      'canned plum tomatoes', 'canned cherry tomatoes', 'Rotel',
     ],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable', freezesWell: true,
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 5, freezer: 90 },

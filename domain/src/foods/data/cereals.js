@@ -13,7 +13,10 @@ export const CEREALS = [
   },
   {
     id: 'breakfast_cereal', name: 'breakfast cereal', pluralName: 'breakfast cereal', picture: '🥣',
-    aliases: ['cereal', 'Cheerios', 'Special K', 'Froot Loops', 'Lucky Charms', 'Chex'],
+    aliases: [
+      'cereal', 'Cheerios', 'Special K', 'Froot Loops', 'Lucky Charms', 'Chex', 'Honey Nut Cheerios',
+      'Cinnamon Toast Crunch', 'Coco Pops',
+    ],
     category: 'grains', aisle: 'breakfast', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, openedCupboard: 75 },
     pack: { name: 'box', size: 340, unit: 'g', price: 4 }, density: 0.12,
@@ -92,7 +95,10 @@ export const CEREALS = [
   },
   {
     id: 'rolled_oats', name: 'rolled oats', pluralName: 'rolled oats', picture: '🥣',
-    aliases: ['oats', 'oatmeal', 'porridge oats', 'old-fashioned oats', 'quick oats', 'porridge', 'instant oatmeal'],
+    aliases: [
+      'oats', 'oatmeal', 'porridge oats', 'old-fashioned oats', 'quick oats', 'porridge', 'instant oatmeal',
+      'oat flakes', 'old-fashioned rolled oats',
+    ],
     category: 'grains', aisle: 'breakfast', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 270 },
     pack: { name: 'tub', size: 510, unit: 'g', price: 2.8 }, density: 0.38,

@@ -28,7 +28,7 @@ export const CHEESES = [
     id: 'cheddar', name: 'cheddar', pluralName: 'cheddar', parentId: 'cheese', picture: '🧀',
     aliases: [
       'cheddar cheese', 'mature cheddar', 'sharp cheddar', 'white cheddar', 'Red Leicester', 'Double Gloucester',
-      'Cheshire cheese',
+      'Cheshire cheese', 'Cathedral City',
     ],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 180, openedFridge: 24, freezer: 180, thawed: 14 },
@@ -40,7 +40,7 @@ export const CHEESES = [
   },
   {
     id: 'cheese', name: 'cheese', pluralName: 'cheese', picture: '🧀',
-    aliases: ['hard cheese', 'block cheese'],
+    aliases: ['hard cheese', 'block cheese', 'melting cheese'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 60, openedFridge: 24, freezer: 180, thawed: 14 },
     pack: { name: 'block', size: 227, unit: 'g', price: 3 }, density: 0.48, unitGrams: { slice: 21, handful: 30 },

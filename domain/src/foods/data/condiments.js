@@ -130,7 +130,7 @@ export const CONDIMENTS = [
   },
   {
     id: 'mayonnaise', name: 'mayonnaise', pluralName: 'mayonnaise', picture: '🫙',
-    aliases: ['mayo', 'Miracle Whip', 'Kewpie', 'salad cream'],
+    aliases: ['mayo', 'Miracle Whip', 'Kewpie', 'salad cream', "Hellmann's"],
     category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, fridge: 180, openedFridge: 60 },
     pack: { name: 'jar', size: 443, unit: 'ml', price: 3.8 }, density: 0.93,
@@ -149,6 +149,17 @@ export const CONDIMENTS = [
     nutrition: { kcal: 60, protein: 3.7, carbs: 5.8, fat: 3.3, fiber: 4, sugar: 0.9, saturatedFat: 0.2,
       sodium: 1104, cholesterol: 0, potassium: 152, iron: 1.6, calcium: 63 },
     sources: { usdaId: '02046', foodKeeperId: 351, estimated: ['shelfDays.fridge', 'pack'] },
+  },
+  {
+    id: 'pickle_juice', name: 'pickle juice', pluralName: 'pickle juice',
+    aliases: ['pickle brine', 'dill pickle juice'],
+    category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
+    pack: { name: 'jar', size: 473, unit: 'ml', price: 3 }, density: 1.02,
+    allergens: ['mustard'], attributes: ['allium'],
+    nutrition: { kcal: 5, protein: 0.2, carbs: 1, fat: 0.1, fiber: 0.4, sugar: 0.4, saturatedFat: 0,
+      sodium: 324, cholesterol: 0, potassium: 47, iron: 0.1, calcium: 23 },
+    sources: { usdaId: '11937', foodKeeperId: 353, estimated: ['nutrition', 'shelfDays.fridge', 'density', 'pack'] },
   },
   {
     id: 'ranch_dressing', name: 'ranch dressing', pluralName: 'ranch dressing', parentId: 'salad_dressing',

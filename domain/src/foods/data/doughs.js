@@ -35,6 +35,17 @@ export const DOUGHS = [
     sources: { usdaId: '20093', foodKeeperId: 332, estimated: ['shelfDays.thawed', 'density', 'pack'] },
   },
   {
+    id: 'graham_cracker_crust', name: 'graham cracker crust', pluralName: 'graham cracker crusts', picture: '🥧',
+    aliases: ['graham cracker pie crust', 'crumb crust'],
+    category: 'bakery', aisle: 'baking', unit: 'item', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 180, openedCupboard: 7 },
+    pack: { name: 'item', size: 1, unit: 'item', price: 2.8 }, density: 0.36, pieceGrams: 170,
+    allergens: ['gluten', 'soy'], attributes: ['honey', 'grain', 'legume', 'added_sugar'],
+    nutrition: { kcal: 430, protein: 6.7, carbs: 77.7, fat: 10.6, fiber: 3.4, sugar: 24.9, saturatedFat: 1.6,
+      sodium: 459, cholesterol: 0, potassium: 170, iron: 3.8, calcium: 77 },
+    sources: { usdaId: '18173', estimated: ['nutrition', 'shelfDays', 'density', 'pieceGrams', 'pack'] },
+  },
+  {
     id: 'phyllo_dough', name: 'phyllo dough', pluralName: 'phyllo dough',
     aliases: ['phyllo', 'filo', 'filo pastry', 'phyllo pastry', 'filo dough'],
     category: 'frozen', aisle: 'frozen', unit: 'box', location: 'freezer', risk: 'perishable', freezesWell: true,
@@ -49,7 +60,7 @@ export const DOUGHS = [
     id: 'pie_crust', name: 'pie crust', pluralName: 'pie crusts', picture: '🥧',
     aliases: [
       'pie shell', 'pie dough', 'shortcrust pastry', 'pastry dough', 'pastry shell', 'tart shell', 'piecrust',
-      'pie pastry',
+      'pie pastry', 'pastry', 'pâte brisée', 'sweet pastry', 'pastry case',
     ],
     category: 'bakery', aisle: 'dairy_eggs', unit: 'box', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 21, openedFridge: 3, freezer: 60, thawed: 2 },

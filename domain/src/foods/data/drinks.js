@@ -71,7 +71,7 @@ export const DRINKS = [
   },
   {
     id: 'diet_soda', name: 'diet soda', pluralName: 'diet soda', picture: '🥤',
-    aliases: ['Diet Coke', 'Coke Zero', 'diet cola', 'Diet Pepsi', 'Pepsi Max'],
+    aliases: ['Diet Coke', 'Coke Zero', 'diet cola', 'Diet Pepsi', 'Pepsi Max', 'Diet Mountain Dew', 'Diet Dr Pepper'],
     category: 'drinks', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 120, fridge: 120, openedFridge: 3 },
     pack: { name: 'can', size: 355, unit: 'ml', price: 0.8 }, density: 1,
@@ -94,7 +94,10 @@ export const DRINKS = [
   },
   {
     id: 'fruit_cordial', name: 'fruit cordial', pluralName: 'fruit cordial',
-    aliases: ['cordial', 'orange squash', 'grenadine', 'elderflower cordial', 'Ribena'],
+    aliases: [
+      'cordial', 'orange squash', 'grenadine', 'elderflower cordial', 'Ribena', 'orgeat', 'orgeat syrup',
+      'grenadine syrup',
+    ],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 270, openedFridge: 30 },
     pack: { name: 'bottle', size: 355, unit: 'ml', price: 4.5 }, density: 1.3,
@@ -150,7 +153,7 @@ export const DRINKS = [
   },
   {
     id: 'infant_formula', name: 'infant formula', pluralName: 'infant formula', picture: '🍼',
-    aliases: ['baby formula', 'formula'],
+    aliases: ['baby formula', 'formula', 'baby milk'],
     category: 'other', aisle: 'other', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 30 },
     pack: { name: 'tub', size: 354, unit: 'g', price: 19 },

@@ -159,6 +159,17 @@ export const FISH = [
       estimated: ['shelfDays.thawed', 'density', 'pieceGrams', 'unitGrams', 'pack'] },
   },
   {
+    id: 'salt_cod', name: 'salt cod', pluralName: 'salt cod', picture: '🐟',
+    aliases: ['bacalao', 'saltfish', 'salt fish'],
+    category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'perishable',
+    shelfDays: { fridge: 180, freezer: 365, thawed: 1 },
+    pack: { name: 'pack', size: 454, unit: 'g', price: 12 }, density: 0.95, pieceGrams: 170, unitGrams: { fillet: 170 },
+    allergens: ['fish'], attributes: ['fish'],
+    nutrition: { kcal: 290, protein: 62.8, carbs: 0, fat: 2.4, fiber: 0, sugar: 0, saturatedFat: 0.5,
+      sodium: 7027, cholesterol: 152, potassium: 1458, iron: 2.5, calcium: 160 },
+    sources: { usdaId: '15018', estimated: ['shelfDays', 'density', 'pieceGrams', 'unitGrams', 'pack'] },
+  },
+  {
     id: 'sea_bass', name: 'sea bass', pluralName: 'sea bass', parentId: 'white_fish', picture: '🐟',
     aliases: ['bass', 'branzino', 'striped bass', 'black bass', 'sea bream'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
@@ -272,7 +283,10 @@ export const FISH = [
   },
   {
     id: 'white_fish', name: 'white fish', pluralName: 'white fish', parentId: 'fish', picture: '🐟',
-    aliases: ['whitefish', 'white fish fillet'],
+    aliases: [
+      'whitefish', 'white fish fillet', 'orange roughy', 'John Dory', 'perch', 'skate', 'mullet', 'red mullet',
+      'grey mullet', 'pike', 'gurnard', 'walleye',
+    ],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 210, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 7 }, density: 0.95, pieceGrams: 170, unitGrams: { fillet: 170 },

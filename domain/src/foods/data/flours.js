@@ -79,7 +79,7 @@ export const FLOURS = [
   },
   {
     id: 'cornmeal', name: 'cornmeal', pluralName: 'cornmeal', picture: '🌽',
-    aliases: ['polenta', 'yellow cornmeal', 'corn meal', 'maize meal'],
+    aliases: ['polenta', 'yellow cornmeal', 'corn meal', 'maize meal', 'quick polenta'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 180 },
     pack: { name: 'bag', size: 680, unit: 'g', price: 2.3 }, density: 0.66,

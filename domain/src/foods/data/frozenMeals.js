@@ -35,7 +35,7 @@ export const FROZEN_MEALS = [
   },
   {
     id: 'fish_stick', name: 'fish stick', pluralName: 'fish sticks', picture: '🐟',
-    aliases: ['fish finger', 'breaded fish', 'fish cake', 'battered fish'],
+    aliases: ['fish finger', 'breaded fish', 'battered fish'],
     category: 'frozen', aisle: 'frozen', unit: 'box', location: 'freezer', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 180, thawed: 2 },
     pack: { name: 'box', size: 340, unit: 'g', price: 4.5 }, pieceGrams: 28, unitGrams: { stick: 28 },
@@ -57,7 +57,10 @@ export const FROZEN_MEALS = [
   },
   {
     id: 'frozen_dinner', name: 'frozen dinner', pluralName: 'frozen dinners', picture: '🍱',
-    aliases: ['ready meal', 'TV dinner', 'frozen meal', 'microwave meal', 'frozen entrée', 'Lean Cuisine'],
+    aliases: [
+      'ready meal', 'TV dinner', 'frozen meal', 'microwave meal', 'frozen entrée', 'Lean Cuisine', 'Hot Pockets',
+      'pizza rolls',
+    ],
     category: 'frozen', aisle: 'frozen', unit: 'item', location: 'freezer', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 180, thawed: 2 },
     pack: { name: 'item', size: 1, unit: 'item', price: 3.8 }, pieceGrams: 300,
@@ -80,7 +83,7 @@ export const FROZEN_MEALS = [
   },
   {
     id: 'frozen_pizza', name: 'frozen pizza', pluralName: 'frozen pizzas', picture: '🍕',
-    aliases: [],
+    aliases: ['DiGiorno', 'DiGiorno pizza'],
     category: 'frozen', aisle: 'frozen', unit: 'item', location: 'freezer', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 180, thawed: 2 },
     pack: { name: 'item', size: 1, unit: 'item', price: 5.5 }, pieceGrams: 500, unitGrams: { slice: 80 },
@@ -138,6 +141,7 @@ export const FROZEN_MEALS = [
     id: 'ice_cream', name: 'ice cream', pluralName: 'ice cream', picture: '🍨',
     aliases: [
       'vanilla ice cream', 'gelato', 'chocolate ice cream', 'strawberry ice cream', "Ben & Jerry's", 'Häagen-Dazs',
+      "Ben and Jerry's", 'ice cream cake',
     ],
     category: 'frozen', aisle: 'frozen', unit: 'tub', location: 'freezer', risk: 'perishable', freezesWell: true,
     shelfDays: { freezer: 120 },

@@ -29,6 +29,7 @@ import { NUTS_AND_SEEDS } from './nutsAndSeeds.js';
 import { OILS_AND_VINEGARS } from './oilsAndVinegars.js';
 import { PASTA_AND_NOODLES } from './pastaAndNoodles.js';
 import { PASTRIES } from './pastries.js';
+import { PEPPERS } from './peppers.js';
 import { PICKLES } from './pickles.js';
 import { PLANT_BASED } from './plantBased.js';
 import { PORK } from './pork.js';
@@ -84,6 +85,7 @@ export const FOODS = [
   ...OILS_AND_VINEGARS,
   ...PASTA_AND_NOODLES,
   ...PASTRIES,
+  ...PEPPERS,
   ...PICKLES,
   ...PLANT_BASED,
   ...PORK,

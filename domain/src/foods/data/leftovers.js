@@ -106,7 +106,7 @@ export const LEFTOVERS = [
   },
   {
     id: 'cooked_shrimp', name: 'cooked shrimp', pluralName: 'cooked shrimp', picture: '🦐',
-    aliases: ['cooked prawns', 'shrimp cocktail'],
+    aliases: ['cooked prawns', 'shrimp cocktail', 'cooked tiger prawns', 'cooked king prawns'],
     category: 'leftovers', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 60, thawed: 2 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 7 }, density: 0.6, pieceGrams: 10,
@@ -131,6 +131,7 @@ export const LEFTOVERS = [
     id: 'cooked_vegetables', name: 'cooked vegetables', pluralName: 'cooked vegetables', picture: '🥦',
     aliases: [
       'roasted vegetables', 'leftover vegetables', 'roast vegetables', 'steamed vegetables', 'grilled vegetables',
+      'ratatouille',
     ],
     category: 'leftovers', aisle: 'deli', unit: 'item', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 45, thawed: 2 },
@@ -228,7 +229,7 @@ export const LEFTOVERS = [
   },
   {
     id: 'mashed_potatoes', name: 'mashed potatoes', pluralName: 'mashed potatoes', picture: '🥔',
-    aliases: ['mash'],
+    aliases: ['mash', 'leftover mashed potatoes'],
     category: 'leftovers', aisle: 'deli', unit: 'tub', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 45, thawed: 2 },
     pack: { name: 'tub', size: 680, unit: 'g', price: 4 }, density: 0.89, pieceGrams: 210,

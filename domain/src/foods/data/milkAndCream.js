@@ -2,7 +2,7 @@
 export const MILK_AND_CREAM = [
   {
     id: 'butter', name: 'butter', pluralName: 'butter', picture: '🧈',
-    aliases: ['salted butter', 'sweet cream butter'],
+    aliases: ['salted butter', 'sweet cream butter', 'Kerrygold', 'Lurpak'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 2, fridge: 60, openedFridge: 30, freezer: 225, thawed: 30 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 3 }, density: 0.96, unitGrams: { stick: 113, slice: 14 },
@@ -104,7 +104,7 @@ export const MILK_AND_CREAM = [
     id: 'flavored_yogurt', name: 'flavored yogurt', pluralName: 'flavored yogurt', picture: '🥣',
     aliases: [
       'fruit yogurt', 'strawberry yogurt', 'vanilla yogurt', 'blueberry yogurt', 'peach yogurt', 'raspberry yogurt',
-      'Yoplait', 'Activia',
+      'Yoplait', 'Activia', 'flavored Greek yogurt',
     ],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 5, freezer: 45 },
@@ -138,7 +138,7 @@ export const MILK_AND_CREAM = [
   },
   {
     id: 'greek_yogurt', name: 'Greek yogurt', pluralName: 'Greek yogurt', parentId: 'yogurt', picture: '🥣',
-    aliases: ['Greek yoghurt', 'Greek-style yogurt', 'strained yogurt'],
+    aliases: ['Greek yoghurt', 'Greek-style yogurt', 'strained yogurt', 'Chobani', 'Fage', 'Oikos'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 7, freezer: 45, thawed: 2 },
     pack: { name: 'tub', size: 454, unit: 'g', price: 3.5 }, density: 1.04, pieceGrams: 150,

@@ -13,6 +13,17 @@ export const PASTA_AND_NOODLES = [
     sources: { usdaId: '22959', foodKeeperId: 335, estimated: ['shelfDays.cupboard', 'density', 'pack'] },
   },
   {
+    id: 'cannelloni', name: 'cannelloni', pluralName: 'cannelloni', picture: '🍝',
+    aliases: ['manicotti', 'manicotti shells'],
+    category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 365 },
+    pack: { name: 'box', size: 227, unit: 'g', price: 2.3 }, density: 0.42, pieceGrams: 16,
+    allergens: ['gluten'], attributes: ['grain'],
+    nutrition: { kcal: 371, protein: 13, carbs: 74.7, fat: 1.5, fiber: 3.2, sugar: 2.7, saturatedFat: 0.3,
+      sodium: 6, cholesterol: 0, potassium: 223, iron: 3.3, calcium: 21 },
+    sources: { usdaId: '20120', foodKeeperId: 335, estimated: ['pieceGrams', 'pack'] },
+  },
+  {
     id: 'chickpea_pasta', name: 'chickpea pasta', pluralName: 'chickpea pasta', parentId: 'pasta', picture: '🍝',
     aliases: ['lentil pasta', 'Banza'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
@@ -169,7 +180,10 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'pasta', name: 'pasta', pluralName: 'pasta', picture: '🍝',
-    aliases: ['dried pasta', 'short pasta', 'pasta shapes'],
+    aliases: [
+      'dried pasta', 'short pasta', 'pasta shapes', 'cavatelli', 'campanelle', 'pastina', 'trofie', 'acini di pepe',
+      'mostaccioli', 'ribbon pasta',
+    ],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
@@ -247,7 +261,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'spaghetti', name: 'spaghetti', pluralName: 'spaghetti', parentId: 'pasta', picture: '🍝',
-    aliases: ['angel hair', 'capellini', 'bucatini', 'spaghettini', 'angel hair pasta'],
+    aliases: ['angel hair', 'capellini', 'bucatini', 'spaghettini', 'angel hair pasta', 'vermicelli'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
@@ -270,7 +284,10 @@ export const PASTA_AND_NOODLES = [
   {
     id: 'whole_wheat_pasta', name: 'whole wheat pasta', pluralName: 'whole wheat pasta', parentId: 'pasta',
     picture: '🍝',
-    aliases: ['wholemeal pasta', 'whole wheat spaghetti', 'whole grain pasta'],
+    aliases: [
+      'wholemeal pasta', 'whole wheat spaghetti', 'whole grain pasta', 'whole wheat penne', 'whole wheat linguine',
+      'whole wheat fusilli',
+    ],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.8 }, density: 0.42,

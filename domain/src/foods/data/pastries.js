@@ -100,7 +100,7 @@ export const PASTRIES = [
   },
   {
     id: 'danish_pastry', name: 'Danish pastry', pluralName: 'Danish pastries', picture: '🥐',
-    aliases: ['Danish', 'pastry', 'turnover'],
+    aliases: ['Danish', 'turnover'],
     category: 'bakery', aisle: 'bakery', unit: 'pack', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 3, fridge: 7, freezer: 90, thawed: 3 },
     pack: { name: 'pack', size: 4, unit: 'item', price: 4.8 }, pieceGrams: 71,

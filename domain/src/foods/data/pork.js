@@ -117,7 +117,7 @@ export const PORK = [
   },
   {
     id: 'pork_chop', name: 'pork chop', pluralName: 'pork chops', parentId: 'pork', picture: '🥩',
-    aliases: ['pork loin chop', 'pork steak', 'pork cutlet'],
+    aliases: ['pork loin chop', 'pork steak', 'pork cutlet', 'pork rib chop'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 4 }, density: 0.95, pieceGrams: 170,
@@ -139,7 +139,9 @@ export const PORK = [
   },
   {
     id: 'pork_ribs', name: 'pork ribs', pluralName: 'pork ribs', picture: '🍖',
-    aliases: ['spareribs', 'spare ribs', 'baby back ribs', 'ribs', 'country-style ribs'],
+    aliases: [
+      'spareribs', 'spare ribs', 'baby back ribs', 'ribs', 'country-style ribs', 'pork spareribs', 'pork back ribs',
+    ],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 1100, unit: 'g', price: 11 }, density: 0.95, pieceGrams: 1100,

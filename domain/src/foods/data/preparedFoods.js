@@ -45,6 +45,18 @@ export const PREPARED_FOODS = [
     sources: { usdaId: '01129', foodKeeperId: 190, estimated: ['nutrition', 'density', 'pack'] },
   },
   {
+    id: 'fish_cake', name: 'fish cake', pluralName: 'fish cakes', picture: '🐟',
+    aliases: ['crab cake', 'salmon cake', 'salmon patty'],
+    category: 'leftovers', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
+    shelfDays: { fridge: 2, freezer: 90 },
+    pack: { name: 'pack', size: 2, unit: 'item', price: 6 }, pieceGrams: 85,
+    allergens: ['milk', 'eggs', 'gluten', 'fish', 'crustaceans', 'mustard', 'celery'],
+    attributes: ['fish', 'shellfish', 'dairy', 'egg', 'grain'],
+    nutrition: { kcal: 155, protein: 20.2, carbs: 0.5, fat: 7.5, fiber: 0, sugar: 0, saturatedFat: 1.5,
+      sodium: 330, cholesterol: 150, potassium: 324, iron: 1.1, calcium: 105 },
+    sources: { usdaId: '15142', foodKeeperId: 185, estimated: ['nutrition', 'shelfDays.fridge', 'pieceGrams', 'pack'] },
+  },
+  {
     id: 'pasta_salad', name: 'pasta salad', pluralName: 'pasta salad', picture: '🥗',
     aliases: ['macaroni salad'],
     category: 'leftovers', aisle: 'deli', unit: 'tub', location: 'fridge', risk: 'high',

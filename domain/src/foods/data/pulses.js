@@ -2,7 +2,7 @@
 export const PULSES = [
   {
     id: 'baked_beans', name: 'baked beans', pluralName: 'baked beans', picture: '🫘',
-    aliases: ['pork and beans'],
+    aliases: ['pork and beans', 'Heinz beans'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 730, openedFridge: 4 },
     pack: { name: 'can', size: 454, unit: 'g', price: 2 }, density: 1.05,
@@ -81,7 +81,8 @@ export const PULSES = [
     id: 'dried_beans', name: 'dried beans', pluralName: 'dried beans', picture: '🫘',
     aliases: [
       'dry beans', 'dried white beans', 'dried navy beans', 'dried cannellini beans', 'dried lima beans',
-      'dried black-eyed peas', 'dried fava beans',
+      'dried black-eyed peas', 'dried fava beans', 'dry black-eyed peas', 'dry lima beans',
+      'dried great northern beans', 'dried haricot beans',
     ],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 365 },

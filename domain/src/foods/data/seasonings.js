@@ -320,6 +320,17 @@ export const SEASONINGS = [
     sources: { usdaId: '02030', foodKeeperId: 233, estimated: ['nutrition', 'density', 'pack'] },
   },
   {
+    id: 'pickling_spice', name: 'pickling spice', pluralName: 'pickling spice',
+    aliases: [],
+    category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 548, openedCupboard: 548 },
+    pack: { name: 'jar', size: 50, unit: 'g', price: 3 }, density: 0.34,
+    allergens: ['mustard'], attributes: [],
+    nutrition: { kcal: 298, protein: 12.4, carbs: 55, fat: 17.8, fiber: 41.9, sugar: 0, saturatedFat: 1,
+      sodium: 35, cholesterol: 0, potassium: 1267, iron: 16.3, calcium: 709 },
+    sources: { usdaId: '02013', foodKeeperId: 233, estimated: ['nutrition', 'density', 'pack'] },
+  },
+  {
     id: 'poultry_seasoning', name: 'poultry seasoning', pluralName: 'poultry seasoning', picture: '🌿',
     aliases: [],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',

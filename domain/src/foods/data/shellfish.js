@@ -13,7 +13,10 @@ export const SHELLFISH = [
   },
   {
     id: 'crab', name: 'crab', pluralName: 'crab', picture: '🦀',
-    aliases: ['crabmeat', 'crab meat', 'lump crabmeat', 'crab legs', 'soft-shell crab', 'Dungeness crab'],
+    aliases: [
+      'crabmeat', 'crab meat', 'lump crabmeat', 'crab legs', 'soft-shell crab', 'Dungeness crab', 'blue crab',
+      'king crab', 'snow crab', 'crab claws',
+    ],
     category: 'meat', aisle: 'meat_seafood', unit: 'tub', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 90, thawed: 1 },
     pack: { name: 'tub', size: 227, unit: 'g', price: 13 }, density: 0.57, pieceGrams: 150,

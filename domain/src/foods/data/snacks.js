@@ -38,7 +38,7 @@ export const SNACKS = [
     id: 'cracker', name: 'cracker', pluralName: 'crackers',
     aliases: [
       'saltine', 'Ritz', 'Ritz cracker', 'water cracker', 'saltine cracker', 'cream cracker', 'oyster cracker',
-      'butter cracker',
+      'butter cracker', 'soda cracker', 'cracker crumbs',
     ],
     category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 240, openedCupboard: 30 },
@@ -142,7 +142,7 @@ export const SNACKS = [
     id: 'potato_chips', name: 'potato chips', pluralName: 'potato chips', picture: '🥔',
     aliases: [
       'crisps', 'chips', 'Pringles', "Lay's", 'potato crisps', 'kettle chips', 'salt and vinegar chips',
-      'salt and vinegar crisps',
+      'salt and vinegar crisps', 'BBQ chips', 'barbecue chips',
     ],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 60, openedCupboard: 11 },

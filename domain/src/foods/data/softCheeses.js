@@ -2,7 +2,7 @@
 export const SOFT_CHEESES = [
   {
     id: 'blue_cheese', name: 'blue cheese', pluralName: 'blue cheese', picture: '🧀',
-    aliases: ['Gorgonzola', 'Stilton', 'Roquefort', 'bleu cheese'],
+    aliases: ['Gorgonzola', 'Stilton', 'Roquefort', 'bleu cheese', 'dolcelatte'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 28, openedFridge: 14, freezer: 180, thawed: 3 },
     pack: { name: 'pack', size: 113, unit: 'g', price: 3.8 }, density: 0.57,

@@ -324,7 +324,7 @@ export const SPICES = [
   },
   {
     id: 'pink_peppercorns', name: 'pink peppercorns', pluralName: 'pink peppercorns',
-    aliases: ['green peppercorns'],
+    aliases: [],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 25, unit: 'g', price: 5 }, density: 0.47,
@@ -362,7 +362,7 @@ export const SPICES = [
     id: 'salt', name: 'salt', pluralName: 'salt', picture: '🧂',
     aliases: [
       'table salt', 'sea salt', 'kosher salt', 'flaky salt', 'fleur de sel', 'rock salt', 'Maldon salt', 'salt flakes',
-      'Himalayan salt',
+      'Himalayan salt', 'pickling salt', 'canning salt',
     ],
     category: 'spices', aisle: 'spices', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 1825 },

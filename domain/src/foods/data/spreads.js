@@ -139,7 +139,7 @@ export const SPREADS = [
   },
   {
     id: 'peanut_butter', name: 'peanut butter', pluralName: 'peanut butter', picture: '🥜',
-    aliases: ['PB', 'crunchy peanut butter', 'smooth peanut butter'],
+    aliases: ['PB', 'crunchy peanut butter', 'smooth peanut butter', 'Jif', 'Skippy'],
     category: 'condiments', aisle: 'breakfast', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 225, openedCupboard: 75, fridge: 360, openedFridge: 105 },
     pack: { name: 'jar', size: 454, unit: 'g', price: 2.7 }, density: 1.09,
@@ -147,6 +147,17 @@ export const SPREADS = [
     nutrition: { kcal: 598, protein: 22.2, carbs: 22.3, fat: 51.4, fiber: 5, sugar: 10.5, saturatedFat: 10.3,
       sodium: 426, cholesterol: 0, potassium: 558, iron: 1.7, calcium: 49 },
     sources: { usdaId: '16098', foodKeeperId: 488, estimated: ['pack'] },
+  },
+  {
+    id: 'quince_paste', name: 'quince paste', pluralName: 'quince paste',
+    aliases: ['membrillo', 'guava paste'],
+    category: 'condiments', aisle: 'breakfast', unit: 'tub', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
+    pack: { name: 'tub', size: 283, unit: 'g', price: 6 }, density: 1.35,
+    allergens: [], attributes: ['added_sugar', 'fruit'],
+    nutrition: { kcal: 278, protein: 0.4, carbs: 68.9, fat: 0.1, fiber: 1.1, sugar: 48.5, saturatedFat: 0,
+      sodium: 32, cholesterol: 0, potassium: 77, iron: 0.5, calcium: 20 },
+    sources: { usdaId: '19297', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
   },
   {
     id: 'sunflower_seed_butter', name: 'sunflower seed butter', pluralName: 'sunflower seed butter', picture: '🌻',

@@ -93,7 +93,7 @@ export const SUGARS = [
   },
   {
     id: 'raw_sugar', name: 'raw sugar', pluralName: 'raw sugar', parentId: 'sugar',
-    aliases: ['turbinado sugar', 'demerara sugar', 'demerara', 'turbinado', 'coarse sugar'],
+    aliases: ['turbinado sugar', 'demerara sugar', 'demerara', 'turbinado', 'coarse sugar', 'Sucanat', 'pearl sugar'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 630 },
     pack: { name: 'bag', size: 680, unit: 'g', price: 4 }, density: 0.85,
@@ -117,7 +117,7 @@ export const SUGARS = [
     id: 'sugar', name: 'sugar', pluralName: 'sugar',
     aliases: [
       'granulated sugar', 'white sugar', 'caster sugar', 'superfine sugar', 'cane sugar', 'castor sugar',
-      'golden caster sugar',
+      'golden caster sugar', 'lump sugar', 'rock sugar',
     ],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 720 },
@@ -137,5 +137,16 @@ export const SUGARS = [
     nutrition: { kcal: 336, protein: 0, carbs: 91.2, fat: 0, fiber: 0, sugar: 80.3, saturatedFat: 0,
       sodium: 0, cholesterol: 0, potassium: 4, iron: 0, calcium: 0 },
     sources: { usdaId: '19868', foodKeeperId: 242, estimated: ['density', 'pack'] },
+  },
+  {
+    id: 'vanilla_sugar', name: 'vanilla sugar', pluralName: 'vanilla sugar',
+    aliases: [],
+    category: 'baking', aisle: 'baking', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 630 },
+    pack: { name: 'jar', size: 100, unit: 'g', price: 4 }, density: 0.85,
+    allergens: [], attributes: ['added_sugar'],
+    nutrition: { kcal: 387, protein: 0, carbs: 100, fat: 0, fiber: 0, sugar: 99.8, saturatedFat: 0,
+      sodium: 1, cholesterol: 0, potassium: 2, iron: 0.1, calcium: 1 },
+    sources: { usdaId: '19335', foodKeeperId: 240, estimated: ['nutrition', 'shelfDays.cupboard', 'density', 'pack'] },
   },
 ];

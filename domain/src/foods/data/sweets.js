@@ -15,7 +15,10 @@ export const SWEETS = [
   },
   {
     id: 'candy', name: 'candy', pluralName: 'candy', picture: '🍬',
-    aliases: ['sweets', 'hard candy', 'lollipop', 'candy cane', 'boiled sweets', 'breath mints'],
+    aliases: [
+      'sweets', 'hard candy', 'lollipop', 'candy cane', 'boiled sweets', 'breath mints', 'peppermint candy',
+      'candy corn',
+    ],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, openedCupboard: 90 },
     pack: { name: 'bag', size: 200, unit: 'g', price: 2.8 }, density: 0.8, pieceGrams: 6,
@@ -251,7 +254,7 @@ export const SWEETS = [
   },
   {
     id: 'white_chocolate', name: 'white chocolate', pluralName: 'white chocolate', picture: '🍫',
-    aliases: ['white chocolate chips'],
+    aliases: ['white chocolate chips', 'white baking chocolate'],
     category: 'snacks', aisle: 'snacks', unit: 'bar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 180, fridge: 365 },
     pack: { name: 'bar', size: 113, unit: 'g', price: 3 }, density: 0.72, pieceGrams: 100,

@@ -24,7 +24,10 @@ export const WORLD_SAUCES = [
   },
   {
     id: 'chili_garlic_sauce', name: 'chili garlic sauce', pluralName: 'chili garlic sauce', picture: '🌶️',
-    aliases: ['sambal oelek', 'sambal', 'chili paste', 'chile paste', 'chilli paste', 'chile-garlic sauce'],
+    aliases: [
+      'sambal oelek', 'sambal', 'chili paste', 'chile paste', 'chilli paste', 'chile-garlic sauce',
+      'garlic chili sauce', 'garlic chili paste',
+    ],
     category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 180 },
     pack: { name: 'jar', size: 227, unit: 'g', price: 3.3 }, density: 1.1,

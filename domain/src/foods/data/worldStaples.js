@@ -15,7 +15,8 @@ export const WORLD_STAPLES = [
     id: 'dried_chili', name: 'dried chili', pluralName: 'dried chilis', picture: '🌶️',
     aliases: [
       'dried chile', 'dried chilli', 'ancho chile', 'guajillo chile', 'chile de árbol', 'ancho', 'guajillo',
-      'pasilla chile', 'dried red chile', 'dried red chili', 'árbol chile', 'New Mexico chile',
+      'pasilla chile', 'dried red chile', 'dried red chili', 'árbol chile', 'New Mexico chile', 'dried chipotle',
+      'pasilla', 'ancho pepper', 'guajillo pepper',
     ],
     category: 'spices', aisle: 'world_foods', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 180 },
