@@ -10,6 +10,6 @@ export function runExpo(workspace, commandArguments) {
   execFileSync(process.execPath, [join(REPOSITORY_DIRECTORY, 'node_modules/expo/bin/cli'), ...commandArguments], {
     cwd: join(REPOSITORY_DIRECTORY, workspace),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
-    stdio: 'inherit',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }

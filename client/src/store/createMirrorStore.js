@@ -1,14 +1,19 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import { createStore } from 'zustand';
 
-/** Returns a store that holds the rows of each table as an array under the table's name, and follows commits. */
-export function createMirrorStore(database, tableNames) {
+/**
+ * Returns a store that holds the rows of each table as an array under the table's name, and follows commits.
+ * initialQueries[tableName](repository) limits the rows that a table loads at start.
+ */
+export function createMirrorStore(database, tableNames, initialQueries = {}) {
   // Subscribing inside the query leaves no gap in which a commit could be missed.
   return database.runQuery(async (repositories) => {
-    const entries = await Promise.all(
-      tableNames.map(async (tableName) => [tableName, await repositories[tableName].listAll()]),
-    );
-    const store = createStore(() => Object.fromEntries(entries));
+    const initialState = {};
+    for (const tableName of tableNames) {
+      const listRows = initialQueries[tableName] ?? ((repository) => repository.listAll());
+      initialState[tableName] = await listRows(repositories[tableName]);
+    }
+    const store = createStore(() => initialState);
     database.subscribe(({ changes }) => {
       const ownChanges = changes.filter((change) => tableNames.includes(change.tableName));
       if (ownChanges.length > 0) {

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -11,6 +12,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// The preset reports version 1000, which makes libraries take the paths for old releases.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { DARK_THEME } from '../../src/constants/theme';
+import { press, renderApp, typeText } from '../support/renderApp';
+
+test('applies the dark appearance at once', async () => {
+  await renderApp({ route: 'Settings' });
+
+  await press(/^Appearance/);
+  await press('Dark', 'radio');
+
+  expect(screen.getByText('Preferences')).toHaveStyle({ color: DARK_THEME.colors.text });
+});
+
+test('doubles body text at the largest text size', async () => {
+  await renderApp({ route: 'Settings' });
+
+  await press(/^Text size/);
+  await press('Largest', 'radio');
+
+  expect(screen.getByText('Largest')).toHaveStyle({ fontSize: 30 });
+});
+
+test('refuses a food to avoid that has 81 characters', async () => {
+  await renderApp({ route: 'DietSettings' });
+
+  await typeText('Other foods to avoid', 'x'.repeat(81));
+  await press('Add');
+
+  expect(screen.getByText('Keep the name to 80 characters or fewer.')).toBeOnTheScreen();
+});
