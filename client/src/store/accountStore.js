@@ -1,5 +1,13 @@
-import { createMirrorStore } from './createMirrorStore';
+import { createStore } from 'zustand';
 
-export function createAccountStore({ database }) {
-  return createMirrorStore(database, []);
+/** Holds what does not outlive the process. The account, entitlement, household and syncLink are in the device store. */
+export function createAccountStore() {
+  return createStore(() => ({
+    /** What the user was doing when the paywall opened. */
+    onUnlocked: null,
+    /** The number of focused screens that show other members' changes as they happen. */
+    liveScreenCount: 0,
+    lastSyncedAt: null,
+    syncError: null,
+  }));
 }

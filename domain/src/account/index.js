@@ -1,4 +1,4 @@
-export { FREE_ENTITLEMENT, PLANS, TRIAL_DAYS } from './entitlement.js';
+export { FREE_ENTITLEMENT, PLANS, TRIAL_DAYS, getSubscriptionStatus } from './entitlement.js';
 export { PAID_FEATURES, hasFeature } from './paidFeatures.js';
 export {
   INVITE_CODE_ALPHABET,

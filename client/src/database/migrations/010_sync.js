@@ -1,1 +1,14 @@
-export const CREATE_SYNC_TABLES = ``;
+export const CREATE_SYNC_TABLES = `
+  -- One row for each shared row that sync knows. id is '<tableName>/<recordId>'.
+  -- version is the row's updatedAt by the server's clock, in milliseconds.
+  -- status is 'queued' until the server answers a push, and then 'synced' or 'rejected'.
+  CREATE TABLE syncEntries (
+    id TEXT PRIMARY KEY,
+    tableName TEXT NOT NULL,
+    recordId TEXT NOT NULL,
+    version REAL NOT NULL,
+    status TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  );
+  CREATE INDEX syncEntriesByStatus ON syncEntries (status, version);
+`;

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestSchema } from '@thyme-left/domain/account';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccountRequest } from '../../hooks/useAccountRequest';
+import { usePendingCallback } from '../../hooks/usePendingCallback';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { Notice } from '../common/Notice';
+import { Screen } from '../common/Screen';
+import { FailureNotice } from './FailureNotice';
+import { HeroCard } from './HeroCard';
+
+const EMAIL_FORM_SCHEMA = codeRequestSchema.pick({ email: true });
+
+/** Calls onCodeSent with the result of actions.account.requestCode. */
+export function EmailStep({ initialEmail, onCodeSent }) {
+  const { t } = useTranslation();
+  const { runRequest, failure } = useAccountRequest();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(EMAIL_FORM_SCHEMA),
+    defaultValues: { email: initialEmail },
+  });
+  const [submitEmail, isSending] = usePendingCallback(
+    handleSubmit((form) => runRequest(async (actions) => onCodeSent(await actions.account.requestCode(form)))),
+  );
+
+  return (
+    <Screen
+      hasInputs
+      title={t('account.signIn.title')}
+      footer={<Button grows label={t('account.signIn.send')} isLoading={isSending} onPress={submitEmail} />}
+    >
+      <HeroCard
+        emojis={['💌', '🔑', '🌿', '✨', '🍋']}
+        title={t('account.signIn.emailTitle')}
+        message={t('account.signIn.emailMessage')}
+      >
+        <FormTextField
+          autoFocus
+          control={control}
+          name="email"
+          label={t('account.signIn.email')}
+          placeholder={t('account.signIn.emailPlaceholder')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={submitEmail}
+        />
+        <FailureNotice failure={failure} />
+      </HeroCard>
+      <Notice icon="lock-closed" message={t('account.signIn.privacy')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { Notice } from '../common/Notice';
+
+/** Shows and announces the failure of useAccountRequest. */
+export function FailureNotice({ failure }) {
+  if (!failure) {
+    return null;
+  }
+  return (
+    <View role="alert" aria-live="assertive">
+      <Notice tone="danger" message={failure.message} />
+    </View>
+  );
+}

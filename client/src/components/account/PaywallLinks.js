@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useIsSignedIn } from '../../hooks/useAccount';
+import { useAccountRequest } from '../../hooks/useAccountRequest';
+import { useDeviceValue } from '../../hooks/useStoreValue';
+import { useToast } from '../../hooks/useToast';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { Row } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
+import { FailureNotice } from './FailureNotice';
+
+/** The ways to Plus other than a purchase, and the legal texts. */
+export function PaywallLinks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isSignedIn = useIsSignedIn();
+  const household = useDeviceValue('household');
+  const { runRequest, failure } = useAccountRequest();
+
+  async function restorePurchase(actions) {
+    if (!(await actions.account.restorePurchase())) {
+      showToast({ tone: 'danger', message: t('account.paywall.nothingToRestore') });
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {!isSignedIn && (
+          <ListRow
+            emoji="💌"
+            title={t('account.paywall.signIn')}
+            subtitle={t('account.paywall.signInSubtitle')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
+        {!household && (
+          <ListRow
+            emoji="🏡"
+            title={t('account.paywall.join')}
+            subtitle={t('account.paywall.joinSubtitle')}
+            onPress={() => navigation.navigate('JoinHousehold')}
+          />
+        )}
+      </RowGroup>
+      <FailureNotice failure={failure} />
+      <Row wraps gap="xs" justify="center">
+        <Button
+          isSmall
+          variant="text"
+          label={t('account.paywall.restore')}
+          onPress={() => runRequest(restorePurchase)}
+        />
+        <Button isSmall variant="text" label={t('account.terms.title')} onPress={() => navigation.navigate('Terms')} />
+        <Button
+          isSmall
+          variant="text"
+          label={t('account.paywall.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfileEditor } from '../../hooks/useProfileEditor';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { ToggleRow } from '../common/ToggleRow';
+import { AllergyPicker } from '../settings/AllergyPicker';
+
+/** Edits the user's own allergies, which leave the phone only with sharesAllergies. */
+export function AllergyQuestion({ sharesAllergies, onSharingChange }) {
+  const { t } = useTranslation();
+  const { profile, onChange } = useProfileEditor();
+  const [hasAllergies, setHasAllergies] = useState(profile.allergies.length + profile.avoidedFoods.length > 0);
+  const options = [
+    { value: false, label: t('household.allergies.no') },
+    { value: true, label: t('household.allergies.yes') },
+  ];
+
+  function answerQuestion(answer) {
+    setHasAllergies(answer);
+    onSharingChange(answer && sharesAllergies);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('household.allergies.question')} />
+      <SegmentedControl
+        label={t('household.allergies.question')}
+        options={options}
+        value={hasAllergies}
+        onChange={answerQuestion}
+      />
+      {hasAllergies && (
+        <>
+          <RowGroup>
+            <ToggleRow
+              title={t('household.allergies.share')}
+              subtitle={t('household.allergies.shareSubtitle')}
+              value={sharesAllergies}
+              onChange={onSharingChange}
+            />
+          </RowGroup>
+          <AllergyPicker profile={profile} onChange={onChange} />
+        </>
+      )}
+    </>
+  );
+}

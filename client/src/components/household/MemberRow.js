@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADII } from '../../constants/theme';
+import { useDeviceValue, useStoreValue } from '../../hooks/useStoreValue';
+import { useTheme } from '../../hooks/useTheme';
+import { selectIsOwner } from '../../store/accountSelectors';
+import { getArtworkTint } from '../../utils/artworkTint';
+import { ConfirmRequestSheet } from '../account/ConfirmRequestSheet';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+
+export function MemberRow({ member }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isCurrentUser = useDeviceValue('account')?.user.id === member.id;
+  const canRemove = useStoreValue('device', selectIsOwner) && !isCurrentUser;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { email } = member;
+  const role = t(member.isOwner ? 'household.members.owner' : 'household.members.member');
+
+  const avatar = (
+    <View aria-hidden style={[styles.avatar, { backgroundColor: getArtworkTint(colors, email) }]}>
+      <AppText variant="section" maxScale={1}>
+        {email[0].toUpperCase()}
+      </AppText>
+    </View>
+  );
+  const removeButton = (
+    <IconButton
+      icon="person-remove-outline"
+      size={20}
+      color="danger"
+      label={t('household.members.removeLabel', { email })}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
+
+  return (
+    <>
+      <ListRow
+        leading={avatar}
+        title={email}
+        subtitle={isCurrentUser ? t('household.members.you', { role }) : role}
+        trailing={canRemove && removeButton}
+      />
+      {isConfirming && (
+        <ConfirmRequestSheet
+          isDestructive
+          textKey="household.remove"
+          textValues={{ email }}
+          request={(actions) => actions.household.removeMember(member.id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+});

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { joinRequestSchema } from '@thyme-left/domain/account';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../components/account/FailureNotice';
+import { HeroCard } from '../components/account/HeroCard';
+import { SignedOutState } from '../components/account/SignedOutState';
+import { Button } from '../components/common/Button';
+import { Column } from '../components/common/Column';
+import { FormTextField } from '../components/common/FormTextField';
+import { Screen } from '../components/common/Screen';
+import { AllergyQuestion } from '../components/household/AllergyQuestion';
+import { OwnItemsQuestion } from '../components/household/OwnItemsQuestion';
+import { FEATURE_EMOJIS } from '../constants/plus';
+import { useIsSignedIn } from '../hooks/useAccount';
+import { useAccountRequest } from '../hooks/useAccountRequest';
+import { useDeviceValue } from '../hooks/useStoreValue';
+import { useToast } from '../hooks/useToast';
+import { playSuccessHaptic } from '../utils/haptics';
+
+/** Links this phone to a household. A user who is already a member, on another phone, needs no invite. */
+export function JoinHouseholdScreen({ navigation }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isSignedIn = useIsSignedIn();
+  const household = useDeviceValue('household');
+  const { runRequest, failure } = useAccountRequest();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(joinRequestSchema), defaultValues: { code: '' } });
+  const [addsOwnItems, setAddsOwnItems] = useState(true);
+  const [sharesAllergies, setSharesAllergies] = useState(false);
+  const choices = { addsOwnItems, sharesAllergies };
+
+  async function startSyncing(request) {
+    if ((await runRequest(request)) && navigation.isFocused()) {
+      playSuccessHaptic();
+      showToast({ message: t('household.join.done') });
+      navigation.goBack();
+    }
+  }
+
+  const submitInvite = handleSubmit(({ code }) =>
+    startSyncing((actions) => actions.household.joinHousehold(code, choices)),
+  );
+  const submitAsMember = () => startSyncing((actions) => actions.household.enableSync(household, choices));
+
+  if (!isSignedIn) {
+    return (
+      <Screen title={t('household.join.title')}>
+        <SignedOutState />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <Column fills gap="sm">
+      <FailureNotice failure={failure} />
+      <Button
+        label={t(household ? 'household.join.submitAsMember' : 'household.join.submit')}
+        onPress={household ? submitAsMember : submitInvite}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen hasInputs title={t(household ? 'household.setup.resume' : 'household.join.title')} footer={footer}>
+      {!household && (
+        <HeroCard
+          emojis={FEATURE_EMOJIS.householdSync}
+          title={t('household.join.heading')}
+          message={t('household.join.codeHint')}
+        >
+          <FormTextField
+            control={control}
+            name="code"
+            label={t('household.join.code')}
+            placeholder={t('household.join.codePlaceholder')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+        </HeroCard>
+      )}
+      <OwnItemsQuestion addsOwnItems={addsOwnItems} onChange={setAddsOwnItems} />
+      <AllergyQuestion sharesAllergies={sharesAllergies} onSharingChange={setSharesAllergies} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { PLANS } from '@thyme-left/domain/account';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HeroCard } from '../components/account/HeroCard';
+import { PaidFeatureList } from '../components/account/PaidFeatureList';
+import { PaywallLinks } from '../components/account/PaywallLinks';
+import { PlanOption } from '../components/account/PlanOption';
+import { PurchaseBar } from '../components/account/PurchaseBar';
+import { TrialTimeline } from '../components/account/TrialTimeline';
+import { BackButton } from '../components/common/BackButton';
+import { Column } from '../components/common/Column';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { FEATURE_EMOJIS, PLUS_EMOJIS } from '../constants/plus';
+import { usePlanPrice } from '../hooks/usePlanPrice';
+import { useReturnOnUnlock } from '../hooks/useReturnOnUnlock';
+
+export function PaywallScreen({ route }) {
+  const { t } = useTranslation();
+  const hadPlus = useReturnOnUnlock();
+  const [selectedPlan, setSelectedPlan] = useState(PLANS[0]);
+  const price = usePlanPrice(selectedPlan);
+  const feature = route.params?.feature;
+  const textKey = feature ? `account.features.${feature}` : 'account.paywall';
+  const screenProps = { title: t('account.plusName'), leading: <BackButton isClose /> };
+
+  if (hadPlus) {
+    return (
+      <Screen {...screenProps}>
+        <HeroCard
+          emojis={PLUS_EMOJIS}
+          title={t('account.paywall.ownedTitle')}
+          message={t('account.paywall.ownedMessage')}
+        />
+        <PaidFeatureList />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen {...screenProps} footer={<PurchaseBar plan={selectedPlan} price={price} />}>
+      <HeroCard
+        emojis={FEATURE_EMOJIS[feature] ?? PLUS_EMOJIS}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+      >
+        <Column gap="sm" role="radiogroup" aria-label={t('account.paywall.choosePlan')}>
+          {PLANS.map((plan) => (
+            <PlanOption key={plan} plan={plan} isSelected={plan === selectedPlan} onSelect={setSelectedPlan} />
+          ))}
+        </Column>
+      </HeroCard>
+      <TrialTimeline price={price} />
+      <PaidFeatureList />
+      <Notice tone="success" title={t('account.paywall.alwaysFreeTitle')} message={t('account.paywall.alwaysFree')} />
+      <PaywallLinks />
+    </Screen>
+  );
+}

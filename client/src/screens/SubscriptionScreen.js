@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../components/account/FailureNotice';
+import { HeroCard } from '../components/account/HeroCard';
+import { PaidFeatureList } from '../components/account/PaidFeatureList';
+import { Button } from '../components/common/Button';
+import { Icon } from '../components/common/Icon';
+import { ListRow } from '../components/common/ListRow';
+import { Notice } from '../components/common/Notice';
+import { RowGroup } from '../components/common/RowGroup';
+import { Screen } from '../components/common/Screen';
+import { PLUS_EMOJIS } from '../constants/plus';
+import { useEntitlement } from '../hooks/useAccount';
+import { useAccountRequest } from '../hooks/useAccountRequest';
+import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus';
+
+export function SubscriptionScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { active, plan, source } = useEntitlement();
+  const { status, title, message } = useSubscriptionStatus();
+  const { runRequest, failure } = useAccountRequest();
+
+  return (
+    <Screen title={t('account.plusName')}>
+      <HeroCard emojis={PLUS_EMOJIS} title={title} message={message}>
+        {!active && (
+          <Button
+            icon="sparkles"
+            label={t('account.subscription.seePlans')}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
+      </HeroCard>
+      {active && source !== 'household' && (
+        <RowGroup>
+          <ListRow
+            icon="calendar-outline"
+            title={t('account.subscription.plan')}
+            valueText={t(`account.plans.${plan}.name`)}
+          />
+          <ListRow
+            icon="card-outline"
+            title={t(status === 'canceled' ? 'account.subscription.resume' : 'account.subscription.manage')}
+            subtitle={t('account.subscription.manageSubtitle')}
+            trailing={<Icon name="open-outline" color="secondaryText" />}
+            onPress={() => runRequest((actions) => actions.account.manageSubscription())}
+          />
+        </RowGroup>
+      )}
+      <FailureNotice failure={failure} />
+      {active && <Notice message={t('account.subscription.keepsData')} />}
+      <PaidFeatureList />
+      <Button isSmall variant="text" label={t('account.terms.title')} onPress={() => navigation.navigate('Terms')} />
+    </Screen>
+  );
+}
