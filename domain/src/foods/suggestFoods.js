@@ -5,6 +5,7 @@ import { getPopularityRank } from './commonFoods.js';
 import { FOODS } from './data/index.js';
 import { isDescriptor } from './descriptors.js';
 import { findFood } from './findFood.js';
+import { listSpellings } from './listSpellings.js';
 import { getNameIndex } from './matchFoodName.js';
 import { splitWords } from './normalizeFoodName.js';
 
@@ -12,8 +13,6 @@ const DEFAULT_LIMIT = 8;
 const MAX_QUERY_LENGTH = 80;
 const MAX_QUERY_WORD_COUNT = 6;
 const MIN_LENGTH_FOR_EXACT_MATCH = 3;
-const MIN_LENGTH_FOR_ONE_TYPO = 4;
-const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
 /** One entry a food, most common first. Each word in `names` is preceded by a space, which marks its start. */
 const getEntries = once(() =>
@@ -34,18 +33,6 @@ const getVocabulary = once(() => {
   return SearchableMap.from(words.map((word) => [word, true]));
 });
 
-function listTranspositions(word) {
-  return [...word.slice(1)].map((letter, index) => word.slice(0, index) + letter + word[index] + word.slice(index + 2));
-}
-
-function listSpellings(word) {
-  if (word.length < MIN_LENGTH_FOR_ONE_TYPO) {
-    return [word];
-  }
-  const maxEditDistance = word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
-  return [word, ...listTranspositions(word), ...getVocabulary().fuzzyGet(word, maxEditDistance).keys()];
-}
-
 /** Returns the foods that have a word starting with one prefix of each group: name matches first, then aliases. */
 function searchByPrefixes(prefixGroups) {
   const patterns = prefixGroups.map((prefixes) => new RegExp(` (?:${prefixes.join('|')})`));
@@ -60,7 +47,9 @@ function searchByPrefixes(prefixGroups) {
 function searchApproximately(words) {
   const significantWords = words.filter((word, index) => index === words.length - 1 || !isDescriptor(word));
   const foods = searchByPrefixes(significantWords.map((word) => [word]));
-  return foods.length > 0 ? foods : searchByPrefixes(significantWords.map(listSpellings));
+  return foods.length > 0
+    ? foods
+    : searchByPrefixes(significantWords.map((word) => listSpellings(word, getVocabulary())));
 }
 
 /** Returns foods for partly typed text: the exact match, then prefix matches. Typos are tried when there are none. */

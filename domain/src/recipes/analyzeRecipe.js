@@ -8,12 +8,17 @@ import { calculateNutritionPerServing, findMainProtein } from './recipeNutrition
 
 const analysisByRecipe = new WeakMap();
 
+/** Returns the nutrition that the author of recipe stated, or null. */
+export function getGivenNutrition({ nutritionPerServing, isNutritionEstimated }) {
+  return !isNutritionEstimated && Number.isFinite(nutritionPerServing?.kcal) ? nutritionPerServing : null;
+}
+
 function createAnalysis(recipe) {
   const ingredients = (recipe.ingredients ?? []).map(analyzeIngredient);
   const foods = ingredients.map((ingredient) => getFoodById(ingredient.foodId)).filter(Boolean);
   // Tests verify that the text of a built-in recipe adds no allergen, which saves scanning it at startup.
   const contents = getFoodContents(foods, recipe.source === 'builtin' ? [] : findRecipeMentions(recipe, ingredients));
-  const givenNutrition = Number.isFinite(recipe.nutritionPerServing?.kcal) ? recipe.nutritionPerServing : null;
+  const givenNutrition = getGivenNutrition(recipe);
   const knownServings = recipe.tags?.includes('unknown_yield') ? null : recipe.servings;
   const calculatedNutrition = calculateNutritionPerServing(ingredients, knownServings);
   const facts = {
@@ -26,6 +31,7 @@ function createAnalysis(recipe) {
     ...recipe,
     ingredients,
     nutritionPerServing: givenNutrition ?? calculatedNutrition,
+    isNutritionEstimated: givenNutrition === null,
     allergens: contents.allergens,
     diets: DIETARY_FILTERS.filter((filter) => filter.isMet(facts)).map((filter) => filter.id),
     unrecognizedIngredients: uniq(ingredients.filter(({ foodId }) => !foodId).map(({ name }) => name)),

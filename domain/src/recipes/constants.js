@@ -63,3 +63,9 @@ export const PROFILE_DIETS = [
   'no_red_meat',
   'no_pork_or_alcohol',
 ];
+
+export const MAX_SERVINGS = 100;
+
+export const MAX_PHOTO_DATA_URI_LENGTH = 700_000;
+
+export const MACROS = ['protein', 'carbs', 'fat'];

@@ -1,6 +1,12 @@
 export { analyzeRecipe } from './analyzeRecipe.js';
 export { BUILT_IN_RECIPES } from './builtInRecipes.js';
-export { CUISINES, DISH_TYPES, MEALS, PROFILE_DIETS } from './constants.js';
+export { CUISINES, DISH_TYPES, MACROS, MAX_SERVINGS, MEALS, PROFILE_DIETS } from './constants.js';
 export { DIETARY_FILTERS, DIETARY_FILTER_IDS, HIGH_PROTEIN_GRAMS } from './dietaryFilters.js';
+export { NO_RECIPE_FILTERS, countActiveFilters, filterRecipes, fitsMeal } from './filterRecipes.js';
 export { getRecipePictures } from './getRecipePictures.js';
+export { createMatchContext, matchRecipe } from './matchRecipe.js';
+export { rankRecipes } from './rankRecipes.js';
 export { getRecipeConflicts, isRecipeAllowed } from './recipeConflicts.js';
+export { RECIPE_RECORD_SCHEMAS } from './recordSchemas.js';
+export { prepareRecipeSearch, searchRecipes } from './searchRecipes.js';
+export { toRecipeRecord } from './toRecipeRecord.js';

@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import { amountSchema, longTextSchema, shortTextSchema } from '../sync/fieldSchemas.js';
-import { MEALS } from './constants.js';
+import { MAX_PHOTO_DATA_URI_LENGTH, MEALS } from './constants.js';
 
 const webUrlSchema = longTextSchema.regex(/^https?:\/\//i);
+
+export const photoDataUriSchema = z
+  .string()
+  .startsWith('data:image/', 'recipes.errors.photoUnreadable')
+  .max(MAX_PHOTO_DATA_URI_LENGTH, 'recipes.errors.photoTooLarge');
 
 const ingredientSchema = z.object({
   name: longTextSchema,
@@ -36,4 +41,14 @@ export const RECIPE_RECORD_SCHEMAS = {
     creditText: longTextSchema.nullable(),
     license: longTextSchema.nullable(),
   }),
+  recipeFeedback: z.object({
+    id: shortTextSchema,
+    cooked: z.int().nonnegative(),
+    skipped: z.int().nonnegative(),
+    lastCookedOn: z.iso.date().nullable(),
+    lastSkippedOn: z.iso.date().nullable(),
+    isFavorite: z.boolean(),
+    isHidden: z.boolean(),
+  }),
+  recipePhotos: z.object({ id: shortTextSchema, dataUri: photoDataUriSchema }),
 };

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../common/EmptyState';
+
+export function NoRecipeResults({ onShowAll, children }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      emoji="🔍"
+      sideEmojis={['🥕', '🍋', '🌿', '🧄']}
+      title={t('recipes.empty.noResults.title')}
+      message={t('recipes.empty.noResults.message')}
+      actionLabel={t('recipes.empty.showAll')}
+      onAction={onShowAll}
+    >
+      {children}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from './useFormat';
+
+const MINUTES_PER_HOUR = 60;
+
+export function useRecipeFormat() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+
+  /** Returns null for an unknown duration. */
+  function formatMinutes(totalMinutes) {
+    if (!totalMinutes) {
+      return null;
+    }
+    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    return [hours && t('recipes.hours', { hours }), minutes && t('recipes.minutes', { minutes })]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  function formatServings(count) {
+    return t('recipes.servings', { count });
+  }
+
+  /** Formats the time and the calories that are known, or the ingredient count when neither is. */
+  function formatRecipeFacts({ minutes, nutritionPerServing, ingredients }) {
+    const calories = nutritionPerServing && t('recipes.calories', { kcal: formatNumber(nutritionPerServing.kcal) });
+    const knownFacts = [formatMinutes(minutes), calories].filter(Boolean);
+    return knownFacts.join(' · ') || t('recipes.ingredientCount', { count: ingredients.length });
+  }
+
+  return { formatMinutes, formatServings, formatRecipeFacts };
+}

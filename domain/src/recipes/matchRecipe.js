@@ -1,0 +1,71 @@
+import { memoize, sumBy } from 'es-toolkit';
+import { EXPIRING_DAYS, compareByExpiry, getDaysLeft, getUrgency } from '../pantry/expiry.js';
+import { createStockIndex } from '../pantry/stockIndex.js';
+import { analyzeRecipe } from './analyzeRecipe.js';
+import { matchIngredient } from './matchIngredient.js';
+
+const MATCH_RATIO_WEIGHT = 0.5;
+
+/** Returns the lookups and caches that matchRecipe uses for one state of the pantry on today. */
+export function createMatchContext({ pantryItems, today, profile }) {
+  const getItemUrgency = memoize((item) => getUrgency(item, today));
+
+  return {
+    stockIndex: createStockIndex({ pantryItems, today, profile }),
+    getItemUrgency,
+    isItemExpiring: memoize((item) => getItemUrgency(item) > 0 && getDaysLeft(item.expiresOn, today) <= EXPIRING_DAYS),
+    matchByRecipe: new WeakMap(),
+  };
+}
+
+/**
+ * Compares servings of recipe with the pantry. Optional ingredients and those that are on hand by default appear in
+ * `ingredients` only, and count toward neither `shortages`, `matchRatio` nor `useItUpScore`.
+ */
+export function matchRecipe(recipe, context, servings = recipe.servings) {
+  if (servings !== recipe.servings) {
+    return calculateMatch(recipe, context, servings / recipe.servings);
+  }
+  if (!context.matchByRecipe.has(recipe)) {
+    context.matchByRecipe.set(recipe, calculateMatch(recipe, context, 1));
+  }
+  return context.matchByRecipe.get(recipe);
+}
+
+function calculateMatch(recipe, { stockIndex, getItemUrgency, isItemExpiring }, scale) {
+  const ingredients = matchIngredients(analyzeRecipe(recipe).ingredients, stockIndex, scale);
+  const requiredEntries = ingredients.filter((entry) => !entry.ingredient.optional && !entry.isAssumed);
+  const shortages = requiredEntries.filter((entry) => entry.status !== 'have');
+  const matchRatio = requiredEntries.length === 0 ? 1 : 1 - shortages.length / requiredEntries.length;
+  const matchedItems = listEarliestBatches(requiredEntries, stockIndex);
+
+  return {
+    ingredients,
+    shortages,
+    matchRatio,
+    matchedItems,
+    rescuedItems: matchedItems.filter(isItemExpiring).sort(compareByExpiry),
+    useItUpScore: sumBy(matchedItems, getItemUrgency) + MATCH_RATIO_WEIGHT * matchRatio,
+  };
+}
+
+function matchIngredients(ingredients, stockIndex, scale) {
+  const usedQtyByBatch = new Map();
+
+  function createEntry(ingredient) {
+    const amount = ingredient.amount ? ingredient.amount * scale : null;
+    const entry = matchIngredient({ ingredient, amount }, stockIndex, usedQtyByBatch);
+    const isAssumed = stockIndex.isOnHandByDefault(ingredient);
+    return isAssumed ? { ...entry, status: 'have', missingAmount: 0, isAssumed } : entry;
+  }
+
+  // Required ingredients take their stock first, so that an optional one cannot cause a shortage.
+  const requiredEntries = ingredients.map((ingredient) => (ingredient.optional ? null : createEntry(ingredient)));
+  return requiredEntries.map((entry, index) => entry ?? createEntry(ingredients[index]));
+}
+
+/** Returns the earliest usable batch of each food that entries require, once. */
+function listEarliestBatches(entries, stockIndex) {
+  const stockedEntries = entries.filter((entry) => entry.status !== 'missing');
+  return [...new Set(stockedEntries.map((entry) => stockIndex.findBatches(entry.ingredient)[0]))];
+}
