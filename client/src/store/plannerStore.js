@@ -1,5 +1,21 @@
+import { DAYS_PER_WEEK, addDays, toCalendarDate } from '@thyme-left/domain/dates';
+import { unionBy } from 'es-toolkit';
 import { createMirrorStore } from './createMirrorStore';
 
-export function createPlannerStore({ database }) {
-  return createMirrorStore(database, ['mealPlans', 'planSlots', 'rotations']);
+// The generator varies meals over 12 whole weeks before the current one.
+const HISTORY_WEEK_COUNT = 13;
+
+/** planSlots has every slot from historyStart on, and the older slots that hold a like or a pass. */
+export async function createPlannerStore({ database, services }) {
+  const historyStart = addDays(toCalendarDate(services.clock.now()), -HISTORY_WEEK_COUNT * DAYS_PER_WEEK);
+
+  async function listInitialSlots(planSlots) {
+    return unionBy(await planSlots.listFrom(historyStart), await planSlots.listWithFeedback(), (slot) => slot.id);
+  }
+
+  const store = await createMirrorStore(database, ['mealPlans', 'planSlots', 'rotations'], {
+    planSlots: listInitialSlots,
+  });
+  store.setState({ historyStart });
+  return store;
 }

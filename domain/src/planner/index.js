@@ -15,3 +15,23 @@ export {
 } from './slots.js';
 export { summarizePlan } from './summarizePlan.js';
 export { listThawNeeds } from './thawNeeds.js';
+export { isRatableSlot, listRatableSlots, listUnconfirmedSlots } from './mealHistory.js';
+export { listElapsedMeals, planRemainingWeek } from './planRemainingWeek.js';
+export { createExclusionLookup, hasKnownConflict } from './recipeExclusion.js';
+export { PLANNER_RECORD_SCHEMAS } from './recordSchemas.js';
+export { listMissingRotationSlots } from './rotationSlots.js';
+export { resolveSavedPlan, toSavedSlots } from './savedPlans.js';
+export {
+  canSupplyLeftovers,
+  exchangeSlots,
+  findSlot,
+  getLeftoverDays,
+  isCellEditable,
+  isSameCell,
+  putSlot,
+  reconcileLeftovers,
+  removeSlot,
+  rescheduleSlot,
+  updateSlot,
+} from './slotEdits.js';
+export { createWeekPlan, getWeekPlan, listWeekPlans } from './weekPlans.js';

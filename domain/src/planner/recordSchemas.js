@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { DAYS_PER_WEEK } from '../dates/calendarDate.js';
 import { MEALS } from '../recipes/constants.js';
 import { shortTextSchema } from '../sync/fieldSchemas.js';
+import { ROTATION_INTERVALS } from './rotations.js';
 
 const planSlotSchema = z.object({
   id: shortTextSchema,
@@ -16,7 +18,13 @@ const planSlotSchema = z.object({
   feedback: z.enum(['like', 'pass', 'none']),
 });
 
-const savedSlotSchema = planSlotSchema.partial().extend({ day: z.int().min(0).max(6), meal: z.enum(MEALS) });
+const savedCellSchema = z.object({ weekday: z.int().min(0).max(6), meal: z.enum(MEALS) });
+
+const savedSlotSchema = savedCellSchema.extend({
+  kind: planSlotSchema.shape.kind,
+  recipeId: planSlotSchema.shape.recipeId,
+  source: savedCellSchema.nullable(),
+});
 
 export const PLANNER_RECORD_SCHEMAS = {
   mealPlans: z.object({
@@ -27,15 +35,17 @@ export const PLANNER_RECORD_SCHEMAS = {
     rating: z.int().min(1).max(5).nullable(),
     shoppingDate: z.iso.date().nullable(),
     generatedAt: z.iso.datetime().nullable(),
-    generationCount: z.int().nonnegative(),
-    savedSlots: z.array(savedSlotSchema).nullable(),
+    savedSlots: z
+      .array(savedSlotSchema)
+      .max(DAYS_PER_WEEK * MEALS.length)
+      .nullable(),
   }),
   planSlots: planSlotSchema,
   rotations: z.object({
     id: shortTextSchema,
     recipeId: shortTextSchema,
     meal: z.enum(MEALS),
-    every: z.enum(['week', 'two_weeks', 'month']),
+    every: z.enum(ROTATION_INTERVALS),
     nextDate: z.iso.date(),
   }),
 };

@@ -8,7 +8,6 @@ export const CREATE_PLANNER_TABLES = `
     rating INTEGER,
     shoppingDate TEXT,
     generatedAt TEXT,
-    generationCount INTEGER NOT NULL DEFAULT 0,
     savedSlots JSON_TEXT,
     updatedAt TEXT NOT NULL,
     deletedAt TEXT
@@ -32,6 +31,7 @@ export const CREATE_PLANNER_TABLES = `
     deletedAt TEXT
   );
   CREATE INDEX planSlotsByDate ON planSlots (date);
+  CREATE INDEX planSlotsByFeedback ON planSlots (feedback);
 
   CREATE TABLE rotations (
     id TEXT PRIMARY KEY,

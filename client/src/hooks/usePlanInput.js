@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { buildPlanInput } from '../utils/planInput';
+import { useStoreValue, useToday } from './useStoreValue';
+import { useValueWhileFocused } from './useValueWhileFocused';
+
+/** Returns the planner's input for a week. It does not change while the screen is unfocused. */
+export function usePlanInput(weekStart) {
+  const today = useToday();
+  const profile = useStoreValue('profile');
+  const pantry = useStoreValue('pantry');
+  const planner = useStoreValue('planner');
+  const recipes = useStoreValue('recipes');
+  const shopping = useStoreValue('shopping');
+  const input = useMemo(
+    () => buildPlanInput({ clock: { today }, profile, pantry, planner, recipes, shopping }, weekStart),
+    [today, profile, pantry, planner, recipes, shopping, weekStart],
+  );
+
+  return useValueWhileFocused(input);
+}
