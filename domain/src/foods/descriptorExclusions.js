@@ -24,6 +24,7 @@ const EXCLUSION_RULES = [
   { words: 'steak meat', excludes: (food) => !['meat', 'leftovers'].includes(food.category) },
   { words: 'leaf', excludes: (food) => food.attributes.includes('fruit') },
   { words: 'stick ball ring', excludes: (food) => ['meat', 'bakery', 'grains'].includes(food.category) },
+  { words: 'stick', excludes: (food) => ['spices', 'condiments', 'baking'].includes(food.category) },
   { words: 'peel rind zest twist', excludes: (food) => !food.attributes.includes('citrus') },
   { words: 'hot', excludes: (food) => /bell_pepper|chocolate/.test(food.id) },
   { words: 'sweet wild black red brown', excludes: (food) => ['rice', 'flour'].includes(food.id) },

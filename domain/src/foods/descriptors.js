@@ -33,7 +33,7 @@ const PARTS = `ball block bulb bunch chunk clove cube dash dollop drizzle drop f
   knob leaf loaf peel piece pinch rasher rind ring scoop segment sheet shot slice spear splash sprig square stalk
   steak stem stick strip wedge zest yolk shaving recipe batch part portion serving quantity glass teacup dessertspoon
   meat slab strand measure spoon spoonful blade link cutlet inch cm tbsp tsp tablespoon teaspoon mug ladle jigger pat
-  squeeze twist wheel sliver matchstick baton length thumb top tip frond flesh pulp nest pair dusting grind
+  squeeze twist wheel sliver matchstick baton length thumb top tip frond flesh pulp nest pair dusting grind crumbles
   bag box carton jar tub pack packet package bottle gallon dozen`;
 const BRANDS = `aldi alpro anchor arla asda barilla bertolli birdseye cabot campbells chobani colmans daisy dannon danone
   dole fage goya heinz hellmanns hersheys horizon hunts jif kelloggs kerrygold kikkoman kirkland knorr kraft kroger
@@ -53,7 +53,7 @@ const DESCRIPTOR_PHRASES = [
   'ice cold|part skim|stone ground|day old|cold pressed|full cream|(?:country|rustic|italian) style',
   'semi sweet|whole milk(?= (?:ricotta|mozzarella|greek|cottage))',
   'market pantry|archer farm|safeway select|signature select|simple truth|good gather|whole food|mark spencer',
-  'trader joe|great value|land o lake|bob red mill|king arthur|de cecco|del monte|green giant|bird eye|oscar mayer',
+  'trader joe|great value|land o ?lake|bob red mill|king arthur|de cecco|del monte|green giant|bird eye|oscar mayer',
 ];
 const DESCRIPTOR_PHRASE = new RegExp(`\\b(?:${DESCRIPTOR_PHRASES.join('|')})\\b`, 'g');
 const PHRASE_OR_NUMBER = /_|^\d+$/;

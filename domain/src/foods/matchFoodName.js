@@ -10,14 +10,17 @@ const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mang
   olive_oil ham lentils orange grapefruit melon fig date carrot beet cabbage kale cucumber eggplant zucchini asparagus
   basil clam mussel shrimp crab salmon trout bacon salami sausage mustard vinegar mayonnaise ketchup hummus salsa pesto
   marinara_sauce paprika miso chocolate coffee tea beer vodka gin brandy tequila vermouth port liqueur bitters bagel
-  bread flatbread cracker cookie granola breakfast_cereal pizza pickle`.split(/\s+/);
+  bread flatbread cracker cookie granola breakfast_cereal pizza pickle yogurt tortilla coffee_creamer`.split(/\s+/);
 /** Foods for which other foods before the name are a flavor: "banana yogurt", "garlic croutons". */
 const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
   croutons cracker bagel muffin cookie granola breakfast_cereal cake cheesecake doughnut scone frosting cream_cheese
   sausage pizza sandwich curry stew casserole quiche smoothie vinaigrette salad_dressing bitters flavored_gelatin
-  potato_chips tortellini ravioli`.split(/\s+/);
+  potato_chips tortellini ravioli almond_milk soy_milk oat_milk coffee_creamer protein_powder sparkling_water`.split(
+  /\s+/,
+);
 /** Foods that name what a product is made of, not its flavor: "almond milk yogurt", "crab cake". */
 const SUBSTITUTE_BASE_WORDS = 'milk soy oat cashew rice tofu veggie cauliflower potato crab salmon yeast'.split(' ');
+const COOKED_DESCRIPTORS = ['cooked', 'leftover', 'steamed', 'grilled', 'baked', 'poached'];
 const MAX_PREFIX_WORD_COUNT = 3;
 /** Connectives, and words that mark a substitute or a product that is not food. */
 const NON_VARIETY_WORDS =
@@ -96,13 +99,21 @@ function findAtAnySplit({ coreWords, descriptors }, findFromParts) {
   return null;
 }
 
+/** Returns the cooked form of food or of a more general food, if the catalog has one: penne gives cooked pasta. */
+function findCookedForm(food) {
+  return listSatisfiedFoodIds(food)
+    .map((foodId) => getFoodById(`cooked_${foodId}`))
+    .find(Boolean);
+}
+
 /** Matches the name of a single food. Every word must name the food, describe it, or give its variety or flavor. */
 export function matchFoodName(name) {
   // In the plural, "peppers" is never the spice.
   const words = separateDescriptors(/\bpeppers\b/i.test(name) ? `sweet ${name}` : name);
-  return (
+  const food =
     findByCoreWords(words.coreWords, words.descriptors) ??
     findAtAnySplit(words, findWithSynonymSuffix) ??
-    findAtAnySplit(words, findWithVarietyPrefix)
-  );
+    findAtAnySplit(words, findWithVarietyPrefix);
+  const isCooked = words.descriptors.some((word) => COOKED_DESCRIPTORS.includes(word));
+  return isCooked ? (findCookedForm(food) ?? food) : food;
 }

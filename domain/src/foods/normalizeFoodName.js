@@ -5,7 +5,7 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['’‘`®™]/g;
 /** ASCII, Latin-1 and general punctuation. Letters of every script and emoji are kept. */
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f]+/g;
 /** Plurals whose singular is a different thing: "mustard greens" are not green mustard. */
-const INVARIANT_PLURALS = new Set(['greens', 'grounds', 'bitters', 'sweets', 'crisps']);
+const INVARIANT_PLURALS = new Set(['greens', 'grounds', 'bitters', 'sweets', 'crisps', 'crumbles']);
 const CANONICAL_SPELLINGS = new Map([
   ...['chile', 'chilli', 'chily', 'chilly'].map((spelling) => [spelling, 'chili']),
   ['yoghurt', 'yogurt'],
@@ -13,6 +13,7 @@ const CANONICAL_SPELLINGS = new Map([
   ['whisky', 'whiskey'],
   ['soya', 'soy'],
   ['avocadoe', 'avocado'],
+  ['choc', 'chocolate'],
   ['chkn', 'chicken'],
   ['mozz', 'mozzarella'],
   ['yog', 'yogurt'],

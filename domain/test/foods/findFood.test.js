@@ -38,6 +38,8 @@ describe('findFood', () => {
     ['peaches in light syrup', 'canned_peaches'],
     ['dried red chile peppers', 'dried_chili'],
     ['onion bagel or English muffin', 'bagel'],
+    ['cold cooked sushi rice', 'cooked_rice'],
+    ['leftover penne', 'cooked_pasta'],
     ['left over rice', 'cooked_rice'],
     ['Thanksgiving leftovers', 'leftovers'],
   ])('matches "%s" to %s', (name, expectedId) => {
@@ -61,6 +63,8 @@ describe('findFood', () => {
     ['gluten-free pasta', 'pasta'],
     ["sheep's milk", 'milk'],
     ['almond milk yogurt', 'yogurt'],
+    ['sesame sticks', 'sesame_seeds'],
+    ['almond oil', 'walnut_oil'],
     ['crab cakes', 'cake'],
     ['meatless chicken nuggets', 'chicken_nugget'],
     ['orange or red icing', 'orange'],
@@ -96,6 +100,16 @@ describe('food identity', () => {
 
   test('resolves a spice that is measured in sticks to its whole form', () => {
     expect(resolveFood({ name: 'cinnamon', unit: 'stick' }).id).toBe('cinnamon_stick');
+  });
+
+  test.each([
+    ['coffee', 'cup', 'brewed_coffee'],
+    ['Acme® pineapple chunks', 'can', 'canned_pineapple'],
+    ['coffee', 'bag', 'coffee'],
+    ['coriander', 'tsp', 'ground_coriander'],
+    ['coriander', 'bunch', 'cilantro'],
+  ])('resolves %s by the %s to %s', (name, unit, expectedId) => {
+    expect(resolveFood({ name, unit }).id).toBe(expectedId);
   });
 
   test('gives spellings of an unknown food the same key', () => {

@@ -2,7 +2,7 @@
 export const ALCOHOLIC_DRINKS = [
   {
     id: 'amaretto', name: 'amaretto', pluralName: 'amaretto',
-    aliases: ['almond liqueur', 'Frangelico'],
+    aliases: ['almond liqueur'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'bottle', size: 375, unit: 'ml', price: 13 }, density: 1.1,
@@ -56,6 +56,17 @@ export const ALCOHOLIC_DRINKS = [
     sources: { usdaId: '14414', foodKeeperId: 539, estimated: ['pack'] },
   },
   {
+    id: 'dessert_wine', name: 'dessert wine', pluralName: 'dessert wine', picture: '🍷',
+    aliases: ['Sauternes'],
+    category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 1095, fridge: 365, openedFridge: 14 },
+    pack: { name: 'bottle', size: 750, unit: 'ml', price: 14 }, density: 1,
+    allergens: ['sulphites'], attributes: ['alcohol'],
+    nutrition: { kcal: 160, protein: 0.2, carbs: 13.7, fat: 0, fiber: 0, sugar: 7.8, saturatedFat: 0,
+      sodium: 9, cholesterol: 0, potassium: 92, iron: 0.2, calcium: 8 },
+    sources: { usdaId: '14057', estimated: ['shelfDays', 'pack'] },
+  },
+  {
     id: 'gin', name: 'gin', pluralName: 'gin', picture: '🍸',
     aliases: [],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
@@ -104,7 +115,7 @@ export const ALCOHOLIC_DRINKS = [
     aliases: [
       'Campari', 'Aperol', 'crème de cassis', 'Pernod', 'crème de menthe', 'limoncello', 'elderflower liqueur',
       'maraschino liqueur', 'Chartreuse', 'amaro', 'schnapps', 'absinthe', 'Bénédictine', 'Drambuie', 'Galliano',
-      'sambuca', 'ouzo', 'pastis', 'St-Germain', 'Chambord', 'Cynar', 'Fernet',
+      'sambuca', 'ouzo', 'pastis', 'St-Germain', 'Chambord', 'Cynar', 'Fernet', 'Frangelico',
     ],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
@@ -115,8 +126,8 @@ export const ALCOHOLIC_DRINKS = [
     sources: { usdaId: '14034', foodKeeperId: 539, estimated: ['nutrition', 'density', 'pack'] },
   },
   {
-    id: 'marsala', name: 'Marsala', pluralName: 'Marsala', picture: '🍷',
-    aliases: ['Marsala wine', 'Madeira', 'Madeira wine'],
+    id: 'madeira', name: 'Madeira', pluralName: 'Madeira', picture: '🍷',
+    aliases: ['Madeira wine'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 120 },
     pack: { name: 'bottle', size: 750, unit: 'ml', price: 9 }, density: 1,
@@ -124,6 +135,28 @@ export const ALCOHOLIC_DRINKS = [
     nutrition: { kcal: 160, protein: 0.2, carbs: 13.7, fat: 0, fiber: 0, sugar: 7.8, saturatedFat: 0,
       sodium: 9, cholesterol: 0, potassium: 92, iron: 0.2, calcium: 8 },
     sources: { usdaId: '14057', estimated: ['shelfDays', 'pack'] },
+  },
+  {
+    id: 'marsala', name: 'Marsala', pluralName: 'Marsala', picture: '🍷',
+    aliases: ['Marsala wine'],
+    category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 120 },
+    pack: { name: 'bottle', size: 750, unit: 'ml', price: 9 }, density: 1,
+    allergens: ['sulphites'], attributes: ['alcohol'],
+    nutrition: { kcal: 160, protein: 0.2, carbs: 13.7, fat: 0, fiber: 0, sugar: 7.8, saturatedFat: 0,
+      sodium: 9, cholesterol: 0, potassium: 92, iron: 0.2, calcium: 8 },
+    sources: { usdaId: '14057', estimated: ['shelfDays', 'pack'] },
+  },
+  {
+    id: 'mezcal', name: 'mezcal', pluralName: 'mezcal', picture: '🥃',
+    aliases: [],
+    category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730 },
+    pack: { name: 'bottle', size: 375, unit: 'ml', price: 13 }, density: 0.94,
+    allergens: [], attributes: ['alcohol'],
+    nutrition: { kcal: 231, protein: 0, carbs: 0, fat: 0, fiber: 0, sugar: 0, saturatedFat: 0,
+      sodium: 1, cholesterol: 0, potassium: 2, iron: 0, calcium: 0 },
+    sources: { usdaId: '14037', foodKeeperId: 539, estimated: ['nutrition', 'density', 'pack'] },
   },
   {
     id: 'orange_liqueur', name: 'orange liqueur', pluralName: 'orange liqueur',
@@ -138,7 +171,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'port', name: 'port', pluralName: 'port', picture: '🍷',
-    aliases: ['port wine', 'ruby port', 'tawny port', 'dessert wine', 'Sauternes'],
+    aliases: ['port wine', 'ruby port', 'tawny port'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 1095, openedCupboard: 30 },
     pack: { name: 'bottle', size: 750, unit: 'ml', price: 14 }, density: 1,
@@ -220,7 +253,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'tequila', name: 'tequila', pluralName: 'tequila', picture: '🥃',
-    aliases: ['mezcal', 'blanco tequila'],
+    aliases: ['blanco tequila'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'bottle', size: 375, unit: 'ml', price: 13 }, density: 0.94,
@@ -231,7 +264,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'vermouth', name: 'vermouth', pluralName: 'vermouth', picture: '🍸',
-    aliases: ['dry vermouth', 'sweet vermouth', 'Lillet'],
+    aliases: ['dry vermouth', 'sweet vermouth'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 730, openedFridge: 60 },
     pack: { name: 'bottle', size: 750, unit: 'ml', price: 9 }, density: 1,
@@ -242,7 +275,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'vodka', name: 'vodka', pluralName: 'vodka', picture: '🍸',
-    aliases: ['aquavit'],
+    aliases: [],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'bottle', size: 375, unit: 'ml', price: 9 }, density: 0.94,

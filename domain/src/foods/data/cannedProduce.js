@@ -48,7 +48,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'canned_corn', name: 'canned corn', pluralName: 'canned corn', parentId: 'frozen_corn', picture: '🌽',
-    aliases: ['tinned sweetcorn', 'canned sweetcorn'],
+    aliases: ['tinned sweetcorn', 'canned sweetcorn', 'canned kernel corn', 'canned corn kernels'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 4 },
     pack: { name: 'can', size: 432, unit: 'g', price: 0.9 }, density: 1.08,
@@ -180,7 +180,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'coconut_cream', name: 'coconut cream', pluralName: 'coconut cream', picture: '🥥',
-    aliases: ['cream of coconut', 'creamed coconut'],
+    aliases: [],
     category: 'canned', aisle: 'world_foods', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 4, freezer: 90 },
     pack: { name: 'can', size: 400, unit: 'ml', price: 2.8 }, density: 1.01,
@@ -221,6 +221,17 @@ export const CANNED_PRODUCE = [
     nutrition: { kcal: 159, protein: 0.9, carbs: 40.4, fat: 0.1, fiber: 1.1, sugar: 31.8, saturatedFat: 0,
       sodium: 5, cholesterol: 0, potassium: 28, iron: 0.4, calcium: 3 },
     sources: { usdaId: '09081', foodKeeperId: 565, estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'pack'] },
+  },
+  {
+    id: 'cream_of_coconut', name: 'cream of coconut', pluralName: 'cream of coconut', picture: '🥥',
+    aliases: [],
+    category: 'canned', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 540, fridge: 540, openedFridge: 4, freezer: 90 },
+    pack: { name: 'can', size: 400, unit: 'ml', price: 2.8 }, density: 1.25,
+    allergens: [], attributes: ['coconut', 'added_sugar'],
+    nutrition: { kcal: 357, protein: 1.2, carbs: 53.2, fat: 16.3, fiber: 0.2, sugar: 51.5, saturatedFat: 15.5,
+      sodium: 36, cholesterol: 0, potassium: 101, iron: 0.1, calcium: 4 },
+    sources: { usdaId: '12116', foodKeeperId: 601, estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'pack'] },
   },
   {
     id: 'creamed_corn', name: 'creamed corn', pluralName: 'creamed corn', picture: '🌽',

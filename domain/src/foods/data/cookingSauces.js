@@ -2,7 +2,7 @@
 export const COOKING_SAUCES = [
   {
     id: 'alfredo_sauce', name: 'Alfredo sauce', pluralName: 'Alfredo sauce',
-    aliases: ['Alfredo', 'white sauce', 'béchamel', 'béchamel sauce'],
+    aliases: ['Alfredo'],
     category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 365, openedFridge: 4 },
     pack: { name: 'jar', size: 425, unit: 'g', price: 2.8 }, density: 1.06,
@@ -81,5 +81,16 @@ export const COOKING_SAUCES = [
       sodium: 437, cholesterol: 2, potassium: 320, iron: 0.7, calcium: 26 },
     sources: { usdaId: '06931', foodKeeperId: 359,
       estimated: ['nutrition', 'shelfDays.cupboard', 'shelfDays.fridge', 'density', 'pack'] },
+  },
+  {
+    id: 'white_sauce', name: 'white sauce', pluralName: 'white sauce',
+    aliases: ['béchamel', 'béchamel sauce'],
+    category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 270, fridge: 365, openedFridge: 4 },
+    pack: { name: 'jar', size: 425, unit: 'g', price: 2.8 }, density: 1.06,
+    allergens: ['milk', 'gluten'], attributes: ['dairy', 'grain', 'allium', 'high_lactose'],
+    nutrition: { kcal: 147, protein: 3.8, carbs: 9.2, fat: 10.6, fiber: 0.2, sugar: 4.4, saturatedFat: 2.9,
+      sodium: 354, cholesterol: 7, potassium: 156, iron: 0.3, calcium: 118 },
+    sources: { usdaId: '06166', foodKeeperId: 342, estimated: ['shelfDays.fridge', 'shelfDays.openedFridge', 'pack'] },
   },
 ];

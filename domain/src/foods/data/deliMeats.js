@@ -71,7 +71,7 @@ export const DELI_MEATS = [
   },
   {
     id: 'deli_meat', name: 'deli meat', pluralName: 'deli meat',
-    aliases: ['lunch meat', 'cold cuts', 'luncheon meat', 'sandwich meat', 'lunchmeat'],
+    aliases: ['lunch meat', 'cold cuts', 'luncheon meat', 'sandwich meat', 'lunchmeat', 'coppa', 'capicola'],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 45, thawed: 3 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 28 },
@@ -83,7 +83,10 @@ export const DELI_MEATS = [
   },
   {
     id: 'ham', name: 'ham', pluralName: 'ham', picture: '🍖',
-    aliases: ['deli ham', 'cooked ham', 'smoked ham', 'honey ham', 'Black Forest ham', 'ham steak', 'country ham'],
+    aliases: [
+      'deli ham', 'cooked ham', 'smoked ham', 'honey ham', 'Black Forest ham', 'ham steak', 'country ham',
+      'honey roast ham',
+    ],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 7, openedFridge: 4, freezer: 45, thawed: 3 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 4 }, density: 0.6, unitGrams: { slice: 28 },
@@ -153,7 +156,7 @@ export const DELI_MEATS = [
   },
   {
     id: 'prosciutto', name: 'prosciutto', pluralName: 'prosciutto', picture: '🥓',
-    aliases: ['Parma ham', 'Serrano ham', 'prosciutto di Parma', 'jamón', 'speck'],
+    aliases: ['Parma ham', 'prosciutto di Parma'],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 45, openedFridge: 4, freezer: 30, thawed: 3 },
     pack: { name: 'pack', size: 85, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 14 },
@@ -190,7 +193,7 @@ export const DELI_MEATS = [
   },
   {
     id: 'salami', name: 'salami', pluralName: 'salami',
-    aliases: ['soppressata', 'Genoa salami', 'saucisson', 'coppa', 'capicola'],
+    aliases: ['soppressata', 'Genoa salami', 'saucisson'],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 21, openedFridge: 7, freezer: 45, thawed: 3 },
     pack: { name: 'pack', size: 170, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 10 },
@@ -199,6 +202,19 @@ export const DELI_MEATS = [
       sodium: 2260, cholesterol: 79, potassium: 378, iron: 1.3, calcium: 13 },
     sources: { usdaId: '07071', foodKeeperId: 104,
       estimated: ['shelfDays.openedFridge', 'shelfDays.thawed', 'density', 'pack'] },
+  },
+  {
+    id: 'serrano_ham', name: 'Serrano ham', pluralName: 'Serrano ham', parentId: 'prosciutto', picture: '🥓',
+    aliases: ['jamón'],
+    category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high',
+    shelfDays: { fridge: 45, openedFridge: 4, freezer: 30, thawed: 3 },
+    pack: { name: 'pack', size: 85, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 14 },
+    allergens: [], attributes: ['pork', 'processed_meat'],
+    nutrition: { kcal: 195, protein: 27.8, carbs: 0.3, fat: 8.3, fiber: 0, sugar: 0, saturatedFat: 2.8,
+      sodium: 2695, cholesterol: 70, potassium: 510, iron: 1.1, calcium: 10 },
+    sources: { usdaId: '10141', foodKeeperId: 675,
+      estimated: ['nutrition', 'shelfDays.fridge', 'shelfDays.openedFridge', 'shelfDays.thawed', 'density', 'unitGrams',
+      'pack'] },
   },
   {
     id: 'sliced_turkey', name: 'sliced turkey', pluralName: 'sliced turkey', picture: '🦃',

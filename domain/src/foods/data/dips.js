@@ -80,6 +80,17 @@ export const DIPS = [
       estimated: ['nutrition', 'shelfDays.openedFridge', 'density', 'pack'] },
   },
   {
+    id: 'raita', name: 'raita', pluralName: 'raita',
+    aliases: [],
+    category: 'condiments', aisle: 'deli', unit: 'tub', location: 'fridge', risk: 'high',
+    shelfDays: { fridge: 10, openedFridge: 5 },
+    pack: { name: 'tub', size: 283, unit: 'g', price: 4 }, density: 1.02,
+    allergens: ['milk'], attributes: ['dairy', 'allium', 'high_lactose'],
+    nutrition: { kcal: 97, protein: 9, carbs: 4, fat: 5, fiber: 0, sugar: 4, saturatedFat: 2.4,
+      sodium: 35, cholesterol: 13, potassium: 141, iron: 0, calcium: 100 },
+    sources: { usdaId: '01293', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
+  },
+  {
     id: 'red_pesto', name: 'red pesto', pluralName: 'red pesto', picture: '🍅',
     aliases: ['sun-dried tomato pesto', 'sundried tomato pesto'],
     category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable', freezesWell: true,
@@ -140,7 +151,7 @@ export const DIPS = [
   },
   {
     id: 'tzatziki', name: 'tzatziki', pluralName: 'tzatziki',
-    aliases: ['raita'],
+    aliases: [],
     category: 'condiments', aisle: 'deli', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 10, openedFridge: 5 },
     pack: { name: 'tub', size: 283, unit: 'g', price: 4 }, density: 1.02,

@@ -2,7 +2,7 @@
 export const DOUGHS = [
   {
     id: 'biscuit_dough', name: 'biscuit dough', pluralName: 'biscuit dough',
-    aliases: ['refrigerated biscuits', 'canned biscuits', 'crescent roll dough', 'crescent rolls'],
+    aliases: ['refrigerated biscuits', 'canned biscuits'],
     category: 'bakery', aisle: 'dairy_eggs', unit: 'tube', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 30, openedFridge: 2, thawed: 2 },
     pack: { name: 'tube', size: 454, unit: 'g', price: 2.5 }, pieceGrams: 58,
@@ -22,6 +22,17 @@ export const DOUGHS = [
       sodium: 321, cholesterol: 7, potassium: 180, iron: 2, calcium: 14 },
     sources: { usdaId: '18163', foodKeeperId: 247,
       estimated: ['nutrition', 'shelfDays.fridge', 'shelfDays.openedFridge', 'shelfDays.thawed', 'pack'] },
+  },
+  {
+    id: 'crescent_roll_dough', name: 'crescent roll dough', pluralName: 'crescent roll dough',
+    aliases: ['crescent rolls', 'crescent dinner rolls'],
+    category: 'bakery', aisle: 'dairy_eggs', unit: 'tube', location: 'fridge', risk: 'perishable',
+    shelfDays: { fridge: 30, openedFridge: 2, thawed: 2 },
+    pack: { name: 'tube', size: 227, unit: 'g', price: 3 }, pieceGrams: 28,
+    allergens: ['milk', 'gluten', 'soy'], attributes: ['dairy', 'grain', 'legume'],
+    nutrition: { kcal: 307, protein: 6.7, carbs: 46.3, fat: 10.6, fiber: 0.7, sugar: 7.4, saturatedFat: 2.8,
+      sodium: 977, cholesterol: 1, potassium: 162, iron: 2.5, calcium: 51 },
+    sources: { usdaId: '18014', estimated: ['nutrition', 'shelfDays', 'pieceGrams', 'pack'] },
   },
   {
     id: 'fresh_pasta', name: 'fresh pasta', pluralName: 'fresh pasta', picture: '🍝',

@@ -2,7 +2,7 @@
 export const DRIED_FRUIT = [
   {
     id: 'banana_chips', name: 'banana chips', pluralName: 'banana chips', picture: '🍌',
-    aliases: ['plantain chips'],
+    aliases: [],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 365, openedFridge: 180 },
     pack: { name: 'bag', size: 170, unit: 'g', price: 2.6 }, density: 0.35, unitGrams: { handful: 35 },
@@ -10,6 +10,18 @@ export const DRIED_FRUIT = [
     nutrition: { kcal: 519, protein: 2.3, carbs: 58.4, fat: 33.6, fiber: 7.7, sugar: 35.3, saturatedFat: 29,
       sodium: 6, cholesterol: 0, potassium: 536, iron: 1.2, calcium: 18 },
     sources: { usdaId: '19400', foodKeeperId: 379,
+      estimated: ['shelfDays.openedCupboard', 'shelfDays.fridge', 'density', 'unitGrams', 'pack'] },
+  },
+  {
+    id: 'candied_fruit', name: 'candied fruit', pluralName: 'candied fruit',
+    aliases: ['mixed peel', 'candied peel', 'candied orange peel', 'candied citron', 'candied pineapple'],
+    category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 365, openedFridge: 180 },
+    pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.63, unitGrams: { handful: 35 },
+    allergens: ['sulphites'], attributes: ['added_sugar', 'fruit'],
+    nutrition: { kcal: 322, protein: 0.3, carbs: 82.7, fat: 0.1, fiber: 1.6, sugar: 80.7, saturatedFat: 0,
+      sodium: 98, cholesterol: 0, potassium: 56, iron: 0.2, calcium: 18 },
+    sources: { usdaId: '09426', foodKeeperId: 379,
       estimated: ['shelfDays.openedCupboard', 'shelfDays.fridge', 'density', 'unitGrams', 'pack'] },
   },
   {
@@ -123,10 +135,7 @@ export const DRIED_FRUIT = [
   },
   {
     id: 'dried_fruit', name: 'dried fruit', pluralName: 'dried fruit',
-    aliases: [
-      'mixed dried fruit', 'mixed peel', 'candied peel', 'candied fruit', 'candied orange peel', 'candied citron',
-      'candied pineapple',
-    ],
+    aliases: ['mixed dried fruit'],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 365, openedFridge: 180 },
     pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.63, unitGrams: { handful: 35 },
@@ -147,6 +156,18 @@ export const DRIED_FRUIT = [
       sodium: 162, cholesterol: 0, potassium: 279, iron: 0.2, calcium: 0 },
     sources: { usdaId: '09178', foodKeeperId: 379,
       estimated: ['shelfDays.openedCupboard', 'shelfDays.fridge', 'density', 'unitGrams', 'pack'] },
+  },
+  {
+    id: 'plantain_chips', name: 'plantain chips', pluralName: 'plantain chips', picture: '🍌',
+    aliases: [],
+    category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 365, openedFridge: 180 },
+    pack: { name: 'bag', size: 170, unit: 'g', price: 2.6 }, density: 0.35, unitGrams: { handful: 35 },
+    allergens: [], attributes: ['coconut', 'added_sugar', 'fruit'],
+    nutrition: { kcal: 519, protein: 2.3, carbs: 58.4, fat: 33.6, fiber: 7.7, sugar: 35.3, saturatedFat: 29,
+      sodium: 6, cholesterol: 0, potassium: 536, iron: 1.2, calcium: 18 },
+    sources: { usdaId: '19400', foodKeeperId: 379,
+      estimated: ['nutrition', 'shelfDays.openedCupboard', 'shelfDays.fridge', 'density', 'unitGrams', 'pack'] },
   },
   {
     id: 'prune', name: 'prune', pluralName: 'prunes',

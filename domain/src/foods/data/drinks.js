@@ -108,7 +108,7 @@ export const DRINKS = [
   },
   {
     id: 'ginger_ale', name: 'ginger ale', pluralName: 'ginger ale', picture: '🥤',
-    aliases: ['ginger beer'],
+    aliases: [],
     category: 'drinks', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 270, openedFridge: 3 },
     pack: { name: 'can', size: 355, unit: 'ml', price: 0.8 }, density: 1.04,
@@ -116,6 +116,18 @@ export const DRINKS = [
     nutrition: { kcal: 34, protein: 0, carbs: 8.8, fat: 0, fiber: 0, sugar: 8.9, saturatedFat: 0,
       sodium: 7, cholesterol: 0, potassium: 1, iron: 0.2, calcium: 3 },
     sources: { usdaId: '14136', foodKeeperId: 407, estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'pack'] },
+  },
+  {
+    id: 'ginger_beer', name: 'ginger beer', pluralName: 'ginger beer', picture: '🥤',
+    aliases: [],
+    category: 'drinks', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 270, fridge: 270, openedFridge: 3 },
+    pack: { name: 'can', size: 355, unit: 'ml', price: 0.8 }, density: 1.04,
+    allergens: [], attributes: ['added_sugar'],
+    nutrition: { kcal: 34, protein: 0, carbs: 8.8, fat: 0, fiber: 0, sugar: 8.9, saturatedFat: 0,
+      sodium: 7, cholesterol: 0, potassium: 1, iron: 0.2, calcium: 3 },
+    sources: { usdaId: '14136', foodKeeperId: 407,
+      estimated: ['nutrition', 'shelfDays.cupboard', 'shelfDays.fridge', 'density', 'pack'] },
   },
   {
     id: 'grape_juice', name: 'grape juice', pluralName: 'grape juice', picture: '🧃',
@@ -220,7 +232,7 @@ export const DRINKS = [
   },
   {
     id: 'orange_juice', name: 'orange juice', pluralName: 'orange juice', picture: '🧃',
-    aliases: ['OJ', 'Tropicana'],
+    aliases: ['OJ', 'Tropicana', 'Simply Orange'],
     category: 'drinks', aisle: 'drinks', unit: 'carton', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 14, openedFridge: 8, freezer: 240 },
     pack: { name: 'carton', size: 946, unit: 'ml', price: 3.5 }, density: 1.05,
@@ -303,7 +315,7 @@ export const DRINKS = [
     id: 'sparkling_water', name: 'sparkling water', pluralName: 'sparkling water', picture: '💧',
     aliases: [
       'seltzer', 'club soda', 'soda water', 'fizzy water', 'mineral water', 'LaCroix', 'carbonated water',
-      'seltzer water',
+      'seltzer water', 'Topo Chico', 'Perrier', 'San Pellegrino',
     ],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 3 },

@@ -2,7 +2,7 @@
 export const FISH = [
   {
     id: 'catfish', name: 'catfish', pluralName: 'catfish', parentId: 'white_fish', picture: '🐟',
-    aliases: ['basa', 'swai'],
+    aliases: [],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 75, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 6 }, density: 0.95, pieceGrams: 170, unitGrams: { fillet: 170 },
@@ -26,7 +26,7 @@ export const FISH = [
   },
   {
     id: 'fish', name: 'fish', pluralName: 'fish', picture: '🐟',
-    aliases: ['fish fillet'],
+    aliases: ['fish fillet', 'Arctic char', 'bluefish'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 210, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 7.5 }, density: 0.95, pieceGrams: 170,
@@ -62,7 +62,7 @@ export const FISH = [
   },
   {
     id: 'hake', name: 'hake', pluralName: 'hake', parentId: 'white_fish', picture: '🐟',
-    aliases: ['whiting'],
+    aliases: [],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 180, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 6 }, density: 0.95, pieceGrams: 170, unitGrams: { fillet: 170 },
@@ -86,7 +86,7 @@ export const FISH = [
   },
   {
     id: 'mackerel', name: 'mackerel', pluralName: 'mackerel', parentId: 'fish', picture: '🐟',
-    aliases: ['bluefish'],
+    aliases: [],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 75, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 6.5 }, density: 0.95, pieceGrams: 170,
@@ -171,7 +171,7 @@ export const FISH = [
   },
   {
     id: 'sea_bass', name: 'sea bass', pluralName: 'sea bass', parentId: 'white_fish', picture: '🐟',
-    aliases: ['bass', 'branzino', 'striped bass', 'black bass', 'sea bream'],
+    aliases: ['bass', 'branzino', 'striped bass', 'black bass'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 210, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 13 }, density: 0.95, pieceGrams: 170, unitGrams: { fillet: 170 },
@@ -182,8 +182,8 @@ export const FISH = [
       estimated: ['shelfDays.thawed', 'density', 'pieceGrams', 'unitGrams', 'pack'] },
   },
   {
-    id: 'smoked_mackerel', name: 'smoked mackerel', pluralName: 'smoked mackerel', picture: '🐟',
-    aliases: ['smoked trout', 'kipper', 'smoked fish', 'smoked haddock'],
+    id: 'smoked_fish', name: 'smoked fish', pluralName: 'smoked fish', picture: '🐟',
+    aliases: ['smoked mackerel', 'smoked trout', 'kipper', 'smoked haddock'],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 14, openedFridge: 3, freezer: 60, thawed: 1 },
     pack: { name: 'pack', size: 170, unit: 'g', price: 6 }, density: 0.6, pieceGrams: 80, unitGrams: { fillet: 80 },
@@ -210,7 +210,7 @@ export const FISH = [
   },
   {
     id: 'snapper', name: 'snapper', pluralName: 'snapper', parentId: 'white_fish', picture: '🐟',
-    aliases: ['red snapper', 'rockfish', 'grouper'],
+    aliases: ['red snapper'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 180, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 12 }, density: 0.95, pieceGrams: 170, unitGrams: { fillet: 170 },
@@ -222,7 +222,7 @@ export const FISH = [
   },
   {
     id: 'sole', name: 'sole', pluralName: 'sole', parentId: 'white_fish', picture: '🐟',
-    aliases: ['flounder', 'plaice', 'lemon sole', 'Dover sole', 'fluke', 'turbot'],
+    aliases: ['lemon sole', 'Dover sole'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 210, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 8.5 }, density: 0.95, pieceGrams: 170,
@@ -258,7 +258,7 @@ export const FISH = [
   },
   {
     id: 'trout', name: 'trout', pluralName: 'trout', parentId: 'fish', picture: '🐟',
-    aliases: ['rainbow trout', 'steelhead', 'Arctic char'],
+    aliases: ['rainbow trout', 'steelhead'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 75, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 8.5 }, density: 0.95, pieceGrams: 170,
@@ -285,7 +285,8 @@ export const FISH = [
     id: 'white_fish', name: 'white fish', pluralName: 'white fish', parentId: 'fish', picture: '🐟',
     aliases: [
       'whitefish', 'white fish fillet', 'orange roughy', 'John Dory', 'perch', 'skate', 'mullet', 'red mullet',
-      'grey mullet', 'pike', 'gurnard', 'walleye',
+      'grey mullet', 'pike', 'gurnard', 'walleye', 'whiting', 'flounder', 'plaice', 'fluke', 'turbot', 'sea bream',
+      'rockfish', 'grouper', 'basa', 'swai',
     ],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 210, thawed: 1 },

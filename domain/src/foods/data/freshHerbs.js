@@ -116,7 +116,7 @@ export const FRESH_HERBS = [
   },
   {
     id: 'lemon_verbena', name: 'lemon verbena', pluralName: 'lemon verbena', picture: '🌿',
-    aliases: ['lemon balm'],
+    aliases: [],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 2, fridge: 5, freezer: 45 },
     pack: { name: 'pack', size: 21, unit: 'g', price: 2 }, density: 0.12,

@@ -72,7 +72,7 @@ export const HOT_DRINKS = [
   },
   {
     id: 'hot_chocolate_mix', name: 'hot chocolate mix', pluralName: 'hot chocolate mix', picture: '☕',
-    aliases: ['hot chocolate', 'hot cocoa', 'drinking chocolate', 'cocoa mix', 'Ovaltine', 'malted milk powder'],
+    aliases: ['hot chocolate', 'hot cocoa', 'drinking chocolate', 'cocoa mix'],
     category: 'drinks', aisle: 'drinks', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, openedCupboard: 365 },
     pack: { name: 'box', size: 227, unit: 'g', price: 2.5 }, density: 0.55,
@@ -91,6 +91,17 @@ export const HOT_DRINKS = [
     nutrition: { kcal: 353, protein: 12.2, carbs: 75.4, fat: 0.5, fiber: 0, sugar: 0, saturatedFat: 0.2,
       sodium: 37, cholesterol: 0, potassium: 3535, iron: 4.4, calcium: 141 },
     sources: { usdaId: '14214', foodKeeperId: 402, estimated: ['density', 'pack'] },
+  },
+  {
+    id: 'malted_milk_powder', name: 'malted milk powder', pluralName: 'malted milk powder',
+    aliases: ['Ovaltine'],
+    category: 'drinks', aisle: 'drinks', unit: 'box', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 540, openedCupboard: 365 },
+    pack: { name: 'box', size: 227, unit: 'g', price: 2.5 }, density: 0.55,
+    allergens: ['milk', 'gluten', 'soy'], attributes: ['dairy', 'grain', 'legume', 'added_sugar'],
+    nutrition: { kcal: 398, protein: 6.7, carbs: 83.7, fat: 4, fiber: 3.7, sugar: 65.5, saturatedFat: 2.4,
+      sodium: 504, cholesterol: 0, potassium: 712, iron: 1.2, calcium: 133 },
+    sources: { usdaId: '14192', foodKeeperId: 217, estimated: ['nutrition', 'shelfDays.cupboard', 'density', 'pack'] },
   },
   {
     id: 'matcha', name: 'matcha', pluralName: 'matcha', picture: '🍵',

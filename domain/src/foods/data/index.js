@@ -11,6 +11,7 @@ import { DELI_MEATS } from './deliMeats.js';
 import { DIPS } from './dips.js';
 import { DOUGHS } from './doughs.js';
 import { DRIED_FRUIT } from './driedFruit.js';
+import { DRIED_HERBS } from './driedHerbs.js';
 import { DRINKS } from './drinks.js';
 import { EGGS } from './eggs.js';
 import { FISH } from './fish.js';
@@ -67,6 +68,7 @@ export const FOODS = [
   ...DIPS,
   ...DOUGHS,
   ...DRIED_FRUIT,
+  ...DRIED_HERBS,
   ...DRINKS,
   ...EGGS,
   ...FISH,

@@ -128,7 +128,7 @@ export const LEAFY_GREENS = [
   },
   {
     id: 'escarole', name: 'escarole', pluralName: 'escarole', picture: '🥬',
-    aliases: ['frisée', 'curly endive'],
+    aliases: [],
     category: 'produce', aisle: 'produce', unit: 'head', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 5 },
     pack: { name: 'item', size: 1, unit: 'item', price: 2.8 }, density: 0.21, pieceGrams: 513,
@@ -137,6 +137,19 @@ export const LEAFY_GREENS = [
     nutrition: { kcal: 17, protein: 1.2, carbs: 3.4, fat: 0.2, fiber: 3.1, sugar: 0.2, saturatedFat: 0,
       sodium: 22, cholesterol: 0, potassium: 314, iron: 0.8, calcium: 52 },
     sources: { usdaId: '11213', foodKeeperId: 291, estimated: ['unitGrams', 'pack'] },
+  },
+  {
+    id: 'frisee', name: 'frisée', pluralName: 'frisée', picture: '🥬',
+    aliases: ['curly endive', 'frisée lettuce'],
+    category: 'produce', aisle: 'produce', unit: 'head', location: 'fridge', risk: 'perishable',
+    shelfDays: { fridge: 5 },
+    pack: { name: 'item', size: 1, unit: 'item', price: 2.8 }, density: 0.21, pieceGrams: 200,
+    unitGrams: { handful: 30, head: 200 },
+    allergens: [], attributes: ['vegetable'],
+    nutrition: { kcal: 17, protein: 1.2, carbs: 3.4, fat: 0.2, fiber: 3.1, sugar: 0.2, saturatedFat: 0,
+      sodium: 22, cholesterol: 0, potassium: 314, iron: 0.8, calcium: 52 },
+    sources: { usdaId: '11213', foodKeeperId: 291,
+      estimated: ['nutrition', 'density', 'pieceGrams', 'unitGrams', 'pack'] },
   },
   {
     id: 'iceberg_lettuce', name: 'iceberg lettuce', pluralName: 'iceberg lettuce', parentId: 'lettuce', picture: '🥬',
@@ -251,8 +264,7 @@ export const LEAFY_GREENS = [
     id: 'salad_greens', name: 'salad greens', pluralName: 'salad greens', parentId: 'lettuce', picture: '🥗',
     aliases: [
       'mixed greens', 'spring mix', 'salad leaves', 'mesclun', 'salad mix', 'bagged salad', 'baby greens',
-      'mixed leaves', 'salad', 'greens', "lamb's lettuce", 'mâche', 'salad kit', 'Caesar salad', 'garden salad',
-      'green salad',
+      'mixed leaves', 'salad', "lamb's lettuce", 'mâche', 'salad kit', 'Caesar salad', 'garden salad', 'green salad',
     ],
     category: 'produce', aisle: 'produce', unit: 'bag', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 5, openedFridge: 3 },

@@ -90,6 +90,18 @@ export const MILK_AND_CREAM = [
     sources: { usdaId: '19168', foodKeeperId: 28, estimated: ['shelfDays.fridge', 'pack'] },
   },
   {
+    id: 'drinking_yogurt', name: 'drinking yogurt', pluralName: 'drinking yogurt', picture: '🥛',
+    aliases: ['yogurt drink', 'lassi', 'ayran'],
+    category: 'dairy', aisle: 'dairy_eggs', unit: 'bottle', location: 'fridge', risk: 'high',
+    shelfDays: { fridge: 7, openedFridge: 5 },
+    pack: { name: 'bottle', size: 946, unit: 'ml', price: 4 }, density: 1.03,
+    allergens: ['milk'], attributes: ['dairy', 'high_lactose'],
+    nutrition: { kcal: 41, protein: 3.8, carbs: 4.5, fat: 0.9, fiber: 0, sugar: 4.6, saturatedFat: 0.7,
+      sodium: 40, cholesterol: 5, potassium: 164, iron: 0, calcium: 130 },
+    sources: { usdaId: '01289', foodKeeperId: 25,
+      estimated: ['nutrition', 'shelfDays.openedFridge', 'density', 'pack'] },
+  },
+  {
     id: 'eggnog', name: 'eggnog', pluralName: 'eggnog', picture: '🥛',
     aliases: [],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'carton', location: 'fridge', risk: 'high',
@@ -104,7 +116,7 @@ export const MILK_AND_CREAM = [
     id: 'flavored_yogurt', name: 'flavored yogurt', pluralName: 'flavored yogurt', picture: '🥣',
     aliases: [
       'fruit yogurt', 'strawberry yogurt', 'vanilla yogurt', 'blueberry yogurt', 'peach yogurt', 'raspberry yogurt',
-      'Yoplait', 'Activia', 'flavored Greek yogurt',
+      'Yoplait', 'Activia', 'flavored Greek yogurt', 'Go-Gurt', 'Müller Corner',
     ],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 5, freezer: 45 },
@@ -172,7 +184,7 @@ export const MILK_AND_CREAM = [
   },
   {
     id: 'kefir', name: 'kefir', pluralName: 'kefir', picture: '🥛',
-    aliases: ['drinking yogurt', 'yogurt drink', 'lassi', 'ayran'],
+    aliases: [],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'bottle', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 7, openedFridge: 5 },
     pack: { name: 'bottle', size: 946, unit: 'ml', price: 4 }, density: 1.03,
@@ -207,7 +219,10 @@ export const MILK_AND_CREAM = [
   },
   {
     id: 'margarine', name: 'margarine', pluralName: 'margarine', picture: '🧈',
-    aliases: ['buttery spread', 'vegetable spread', 'oleo'],
+    aliases: [
+      'buttery spread', 'vegetable spread', 'oleo', 'Country Crock', "I Can't Believe It's Not Butter", 'Flora',
+      'Smart Balance',
+    ],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 120, openedFridge: 60, freezer: 360 },
     pack: { name: 'tub', size: 425, unit: 'g', price: 3 }, density: 0.96, unitGrams: { stick: 113 },
@@ -229,7 +244,7 @@ export const MILK_AND_CREAM = [
   },
   {
     id: 'pudding', name: 'pudding', pluralName: 'pudding', picture: '🍮',
-    aliases: ['chocolate pudding', 'vanilla pudding', 'pudding cup', 'chocolate mousse'],
+    aliases: ['chocolate pudding', 'vanilla pudding', 'pudding cup'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 2 },
     pack: { name: 'pack', size: 4, unit: 'item', price: 2.3 }, density: 1.1, pieceGrams: 92,
@@ -284,7 +299,7 @@ export const MILK_AND_CREAM = [
   },
   {
     id: 'skyr', name: 'skyr', pluralName: 'skyr', parentId: 'greek_yogurt', picture: '🥣',
-    aliases: ['Icelandic yogurt'],
+    aliases: ['Icelandic yogurt', "Siggi's"],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 7, freezer: 45 },
     pack: { name: 'tub', size: 150, unit: 'g', price: 1.7 }, density: 1.04,

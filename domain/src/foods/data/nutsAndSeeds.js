@@ -1,7 +1,7 @@
 // prettier-ignore
 export const NUTS_AND_SEEDS = [
   {
-    id: 'almond', name: 'almond', pluralName: 'almonds', parentId: 'nuts', picture: '🌰',
+    id: 'almond', name: 'almond', pluralName: 'almonds', parentId: 'nuts',
     aliases: ['flaked almonds', 'slivered almonds', 'sliced almonds'],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 270, openedFridge: 150, freezer: 360 },
@@ -13,7 +13,7 @@ export const NUTS_AND_SEEDS = [
       estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'density', 'unitGrams', 'pack'] },
   },
   {
-    id: 'brazil_nut', name: 'Brazil nut', pluralName: 'Brazil nuts', parentId: 'nuts', picture: '🌰',
+    id: 'brazil_nut', name: 'Brazil nut', pluralName: 'Brazil nuts', parentId: 'nuts',
     aliases: [],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 270, openedFridge: 150, freezer: 360 },
@@ -25,7 +25,7 @@ export const NUTS_AND_SEEDS = [
       estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'unitGrams', 'pack'] },
   },
   {
-    id: 'cashew', name: 'cashew', pluralName: 'cashews', parentId: 'nuts', picture: '🌰',
+    id: 'cashew', name: 'cashew', pluralName: 'cashews', parentId: 'nuts',
     aliases: ['cashew nut'],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 270, openedFridge: 150, freezer: 360 },
@@ -97,7 +97,7 @@ export const NUTS_AND_SEEDS = [
       estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'unitGrams', 'pack'] },
   },
   {
-    id: 'macadamia', name: 'macadamia', pluralName: 'macadamias', parentId: 'nuts', picture: '🌰',
+    id: 'macadamia', name: 'macadamia', pluralName: 'macadamias', parentId: 'nuts',
     aliases: ['macadamia nut'],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 270, openedFridge: 150, freezer: 360 },
@@ -133,7 +133,7 @@ export const NUTS_AND_SEEDS = [
       estimated: ['shelfDays.cupboard', 'shelfDays.fridge', 'unitGrams', 'pack'] },
   },
   {
-    id: 'pecan', name: 'pecan', pluralName: 'pecans', parentId: 'nuts', picture: '🌰',
+    id: 'pecan', name: 'pecan', pluralName: 'pecans', parentId: 'nuts',
     aliases: ['pecan halves', 'pecan nuts'],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 270, openedFridge: 150, freezer: 360 },
@@ -215,7 +215,7 @@ export const NUTS_AND_SEEDS = [
       estimated: ['shelfDays.openedCupboard', 'shelfDays.fridge', 'shelfDays.freezer', 'unitGrams', 'pack'] },
   },
   {
-    id: 'walnut', name: 'walnut', pluralName: 'walnuts', parentId: 'nuts', picture: '🌰',
+    id: 'walnut', name: 'walnut', pluralName: 'walnuts', parentId: 'nuts',
     aliases: ['walnut halves', 'walnut pieces'],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 270, openedFridge: 150, freezer: 360 },

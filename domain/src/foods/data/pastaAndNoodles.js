@@ -58,7 +58,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'fettuccine', name: 'fettuccine', pluralName: 'fettuccine', parentId: 'pasta', picture: '🍝',
-    aliases: ['tagliatelle', 'pappardelle', 'fettucine'],
+    aliases: ['fettucine'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
@@ -69,7 +69,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'fusilli', name: 'fusilli', pluralName: 'fusilli', parentId: 'pasta', picture: '🍝',
-    aliases: ['rotini', 'fusilli pasta', 'gemelli', 'cavatappi', 'rotini pasta'],
+    aliases: ['rotini', 'fusilli pasta', 'rotini pasta'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.35,
@@ -147,7 +147,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'macaroni', name: 'macaroni', pluralName: 'macaroni', parentId: 'pasta', picture: '🍝',
-    aliases: ['elbow macaroni', 'elbow pasta', 'ditalini'],
+    aliases: ['elbow macaroni', 'elbow pasta'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.48,
@@ -179,10 +179,21 @@ export const PASTA_AND_NOODLES = [
     sources: { usdaId: '20120', foodKeeperId: 335, estimated: ['density', 'pack'] },
   },
   {
+    id: 'pappardelle', name: 'pappardelle', pluralName: 'pappardelle', parentId: 'pasta', picture: '🍝',
+    aliases: [],
+    category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 365 },
+    pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
+    allergens: ['eggs', 'gluten'], attributes: ['egg', 'grain'],
+    nutrition: { kcal: 371, protein: 13, carbs: 74.7, fat: 1.5, fiber: 3.2, sugar: 2.7, saturatedFat: 0.3,
+      sodium: 6, cholesterol: 0, potassium: 223, iron: 3.3, calcium: 21 },
+    sources: { usdaId: '20120', foodKeeperId: 335, estimated: ['nutrition', 'density', 'pack'] },
+  },
+  {
     id: 'pasta', name: 'pasta', pluralName: 'pasta', picture: '🍝',
     aliases: [
       'dried pasta', 'short pasta', 'pasta shapes', 'cavatelli', 'campanelle', 'pastina', 'trofie', 'acini di pepe',
-      'mostaccioli', 'ribbon pasta',
+      'mostaccioli', 'ribbon pasta', 'ziti', 'gemelli', 'cavatappi', 'ditalini', 'orecchiette', 'bucatini',
     ],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
@@ -194,7 +205,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'pasta_shells', name: 'pasta shells', pluralName: 'pasta shells', parentId: 'pasta', picture: '🍝',
-    aliases: ['conchiglie', 'orecchiette', 'shell pasta', 'jumbo shells'],
+    aliases: ['conchiglie', 'shell pasta', 'jumbo shells'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.35,
@@ -205,7 +216,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'penne', name: 'penne', pluralName: 'penne', parentId: 'pasta', picture: '🍝',
-    aliases: ['penne pasta', 'ziti', 'penne rigate'],
+    aliases: ['penne pasta', 'penne rigate'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
@@ -261,7 +272,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'spaghetti', name: 'spaghetti', pluralName: 'spaghetti', parentId: 'pasta', picture: '🍝',
-    aliases: ['angel hair', 'capellini', 'bucatini', 'spaghettini', 'angel hair pasta', 'vermicelli'],
+    aliases: ['angel hair', 'capellini', 'spaghettini', 'angel hair pasta', 'vermicelli'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
@@ -269,6 +280,17 @@ export const PASTA_AND_NOODLES = [
     nutrition: { kcal: 371, protein: 13, carbs: 74.7, fat: 1.5, fiber: 3.2, sugar: 2.7, saturatedFat: 0.3,
       sodium: 6, cholesterol: 0, potassium: 223, iron: 3.3, calcium: 21 },
     sources: { usdaId: '20120', foodKeeperId: 335, estimated: ['pack'] },
+  },
+  {
+    id: 'tagliatelle', name: 'tagliatelle', pluralName: 'tagliatelle', parentId: 'pasta', picture: '🍝',
+    aliases: [],
+    category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 365 },
+    pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
+    allergens: ['eggs', 'gluten'], attributes: ['egg', 'grain'],
+    nutrition: { kcal: 371, protein: 13, carbs: 74.7, fat: 1.5, fiber: 3.2, sugar: 2.7, saturatedFat: 0.3,
+      sodium: 6, cholesterol: 0, potassium: 223, iron: 3.3, calcium: 21 },
+    sources: { usdaId: '20120', foodKeeperId: 335, estimated: ['nutrition', 'density', 'pack'] },
   },
   {
     id: 'udon_noodles', name: 'udon noodles', pluralName: 'udon noodles', parentId: 'noodles', picture: '🍜',

@@ -2,7 +2,7 @@
 export const PASTRIES = [
   {
     id: 'banana_bread', name: 'banana bread', pluralName: 'banana bread', picture: '🍞',
-    aliases: ['banana loaf', 'zucchini bread'],
+    aliases: ['banana loaf'],
     category: 'bakery', aisle: 'bakery', unit: 'loaf', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 4, fridge: 7, freezer: 90, thawed: 3 },
     pack: { name: 'loaf', size: 454, unit: 'g', price: 5 }, unitGrams: { slice: 60 },
@@ -15,7 +15,7 @@ export const PASTRIES = [
   },
   {
     id: 'brownie', name: 'brownie', pluralName: 'brownies', picture: '🍫',
-    aliases: ['blondie'],
+    aliases: [],
     category: 'bakery', aisle: 'bakery', unit: 'pack', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 5, fridge: 7, freezer: 90, thawed: 3 },
     pack: { name: 'pack', size: 6, unit: 'item', price: 4.8 }, pieceGrams: 56,
@@ -28,7 +28,7 @@ export const PASTRIES = [
   },
   {
     id: 'cake', name: 'cake', pluralName: 'cakes', picture: '🍰',
-    aliases: ['birthday cake', 'chocolate cake', 'sponge cake', 'layer cake'],
+    aliases: ['birthday cake', 'chocolate cake', 'sponge cake', 'layer cake', 'angel food cake'],
     category: 'bakery', aisle: 'bakery', unit: 'item', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 3, fridge: 5, freezer: 90, thawed: 3 },
     pack: { name: 'item', size: 1, unit: 'item', price: 10 }, pieceGrams: 680, unitGrams: { slice: 85 },
@@ -124,7 +124,7 @@ export const PASTRIES = [
   },
   {
     id: 'fruit_pie', name: 'fruit pie', pluralName: 'fruit pies', picture: '🥧',
-    aliases: ['apple pie', 'cherry pie', 'blueberry pie', 'pie', 'apple crumble', 'peach cobbler'],
+    aliases: ['apple pie', 'cherry pie', 'blueberry pie', 'pie'],
     category: 'bakery', aisle: 'bakery', unit: 'item', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 2, fridge: 5, freezer: 90, thawed: 3 },
     pack: { name: 'item', size: 1, unit: 'item', price: 6.5 }, pieceGrams: 680, unitGrams: { slice: 125 },
@@ -161,7 +161,7 @@ export const PASTRIES = [
   },
   {
     id: 'pound_cake', name: 'pound cake', pluralName: 'pound cakes', picture: '🍰',
-    aliases: ['loaf cake', 'Madeira cake', 'angel food cake'],
+    aliases: ['loaf cake', 'Madeira cake'],
     category: 'bakery', aisle: 'bakery', unit: 'item', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 4, fridge: 7, freezer: 90, thawed: 3 },
     pack: { name: 'item', size: 1, unit: 'item', price: 4.5 }, pieceGrams: 340, unitGrams: { slice: 40 },

@@ -1,6 +1,17 @@
 // prettier-ignore
 export const PEPPERS = [
   {
+    id: 'anaheim_pepper', name: 'Anaheim pepper', pluralName: 'Anaheim peppers', picture: '🌶️',
+    aliases: ['Anaheim chile', 'Hatch chile'],
+    category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable',
+    shelfDays: { fridge: 9, freezer: 210 },
+    pack: { name: 'item', size: 1, unit: 'item', price: 0.8 }, density: 0.63, pieceGrams: 60,
+    allergens: [], attributes: ['nightshade', 'spicy', 'vegetable'],
+    nutrition: { kcal: 20, protein: 0.9, carbs: 4.6, fat: 0.2, fiber: 1.7, sugar: 2.4, saturatedFat: 0.1,
+      sodium: 3, cholesterol: 0, potassium: 175, iron: 0.3, calcium: 10 },
+    sources: { usdaId: '11333', foodKeeperId: 296, estimated: ['nutrition', 'density', 'pieceGrams', 'pack'] },
+  },
+  {
     id: 'bell_pepper', name: 'bell pepper', pluralName: 'bell peppers', picture: '🫑',
     aliases: [
       'red bell pepper', 'green bell pepper', 'yellow bell pepper', 'orange bell pepper', 'red pepper', 'green pepper',
@@ -44,7 +55,7 @@ export const PEPPERS = [
   },
   {
     id: 'habanero', name: 'habanero', pluralName: 'habaneros', picture: '🌶️',
-    aliases: ['habanero pepper', 'habanero chile', 'Scotch bonnet', 'Scotch bonnet pepper'],
+    aliases: ['habanero pepper', 'habanero chile'],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 10, freezer: 270 },
     pack: { name: 'item', size: 1, unit: 'item', price: 0.2 }, density: 0.63, pieceGrams: 9,
@@ -79,7 +90,7 @@ export const PEPPERS = [
   },
   {
     id: 'poblano', name: 'poblano', pluralName: 'poblanos', picture: '🫑',
-    aliases: ['poblano pepper', 'poblano chile', 'Anaheim pepper', 'Anaheim chile', 'Hatch chile', 'cubanelle pepper'],
+    aliases: ['poblano pepper', 'poblano chile'],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 9, freezer: 210 },
     pack: { name: 'item', size: 1, unit: 'item', price: 0.8 }, density: 0.63, pieceGrams: 100,
@@ -87,6 +98,18 @@ export const PEPPERS = [
     nutrition: { kcal: 20, protein: 0.9, carbs: 4.6, fat: 0.2, fiber: 1.7, sugar: 2.4, saturatedFat: 0.1,
       sodium: 3, cholesterol: 0, potassium: 175, iron: 0.3, calcium: 10 },
     sources: { usdaId: '11333', foodKeeperId: 296, estimated: ['nutrition', 'density', 'pieceGrams', 'pack'] },
+  },
+  {
+    id: 'scotch_bonnet', name: 'Scotch bonnet', pluralName: 'Scotch bonnets', parentId: 'habanero', picture: '🌶️',
+    aliases: ['Scotch bonnet pepper', 'Scotch bonnet chili'],
+    category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable', freezesWell: true,
+    shelfDays: { fridge: 10, freezer: 270 },
+    pack: { name: 'item', size: 1, unit: 'item', price: 0.2 }, density: 0.63, pieceGrams: 9,
+    allergens: [], attributes: ['nightshade', 'spicy', 'vegetable'],
+    nutrition: { kcal: 40, protein: 1.9, carbs: 8.8, fat: 0.4, fiber: 1.5, sugar: 5.3, saturatedFat: 0,
+      sodium: 9, cholesterol: 0, potassium: 322, iron: 1, calcium: 14 },
+    sources: { usdaId: '11819', foodKeeperId: 548,
+      estimated: ['nutrition', 'shelfDays.fridge', 'density', 'pieceGrams', 'pack'] },
   },
   {
     id: 'serrano_pepper', name: 'serrano pepper', pluralName: 'serrano peppers', parentId: 'chili_pepper',
@@ -102,7 +125,7 @@ export const PEPPERS = [
   },
   {
     id: 'shishito_pepper', name: 'shishito pepper', pluralName: 'shishito peppers', picture: '🫑',
-    aliases: ['Padrón pepper'],
+    aliases: [],
     category: 'produce', aisle: 'produce', unit: 'bag', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 9, freezer: 210 },
     pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.63, pieceGrams: 10,

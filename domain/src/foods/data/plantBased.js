@@ -2,7 +2,7 @@
 export const PLANT_BASED = [
   {
     id: 'almond_milk', name: 'almond milk', pluralName: 'almond milk', parentId: 'plant_milk', picture: '🥛',
-    aliases: ['almondmilk', 'nut milk'],
+    aliases: ['almondmilk'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'carton', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 180, fridge: 21, openedFridge: 7 },
     pack: { name: 'carton', size: 946, unit: 'ml', price: 2.5 }, density: 1.02,
@@ -73,12 +73,12 @@ export const PLANT_BASED = [
     id: 'plant_based_mince', name: 'plant-based mince', pluralName: 'plant-based mince',
     aliases: [
       'vegan mince', 'soy crumbles', 'meatless crumbles', 'Beyond Meat', 'Impossible Beef', 'veggie mince',
-      'plant-based ground beef', 'burger crumbles', 'veggie crumbles',
+      'plant-based ground beef', 'burger crumbles', 'veggie crumbles', 'Quorn mince',
     ],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 5, openedFridge: 3, freezer: 90, thawed: 3 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 7 }, density: 0.6,
-    allergens: ['gluten', 'soy'], attributes: ['grain', 'legume'],
+    allergens: ['eggs', 'gluten', 'soy'], attributes: ['egg', 'grain', 'legume'],
     nutrition: { kcal: 177, protein: 15.7, carbs: 14.3, fat: 6.3, fiber: 4.9, sugar: 1.1, saturatedFat: 1.4,
       sodium: 569, cholesterol: 5, potassium: 333, iron: 2.4, calcium: 136 },
     sources: { usdaId: '16147', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
@@ -97,7 +97,7 @@ export const PLANT_BASED = [
   },
   {
     id: 'plant_milk', name: 'plant milk', pluralName: 'plant milk', picture: '🥛',
-    aliases: ['non-dairy milk', 'nondairy milk', 'plant-based milk', 'dairy-free milk', 'vegan milk'],
+    aliases: ['non-dairy milk', 'nondairy milk', 'plant-based milk', 'dairy-free milk', 'vegan milk', 'nut milk'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'carton', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 180, fridge: 21, openedFridge: 7 },
     pack: { name: 'carton', size: 946, unit: 'ml', price: 2.8 }, density: 1.03,

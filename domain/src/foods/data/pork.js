@@ -59,6 +59,18 @@ export const PORK = [
     sources: { usdaId: '10219', foodKeeperId: 73, estimated: ['shelfDays.thawed', 'density', 'pack'] },
   },
   {
+    id: 'guanciale', name: 'guanciale', pluralName: 'guanciale', parentId: 'pancetta', picture: '🥓',
+    aliases: [],
+    category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
+    shelfDays: { fridge: 21, openedFridge: 7, freezer: 30, thawed: 5 },
+    pack: { name: 'pack', size: 113, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 10 },
+    allergens: [], attributes: ['pork', 'processed_meat'],
+    nutrition: { kcal: 417, protein: 12.6, carbs: 1.3, fat: 39.7, fiber: 0, sugar: 1, saturatedFat: 13.3,
+      sodium: 662, cholesterol: 66, potassium: 198, iron: 0.4, calcium: 5 },
+    sources: { usdaId: '10123', foodKeeperId: 79,
+      estimated: ['nutrition', 'shelfDays.fridge', 'shelfDays.thawed', 'density', 'unitGrams', 'pack'] },
+  },
+  {
     id: 'ham_hock', name: 'ham hock', pluralName: 'ham hocks', picture: '🍖',
     aliases: ['smoked ham hock', 'pork hock', 'ham bone'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
@@ -83,7 +95,7 @@ export const PORK = [
   },
   {
     id: 'pancetta', name: 'pancetta', pluralName: 'pancetta', parentId: 'bacon', picture: '🥓',
-    aliases: ['guanciale'],
+    aliases: [],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 21, openedFridge: 7, freezer: 30, thawed: 5 },
     pack: { name: 'pack', size: 113, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 10 },

@@ -49,6 +49,18 @@ export const RED_MEAT = [
     sources: { usdaId: '13325', foodKeeperId: 77, estimated: ['shelfDays.thawed', 'density', 'unitGrams', 'pack'] },
   },
   {
+    id: 'beef_shank', name: 'beef shank', pluralName: 'beef shanks', picture: '🍖',
+    aliases: ['beef shin'],
+    category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
+    shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
+    pack: { name: 'pack', size: 680, unit: 'g', price: 13 }, density: 0.95, pieceGrams: 400,
+    allergens: [], attributes: ['beef'],
+    nutrition: { kcal: 128, protein: 21.8, carbs: 0.2, fat: 4.5, fiber: 0, sugar: 0, saturatedFat: 1.9,
+      sodium: 80, cholesterol: 64, potassium: 367, iron: 2.1, calcium: 13 },
+    sources: { usdaId: '23093', foodKeeperId: 42,
+      estimated: ['nutrition', 'shelfDays.thawed', 'density', 'pieceGrams', 'pack'] },
+  },
+  {
     id: 'beef_tenderloin', name: 'beef tenderloin', pluralName: 'beef tenderloin', parentId: 'steak', picture: '🥩',
     aliases: ['filet mignon', 'fillet steak', 'beef fillet', 'fillet of beef'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
@@ -83,7 +95,7 @@ export const RED_MEAT = [
   },
   {
     id: 'flank_steak', name: 'flank steak', pluralName: 'flank steaks', parentId: 'steak', picture: '🥩',
-    aliases: ['bavette', 'London broil', 'flat iron steak'],
+    aliases: ['bavette'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 567, unit: 'g', price: 14 }, density: 0.95, pieceGrams: 680,
@@ -242,7 +254,7 @@ export const RED_MEAT = [
   },
   {
     id: 'oxtail', name: 'oxtail', pluralName: 'oxtails', picture: '🍖',
-    aliases: ['beef shank', 'beef shin'],
+    aliases: [],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 680, unit: 'g', price: 13 }, density: 0.95, pieceGrams: 150,
@@ -323,7 +335,7 @@ export const RED_MEAT = [
   },
   {
     id: 'skirt_steak', name: 'skirt steak', pluralName: 'skirt steaks', parentId: 'steak', picture: '🥩',
-    aliases: ['hanger steak'],
+    aliases: [],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 12 }, density: 0.95, pieceGrams: 454,
@@ -335,7 +347,10 @@ export const RED_MEAT = [
   },
   {
     id: 'steak', name: 'steak', pluralName: 'steaks', parentId: 'beef', picture: '🥩',
-    aliases: ['beef steak', 'beefsteak'],
+    aliases: [
+      'beef steak', 'beefsteak', 'London broil', 'flat iron steak', 'hanger steak', 'T-bone steak', 'porterhouse',
+      'porterhouse steak',
+    ],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 9.5 }, density: 0.95, pieceGrams: 227,
@@ -347,7 +362,7 @@ export const RED_MEAT = [
   },
   {
     id: 'strip_steak', name: 'strip steak', pluralName: 'strip steaks', parentId: 'steak', picture: '🥩',
-    aliases: ['New York strip', 'T-bone steak', 'porterhouse', 'porterhouse steak', 'New York strip steak'],
+    aliases: ['New York strip', 'New York strip steak', 'NY strip', 'NY strip steak'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 300, unit: 'g', price: 11 }, density: 0.95, pieceGrams: 300,

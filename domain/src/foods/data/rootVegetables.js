@@ -273,7 +273,9 @@ export const ROOT_VEGETABLES = [
   },
   {
     id: 'russet_potato', name: 'russet potato', pluralName: 'russet potatoes', parentId: 'potato', picture: '🥔',
-    aliases: ['baking potato', 'Idaho potato', 'jacket potato', 'Maris Piper', 'floury potato', 'King Edward potato'],
+    aliases: [
+      'baking potato', 'Idaho potato', 'jacket potato', 'Maris Piper', 'floury potato', 'King Edward potato', 'russet',
+    ],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'cupboard', risk: 'perishable',
     shelfDays: { cupboard: 30, fridge: 14 },
     pack: { name: 'item', size: 1, unit: 'item', price: 1 }, density: 0.63, pieceGrams: 300,

@@ -27,7 +27,7 @@ export const SHELLFISH = [
   },
   {
     id: 'crayfish', name: 'crayfish', pluralName: 'crayfish', picture: '🦞',
-    aliases: ['crawfish', 'langoustine'],
+    aliases: ['crawfish'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 120, thawed: 1 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 11 }, density: 0.6, pieceGrams: 10,
@@ -50,6 +50,18 @@ export const SHELLFISH = [
     sources: { usdaId: '15109', foodKeeperId: 149,
       estimated: ['shelfDays.fridge', 'shelfDays.openedFridge', 'shelfDays.thawed', 'density', 'pieceGrams',
       'unitGrams', 'pack'] },
+  },
+  {
+    id: 'langoustine', name: 'langoustine', pluralName: 'langoustines', picture: '🦞',
+    aliases: [],
+    category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
+    shelfDays: { fridge: 2, freezer: 120, thawed: 1 },
+    pack: { name: 'pack', size: 340, unit: 'g', price: 11 }, density: 0.6, pieceGrams: 40,
+    allergens: ['crustaceans'], attributes: ['shellfish'],
+    nutrition: { kcal: 77, protein: 16, carbs: 0, fat: 0.9, fiber: 0, sugar: 0, saturatedFat: 0.2,
+      sodium: 58, cholesterol: 114, potassium: 302, iron: 0.8, calcium: 27 },
+    sources: { usdaId: '15145', foodKeeperId: 151,
+      estimated: ['nutrition', 'shelfDays.freezer', 'shelfDays.thawed', 'density', 'pieceGrams', 'pack'] },
   },
   {
     id: 'lobster', name: 'lobster', pluralName: 'lobsters', picture: '🦞',
@@ -133,7 +145,7 @@ export const SHELLFISH = [
   },
   {
     id: 'squid', name: 'squid', pluralName: 'squid', picture: '🦑',
-    aliases: ['calamari', 'cuttlefish'],
+    aliases: ['calamari'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 90, thawed: 1 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 8 }, density: 0.9, pieceGrams: 80,

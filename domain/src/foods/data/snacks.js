@@ -25,7 +25,7 @@ export const SNACKS = [
   },
   {
     id: 'cheese_puffs', name: 'cheese puffs', pluralName: 'cheese puffs',
-    aliases: ['Cheetos', 'Doritos', 'Wotsits', 'cheese curls'],
+    aliases: ['Cheetos', 'Wotsits', 'cheese curls'],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 60, openedCupboard: 11 },
     pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.12, unitGrams: { handful: 25 },
@@ -33,6 +33,17 @@ export const SNACKS = [
     nutrition: { kcal: 567, protein: 5.5, carbs: 54.5, fat: 36.5, fiber: 0.8, sugar: 3.6, saturatedFat: 3.7,
       sodium: 928, cholesterol: 7, potassium: 180, iron: 1.7, calcium: 53 },
     sources: { usdaId: '19008', foodKeeperId: 392, estimated: ['density', 'unitGrams', 'pack'] },
+  },
+  {
+    id: 'cheese_tortilla_chips', name: 'cheese tortilla chips', pluralName: 'cheese tortilla chips',
+    aliases: ['Doritos'],
+    category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 60, openedCupboard: 11 },
+    pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.12, unitGrams: { handful: 25 },
+    allergens: ['milk'], attributes: ['dairy', 'grain', 'corn'],
+    nutrition: { kcal: 567, protein: 5.5, carbs: 54.5, fat: 36.5, fiber: 0.8, sugar: 3.6, saturatedFat: 3.7,
+      sodium: 928, cholesterol: 7, potassium: 180, iron: 1.7, calcium: 53 },
+    sources: { usdaId: '19008', foodKeeperId: 392, estimated: ['nutrition', 'density', 'unitGrams', 'pack'] },
   },
   {
     id: 'cracker', name: 'cracker', pluralName: 'crackers',
@@ -50,7 +61,7 @@ export const SNACKS = [
   },
   {
     id: 'crispbread', name: 'crispbread', pluralName: 'crispbreads',
-    aliases: ['Ryvita', 'Wasa', 'matzo', 'Melba toast'],
+    aliases: ['Ryvita', 'Wasa'],
     category: 'snacks', aisle: 'snacks', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 240, openedCupboard: 30 },
     pack: { name: 'pack', size: 275, unit: 'g', price: 3.3 }, density: 0.23, pieceGrams: 10, unitGrams: { handful: 25 },
@@ -72,7 +83,7 @@ export const SNACKS = [
   },
   {
     id: 'granola_bar', name: 'granola bar', pluralName: 'granola bars',
-    aliases: ['cereal bar', 'muesli bar', 'flapjack', 'snack bar', 'oat bar'],
+    aliases: ['cereal bar', 'muesli bar', 'flapjack', 'snack bar', 'oat bar', 'Kind bar', 'Nature Valley bar'],
     category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270 },
     pack: { name: 'box', size: 6, unit: 'item', price: 3 }, pieceGrams: 24, unitGrams: { handful: 25 },
@@ -81,6 +92,17 @@ export const SNACKS = [
     nutrition: { kcal: 471, protein: 10.1, carbs: 64.4, fat: 19.8, fiber: 5.3, sugar: 28.6, saturatedFat: 2.4,
       sodium: 294, cholesterol: 0, potassium: 336, iron: 3, calcium: 61 },
     sources: { usdaId: '19015', foodKeeperId: 658, estimated: ['pieceGrams', 'pack'] },
+  },
+  {
+    id: 'matzo', name: 'matzo', pluralName: 'matzos',
+    aliases: ['matzoh', 'matzah'],
+    category: 'snacks', aisle: 'snacks', unit: 'pack', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 240, openedCupboard: 30 },
+    pack: { name: 'pack', size: 275, unit: 'g', price: 3.3 }, pieceGrams: 28, unitGrams: { handful: 25, sheet: 28 },
+    allergens: ['gluten'], attributes: ['grain'],
+    nutrition: { kcal: 395, protein: 10, carbs: 83.7, fat: 1.4, fiber: 3, sugar: 0.3, saturatedFat: 0.2,
+      sodium: 0, cholesterol: 0, potassium: 112, iron: 3.2, calcium: 13 },
+    sources: { usdaId: '18217', foodKeeperId: 377, estimated: ['unitGrams', 'pack'] },
   },
   {
     id: 'microwave_popcorn', name: 'microwave popcorn', pluralName: 'microwave popcorn', picture: '🍿',

@@ -37,7 +37,7 @@ export const SOFT_CHEESES = [
   },
   {
     id: 'camembert', name: 'Camembert', pluralName: 'Camembert', picture: '🧀',
-    aliases: ['Camembert cheese', 'Taleggio'],
+    aliases: ['Camembert cheese'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 7, freezer: 180, thawed: 3 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 7 }, density: 0.61, unitGrams: { slice: 20 },
@@ -72,7 +72,7 @@ export const SOFT_CHEESES = [
   },
   {
     id: 'cottage_cheese', name: 'cottage cheese', pluralName: 'cottage cheese', picture: '🧀',
-    aliases: ['curd cheese'],
+    aliases: [],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 7, thawed: 3 },
     pack: { name: 'tub', size: 454, unit: 'g', price: 2.8 }, density: 0.95,
@@ -116,6 +116,17 @@ export const SOFT_CHEESES = [
     sources: { usdaId: '01026', foodKeeperId: 7,
       estimated: ['nutrition', 'shelfDays.openedFridge', 'shelfDays.thawed', 'density', 'pieceGrams', 'unitGrams',
       'pack'] },
+  },
+  {
+    id: 'fromage_frais', name: 'fromage frais', pluralName: 'fromage frais', picture: '🧀',
+    aliases: ['fromage blanc'],
+    category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
+    shelfDays: { fridge: 14, openedFridge: 4, thawed: 3 },
+    pack: { name: 'tub', size: 227, unit: 'g', price: 4 }, density: 0.96,
+    allergens: ['milk'], attributes: ['dairy', 'high_lactose'],
+    nutrition: { kcal: 81, protein: 10.4, carbs: 4.8, fat: 2.3, fiber: 0, sugar: 4, saturatedFat: 1.2,
+      sodium: 308, cholesterol: 12, potassium: 125, iron: 0.1, calcium: 111 },
+    sources: { usdaId: '01015', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
   },
   {
     id: 'goat_cheese', name: 'goat cheese', pluralName: 'goat cheese', picture: '🧀',
@@ -181,7 +192,7 @@ export const SOFT_CHEESES = [
   },
   {
     id: 'quark', name: 'quark', pluralName: 'quark', picture: '🧀',
-    aliases: ['fromage frais', 'fromage blanc'],
+    aliases: [],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 4, thawed: 3 },
     pack: { name: 'tub', size: 227, unit: 'g', price: 4 }, density: 0.96,
@@ -192,7 +203,7 @@ export const SOFT_CHEESES = [
   },
   {
     id: 'queso_fresco', name: 'queso fresco', pluralName: 'queso fresco', picture: '🧀',
-    aliases: ['queso blanco', 'panela cheese', 'farmer cheese'],
+    aliases: ['queso blanco', 'panela cheese'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 7, freezer: 180, thawed: 3 },
     pack: { name: 'pack', size: 283, unit: 'g', price: 3.5 }, density: 0.52,
@@ -212,5 +223,17 @@ export const SOFT_CHEESES = [
       sodium: 84, cholesterol: 51, potassium: 105, iron: 0.4, calcium: 207 },
     sources: { usdaId: '01036', foodKeeperId: 490,
       estimated: ['shelfDays.openedFridge', 'shelfDays.freezer', 'shelfDays.thawed', 'pack'] },
+  },
+  {
+    id: 'taleggio', name: 'Taleggio', pluralName: 'Taleggio', picture: '🧀',
+    aliases: [],
+    category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'high',
+    shelfDays: { fridge: 14, openedFridge: 7, freezer: 180, thawed: 3 },
+    pack: { name: 'pack', size: 227, unit: 'g', price: 7 }, density: 0.61, unitGrams: { slice: 20 },
+    allergens: ['milk'], attributes: ['dairy', 'animal_rennet'],
+    nutrition: { kcal: 300, protein: 19.8, carbs: 0.5, fat: 24.3, fiber: 0, sugar: 0.5, saturatedFat: 15.3,
+      sodium: 842, cholesterol: 72, potassium: 187, iron: 0.3, calcium: 388 },
+    sources: { usdaId: '01007', foodKeeperId: 7,
+      estimated: ['nutrition', 'shelfDays.openedFridge', 'shelfDays.thawed', 'density', 'unitGrams', 'pack'] },
   },
 ];

@@ -1,6 +1,18 @@
 // prettier-ignore
 export const SPICES = [
   {
+    id: 'aleppo_pepper', name: 'Aleppo pepper', pluralName: 'Aleppo pepper', parentId: 'red_pepper_flakes',
+    picture: '🌶️',
+    aliases: [],
+    category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 913 },
+    pack: { name: 'jar', size: 42, unit: 'g', price: 2.5 }, density: 0.36,
+    allergens: [], attributes: ['nightshade', 'spicy'],
+    nutrition: { kcal: 318, protein: 12, carbs: 56.6, fat: 17.3, fiber: 27.2, sugar: 10.3, saturatedFat: 3.3,
+      sodium: 30, cholesterol: 0, potassium: 2014, iron: 7.8, calcium: 148 },
+    sources: { usdaId: '02031', foodKeeperId: 238, estimated: ['nutrition', 'density', 'pack'] },
+  },
+  {
     id: 'allspice', name: 'allspice', pluralName: 'allspice',
     aliases: ['allspice berries'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
@@ -147,6 +159,17 @@ export const SPICES = [
     sources: { usdaId: '02011', foodKeeperId: 238, estimated: ['pieceGrams', 'unitGrams', 'pack'] },
   },
   {
+    id: 'coriander_seeds', name: 'coriander seeds', pluralName: 'coriander seeds', parentId: 'ground_coriander',
+    aliases: [],
+    category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 1095, openedCupboard: 1278 },
+    pack: { name: 'jar', size: 35, unit: 'g', price: 2.5 }, density: 0.34,
+    allergens: [], attributes: [],
+    nutrition: { kcal: 298, protein: 12.4, carbs: 55, fat: 17.8, fiber: 41.9, sugar: 0, saturatedFat: 1,
+      sodium: 35, cholesterol: 0, potassium: 1267, iron: 16.3, calcium: 709 },
+    sources: { usdaId: '02013', foodKeeperId: 237, estimated: ['pack'] },
+  },
+  {
     id: 'cumin', name: 'cumin', pluralName: 'cumin',
     aliases: ['cumin seeds', 'jeera', 'cumin powder'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
@@ -203,7 +226,7 @@ export const SPICES = [
   },
   {
     id: 'ground_coriander', name: 'ground coriander', pluralName: 'ground coriander',
-    aliases: ['coriander seeds', 'coriander powder', 'dhania'],
+    aliases: ['coriander powder', 'dhania'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 35, unit: 'g', price: 2.5 }, density: 0.34,
@@ -337,7 +360,7 @@ export const SPICES = [
     id: 'red_pepper_flakes', name: 'red pepper flakes', pluralName: 'red pepper flakes', picture: '🌶️',
     aliases: [
       'chili flakes', 'chilli flakes', 'chile flakes', 'crushed red pepper', 'pepper flakes', 'crushed chillies',
-      'Aleppo pepper', 'hot pepper flakes', 'red chili flakes', 'red chile flakes',
+      'hot pepper flakes', 'red chili flakes', 'red chile flakes',
     ],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },

@@ -150,7 +150,7 @@ export const SPREADS = [
   },
   {
     id: 'quince_paste', name: 'quince paste', pluralName: 'quince paste',
-    aliases: ['membrillo', 'guava paste'],
+    aliases: ['membrillo'],
     category: 'condiments', aisle: 'breakfast', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
     pack: { name: 'tub', size: 283, unit: 'g', price: 6 }, density: 1.35,

@@ -37,7 +37,7 @@ export const SUGARS = [
   },
   {
     id: 'coconut_sugar', name: 'coconut sugar', pluralName: 'coconut sugar', parentId: 'brown_sugar',
-    aliases: ['palm sugar', 'jaggery', 'piloncillo'],
+    aliases: [],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 630 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 5 }, density: 0.7,
@@ -81,6 +81,17 @@ export const SUGARS = [
     sources: { usdaId: '19304', foodKeeperId: 384, estimated: ['pack'] },
   },
   {
+    id: 'palm_sugar', name: 'palm sugar', pluralName: 'palm sugar', parentId: 'brown_sugar',
+    aliases: ['jaggery'],
+    category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 630 },
+    pack: { name: 'bag', size: 454, unit: 'g', price: 5 }, density: 0.7,
+    allergens: [], attributes: ['coconut', 'added_sugar'],
+    nutrition: { kcal: 380, protein: 0.1, carbs: 98.1, fat: 0, fiber: 0, sugar: 97, saturatedFat: 0,
+      sodium: 28, cholesterol: 0, potassium: 133, iron: 0.7, calcium: 83 },
+    sources: { usdaId: '19334', foodKeeperId: 239, estimated: ['nutrition', 'shelfDays.cupboard', 'density', 'pack'] },
+  },
+  {
     id: 'powdered_sugar', name: 'powdered sugar', pluralName: 'powdered sugar',
     aliases: ["confectioners' sugar", 'icing sugar'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
@@ -93,7 +104,7 @@ export const SUGARS = [
   },
   {
     id: 'raw_sugar', name: 'raw sugar', pluralName: 'raw sugar', parentId: 'sugar',
-    aliases: ['turbinado sugar', 'demerara sugar', 'demerara', 'turbinado', 'coarse sugar', 'Sucanat', 'pearl sugar'],
+    aliases: ['turbinado sugar', 'demerara sugar', 'demerara', 'turbinado', 'coarse sugar', 'Sucanat'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 630 },
     pack: { name: 'bag', size: 680, unit: 'g', price: 4 }, density: 0.85,
@@ -117,7 +128,7 @@ export const SUGARS = [
     id: 'sugar', name: 'sugar', pluralName: 'sugar',
     aliases: [
       'granulated sugar', 'white sugar', 'caster sugar', 'superfine sugar', 'cane sugar', 'castor sugar',
-      'golden caster sugar', 'lump sugar', 'rock sugar',
+      'golden caster sugar', 'lump sugar', 'rock sugar', 'pearl sugar',
     ],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 720 },

@@ -1,8 +1,21 @@
 // prettier-ignore
 export const SWEETS = [
   {
+    id: 'amaretti', name: 'amaretti', pluralName: 'amaretti', picture: '🍪',
+    aliases: ['amaretti cookie', 'amaretti biscuit'],
+    category: 'snacks', aisle: 'snacks', unit: 'pack', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 120, openedCupboard: 21, freezer: 180 },
+    pack: { name: 'pack', size: 200, unit: 'g', price: 4.5 }, density: 0.45, pieceGrams: 6,
+    allergens: ['tree_nuts', 'milk', 'eggs', 'gluten', 'soy'],
+    attributes: ['dairy', 'egg', 'grain', 'legume', 'nut', 'added_sugar'],
+    nutrition: { kcal: 514, protein: 5.4, carbs: 63.8, fat: 26.2, fiber: 1.3, sugar: 21.6, saturatedFat: 8.1,
+      sodium: 353, cholesterol: 0, potassium: 88, iron: 3, calcium: 13 },
+    sources: { usdaId: '18192', foodKeeperId: 200,
+      estimated: ['nutrition', 'shelfDays.openedCupboard', 'shelfDays.freezer', 'density', 'pieceGrams', 'pack'] },
+  },
+  {
     id: 'biscotti', name: 'biscotti', pluralName: 'biscotti', picture: '🍪',
-    aliases: ['amaretti', 'amaretti cookie'],
+    aliases: [],
     category: 'snacks', aisle: 'snacks', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 120, openedCupboard: 21, freezer: 180 },
     pack: { name: 'pack', size: 200, unit: 'g', price: 4.5 }, density: 0.45, pieceGrams: 25,
@@ -41,7 +54,7 @@ export const SWEETS = [
   },
   {
     id: 'caramels', name: 'caramels', pluralName: 'caramels', picture: '🍬',
-    aliases: ['toffee', 'fudge', 'caramel candy'],
+    aliases: ['toffee', 'fudge', 'caramel candy', 'toffee bits'],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, openedCupboard: 90 },
     pack: { name: 'bag', size: 311, unit: 'g', price: 3.5 }, density: 0.8, pieceGrams: 10,
@@ -87,7 +100,7 @@ export const SWEETS = [
   },
   {
     id: 'cookie', name: 'cookie', pluralName: 'cookies', picture: '🍪',
-    aliases: ['chocolate chip cookie', 'oatmeal cookie', 'sugar cookie'],
+    aliases: ['chocolate chip cookie', 'oatmeal cookie', 'sugar cookie', 'Biscoff'],
     category: 'snacks', aisle: 'snacks', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 120, openedCupboard: 21, freezer: 180 },
     pack: { name: 'pack', size: 368, unit: 'g', price: 3.8 }, density: 0.45, pieceGrams: 16,
@@ -110,8 +123,22 @@ export const SWEETS = [
       estimated: ['shelfDays.openedCupboard', 'shelfDays.fridge', 'density', 'pieceGrams', 'pack'] },
   },
   {
+    id: 'digestive_biscuit', name: 'digestive biscuit', pluralName: 'digestive biscuits', parentId: 'graham_cracker',
+    picture: '🍪',
+    aliases: ['digestive', 'rich tea biscuit', 'Hobnob', 'chocolate digestive'],
+    category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 180, openedCupboard: 21, freezer: 180 },
+    pack: { name: 'box', size: 408, unit: 'g', price: 3.5 }, density: 0.4, pieceGrams: 14, unitGrams: { sheet: 14 },
+    allergens: ['milk', 'eggs', 'gluten', 'soy'], attributes: ['dairy', 'egg', 'grain', 'legume', 'added_sugar'],
+    nutrition: { kcal: 430, protein: 6.7, carbs: 77.7, fat: 10.6, fiber: 3.4, sugar: 24.9, saturatedFat: 1.6,
+      sodium: 459, cholesterol: 0, potassium: 170, iron: 3.8, calcium: 77 },
+    sources: { usdaId: '18173', foodKeeperId: 378,
+      estimated: ['nutrition', 'shelfDays.openedCupboard', 'shelfDays.freezer', 'density', 'pieceGrams', 'unitGrams',
+      'pack'] },
+  },
+  {
     id: 'gingersnap', name: 'gingersnap', pluralName: 'gingersnaps', parentId: 'cookie', picture: '🍪',
-    aliases: ['ginger nut', 'ginger biscuit', 'gingerbread', 'Biscoff', 'gingersnap cookie'],
+    aliases: ['ginger nut', 'ginger biscuit', 'gingerbread', 'gingersnap cookie'],
     category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 120, openedCupboard: 21, freezer: 180 },
     pack: { name: 'box', size: 340, unit: 'g', price: 3.3 }, density: 0.45, pieceGrams: 7,
@@ -123,9 +150,7 @@ export const SWEETS = [
   },
   {
     id: 'graham_cracker', name: 'graham cracker', pluralName: 'graham crackers', picture: '🍪',
-    aliases: [
-      'digestive', 'digestive biscuit', 'graham cracker crumbs', 'rich tea biscuit', 'Hobnob', 'chocolate digestive',
-    ],
+    aliases: ['graham cracker crumbs'],
     category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 21, freezer: 180 },
     pack: { name: 'box', size: 408, unit: 'g', price: 3.5 }, density: 0.4, pieceGrams: 14, unitGrams: { sheet: 14 },

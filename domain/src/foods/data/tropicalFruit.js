@@ -70,7 +70,7 @@ export const TROPICAL_FRUIT = [
   },
   {
     id: 'lychee', name: 'lychee', pluralName: 'lychees',
-    aliases: ['litchi', 'rambutan', 'longan'],
+    aliases: ['litchi'],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 2, fridge: 7 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 5.5 }, density: 0.8, pieceGrams: 9.6,

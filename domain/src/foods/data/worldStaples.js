@@ -83,6 +83,17 @@ export const WORLD_STAPLES = [
     sources: { usdaId: '11446', estimated: ['nutrition', 'shelfDays', 'density', 'pieceGrams', 'unitGrams', 'pack'] },
   },
   {
+    id: 'orange_blossom_water', name: 'orange blossom water', pluralName: 'orange blossom water',
+    aliases: ['orange flower water'],
+    category: 'baking', aisle: 'world_foods', unit: 'bottle', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, openedCupboard: 365 },
+    pack: { name: 'bottle', size: 296, unit: 'ml', price: 3.8 }, density: 1,
+    allergens: [], attributes: [],
+    nutrition: { kcal: 0, protein: 0, carbs: 0, fat: 0, fiber: 0, sugar: 0, saturatedFat: 0,
+      sodium: 4, cholesterol: 0, potassium: 0, iron: 0, calcium: 3 },
+    sources: { usdaId: '14411', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
+  },
+  {
     id: 'papadum', name: 'papadum', pluralName: 'papadums', picture: '🫓',
     aliases: ['poppadom', 'papad', 'poppadum'],
     category: 'other', aisle: 'world_foods', unit: 'pack', location: 'cupboard', risk: 'stable',
@@ -95,7 +106,7 @@ export const WORLD_STAPLES = [
   },
   {
     id: 'rose_water', name: 'rose water', pluralName: 'rose water', picture: '🌹',
-    aliases: ['orange blossom water', 'orange flower water', 'rosewater'],
+    aliases: ['rosewater'],
     category: 'baking', aisle: 'world_foods', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'bottle', size: 296, unit: 'ml', price: 3.8 }, density: 1,
