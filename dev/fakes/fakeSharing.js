@@ -13,6 +13,7 @@ export function createFakeSharing() {
     openUrl: (url) => recordCall('openUrl', { url }),
     printHtml: (html) => recordCall('printHtml', { html }),
     sharePdf: (file) => recordCall('sharePdf', file),
+    shareText: (text) => recordCall('shareText', { text }),
     shareTextFile: (file) => recordCall('shareTextFile', file),
     getLastCall: () => store.getState().calls.at(-1),
     store,

@@ -16,11 +16,12 @@ export function createFakeServices({ clock, apiUrl, storage }) {
   const networkMonitor = createFakeNetworkMonitor({ storage });
   const tokenStore = createFakeTokenStore({ storage });
   const context = { clock, apiUrl, storage, networkMonitor, tokenStore };
+  const apiClient = createDevApiClient(context);
 
   return {
-    apiClient: createDevApiClient(context),
+    apiClient,
     barcodeScanner: createFakeBarcodeScanner(context),
-    billing: createFakeBilling(context),
+    billing: createFakeBilling({ ...context, apiClient }),
     clock,
     fileSystem: createFakeFileSystem(context),
     liveDisplay: createFakeLiveDisplay(context),

@@ -1,4 +1,5 @@
 import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigation/drawer';
+import { AccountPrompt } from '../components/account/AccountPrompt';
 import { DrawerPanel } from '../components/shell/DrawerPanel';
 import { RADII } from '../constants/theme';
 import { TabNavigator } from './TabNavigator';
@@ -13,13 +14,16 @@ const DRAWER_OPTIONS = {
 
 export function DrawerNavigator() {
   return (
-    <Drawer.Navigator
-      screenOptions={DRAWER_OPTIONS}
-      drawerContent={({ navigation, state }) => (
-        <DrawerPanel navigation={navigation} isOpen={getDrawerStatusFromState(state) === 'open'} />
-      )}
-    >
-      <Drawer.Screen name="Tabs" component={TabNavigator} />
-    </Drawer.Navigator>
+    <>
+      <Drawer.Navigator
+        screenOptions={DRAWER_OPTIONS}
+        drawerContent={({ navigation, state }) => (
+          <DrawerPanel navigation={navigation} isOpen={getDrawerStatusFromState(state) === 'open'} />
+        )}
+      >
+        <Drawer.Screen name="Tabs" component={TabNavigator} />
+      </Drawer.Navigator>
+      <AccountPrompt />
+    </>
   );
 }

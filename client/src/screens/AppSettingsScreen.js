@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccountSettingsRows } from '../components/account/AccountSettingsRows';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
@@ -17,6 +18,8 @@ export function AppSettingsScreen({ navigation }) {
 
   return (
     <Screen title={t('settings.title')}>
+      <AccountSettingsRows />
+
       <SectionHeader title={t('settings.sections.kitchen')} />
       <RowGroup>
         <ListRow

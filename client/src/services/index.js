@@ -17,8 +17,9 @@ import { createWidget } from './widget';
 
 /** Returns the real adapters for the phone and for the backend at apiUrl. */
 export function createPhoneServices({ apiUrl }) {
+  const tokenStore = createTokenStore();
   return {
-    apiClient: createApiClient({ apiUrl }),
+    apiClient: createApiClient({ apiUrl, tokenStore }),
     barcodeScanner: createBarcodeScanner(),
     billing: createBilling(),
     clock: createClock(),
@@ -32,7 +33,7 @@ export function createPhoneServices({ apiUrl }) {
     permissions: createPermissions(),
     photoPicker: createPhotoPicker(),
     sharing: createSharing(),
-    tokenStore: createTokenStore(),
+    tokenStore,
     widget: createWidget(),
   };
 }

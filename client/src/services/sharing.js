@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 export function createSharing() {
   /** expo-sharing takes only files, so the text is written to the cache directory first. */
@@ -35,6 +35,7 @@ export function createSharing() {
     shareTextFile,
     sharePdf,
     printHtml,
+    shareText: (text) => Share.share({ message: text }),
     copyText: (text) => setStringAsync(text),
     openUrl: (url) => Linking.openURL(url),
   };
