@@ -1,4 +1,40 @@
 export { buildShoppingList } from './buildShoppingList.js';
+export {
+  createPackFormSchema,
+  createPriceTextSchema,
+  noteTextSchema,
+  PACK_NAMES,
+  PACK_SIZE_UNITS,
+} from './formSchemas.js';
+export { isDiscreteUnit } from './itemAmounts.js';
+export { planLineStorage, toPantryDrafts } from './lineStorage.js';
+export { addEntries, applyEntries, toEntries } from './listEntries.js';
+export { isEmptyItem, setItemChecked, setItemPack } from './listItem.js';
+export {
+  estimateTotal,
+  getItemLine,
+  groupLinesByAisle,
+  listLines,
+  listRemainingLines,
+  removeLine,
+  setLineAmount,
+  sortAisles,
+} from './listLines.js';
+export { getList, getWeeklyBudget, listActiveLists, MAIN_LIST_ID } from './lists.js';
+export {
+  countListChanges,
+  listPlanNeedIds,
+  listPlanShortages,
+  listPlanStock,
+  replacePlanNeeds,
+  replaceRecipeNeeds,
+} from './mealNeeds.js';
 export { mergeAmounts } from './mergeAmounts.js';
+export { listMealNeeds } from './needs.js';
 export { calculatePackCount, getPack } from './packs.js';
+export { addPlanDates, getShoppingDate, listUnshoppedWeeks } from './planDates.js';
+export { createPurchases } from './purchases.js';
+export { SHOPPING_RECORD_SCHEMAS } from './recordSchemas.js';
 export { listRequiredStock } from './requiredStock.js';
+export { listPeriodStarts, listRuns, SPENDING_PERIODS, summarizeSpending, sumPurchases } from './spending.js';
+export { listStarterTemplates } from './starterTemplates.js';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MAIN_LIST_ID } from '@thyme-left/domain/shopping';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII, SPACE } from '../../constants/theme';
@@ -15,7 +16,7 @@ export function CartButton() {
   const navigation = useNavigation();
   const count = useStoreValue(
     'shopping',
-    (state) => state.listItems.filter((item) => item.listId === 'main' && !item.checked).length,
+    (state) => state.listItems.filter((item) => item.listId === MAIN_LIST_ID && !item.checked).length,
   );
 
   return (

@@ -1,19 +1,31 @@
 export const CREATE_SHOPPING_TABLES = `
   -- The main list has the id 'main' on every phone. Its budget is the weekly budget.
+  -- planDates are the days whose meals it covers, and dismissedNeedIds the needs of those meals that the user removed.
   CREATE TABLE shoppingLists (
     id TEXT PRIMARY KEY,
     name TEXT,
     isTemplate BOOLEAN NOT NULL DEFAULT 0,
     budget REAL,
+    planDates JSON_TEXT NOT NULL DEFAULT '[]',
+    dismissedNeedIds JSON_TEXT NOT NULL DEFAULT '[]',
     updatedAt TEXT NOT NULL,
     deletedAt TEXT
   );
 
+  -- One row for each food of a list. needs says why it is listed, amounts what is left to get, and cartAmounts what
+  -- is checked. qty and the columns after it are derived from these. batchId prefixes the ids of its pantry batches.
   CREATE TABLE listItems (
     id TEXT PRIMARY KEY,
     listId TEXT NOT NULL,
     name TEXT NOT NULL,
     foodId TEXT,
+    aisle TEXT NOT NULL DEFAULT 'other',
+    note TEXT,
+    pack JSON_TEXT,
+    needs JSON_TEXT NOT NULL DEFAULT '[]',
+    amounts JSON_TEXT NOT NULL DEFAULT '[]',
+    cartAmounts JSON_TEXT NOT NULL DEFAULT '[]',
+    batchId TEXT,
     qty REAL,
     unit TEXT,
     packs INTEGER,

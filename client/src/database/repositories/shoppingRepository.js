@@ -1,10 +1,13 @@
 import { createTableRepository } from '../createTableRepository';
 
 export function createShoppingRepository(session) {
+  const listItems = createTableRepository(session, 'listItems');
+  const purchases = createTableRepository(session, 'purchases');
+
   return {
     shoppingLists: createTableRepository(session, 'shoppingLists'),
-    listItems: createTableRepository(session, 'listItems'),
+    listItems: { ...listItems, listByListId: (listId) => listItems.listWhere('listId = ?', [listId]) },
     packSizes: createTableRepository(session, 'packSizes'),
-    purchases: createTableRepository(session, 'purchases'),
+    purchases: { ...purchases, listByRunId: (runId) => purchases.listWhere('runId = ?', [runId]) },
   };
 }

@@ -1,0 +1,95 @@
+import { getFoodKey } from '@thyme-left/domain/foods';
+import {
+  MAIN_LIST_ID,
+  addEntries,
+  getItemLine,
+  isEmptyItem,
+  listPlanNeedIds,
+  removeLine,
+  setItemChecked,
+  setItemPack,
+  setLineAmount,
+} from '@thyme-left/domain/shopping';
+import { union } from 'es-toolkit';
+import { moveLinesToPantry, readList, saveListItems, updateListItems } from './listWrites';
+
+export function createLineActions(context) {
+  const { runTransaction } = context.database;
+
+  /** entries is [{ name, foodId?, qty?, unit? }]. An entry without a qty asks for one pack, once. */
+  function addFoods(entries, listId = MAIN_LIST_ID) {
+    const updateItems = (listContext) => addEntries(entries, listContext);
+    return runTransaction((repositories) => updateListItems(repositories, { listId, updateItems }, context));
+  }
+
+  /** An item that another phone has removed meanwhile is left alone. */
+  function transformItem(itemId, transform) {
+    return runTransaction(async (repositories) => {
+      const items = await repositories.listItems.listByIds([itemId]);
+      await saveListItems(repositories, items.map(transform));
+    });
+  }
+
+  /** Runs write(repositories, storedLine) with the current state of line, unless it is gone. */
+  function writeLine(line, write) {
+    return runTransaction(async (repositories) => {
+      const item = await repositories.listItems.getById(line.item.id);
+      const storedLine = item && getItemLine(item, line.checked);
+      if (storedLine?.amounts.length > 0) {
+        await write(repositories, storedLine);
+      }
+    });
+  }
+
+  function setAmount(line, amount) {
+    return writeLine(line, (repositories, storedLine) =>
+      saveListItems(repositories, [setLineAmount(storedLine, amount)]),
+    );
+  }
+
+  function deleteLine(line) {
+    return writeLine(line, async (repositories, storedLine) => {
+      const item = removeLine(storedLine);
+      await saveListItems(repositories, [item]);
+      if (isEmptyItem(item)) {
+        await dismissPlanNeeds(repositories, storedLine.item);
+      }
+    });
+  }
+
+  function moveLineToPantry(line) {
+    return writeLine(line, (repositories, storedLine) =>
+      moveLinesToPantry(repositories, [{ line: storedLine }], context),
+    );
+  }
+
+  /** Remembers pack for the food of item, and applies it to that food on every list. */
+  function setPack(item, pack) {
+    return runTransaction(async (repositories) => {
+      const foodKey = getFoodKey(item);
+      const items = (await repositories.listItems.listAll()).filter((other) => getFoodKey(other) === foodKey);
+      const repackedItems = items.map((other) => setItemPack(other, pack));
+      await repositories.packSizes.save({ id: foodKey, ...pack });
+      await saveListItems(repositories, repackedItems);
+    });
+  }
+
+  return {
+    addFoods,
+    setAmount,
+    setPack,
+    deleteLine,
+    moveLineToPantry,
+    setChecked: (itemId, isChecked) => transformItem(itemId, (item) => setItemChecked(item, isChecked)),
+    setAisle: (itemId, aisle) => transformItem(itemId, (item) => ({ ...item, aisle })),
+    setNote: (itemId, note) => transformItem(itemId, (item) => ({ ...item, note })),
+  };
+}
+
+async function dismissPlanNeeds(repositories, item) {
+  const needIds = listPlanNeedIds(item);
+  if (needIds.length > 0) {
+    const list = await readList(repositories, item.listId);
+    await repositories.shoppingLists.save({ id: list.id, dismissedNeedIds: union(list.dismissedNeedIds, needIds) });
+  }
+}

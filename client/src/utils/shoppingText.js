@@ -1,0 +1,92 @@
+import { getFoodById, inflectFoodName } from '@thyme-left/domain/foods';
+import { listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
+import { convertAmount } from '@thyme-left/domain/units';
+import { sortBy, uniqBy, upperFirst } from 'es-toolkit';
+
+export const DETAIL_SEPARATOR = ' · ';
+
+/** With more meals than this, a line gives their count instead of their names. */
+const MAX_NAMED_MEALS = 2;
+/** A smaller estimate keeps its cents. */
+const MIN_ROUNDED_TOTAL = 10;
+/** The units that pack labels use for each base unit, largest first. */
+const LABEL_UNITS = {
+  us: { g: ['lb', 'oz'], ml: ['fl_oz'], item: ['item'] },
+  metric: { g: ['kg', 'g'], ml: ['l', 'ml'], item: ['item'] },
+};
+
+export function getListName(list, t) {
+  return list.name ?? t('shopping.mainList');
+}
+
+/** Formats what to pick up: "2 cans black beans", "200 g + 1 cup birdseed" or "Paper towels". */
+export function formatLineTitle({ item, amounts }, { formatExactQuantity, formatQuantity }) {
+  const [{ amount, unit }] = amounts;
+  if (!item.foodId && amounts.length === 1 && amount === 1 && unit === 'item') {
+    return upperFirst(item.name);
+  }
+  const formatAmount = item.sourceRecipeIds.length > 0 ? formatQuantity : formatExactQuantity;
+  const quantityText = amounts.map((quantity) => formatAmount(quantity.amount, quantity.unit)).join(' + ');
+  return `${quantityText} ${inflectFoodName({ ...item, unit }, { isPluralCount: amount > 1 || amounts.length > 1 })}`;
+}
+
+/** Returns the { amount, unit } that the label of pack shows in measurementSystem. */
+export function getPackLabelQuantity(pack, measurementSystem) {
+  const quantities = LABEL_UNITS[measurementSystem][pack.unit].map((unit) => ({
+    amount: convertAmount(pack.size, pack.unit, unit, null),
+    unit,
+  }));
+  return quantities.find(({ amount }) => amount >= 1) ?? quantities.at(-1);
+}
+
+/** Formats "17 fl oz" or "6-pack". Returns null for food that is sold by the piece or has no pack. */
+export function formatPackSize(pack, { t, format, measurementSystem }) {
+  if (!pack || (pack.unit === 'item' && pack.size === 1)) {
+    return null;
+  }
+  if (pack.unit === 'item') {
+    return t('shopping.line.pieces', { count: pack.size });
+  }
+  const { amount, unit } = getPackLabelQuantity(pack, measurementSystem);
+  return `${format.formatNumber(amount, unit === 'kg' || unit === 'l' ? 2 : 1)} ${format.formatUnit(unit)}`;
+}
+
+/** Formats the total of needs in the recipes' own units. Returns '' if none of them has an amount. */
+export function formatNeeds(item, needs, { formatQuantity }) {
+  const food = getFoodById(item.foodId);
+  return mergeAmounts(needs, { food })
+    .map(({ amount, unit }) => formatQuantity(amount, unit, food))
+    .join(' + ');
+}
+
+/** Formats "1 lb · you need 14 oz". The need is left out where it repeats the title. */
+export function formatLineAmounts(line, textContext) {
+  const { t, format } = textContext;
+  const { item, amounts } = line;
+  const packText = amounts[0].unit === item.pack?.name ? formatPackSize(item.pack, textContext) : null;
+  const need = formatNeeds(item, listMealNeeds(item), format);
+  const isNeedShown = need !== '' && need !== format.formatQuantity(amounts[0].amount, amounts[0].unit);
+  const texts = [packText, isNeedShown && t('shopping.line.need', { need })];
+  return upperFirst(texts.filter(Boolean).join(DETAIL_SEPARATOR));
+}
+
+/** Formats "Shrimp tacos Tue, Bean burrito Wed" or "For 3 meals". Returns '' for a manual entry. */
+export function formatLineMeals({ item }, { t, format }) {
+  const meals = uniqBy(sortBy(listMealNeeds(item), ['date']), (need) => need.slotId ?? need.recipeId);
+  if (meals.length > MAX_NAMED_MEALS) {
+    return t('shopping.line.mealCount', { count: meals.length });
+  }
+  return meals.map(({ title, date }) => (date ? `${title} ${format.formatDate(date, 'weekday')}` : title)).join(', ');
+}
+
+export function formatRoundedMoney(amount, { formatMoney }) {
+  return formatMoney(amount, { isRounded: amount >= MIN_ROUNDED_TOTAL || Number.isInteger(amount) });
+}
+
+/** Formats "About $42" or "About $42 + 3 unpriced". */
+export function formatEstimate({ total, unpricedCount }, { t, format }) {
+  if (total === 0 && unpricedCount > 0) {
+    return t('shopping.estimate.noPrices');
+  }
+  return t('shopping.estimate.total', { total: formatRoundedMoney(total, format), count: unpricedCount });
+}
