@@ -39,6 +39,10 @@ export function getWeekStart(calendarDate, weekStartsOn) {
   return addDays(calendarDate, -dayIndex);
 }
 
+export function getWeekEnd(weekStart) {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
 export function listWeekDates(weekStart) {
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => addDays(weekStart, dayIndex));
 }

@@ -3,6 +3,7 @@ export {
   addDays,
   fromDayNumber,
   getDaysBetween,
+  getWeekEnd,
   getWeekStart,
   getWeekday,
   listWeekDates,
