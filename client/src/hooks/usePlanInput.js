@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { buildPlanInput } from '../utils/planInput';
 import { useStoreValue, useToday } from './useStoreValue';
 import { useValueWhileFocused } from './useValueWhileFocused';
@@ -10,7 +11,10 @@ export function usePlanInput(weekStart) {
   const pantry = useStoreValue('pantry');
   const planner = useStoreValue('planner');
   const recipes = useStoreValue('recipes');
-  const shopping = useStoreValue('shopping');
+  const shopping = useStoreValue(
+    'shopping',
+    useShallow(({ shoppingLists, packSizes }) => ({ shoppingLists, packSizes })),
+  );
   const input = useMemo(
     () => buildPlanInput({ clock: { today }, profile, pantry, planner, recipes, shopping }, weekStart),
     [today, profile, pantry, planner, recipes, shopping, weekStart],

@@ -1,7 +1,8 @@
 import { getWeekStart } from '@thyme-left/domain/dates';
 import { getWeekPlan, listWeekPlans } from '@thyme-left/domain/planner';
-import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
+import { getWeeklyBudget } from '@thyme-left/domain/shopping';
 import { keyBy, mapValues } from 'es-toolkit';
+import { listRecipes } from '../store/recipeSelectors';
 
 /** Returns the input of the domain's planner functions for the week of weekStart, by default the current one. */
 export function getPlanInput(stores, weekStart) {
@@ -21,12 +22,12 @@ export function buildPlanInput(
     recentPlans: weekPlans.filter((plan) => plan.weekStart !== weekStart),
     today,
     profile,
-    recipes: [...BUILT_IN_RECIPES, ...recipes.recipes],
+    recipes: listRecipes(recipes),
     recipeFeedback: recipes.recipeFeedback,
     rotations: planner.rotations,
     pantryItems: pantry.pantryItems,
     foodDefaults: keyBy(pantry.foodDefaults, (row) => row.id),
     packSizes: shopping.packSizes,
-    budget: shopping.shoppingLists.find((list) => list.id === 'main')?.budget ?? null,
+    budget: getWeeklyBudget(shopping.shoppingLists),
   };
 }

@@ -35,3 +35,4 @@ export {
   updateSlot,
 } from './slotEdits.js';
 export { createWeekPlan, getWeekPlan, listWeekPlans } from './weekPlans.js';
+export { listCellMarks, listLeftoverOptions, listWeekDays, parseSlotId } from './weekCells.js';

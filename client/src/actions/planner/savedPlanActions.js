@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, addDays } from '@thyme-left/domain/dates';
+import { getWeekEnd } from '@thyme-left/domain/dates';
 import { putSlot, resolveSavedPlan, toSavedSlots } from '@thyme-left/domain/planner';
 import { getPlanInput } from '../../utils/planInput';
 import { editSlots } from './planWrites';
@@ -6,7 +6,7 @@ import { editSlots } from './planWrites';
 export function createSavedPlanActions({ database, stores, services }) {
   function savePlan(weekStart, name) {
     return database.runTransaction(async ({ mealPlans, planSlots }) => {
-      const slots = await planSlots.listBetween(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
+      const slots = await planSlots.listBetween(weekStart, getWeekEnd(weekStart));
       await mealPlans.save({ id: services.createId(), status: 'saved', name, savedSlots: toSavedSlots(slots) });
     });
   }

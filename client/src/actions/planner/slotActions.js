@@ -1,3 +1,4 @@
+import { getWeekEnd, getWeekStart } from '@thyme-left/domain/dates';
 import {
   exchangeSlots,
   findSlot,
@@ -8,12 +9,15 @@ import {
   rescheduleSlot,
   updateSlot,
 } from '@thyme-left/domain/planner';
+import { compact } from 'es-toolkit';
 import { getPlanInput } from '../../utils/planInput';
+import { storeRecipe } from '../recipeWrites';
 import { editSlots } from './planWrites';
 
 /** A cell is { date, meal }. A slot is accepted wherever a cell is. */
 export function createSlotActions({ database, stores }) {
   const getToday = () => stores.clock.getState().today;
+  const getProfile = () => stores.profile.getState().profile;
 
   /** Runs edit(slots) unless one of cells has become history, as when a household member has cooked it. */
   function editCells(repositories, cells, edit) {
@@ -33,13 +37,13 @@ export function createSlotActions({ database, stores }) {
 
   /** The new slot keeps the servings of the one that it replaces, unless fields has servings. */
   function fillCell(slots, { date, meal }, { servings, ...fields }) {
-    const defaultServings =
-      findSlot(slots, { date, meal })?.servings || stores.profile.getState().profile.householdSize;
+    const defaultServings = findSlot(slots, { date, meal })?.servings || getProfile().householdSize;
     return putSlot(slots, { date, meal, servings: servings ?? defaultServings, ...fields });
   }
 
   function planRecipe(cell, { recipe, servings }) {
     return database.runTransaction(async (repositories) => {
+      await storeRecipe(repositories, recipe);
       await editCells(repositories, [cell], (slots) => fillCell(slots, cell, { recipeId: recipe.id, servings }));
     });
   }
@@ -53,21 +57,30 @@ export function createSlotActions({ database, stores }) {
     return runCellEdit([cell], (slots) => fillCell(slots, cell, { kind: 'eating_out' }));
   }
 
-  /** Gives each of cells its best alternative, or clears it when there is none. The result lists the new recipes. */
-  function swapForBestAlternatives(weekStart, cells) {
+  /** Resolves to the new recipe of cell, or to undefined when no other recipe fits and cell was cleared. */
+  async function swapForBestAlternative(repositories, { date, meal }) {
+    const weekStart = getWeekStart(date, getProfile().weekStartsOn);
+    const input = getPlanInput(stores, weekStart);
+    // The store does not have the earlier swaps of this transaction yet.
+    const plan = { ...input.plan, slots: await repositories.planSlots.listBetween(weekStart, getWeekEnd(weekStart)) };
+    const recipe = rankSwapAlternatives({ ...input, plan, date, meal, limit: 1 })[0]?.recipe;
+    await editCells(repositories, [{ date, meal }], (slots) =>
+      recipe ? fillCell(slots, { date, meal }, { recipeId: recipe.id }) : removeSlot(slots, { date, meal }),
+    );
+    return recipe;
+  }
+
+  /** Swaps each of slots that still has its recipe, which leftovers do not after their source was swapped. */
+  function swapForBestAlternatives(slots) {
     return database.runTransaction(async (repositories) => {
-      const input = getPlanInput(stores, weekStart);
-      const weekSlotIds = input.plan.slots.map((slot) => slot.id);
-      const recipes = [];
-      for (const cell of cells) {
-        const plan = { ...input.plan, slots: await repositories.planSlots.listByIds(weekSlotIds) };
-        const [alternative] = rankSwapAlternatives({ ...input, plan, date: cell.date, meal: cell.meal, limit: 1 });
-        await editCells(repositories, [cell], (slots) =>
-          alternative ? fillCell(slots, cell, { recipeId: alternative.recipe.id }) : removeSlot(slots, cell),
-        );
-        recipes.push(...(alternative ? [alternative.recipe] : []));
+      const newRecipes = [];
+      for (const slot of slots) {
+        const currentSlot = await repositories.planSlots.getById(slot.id);
+        if (currentSlot?.recipeId === slot.recipeId) {
+          newRecipes.push(await swapForBestAlternative(repositories, slot));
+        }
       }
-      return recipes;
+      return compact(newRecipes);
     });
   }
 
@@ -93,10 +106,8 @@ export function createSlotActions({ database, stores }) {
     );
   }
 
-  function setSkipped(pastSlot, isSkipped) {
-    return runHistoryEdit(pastSlot, (slots) =>
-      updateSlot(slots, pastSlot, { status: isSkipped ? 'skipped' : 'planned' }),
-    );
+  function skipMeal(pastSlot) {
+    return runHistoryEdit(pastSlot, (slots) => updateSlot(slots, pastSlot, { status: 'skipped' }));
   }
 
   function rescheduleMeal(pastSlot, cell) {
@@ -112,7 +123,7 @@ export function createSlotActions({ database, stores }) {
     moveSlot,
     setServings,
     setLocked,
-    setSkipped,
+    skipMeal,
     rescheduleMeal,
   };
 }
