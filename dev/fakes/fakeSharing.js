@@ -10,6 +10,7 @@ export function createFakeSharing() {
 
   return {
     copyText: (text) => recordCall('copyText', { text }),
+    readCopiedText: async () => store.getState().calls.findLast((call) => call.method === 'copyText')?.text ?? '',
     openUrl: (url) => recordCall('openUrl', { url }),
     printHtml: (html) => recordCall('printHtml', { html }),
     sharePdf: (file) => recordCall('sharePdf', file),

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -37,6 +37,7 @@ export function createSharing() {
     printHtml,
     shareText: (text) => Share.share({ message: text }),
     copyText: (text) => setStringAsync(text),
+    readCopiedText: () => getStringAsync(),
     openUrl: (url) => Linking.openURL(url),
   };
 }
