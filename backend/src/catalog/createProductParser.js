@@ -1,6 +1,5 @@
 import { normalizeBarcode } from '@thyme-left/domain/barcodes';
-import { decodeHTMLStrict } from 'entities';
-import { normalizeWhitespace } from '../importer/textLines.js';
+import { normalizeWhitespace, splitPlainLines } from '../importer/textLines.js';
 import { InvalidRowError } from './InvalidRowError.js';
 import { parsePackSize } from './parsePackSize.js';
 import { parseAllergenTags, parseCategoryTags } from './productTags.js';
@@ -20,8 +19,11 @@ const USED_COLUMNS = [
 ];
 /** The longest name of a pantry item. */
 const MAX_NAME_LENGTH = 80;
+const MAX_MARKUP_LENGTH = 500;
 
-function truncateName(name) {
+/** Removes the tags and entities that contributors paste into names. */
+function toPlainName(markup) {
+  const name = splitPlainLines(markup.slice(0, MAX_MARKUP_LENGTH)).join(' ');
   return name.slice(0, MAX_NAME_LENGTH).trim().toWellFormed();
 }
 
@@ -29,7 +31,7 @@ function truncateName(name) {
 function cleanField(field = '') {
   const text = normalizeWhitespace(field);
   const isQuoted = /^"(?:[^"]|"")*"$/.test(text);
-  return decodeHTMLStrict(isQuoted ? text.slice(1, -1).replaceAll('""', '"') : text);
+  return isQuoted ? text.slice(1, -1).replaceAll('""', '"') : text;
 }
 
 function parseHeader(line) {
@@ -52,9 +54,9 @@ function parseProduct(line, { indexByColumn, minFieldCount, maxFieldCount }) {
   const readField = (column) => cleanField(fields[indexByColumn.get(column)]);
   const barcode = normalizeBarcode(readField('code'));
   if (!barcode) {
-    throw new InvalidRowError(`code must have 1 to 14 digits, received "${truncateName(readField('code'))}"`);
+    throw new InvalidRowError(`code must have 1 to 14 digits, received "${toPlainName(readField('code'))}"`);
   }
-  const name = NAME_COLUMNS.map(readField).find(Boolean);
+  const name = NAME_COLUMNS.map(readField).map(toPlainName).find(Boolean);
   if (!name) {
     throw new InvalidRowError('product_name is empty');
   }
@@ -62,8 +64,8 @@ function parseProduct(line, { indexByColumn, minFieldCount, maxFieldCount }) {
 
   return {
     barcode,
-    name: truncateName(name),
-    brand: truncateName(readField('brands').split(',')[0]) || null,
+    name,
+    brand: toPlainName(readField('brands').split(',')[0]) || null,
     packSize: pack?.size,
     packUnit: pack?.unit,
     categoryNames: parseCategoryTags(readField('categories_tags')),

@@ -1,5 +1,5 @@
 import { createTableRepository } from '../createTableRepository';
 
 export function createBarcodeRepository(session) {
-  return {};
+  return { rememberedProducts: createTableRepository(session, 'rememberedProducts') };
 }

@@ -3,8 +3,6 @@ import { CUISINES, MEALS } from '../recipes/constants.js';
 import { DIETARY_FILTER_IDS } from '../recipes/dietaryFilters.js';
 
 export const MAX_QUERY_LENGTH = 100;
-export const MAX_URL_LENGTH = 2000;
-export const MAX_PASTED_TEXT_LENGTH = 20_000;
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 50;
@@ -38,21 +36,4 @@ export const recipeSearchSchema = z.object({
   minProtein: filterValueSchema,
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   cursor: optionalParameter(z.string().regex(/^[01]-\d{1,9}$/)),
-});
-
-/** Returns the link in text that was typed without a scheme or shared with a message around it. */
-function extractLink(text) {
-  const link = /https?:\/\/[^\s<>"]+/i.exec(text)?.[0];
-  return link ?? (/^[a-z]+:(?!\d)/i.test(text) ? text : `https://${text}`);
-}
-
-/** The import form and the body of POST /import. */
-export const importRequestSchema = z.object({
-  url: z
-    .string()
-    .trim()
-    .min(1, 'online.import.errors.urlRequired')
-    .max(MAX_URL_LENGTH, 'online.import.errors.urlTooLong')
-    .transform(extractLink)
-    .pipe(z.url({ protocol: /^https?$/, hostname: /^[^%\s]+\.[^%\s]+$/, error: 'online.import.errors.urlInvalid' })),
 });

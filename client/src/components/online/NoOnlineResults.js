@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useStoreValue';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { LoadingState } from '../common/LoadingState';
+import { OfflineState } from '../common/OfflineState';
+import { NoRecipeResults } from '../recipes/NoRecipeResults';
+
+/** The state of a search that has no recipe to show. */
+export function NoOnlineResults({ request, onClear }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return <OfflineState />;
+  }
+  if (request.isPending || request.isPlaceholderData) {
+    return <LoadingState rowCount={4} />;
+  }
+  if (!request.data) {
+    return (
+      <ErrorState
+        title={t('online.search.error.title')}
+        message={t('online.search.error.message')}
+        onRetry={request.refetch}
+      />
+    );
+  }
+  if (request.data.pages[0].catalogSize === 0) {
+    return (
+      <EmptyState
+        emoji="📚"
+        sideEmojis={['🍝', '🥗']}
+        title={t('online.search.emptyCatalog.title')}
+        message={t('online.search.emptyCatalog.message')}
+        actionLabel={t('online.import.title')}
+        onAction={() => navigation.navigate('RecipeImport')}
+      />
+    );
+  }
+  return !request.hasNextPage && <NoRecipeResults onShowAll={onClear} />;
+}

@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useOnlineRecipeSearch } from '../../hooks/useOnlineRecipeSearch';
+import { useMatchContext } from '../../hooks/useRecipes';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+import { NoOnlineResults } from './NoOnlineResults';
+import { OnlineRecipeCard } from './OnlineRecipeCard';
+import { OnlineResultsFooter } from './OnlineResultsFooter';
+import { OnlineResultsHeader } from './OnlineResultsHeader';
+
+export function OnlineResults({ query, filters, onClear, contentStyle }) {
+  const { request, recipes, allowedRecipes, canLoadMore } = useOnlineRecipeSearch(query, filters);
+  const matchContext = useValueWhileFocused(useMatchContext());
+  const [showsHidden, setShowsHidden] = useState(false);
+  const listRef = useRef(null);
+  const firstPage = request.data?.pages[0];
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [firstPage]);
+
+  const header = (
+    <OnlineResultsHeader
+      page={firstPage}
+      hiddenCount={recipes.length - allowedRecipes.length}
+      showsHidden={showsHidden}
+      onToggleHidden={() => setShowsHidden(!showsHidden)}
+    />
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={showsHidden ? recipes : allowedRecipes}
+      keyExtractor={(recipe) => recipe.id}
+      renderItem={({ item }) => <OnlineRecipeCard recipe={item} matchContext={matchContext} />}
+      ListHeaderComponent={recipes.length > 0 ? header : null}
+      ListEmptyComponent={<NoOnlineResults request={request} onClear={onClear} />}
+      ListFooterComponent={<OnlineResultsFooter request={request} canLoadMore={canLoadMore} />}
+      onEndReached={() => canLoadMore && request.fetchNextPage()}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
