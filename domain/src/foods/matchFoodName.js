@@ -14,7 +14,7 @@ const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mang
 /** Foods for which other foods before the name are a flavor: "banana yogurt", "garlic croutons". */
 const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
   croutons cracker bagel muffin cookie granola breakfast_cereal cake cheesecake doughnut scone frosting cream_cheese
-  sausage pizza sandwich curry stew casserole quiche smoothie vinaigrette salad_dressing bitters flavored_gelatin
+  pizza sandwich curry stew casserole quiche smoothie vinaigrette salad_dressing bitters flavored_gelatin
   potato_chips tortellini ravioli almond_milk soy_milk oat_milk coffee_creamer protein_powder sparkling_water`.split(
   /\s+/,
 );

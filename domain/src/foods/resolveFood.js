@@ -2,23 +2,33 @@ import { getFoodById } from './catalog.js';
 import { findFood } from './findFood.js';
 import { normalizeFoodName } from './normalizeFoodName.js';
 
-/**
- * Units that imply a form of the food: "2 cans tomatoes" are canned, and "1 cup coffee" is brewed.
- * A rule with namePattern applies only to the names that match it.
- */
-const FORM_RULES = [
-  { form: 'canned', units: ['can'] },
-  { form: 'stick', units: ['stick'] },
-  { form: 'brewed', units: ['ml', 'l', 'fl_oz', 'cup'], namePattern: /^(?:cold |warm )?coffee$/i },
-  { form: 'ground', units: ['tsp'], namePattern: /^coriander$/i },
+/** Units that imply a form of the food: "2 cans tomatoes" are not fresh tomatoes. */
+const FORM_BY_UNIT = new Map([
+  ['can', 'canned'],
+  ['stick', 'stick'],
+]);
+/** Names with two meanings, often one US and one UK, that the unit distinguishes. */
+const AMBIGUOUS_NAMES = [
+  { name: 'coffee', units: ['ml', 'l', 'fl_oz', 'cup'], foodId: 'brewed_coffee' },
+  { name: 'coriander', units: ['tsp'], foodId: 'ground_coriander' },
+  { name: 'tomato puree', units: ['tsp', 'tbsp', 'tube'], foodId: 'tomato_paste' },
+  { name: 'cider', units: ['ml', 'l', 'pint', 'can'], foodId: 'hard_cider' },
 ];
 
 function findFoodByUnit({ name, unit }, namedFood) {
-  const rule = FORM_RULES.find(({ units, namePattern }) => units.includes(unit) && (namePattern?.test(name) ?? true));
-  if (!rule) {
+  const meaning = AMBIGUOUS_NAMES.find(
+    (entry) =>
+      entry.units.includes(unit) && findFood(entry.name) === namedFood && entry.name === normalizeFoodName(name),
+  );
+  if (meaning) {
+    return getFoodById(meaning.foodId);
+  }
+
+  const form = FORM_BY_UNIT.get(unit);
+  if (!form || namedFood?.pack.name === unit) {
     return null;
   }
-  return (namedFood && findFood(`${rule.form} ${namedFood.name}`)) ?? findFood(`${rule.form} ${name}`);
+  return (namedFood && findFood(`${form} ${namedFood.name}`)) ?? findFood(`${form} ${name}`);
 }
 
 /** Returns the catalog food of a pantry item, list item or ingredient, or null. */
@@ -29,7 +39,7 @@ export function resolveFood(record) {
   }
 
   const namedFood = findFood(record.name);
-  return namedFood?.pack.name === 'can' ? namedFood : (findFoodByUnit(record, namedFood) ?? namedFood);
+  return findFoodByUnit(record, namedFood) ?? namedFood;
 }
 
 /** Returns the identity of a record's food: the catalog id, or the normalized name of an unknown food. */

@@ -17,6 +17,8 @@ const CUT_OF_MEAT = '(?:fillet|steak|breast|chop|thigh|leg|shank)s';
 const SIZE_WORD =
   '(?:extra[ -]large|large|medium|small|big|thin|thick|heaped|heaping|level|rounded|scant|generous|good|packed|whole|fresh|fat)(?:[ -]sized?)?';
 
+const ALTERNATIVE_LIST = '((?:, [a-z-]+){1,3}),?(?= or [a-z -]+ (?:oil|stock|broth|vinegar|juice|flour|jam)\\b)';
+
 const createRule = (source, replacement, flags = 'i') => ({ pattern: new RegExp(source, flags), replacement });
 
 /** Applied in order. Text that is moved into parentheses becomes the note. */
@@ -69,6 +71,10 @@ const REWRITE_RULES = [
   createRule(`^(${AMOUNT} ?${MEASURE}(?: \\([^()]*\\))?) ${PACK} (?:of )?`, '$1 '),
   // "1 2-inch piece ginger", "5cm/2in piece ginger"
   createRule(`^(${AMOUNT} )?(${LENGTH}(?: ?/ ?${LENGTH})?) `, '$1($2) '),
+  // "vegetable, peanut or canola oil": these commas do not start the note.
+  createRule(ALTERNATIVE_LIST, (text, options) => (hasOnlyAdjectives(options) ? text : options.replaceAll(',', ' or'))),
+  // "4 cloves, garlic"
+  createRule('\\b(cloves?), (?=garlic)', '$1 '),
   // "2 ribs celery", "1 celery stick"
   createRule('\\brib(s? (?:of )?celery)', 'stalk$1'),
   createRule('\\bcelery rib', 'celery stalk'),

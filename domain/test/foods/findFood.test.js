@@ -65,6 +65,8 @@ describe('findFood', () => {
     ['almond milk yogurt', 'yogurt'],
     ['sesame sticks', 'sesame_seeds'],
     ['almond oil', 'walnut_oil'],
+    ['venison sausage', 'sausage'],
+    ['korma curry paste', 'red_curry_paste'],
     ['crab cakes', 'cake'],
     ['meatless chicken nuggets', 'chicken_nugget'],
     ['orange or red icing', 'orange'],
@@ -105,6 +107,8 @@ describe('food identity', () => {
   test.each([
     ['coffee', 'cup', 'brewed_coffee'],
     ['Acme® pineapple chunks', 'can', 'canned_pineapple'],
+    ['tomato purée', 'tbsp', 'tomato_paste'],
+    ['tomato purée', 'cup', 'tomato_sauce'],
     ['coffee', 'bag', 'coffee'],
     ['coriander', 'tsp', 'ground_coriander'],
     ['coriander', 'bunch', 'cilantro'],

@@ -79,7 +79,7 @@ export const ALCOHOLIC_DRINKS = [
   },
   {
     id: 'hard_cider', name: 'hard cider', pluralName: 'hard cider', picture: '🍺',
-    aliases: ['dry cider'],
+    aliases: ['dry cider', 'medium cider', 'medium-dry cider', 'scrumpy'],
     category: 'drinks', aisle: 'drinks', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 270, openedFridge: 2 },
     pack: { name: 'can', size: 355, unit: 'ml', price: 2 }, density: 1,

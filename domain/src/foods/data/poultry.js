@@ -60,7 +60,7 @@ export const POULTRY = [
   },
   {
     id: 'chicken_sausage', name: 'chicken sausage', pluralName: 'chicken sausages', picture: '🌭',
-    aliases: [],
+    aliases: ['chicken apple sausage'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 45, thawed: 2 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 5.3 }, density: 0.95, pieceGrams: 85,

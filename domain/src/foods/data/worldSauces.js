@@ -59,6 +59,18 @@ export const WORLD_SAUCES = [
     sources: { usdaId: '06112', estimated: ['nutrition', 'shelfDays', 'density', 'pack'] },
   },
   {
+    id: 'curry_paste', name: 'curry paste', pluralName: 'curry paste', picture: '🌶️',
+    aliases: ['Indian curry paste', 'tikka paste', 'tandoori paste', 'Thai curry paste'],
+    category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
+    shelfDays: { cupboard: 730, fridge: 540, openedFridge: 21, freezer: 180 },
+    pack: { name: 'jar', size: 113, unit: 'g', price: 3.8 }, density: 1.08,
+    allergens: ['fish', 'crustaceans', 'mustard'], attributes: ['fish', 'shellfish', 'nightshade', 'allium', 'spicy'],
+    nutrition: { kcal: 110, protein: 3, carbs: 18, fat: 3, fiber: 5, sugar: 7, saturatedFat: 0.5,
+      sodium: 3000, cholesterol: 0, potassium: 350, iron: 2, calcium: 60 },
+    sources: { foodKeeperId: 560,
+      estimated: ['nutrition', 'shelfDays.fridge', 'shelfDays.openedFridge', 'shelfDays.freezer', 'density', 'pack'] },
+  },
+  {
     id: 'doubanjiang', name: 'doubanjiang', pluralName: 'doubanjiang', picture: '🌶️',
     aliases: ['chili bean paste', 'chili bean sauce', 'toban djan'],
     category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
@@ -240,7 +252,7 @@ export const WORLD_SAUCES = [
   },
   {
     id: 'red_curry_paste', name: 'red curry paste', pluralName: 'red curry paste', picture: '🌶️',
-    aliases: ['Thai red curry paste', 'curry paste', 'Thai curry paste'],
+    aliases: ['Thai red curry paste'],
     category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 540, openedFridge: 21, freezer: 180 },
     pack: { name: 'jar', size: 113, unit: 'g', price: 3.8 }, density: 1.08,
