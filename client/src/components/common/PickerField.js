@@ -6,9 +6,10 @@ import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** A field that shows valueText and opens a picker through onPress. */
+/** A field that shows valueText and opens a picker through onPress. With isLabelHidden, only screen readers get label. */
 export function PickerField({
   label,
+  isLabelHidden = false,
   valueText,
   onPress,
   icon,
@@ -20,7 +21,7 @@ export function PickerField({
   const fieldStyles = useFieldStyles();
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={isLabelHidden ? null : label} error={error} hint={hint} style={style}>
       <Touchable
         aria-label={`${label}, ${valueText}`}
         onPress={onPress}
