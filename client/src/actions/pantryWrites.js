@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@thyme-left/domain/dates';
 import { addBatches, consumeBatch, createPantryEvent } from '@thyme-left/domain/pantry';
 import { keyBy } from 'es-toolkit';
+import { rememberScannedProducts } from './barcodeWrites';
 
 /** Returns the { now, today, createId } that the pantry's domain functions take. */
 export function createDomainContext({ services }) {
@@ -23,6 +24,7 @@ export async function addPantryBatches(repositories, drafts, context) {
   await repositories.pantryEvents.saveAll(
     addedItems.map((item) => createPantryEvent({ type: 'added', item }, domainContext)),
   );
+  await rememberScannedProducts(repositories, addedItems);
   return addedItems;
 }
 

@@ -1,20 +1,27 @@
 import { getExpiryStatus } from '@thyme-left/domain/pantry';
-import { compact } from 'es-toolkit';
+import { round } from 'es-toolkit';
 
 const DAYS_PER_MONTH = 30.4;
-const MAX_DAYS_SHOWN = 60;
-const MAX_MONTHS_SHOWN = 23;
 const MONTHS_PER_YEAR = 12;
+const MAX_DAYS_SHOWN = 59;
+const MAX_MONTHS_SHOWN = 23;
+const INPUT_DECIMAL_COUNT = 3;
 
-/** Returns "Today", "1 day left", "Expired 2 days ago" or, for a distant date, "9 months left". */
-export function formatDaysLeft(daysLeft, t) {
-  if (daysLeft <= MAX_DAYS_SHOWN) {
-    return t(`pantry.expiry.${getExpiryStatus(daysLeft)}`, { count: Math.abs(daysLeft) });
+/** Returns "7 days", "9 months" or "2 years". */
+export function formatShelfLife(dayCount, t) {
+  if (dayCount <= MAX_DAYS_SHOWN) {
+    return t('pantry.duration.days', { count: dayCount });
   }
-  const monthCount = Math.round(daysLeft / DAYS_PER_MONTH);
+  const monthCount = Math.round(dayCount / DAYS_PER_MONTH);
   return monthCount <= MAX_MONTHS_SHOWN
-    ? t('pantry.expiry.months', { count: monthCount })
-    : t('pantry.expiry.years', { count: Math.floor(monthCount / MONTHS_PER_YEAR) });
+    ? t('pantry.duration.months', { count: monthCount })
+    : t('pantry.duration.years', { count: Math.floor(monthCount / MONTHS_PER_YEAR) });
+}
+
+/** Returns "Today", "1 day left", "Expired 2 days ago" or "No date". */
+export function formatDaysLeft(daysLeft, t) {
+  const count = Math.abs(daysLeft);
+  return t(`pantry.expiry.${getExpiryStatus(daysLeft)}`, { count, duration: formatShelfLife(count, t) });
 }
 
 /** Returns qty of item in its own unit: "2 cans", "180 g" or, for leftovers, "2 servings". */
@@ -23,20 +30,27 @@ export function formatItemQuantity(item, { t, format }, qty = item.qty) {
   return item.recipeId && item.unit === 'item' ? t('pantry.servings', { quantity, count: Math.ceil(qty) }) : quantity;
 }
 
-/** Returns "1 carton · Fridge · Opened". */
-export function formatItemSummary(item, { t, format }) {
-  if (item.qty === 0) {
-    return t('pantry.noneLeft');
+/** Returns "Fridge", "Fridge · Opened" or "Fridge · Thawed". */
+export function formatItemState(item, t) {
+  const location = t(`foods.locations.${item.location}`);
+  if (item.thawedOn) {
+    return `${location} · ${t('pantry.thawed')}`;
   }
-  const stateKey = (item.thawedOn && 'pantry.thawed') || (item.openedOn && 'pantry.opened');
-  return compact([
-    formatItemQuantity(item, { t, format }),
-    t(`foods.locations.${item.location}`),
-    stateKey && t(stateKey),
-  ]).join(' · ');
+  return item.openedOn ? `${location} · ${t('pantry.opened')}` : location;
 }
 
-/** Returns "Mon, Jan 18", or "Jan 18, 2028" for a date in another year. */
-export function formatItemDate(date, { today, format }) {
-  return format.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekdayMonthDay' : 'full');
+export function formatItemSummary(item, { t, format }) {
+  return item.qty === 0
+    ? t('pantry.noneLeft')
+    : `${formatItemQuantity(item, { t, format })} · ${formatItemState(item, t)}`;
+}
+
+/** Formats date in style, or with its year when that is not the current one. */
+export function formatItemDate(date, { today, format, style = 'weekdayMonthDay' }) {
+  return format.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : 'full');
+}
+
+/** Returns amount as the editable text of a quantity field. */
+export function formatAmountInput(amount, { decimalSeparator }) {
+  return String(round(amount, INPUT_DECIMAL_COUNT)).replace('.', decimalSeparator);
 }

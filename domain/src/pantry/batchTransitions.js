@@ -42,6 +42,14 @@ export function openBatch(item, { today, createId }) {
   return splitOpenedBatch(item, sealedQty, { today, createId });
 }
 
+/** Returns item with the location and the date that it has once it is open. */
+export function toOpenedBatch(item, today) {
+  const storageRules = getStorageRules(item);
+  const location = requiresFridgeWhenOpened(storageRules) ? 'fridge' : item.location;
+  const openedDays = estimateShelfDays(storageRules, { location, isOpened: true });
+  return limitExpiry({ ...item, location, openedOn: today }, openedDays, today);
+}
+
 /** Returns item at location, with the date that freezing, thawing or the new temperature gives it. */
 export function moveBatch(item, location, today) {
   if (location === item.location) {
@@ -94,10 +102,7 @@ function isCountedInPacks(item) {
 }
 
 function splitOpenedBatch(item, sealedQty, { today, createId }) {
-  const storageRules = getStorageRules(item);
-  const location = requiresFridgeWhenOpened(storageRules) ? 'fridge' : item.location;
-  const openedDays = estimateShelfDays(storageRules, { location, isOpened: true });
-  const openedBatch = limitExpiry({ ...item, location, openedOn: today }, openedDays, today);
+  const openedBatch = toOpenedBatch(item, today);
   if (sealedQty === 0) {
     return [openedBatch];
   }

@@ -8,6 +8,7 @@ export {
   isWorthFreezing,
   moveBatch,
   openBatch,
+  toOpenedBatch,
 } from './batchTransitions.js';
 export {
   compareByExpiry,
@@ -21,9 +22,9 @@ export {
   isUsableOn,
 } from './expiry.js';
 export { createPantryItem, resolveItemDefaults } from './itemDefaults.js';
-export { getItemKey, listBatches, resolveItemFood } from './itemFood.js';
+export { getItemKey, getItemPicture, listBatches, resolveItemFood } from './itemFood.js';
 export { createItemFormSchema, createQuantityTextSchema, createThresholdTextSchema } from './itemFormSchema.js';
-export { findRecipesUsingItem } from './itemRecipes.js';
+export { findRecipesUsingItem, listMealsNeedingItem } from './itemRecipes.js';
 export { listQuickAddItems, suggestItems } from './itemSuggestions.js';
 export { findCorrections, findEditCorrections, learnFoodDefaults } from './learnDefaults.js';
 export { copyLowThreshold, findLowStockBatches, listLowStockUpdates, sumUsableQuantity } from './lowStock.js';

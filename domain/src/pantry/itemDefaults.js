@@ -6,33 +6,39 @@ import { estimateShelfDays, getStorageRules } from './shelfLife.js';
 /** Noon stays on the same calendar date after most time zone changes. */
 const BACKDATED_PURCHASE_TIME = '12:00';
 
+const LEFTOVER_NAME = /\bleft[ -]?overs?\b/i;
+const HOME_COOKED_NAME = /\b(?:cooked|home[ -]?made)\b/i;
+const FROZEN_NAME = /\bfrozen\b/i;
+
+/** Categories whose shelf life is that of a sealed or dry product, which does not hold for a home-cooked one. */
+const PRESERVED_CATEGORIES = ['canned', 'condiments', 'grains'];
+
 /**
  * Returns { food, category, unit, qty, location, shelfDays } for a draft. Each field is the draft's own value,
- * else the user's remembered one (foodDefaults maps a food key to its row), else the catalog's.
+ * else what its name implies, else the user's remembered one, else the catalog's.
  */
 export function resolveItemDefaults(draft, foodDefaults = {}) {
   const food = resolveItemFood(draft);
-  const itemKey = getItemKey(draft);
-  const remembered = Object.hasOwn(foodDefaults, itemKey) ? foodDefaults[itemKey] : {};
+  const overrides = { ...findRememberedDefaults(draft, foodDefaults), ...inferDefaultsFromName(draft, food) };
 
-  const category = draft.category ?? remembered.category ?? food?.category ?? (draft.recipeId ? 'leftovers' : 'other');
-  const usualUnit = remembered.unit ?? food?.unit ?? 'item';
+  const category = draft.category ?? overrides.category ?? food?.category ?? 'other';
+  const usualUnit = overrides.unit ?? food?.unit ?? 'item';
   const unit = draft.unit ?? usualUnit;
-  const rememberedQty = unit === usualUnit ? remembered.qty : null;
+  const overriddenQty = unit === usualUnit ? overrides.qty : null;
 
   const storageRules = getStorageRules({ ...draft, category });
-  const usualLocation = remembered.location ?? storageRules.location;
+  const usualLocation = overrides.location ?? storageRules.location;
   const location = draft.location ?? usualLocation;
   const isOpened = Boolean(draft.openedOn);
-  const rememberedDays = location === usualLocation && !isOpened ? remembered.shelfDays : null;
+  const overriddenDays = location === usualLocation && !isOpened ? overrides.shelfDays : null;
 
   return {
     food,
     category,
     unit,
-    qty: draft.qty ?? rememberedQty ?? getPackQuantity(food, unit),
+    qty: draft.qty ?? overriddenQty ?? getPackQuantity(food, unit),
     location,
-    shelfDays: rememberedDays ?? estimateShelfDays(storageRules, { location, isOpened }),
+    shelfDays: overriddenDays ?? estimateShelfDays(storageRules, { location, isOpened }),
   };
 }
 
@@ -62,6 +68,27 @@ export function createPantryItem(draft, { now, createId, foodDefaults }) {
     recipeId: draft.recipeId ?? null,
     addedAt: getPurchaseInstant(purchasedOn, now),
   };
+}
+
+/** foodDefaults maps a food key to its row. Returns the row of record's food, or null. */
+export function findRememberedDefaults(record, foodDefaults) {
+  const itemKey = getItemKey(record);
+  return Object.hasOwn(foodDefaults, itemKey) ? foodDefaults[itemKey] : null;
+}
+
+/** Returns the defaults that override a food's own: "cooked rice" is leftovers, and "frozen salmon" is in the freezer. */
+export function inferDefaultsFromName({ name, recipeId }, food) {
+  const isHomeCooked = HOME_COOKED_NAME.test(name) && (!food || PRESERVED_CATEGORIES.includes(food.category));
+  if (recipeId || isHomeCooked || LEFTOVER_NAME.test(name)) {
+    return {
+      category: 'leftovers',
+      unit: 'item',
+      qty: 1,
+      location: FROZEN_NAME.test(name) ? 'freezer' : 'fridge',
+      shelfDays: null,
+    };
+  }
+  return FROZEN_NAME.test(name) && food?.location !== 'freezer' ? { location: 'freezer', shelfDays: null } : null;
 }
 
 export function getPurchaseInstant(purchasedOn, now) {

@@ -1,4 +1,4 @@
-import { getFoodKey, resolveFood } from '../foods/index.js';
+import { CATEGORY_PICTURES, getFoodKey, getFoodPicture, resolveFood } from '../foods/index.js';
 import { indexByKeys } from './indexByKeys.js';
 
 /** Returns the catalog food of a pantry item or draft, or null. Leftovers have none, whatever their title contains. */
@@ -9,6 +9,10 @@ export function resolveItemFood(item) {
 /** Returns the key that all batches of one food share. */
 export function getItemKey(item) {
   return item.recipeId ? `leftovers:${item.recipeId}` : getFoodKey(item);
+}
+
+export function getItemPicture(item) {
+  return item.recipeId ? CATEGORY_PICTURES.leftovers : getFoodPicture(item);
 }
 
 /** Returns the items that are batches of the same food as item, including item itself if it is among them. */

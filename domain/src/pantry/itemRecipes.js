@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { compareSlots, isPendingSlot } from '../planner/slots.js';
 import { analyzeRecipe } from '../recipes/analyzeRecipe.js';
 import { isRecipeAllowed } from '../recipes/recipeConflicts.js';
 import { indexByKeys } from './indexByKeys.js';
@@ -24,6 +25,17 @@ export function findRecipesUsingItem(item, { recipes, profile, limit }) {
     }
   }
   return [...matchingRecipes];
+}
+
+/** Returns { slot, recipe } for each meal still to be cooked whose recipe requires the food of item, in date order. */
+export function listMealsNeedingItem(item, { slots, recipes, profile, today }) {
+  const usages = listSatisfiedFoodKeys(item, profile).flatMap((foodKey) => getUsageIndex(recipes).get(foodKey) ?? []);
+  const recipeById = new Map(usages.map(({ recipe }) => [recipe.id, recipe]));
+
+  return slots
+    .filter((slot) => slot.kind === 'recipe' && isPendingSlot(slot, today) && recipeById.has(slot.recipeId))
+    .sort(compareSlots)
+    .map((slot) => ({ slot, recipe: recipeById.get(slot.recipeId) }));
 }
 
 /** Returns a Map from food key to its usages in recipes, best first. It is cached by the array's identity. */

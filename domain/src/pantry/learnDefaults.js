@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { getDaysBetween, toCalendarDate } from '../dates/calendarDate.js';
-import { resolveItemDefaults } from './itemDefaults.js';
+import { findRememberedDefaults, inferDefaultsFromName, resolveItemDefaults } from './itemDefaults.js';
 import { getItemKey, resolveItemFood } from './itemFood.js';
 import { estimateShelfDays } from './shelfLife.js';
 
@@ -14,6 +14,10 @@ const MIN_SHELF_LIFE_RATIO = 0.5;
 export function findCorrections(item, foodDefaults) {
   const identity = pick(item, ['name', 'foodId']);
   const defaults = resolveItemDefaults(identity, foodDefaults);
+  // A cooked or frozen variant says nothing about the plain food, whose key it shares.
+  if (inferDefaultsFromName(item, defaults.food) || (defaults.food && item.category === 'leftovers')) {
+    return {};
+  }
   const correctedFields = REMEMBERED_FIELDS.filter((field) => item[field] !== defaults[field]);
   const { location, ...corrections } = Object.fromEntries(correctedFields.map((field) => [field, item[field]]));
   if (corrections.unit) {
@@ -46,7 +50,7 @@ export function findEditCorrections(editedItem, changes, foodDefaults) {
 /** Returns the foodDefaults row that stores corrections or a food outside the catalog, or null if none is needed. */
 export function learnFoodDefaults(item, corrections, foodDefaults) {
   const id = getItemKey(item);
-  const existingRow = Object.hasOwn(foodDefaults, id) ? foodDefaults[id] : null;
+  const existingRow = findRememberedDefaults(item, foodDefaults);
   const isKnownFood = item.foodId !== null || existingRow !== null;
   if (item.recipeId || (isKnownFood && Object.keys(corrections).length === 0)) {
     return null;

@@ -40,9 +40,9 @@ export function buildExpiringStrip(pantryItems, today) {
  * Returns the pantry list: sections ([{ category, items }], sorted by expiry), the keys of the low foods, and counts by
  * expiry status, 'low' and 'all'. view is 'all', 'soon' or 'low'. The counts follow location, but not view or query.
  */
-export function buildPantryList({ pantryItems, today, location = null, view = 'all', query = '' }) {
+export function buildPantryList({ pantryItems, today, location = 'all', view = 'all', query = '' }) {
   const lowItemKeys = new Set(findLowStockBatches(pantryItems, today).keys());
-  const items = listVisibleItems(pantryItems).filter((item) => location === null || item.location === location);
+  const items = listVisibleItems(pantryItems).filter((item) => location === 'all' || item.location === location);
   const [stockedItems, emptyItems] = partition(items, (item) => item.qty > 0);
   const sortedItems = [...stockedItems.sort(compareForDisplay), ...emptyItems.sort(compareForDisplay)];
   const itemsByView = {

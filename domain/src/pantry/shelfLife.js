@@ -20,7 +20,10 @@ const UNDATED_STORAGE = { location: 'cupboard', risk: 'stable', shelfDays: {} };
 
 /** Returns the { location, risk, shelfDays } of an item's catalog food, or else of its category. */
 export function getStorageRules(item) {
-  const food = item.category === 'leftovers' ? null : resolveItemFood(item);
+  const food = resolveItemFood(item);
+  if (item.category === 'leftovers' && food?.category !== 'leftovers') {
+    return STORAGE_BY_CATEGORY.leftovers;
+  }
   return food ?? STORAGE_BY_CATEGORY[item.category] ?? UNDATED_STORAGE;
 }
 

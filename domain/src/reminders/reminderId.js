@@ -1,3 +1,5 @@
+export const REMINDER_KINDS = ['expiry', 'lowStock', 'thaw', 'streak', 'recap', 'trial', 'cookingTimer', 'restTimer'];
+
 const SEPARATOR = ':';
 
 /**

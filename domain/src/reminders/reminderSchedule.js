@@ -24,11 +24,11 @@ export function buildReminderSchedule({
   thawNeeds = [],
   streak = null,
   entitlement = null,
-  timers = [],
+  timers = null,
 }) {
   const reservedReminders = takeUpcoming(
     [
-      ...buildTimerReminders({ timers }),
+      ...buildTimerReminders({ timers: timers ?? [] }),
       ...buildTrialReminders({ entitlement }),
       ...(profile.reminder7pm ? buildStreakReminders({ streak }) : []),
       ...(profile.reminderRecap ? buildRecapReminders({ now }) : []),

@@ -47,6 +47,14 @@ describe('createPantryItem', () => {
     expect(createPantryItem({ name: 'Zorblax', category: 'meat' }, CONTEXT).expiresOn).toBe(getDateIn(2));
   });
 
+  test.each(['Homemade tomato soup', 'Cooked rice', 'Leftover couscous'])('dates "%s" as leftovers', (name) => {
+    expect(createPantryItem({ name }, CONTEXT)).toMatchObject({ category: 'leftovers', location: 'fridge' });
+  });
+
+  test('puts a food that is named as frozen in the freezer', () => {
+    expect(createPantryItem({ name: 'Frozen salmon' }, CONTEXT).location).toBe('freezer');
+  });
+
   test('keeps leftovers in the fridge for 3 days', () => {
     const item = createPantryItem({ name: 'Rice', recipeId: 'fried_rice', qty: 2 }, CONTEXT);
 
@@ -93,6 +101,10 @@ describe('learnFoodDefaults', () => {
     const editedItem = updatePantryItem(buildItem('Milk'), changes, CONTEXT);
 
     expect(findEditCorrections(editedItem, changes, {})).toEqual({ shelfDays: 12 });
+  });
+
+  test('learns nothing about a dry food from its leftovers', () => {
+    expect(findCorrections(buildItem('Couscous', { category: 'leftovers', qty: 2 }), {})).toEqual({});
   });
 
   test('learns a food that the catalog lacks', () => {

@@ -5,8 +5,15 @@ import { Badge } from '../common/Badge';
 
 const TONE_BY_STATUS = { expired: 'danger', today: 'danger', soon: 'warning', fresh: 'success', undated: 'neutral' };
 
-export function ExpiryBadge({ daysLeft, style }) {
+/** label replaces the default text, and daysLeft still sets the color. */
+export function ExpiryBadge({ daysLeft, label, style }) {
   const { t } = useTranslation();
 
-  return <Badge tone={TONE_BY_STATUS[getExpiryStatus(daysLeft)]} label={formatDaysLeft(daysLeft, t)} style={style} />;
+  return (
+    <Badge
+      tone={TONE_BY_STATUS[getExpiryStatus(daysLeft)]}
+      label={label ?? formatDaysLeft(daysLeft, t)}
+      style={style}
+    />
+  );
 }

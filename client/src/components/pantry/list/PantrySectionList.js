@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { getItemKey } from '@thyme-left/domain/pantry';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../../constants/theme';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useToday } from '../../../hooks/useStoreValue';
+import { SectionHeader } from '../../common/SectionHeader';
+import { SwipeableItemRow } from './SwipeableItemRow';
+
+/** The pantry's sections as one recycling list. selectedIds is null outside selection mode. */
+export function PantrySectionList({ sections, lowItemKeys, selectedIds, handlers, header, footer }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const bottomInset = useBottomInset();
+  const entries = useMemo(() => sections.flatMap(listEntries), [sections]);
+
+  function renderEntry({ item: entry }) {
+    if (entry.type === 'heading') {
+      return (
+        <SectionHeader
+          title={t(`foods.categories.${entry.key}`)}
+          caption={t('pantry.itemCount', { count: entry.itemCount })}
+          style={styles.heading}
+        />
+      );
+    }
+    return (
+      <SwipeableItemRow
+        item={entry.item}
+        today={today}
+        isLow={lowItemKeys.has(getItemKey(entry.item))}
+        isFirst={entry.isFirst}
+        isLast={entry.isLast}
+        isSelected={selectedIds?.includes(entry.key)}
+        handlers={handlers}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={renderEntry}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      // Keeping the first row in place would scroll the filters away when they change the rows.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ padding: SPACE.lg, paddingBottom: SPACE.lg + (selectedIds ? 0 : bottomInset) }}
+    />
+  );
+}
+
+function listEntries({ category, items }) {
+  return [
+    { type: 'heading', key: category, itemCount: items.length },
+    ...items.map((item, index) => ({
+      type: 'item',
+      key: item.id,
+      item,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    })),
+  ];
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACE.lg, marginBottom: SPACE.md },
+  footer: { paddingTop: SPACE.md },
+});

@@ -1,0 +1,10 @@
+export const EMOJI_BY_REMINDER_KIND = {
+  expiry: '⏰',
+  lowStock: '🛒',
+  thaw: '🧊',
+  streak: '🔥',
+  recap: '🏆',
+  trial: '⭐',
+  cookingTimer: '⏲️',
+  restTimer: '💪',
+};

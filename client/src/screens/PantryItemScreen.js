@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import { ItemDetails } from '../components/pantry/item/ItemDetails';
+import { MissingItem } from '../components/pantry/MissingItem';
+import { usePantryItem } from '../hooks/usePantry';
+
+export function PantryItemScreen({ navigation, route }) {
+  // Keeps the page intact while the screen slides away after a removal.
+  const [removedItem, setRemovedItem] = useState(null);
+  const item = usePantryItem(route.params.itemId) ?? removedItem;
+
+  function leaveScreen() {
+    setRemovedItem(item);
+    navigation.goBack();
+  }
+
+  return item ? <ItemDetails item={item} onRemove={leaveScreen} /> : <MissingItem />;
+}

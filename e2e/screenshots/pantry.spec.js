@@ -1,0 +1,117 @@
+import { captureState } from '../support/captureState.js';
+import { navigate, press, typeText } from '../support/preview.js';
+import { swipeLeft } from '../support/swipeLeft.js';
+
+const LONG_NAME = "Grandma Rosalind's slow-roasted heirloom vegetable relish, from the second batch";
+const EXPIRED_DRAFTS = [
+  { name: 'Pork chops', expiresOn: '2027-01-04' },
+  { name: 'Kale', expiresOn: '2027-01-10' },
+  { name: 'Strawberries', expiresOn: '2026-12-30' },
+  { name: LONG_NAME, category: 'produce', unit: 'jar', expiresOn: '2027-01-09', lowThreshold: 1 },
+];
+const PANTRY = { route: 'Pantry' };
+const FORM = { scenario: 'empty', route: 'ItemForm' };
+const ADD_SEVERAL = { scenario: 'empty', route: 'AddSeveral' };
+
+function addItems(page, drafts) {
+  return page.evaluate(
+    async (values) => (await window.previewControls.getRuntime().actions.pantry.addItems(values)).result,
+    drafts,
+  );
+}
+
+async function openItem(page, name, routeName = 'PantryItem') {
+  const items = await page.evaluate(() => window.previewControls.getRuntime().stores.pantry.getState().pantryItems);
+  await navigate(page, routeName, { itemId: items.find((item) => item.name === name).id });
+}
+
+function denyNotifications(page) {
+  return page.evaluate(() => {
+    const { permissions, clock } = window.previewControls.getServices();
+    permissions.setStatus('notifications', 'denied');
+    clock.advance({});
+  });
+}
+
+captureState('today-grid', { scenario: 'empty', height: 1000 }, async (page) => {
+  await press(page, 'Milk', 'checkbox');
+  await press(page, 'Bread', 'checkbox');
+});
+captureState('today-strip', {}, async (page) => {
+  await addItems(page, EXPIRED_DRAFTS);
+  await denyNotifications(page);
+});
+
+captureState('list', PANTRY);
+captureState('list-empty', { ...PANTRY, scenario: 'empty' });
+captureState('list-use-soon', { ...PANTRY, params: { view: 'soon' }, height: 1200 }, (page) =>
+  addItems(page, EXPIRED_DRAFTS),
+);
+captureState('list-low', { ...PANTRY, params: { view: 'low' } });
+captureState('list-no-results', PANTRY, (page) => typeText(page, /^Search/, 'Saffron'));
+captureState('list-nothing-soon', { ...PANTRY, params: { view: 'soon', location: 'freezer' } });
+captureState('list-swipe', PANTRY, (page) => swipeLeft(page, page.getByRole('button', { name: /^Avocado/ })));
+captureState('list-selection', PANTRY, async (page) => {
+  await press(page, 'Select');
+  await press(page, /^Avocado/, 'checkbox');
+  await press(page, /^Chicken breast/, 'checkbox');
+});
+
+captureState('form-empty', FORM);
+captureState('form', FORM, (page) => typeText(page, 'Name', 'Milk'));
+captureState('form-corrected', { ...FORM, profile: { allergies: ['peanuts'] }, height: 1200 }, async (page) => {
+  await typeText(page, 'Name', 'Peanut butter');
+  await press(page, 'Increase Quantity');
+  await press(page, 'Fridge', 'radio');
+});
+captureState('form-errors', FORM, async (page) => {
+  await typeText(page, 'Name', `${LONG_NAME}!`);
+  await typeText(page, 'Quantity', 'abc');
+  await press(page, 'Save');
+});
+captureState('form-edit', {}, (page) => openItem(page, 'Eggs', 'ItemForm'));
+captureState('form-unit', FORM, (page) => press(page, /^Unit/));
+captureState('form-calendar', FORM, (page) => press(page, /^Expires/));
+captureState('form-low-stock', { ...FORM, params: { draft: { name: 'Eggs' } } }, (page) =>
+  press(page, /^Tell me when/),
+);
+
+captureState('several-empty', ADD_SEVERAL);
+captureState('several', ADD_SEVERAL, (page) =>
+  typeText(page, 'What did you get?', 'milk, 0 eggs, 2 cans black beans, 500g chicken'),
+);
+captureState('several-edit', ADD_SEVERAL, async (page) => {
+  await typeText(page, 'What did you get?', '500g chicken');
+  await press(page, /^Chicken/);
+});
+captureState('several-too-long', ADD_SEVERAL, (page) => typeText(page, 'What did you get?', 'milk, '.repeat(201)));
+
+captureState('item', { height: 1400 }, (page) => openItem(page, 'Milk'));
+captureState('item-frozen', {}, (page) => openItem(page, 'Salmon'));
+captureState('item-out', {}, (page) => openItem(page, 'Butter'));
+captureState('item-expired', { scenario: 'empty' }, async (page) => {
+  await addItems(page, EXPIRED_DRAFTS);
+  await openItem(page, LONG_NAME);
+});
+captureState('item-use', {}, async (page) => {
+  await openItem(page, 'Chicken stock');
+  await press(page, 'Use');
+});
+captureState('item-removal-reason', { scenario: 'empty' }, async (page) => {
+  await addItems(page, EXPIRED_DRAFTS);
+  await openItem(page, 'Kale');
+  await press(page, 'Delete');
+});
+captureState('item-missing', { scenario: 'empty', route: 'PantryItem', params: { itemId: 'removed' } });
+
+captureState('review', { scenario: 'empty', route: 'ExpiredReview' }, (page) => addItems(page, EXPIRED_DRAFTS));
+captureState('review-done', { scenario: 'empty', route: 'ExpiredReview' });
+
+captureState('reminders', { route: 'ReminderSettings', height: 1200 });
+captureState('reminders-first-use', {
+  scenario: 'empty',
+  route: 'ReminderSettings',
+  profile: { reminderRecap: false },
+  height: 1100,
+});
+captureState('reminders-denied', { route: 'ReminderSettings' }, denyNotifications);
