@@ -2,6 +2,7 @@ import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigati
 import { AccountPrompt } from '../components/account/AccountPrompt';
 import { DrawerPanel } from '../components/shell/DrawerPanel';
 import { RADII } from '../constants/theme';
+import { useReminderTaps } from '../hooks/useReminderTaps';
 import { TabNavigator } from './TabNavigator';
 
 const Drawer = createDrawerNavigator();
@@ -13,6 +14,8 @@ const DRAWER_OPTIONS = {
 };
 
 export function DrawerNavigator() {
+  useReminderTaps();
+
   return (
     <>
       <Drawer.Navigator

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
+import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
+import { ExpiringStrip } from '../components/pantry/ExpiringStrip';
+import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { TabScreen } from '../components/shell/TabScreen';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { useStoreValue } from '../hooks/useStoreValue';
@@ -11,6 +14,8 @@ export function TodayScreen({ navigation }) {
   return (
     <TabScreen title={t('common.navigation.Today')}>
       <TodayHeader isFirstUse={isPantryEmpty} />
+      <NotificationPermissionNotice />
+      <ExpiringStrip />
       {isPantryEmpty && (
         <EmptyState
           emoji="🧺"
@@ -22,6 +27,7 @@ export function TodayScreen({ navigation }) {
           onAction={() => navigation.navigate('ItemForm')}
         />
       )}
+      {isPantryEmpty && <CommonFoodGrid />}
     </TabScreen>
   );
 }
