@@ -46,7 +46,7 @@ export async function prepareDatabase(databaseName) {
   return databaseUrl.href;
 }
 
-export async function dropDatabase(databaseName) {
+async function dropDatabase(databaseName) {
   await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
 

@@ -3,7 +3,7 @@ import { runCommand } from '@thyme-left/backend/src/commands/runCommand.js';
 import { readServerConfig } from '@thyme-left/backend/src/config.js';
 import { createConfiguredServer, startServer } from '@thyme-left/backend/src/serverLifecycle.js';
 import { registerDevRoutes } from './devRoutes.mjs';
-import { dropDatabase, prepareDatabase } from './localDatabase.mjs';
+import { createTemporaryDatabase, prepareDatabase } from './localDatabase.mjs';
 import { seedCatalog } from './seedCatalog.mjs';
 import { startSmtpInbox } from './smtpInbox.mjs';
 import { SUBSCRIBER_EMAIL, seedTestLogins } from './testLogins.mjs';
@@ -12,13 +12,16 @@ const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 // A phone on the LAN must reach the API, so it listens on all interfaces.
 const DEFAULT_ENVIRONMENT = { HOST: '0.0.0.0', LOG_LEVEL: 'warn', MAIL_FROM: 'hello@example.com' };
 
-const { DATABASE_NAME = 'thyme_left_dev', RESET_DATABASE, SMTP_PORT = '0' } = process.env;
+const { DATABASE_NAME = 'thyme_left_dev', TEMPORARY_DATABASE, SMTP_PORT = '0' } = process.env;
+
+async function prepareTemporaryDatabase() {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  process.once('beforeExit', drop);
+  return databaseUrl;
+}
 
 await runCommand(async () => {
-  if (RESET_DATABASE === '1') {
-    await dropDatabase(DATABASE_NAME);
-  }
-  const databaseUrl = await prepareDatabase(DATABASE_NAME);
+  const databaseUrl = await (TEMPORARY_DATABASE === '1' ? prepareTemporaryDatabase() : prepareDatabase(DATABASE_NAME));
   const inbox = await startSmtpInbox({
     port: Number(SMTP_PORT),
     onMessage: ({ to, code }) => console.log(`Code for ${to}: ${code}`),
@@ -33,10 +36,11 @@ await runCommand(async () => {
   const server = await createConfiguredServer(config);
   server.register(cors, { origin: PREVIEW_ORIGIN, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
   server.register(async (scope) => registerDevRoutes(scope, server.services, inbox));
-  server.addHook('onReady', () => seedTestLogins(server.services));
-  await seedCatalog(server.services);
   server.addHook('onClose', () => inbox.close());
+  await seedTestLogins(server.services);
+  await seedCatalog(server.services);
 
   await startServer(server, config);
-  console.log(`Backend on http://localhost:${config.port}. Any email signs in, and ${SUBSCRIBER_EMAIL} has Plus.`);
+  const [{ port }] = server.addresses();
+  console.log(`Backend on http://localhost:${port}. Any email signs in, and ${SUBSCRIBER_EMAIL} has Plus.`);
 });

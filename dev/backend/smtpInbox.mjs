@@ -33,6 +33,8 @@ export async function startSmtpInbox({ port = 0, onMessage } = {}) {
     smtpServer.on('error', reject);
     smtpServer.listen(port, LOOPBACK_ADDRESS, resolve);
   });
+  // The inbox must not keep a process alive whose start-up has failed.
+  smtpServer.server.unref();
 
   return {
     smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${smtpServer.server.address().port}`,

@@ -49,8 +49,9 @@ function toSyncedEntry({ table, id, updatedAt }) {
   return { tableName: table, recordId: id, version: Date.parse(updatedAt), status: 'synced' };
 }
 
-/** Corrects the changes that were queued after the phone's clock jumped ahead. */
+/** A change queued after the phone's clock jumped ahead gets the latest version that the server accepts. */
 async function restampFutureEntries({ syncEntries }, serverTime) {
-  const entries = await syncEntries.listQueuedAfter(serverTime + MAX_CLOCK_SKEW_MS);
-  await syncEntries.saveEntries(entries.map((entry) => ({ ...entry, version: serverTime })));
+  const maxVersion = serverTime + MAX_CLOCK_SKEW_MS;
+  const entries = await syncEntries.listQueuedAfter(maxVersion);
+  await syncEntries.saveEntries(entries.map((entry) => ({ ...entry, version: maxVersion })));
 }

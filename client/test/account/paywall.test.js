@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { PAID_FEATURES } from '@thyme-left/domain/account';
+import { noop } from 'es-toolkit';
+import { FEATURE_EMOJIS } from '../../src/constants/plus';
+import accountTexts from '../../src/locales/en/account.json';
+import { createBilling } from '../../src/services/billing';
+import { press, renderApp, runInAct } from '../support/renderApp';
+import { createTestServices } from '../support/testRuntime';
+
+const START_TRIAL = 'Start 7-day free trial';
+
+function getEntitlement({ stores }) {
+  return stores.device.getState().entitlement;
+}
+
+test('every paid feature has pictures and texts', () => {
+  expect(Object.keys(FEATURE_EMOJIS)).toEqual(Object.keys(PAID_FEATURES));
+  expect(Object.keys(accountTexts.features)).toEqual(Object.keys(PAID_FEATURES));
+});
+
+describe('the paywall', () => {
+  test('dates the reminder and the first charge of the selected plan', async () => {
+    await renderApp({ now: '2027-01-11T12:00', route: 'Paywall' });
+
+    await press(/Monthly/, 'radio');
+
+    expect(screen.getByText('Sat, Jan 16')).toBeOnTheScreen();
+    expect(screen.getByText('Mon, Jan 18')).toBeOnTheScreen();
+    expect(screen.getByText('7 days free, then $3.99 a month. Renews automatically.')).toBeOnTheScreen();
+  });
+
+  test('starts the trial of the selected plan and returns to the previous screen', async () => {
+    const app = await renderApp({ route: 'Subscription' });
+    await press('See plans');
+
+    await press(/Monthly/, 'radio');
+    await press(START_TRIAL);
+
+    expect(await screen.findByText('Trial ends Jan 18, 2027')).toBeOnTheScreen();
+    expect(getEntitlement(app)).toMatchObject({ active: true, plan: 'monthly' });
+  });
+
+  test('shows a spinner and ignores further taps while the store is slow', async () => {
+    const app = await renderApp({ route: 'Paywall' });
+    const purchase = jest.spyOn(app.services.billing, 'purchase').mockReturnValue(new Promise(noop));
+
+    await press(START_TRIAL);
+    await press(START_TRIAL);
+
+    expect(screen.getByRole('button', { name: START_TRIAL })).toBeBusy();
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test('leaves the tier unchanged when the store refuses', async () => {
+    const app = await renderApp({ route: 'Paywall' });
+    app.services.billing.setRefusing(true);
+
+    await press(START_TRIAL);
+
+    expect(await screen.findByText(/The store didn't complete that/)).toBeOnTheScreen();
+    expect(getEntitlement(app).active).toBe(false);
+  });
+
+  test('explains that the production build has no store', async () => {
+    await renderApp({ services: { ...createTestServices(), billing: createBilling() }, route: 'Paywall' });
+
+    await press(START_TRIAL);
+
+    expect(await screen.findByText(/Plus can't be bought in this version/)).toBeOnTheScreen();
+  });
+
+  test('restores a purchase that was made on another phone', async () => {
+    const app = await renderApp({ route: 'Paywall' });
+    await app.services.billing.purchase('yearly');
+
+    await press('Restore purchase');
+
+    expect(await screen.findByText('Welcome to Plus')).toBeOnTheScreen();
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await renderApp({ route: 'Paywall' });
+
+    await press('Restore purchase');
+
+    expect(await screen.findByText("We didn't find a purchase to restore.")).toBeOnTheScreen();
+  });
+});
+
+describe('the subscription screen', () => {
+  test('shows the renewal date after the trial', async () => {
+    const app = await renderApp({ hasPlus: true, route: 'Subscription' });
+
+    await runInAct(() => app.services.clock.advance({ days: 8 }));
+
+    expect(await screen.findByText('Renews Jan 18, 2028')).toBeOnTheScreen();
+  });
+
+  test('keeps a canceled Plus until its period ends', async () => {
+    const app = await renderApp({ hasPlus: true, route: 'Subscription' });
+
+    await press(/Manage or cancel/);
+    expect(await screen.findByText('Yours until Jan 18, 2027')).toBeOnTheScreen();
+
+    await runInAct(() => app.services.clock.advance({ days: 7 }));
+    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,143 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { setUpTestBackend } from '../support/testBackend';
+import {
+  countEntries,
+  getQuantities,
+  getUser,
+  saveItem,
+  startMemberPhone,
+  startOwnerPhone,
+  startSignedInPhone,
+  syncPhones,
+} from '../support/householdPhones';
+import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+
+const backend = setUpTestBackend();
+
+function openApp({ services }, route) {
+  return renderApp({ services, route });
+}
+
+test('turning on sync passes through the paywall and asks before uploading', async () => {
+  await openApp(await startSignedInPhone(backend), 'Household');
+
+  await press('Turn on sync');
+  await press('Start 7-day free trial');
+  await press('Upload and sync');
+
+  expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+});
+
+test('inviting shares a code and offers to share allergies', async () => {
+  const app = await openApp(await startOwnerPhone(backend), 'Household');
+
+  await press('Invite someone');
+  await press('Send invite');
+
+  expect(app.services.sharing.getLastCall().text).toMatch(/ \w{4}-\w{4}$/);
+  expect(screen.getAllByRole('switch', { name: 'Share my allergies' }).at(-1)).not.toBeChecked();
+});
+
+test("joining asks about allergies and brings the household's items and Plus", async () => {
+  const owner = await startOwnerPhone(backend);
+  await saveItem(owner, 'milk');
+  await syncPhones(owner);
+  const { code } = await owner.actions.household.createInvite();
+  const app = await openApp(await startSignedInPhone(backend), 'Household');
+
+  await press('Join with an invite');
+  await typeText('Invite code', code.toLowerCase());
+  await press('Yes', 'radio');
+  await press('Sesame', 'checkbox');
+  await press('Join household');
+
+  await waitFor(() => expect(getQuantities(app)).toEqual({ milk: 1 }));
+  await waitFor(() => expect(app.stores.device.getState().entitlement.source).toBe('household'));
+  expect(app.stores.profile.getState()).toMatchObject({ profile: { allergies: ['sesame'] }, sharedAllergies: [] });
+});
+
+test('an unknown invite shows an error and removes nothing from the phone', async () => {
+  const guest = await startSignedInPhone(backend);
+  await saveItem(guest, 'rice');
+  const app = await openApp(guest, 'JoinHousehold');
+
+  await typeText('Invite code', 'AAAA-AAAA');
+  await press(/Use only the household's/, 'radio');
+  await press('Join household');
+
+  expect(await screen.findByText(/That invite is wrong, used or expired/)).toBeOnTheScreen();
+  expect(getQuantities(app)).toEqual({ rice: 1 });
+});
+
+test('the owner removes a member after confirming', async () => {
+  const owner = await startOwnerPhone(backend);
+  const { email } = getUser(await startMemberPhone(backend, owner));
+  await openApp(owner, 'Household');
+
+  await press(`Remove ${email}`);
+  await press('Remove');
+
+  expect(await screen.findByText('Just you')).toBeOnTheScreen();
+});
+
+test('Settings shows that sync is offline, and how many changes wait', async () => {
+  const owner = await startOwnerPhone(backend);
+  owner.services.networkMonitor.setOnline(false);
+  await saveItem(owner, 'milk');
+  await openApp(owner, 'Settings');
+
+  await press(/You're offline/);
+
+  expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
+});
+
+test('a pulled item gets its expiry reminder', async () => {
+  const owner = await startOwnerPhone(backend);
+  const member = await startMemberPhone(backend, owner);
+  await saveItem(owner, 'milk');
+  await syncPhones(owner);
+
+  const app = await openApp(member);
+
+  await waitFor(() => expect(JSON.stringify(app.services.notifier.listPending())).toMatch(/milk/i));
+});
+
+describe('when the server refuses a sync', () => {
+  test('a 401 prompts for a sign-in and keeps the queue', async () => {
+    const owner = await startOwnerPhone(backend);
+    await saveItem(owner, 'milk');
+    await owner.services.apiClient.delete('/auth/session');
+    const app = await openApp(owner);
+
+    await press('Sign in');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(getUser(owner).email);
+    expect(await countEntries(app, 'queued')).toBe(1);
+  });
+
+  test('a 403 shows the paywall once', async () => {
+    const owner = await startOwnerPhone(backend);
+    const member = await startMemberPhone(backend, owner);
+    owner.services.billing.expireSubscription();
+    await owner.actions.account.refreshEntitlement();
+    const app = await openApp(member);
+    await screen.findByText('How your trial works');
+
+    await press('Close');
+    await runInAct(() => syncPhones(app));
+
+    expect(screen.queryByText('How your trial works')).not.toBeOnTheScreen();
+  });
+
+  test('a removed member is told so and keeps their items', async () => {
+    const owner = await startOwnerPhone(backend);
+    const member = await startMemberPhone(backend, owner);
+    await saveItem(member, 'rice');
+    await owner.actions.household.removeMember(getUser(member).id);
+
+    const app = await openApp(member);
+
+    expect(await screen.findByText("You're no longer in the household")).toBeOnTheScreen();
+    expect(getQuantities(app)).toEqual({ rice: 1 });
+  });
+});

@@ -1,0 +1,94 @@
+import { generateEmail, signIn } from '../support/account.js';
+import { captureState } from '../support/captureState.js';
+import { getVisibleText, navigate, press, typeText } from '../support/preview.js';
+
+const HOUSEHOLD = { scenario: 'empty', route: 'Household', hasPlus: true };
+const JOIN = { route: 'JoinHousehold' };
+const LONG_NAME = 'maximiliana.featherstonehaugh.von.und.zu.liechtenstein.junior';
+
+/** Creates a household with two more members. */
+async function createHousehold(page) {
+  await signIn(page);
+  await page.evaluate(
+    async (emails) => {
+      const {
+        actions,
+        services: { apiClient },
+      } = window.previewControls.getRuntime();
+      await actions.household.createHousehold();
+      for (const email of emails) {
+        const { token } = await apiClient.post('/dev/session', { email });
+        const options = { headers: { Authorization: `Bearer ${token}` } };
+        await apiClient.post('/household/membership', await actions.household.createInvite(), options);
+      }
+      await actions.household.refreshHousehold();
+      await actions.household.synchronizeChanges();
+    },
+    [generateEmail('sam'), generateEmail(LONG_NAME)],
+  );
+}
+
+/** Deletes url as the user's other phone would, and then syncs. */
+async function syncAfterDeleting(page, url) {
+  await createHousehold(page);
+  await page.evaluate(async (deletedUrl) => {
+    const { actions, services } = window.previewControls.getRuntime();
+    await services.apiClient.delete(deletedUrl);
+    await actions.household.synchronizeChanges();
+  }, url);
+}
+
+captureState('signed-out', HOUSEHOLD);
+captureState('setup', HOUSEHOLD, (page) => signIn(page));
+captureState('create', HOUSEHOLD, async (page) => {
+  await signIn(page);
+  await press(page, 'Turn on sync');
+});
+captureState('synced', { ...HOUSEHOLD, height: 1300 }, createHousehold);
+captureState('settings-rows', { ...HOUSEHOLD, route: 'Settings' }, createHousehold);
+captureState('invite', HOUSEHOLD, async (page) => {
+  await createHousehold(page);
+  await press(page, 'Invite someone');
+  await getVisibleText(page, 'Send invite').waitFor();
+});
+captureState('remove-member', HOUSEHOLD, async (page) => {
+  await createHousehold(page);
+  await press(page, /^Remove maximiliana/);
+});
+captureState('offline', HOUSEHOLD, async (page) => {
+  await createHousehold(page);
+  await page.evaluate(async () => {
+    const { actions, services } = window.previewControls.getRuntime();
+    services.networkMonitor.setOnline(false);
+    await actions.settings.updateProfile({ householdSize: 3, currency: 'EUR' });
+  });
+});
+captureState('failed', HOUSEHOLD, async (page) => {
+  await createHousehold(page);
+  await page.evaluate(() => {
+    window.previewControls.getServices().apiClient.get = () => Promise.reject(new Error('unreachable'));
+  });
+  await press(page, 'Sync now');
+});
+captureState('plus-required', HOUSEHOLD, (page) => syncAfterDeleting(page, '/dev/subscription'));
+captureState('session-expired', HOUSEHOLD, (page) => syncAfterDeleting(page, '/auth/session'));
+captureState('prompt-sign-in', { ...HOUSEHOLD, route: 'Today' }, (page) => syncAfterDeleting(page, '/auth/session'));
+captureState('prompt-removed', { ...HOUSEHOLD, route: 'Today' }, (page) =>
+  syncAfterDeleting(page, '/household/membership'),
+);
+
+captureState('join', JOIN, (page) => signIn(page));
+captureState('join-answered', { ...JOIN, height: 1700 }, async (page) => {
+  await signIn(page);
+  await typeText(page, 'Invite code', 'AAAA-2345');
+  await press(page, /^Use only/, 'radio');
+  await press(page, 'Yes', 'radio');
+  await press(page, 'Join household');
+  await page.getByRole('alert').waitFor();
+});
+captureState('second-phone', HOUSEHOLD, async (page) => {
+  await signIn(page);
+  await page.evaluate(() => window.previewControls.getServices().apiClient.post('/household'));
+  await getVisibleText(page, 'Your household is waiting').waitFor();
+  await navigate(page, 'JoinHousehold');
+});
