@@ -5,7 +5,7 @@ const MINUTES_PER_HOUR = 60;
 
 export function useRecipeFormat() {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatExactQuantity, formatFoodQuantityParts, formatNumber } = useFormat();
 
   /** Returns null for an unknown duration. */
   function formatMinutes(totalMinutes) {
@@ -30,5 +30,12 @@ export function useRecipeFormat() {
     return knownFacts.join(' · ') || t('recipes.ingredientCount', { count: ingredients.length });
   }
 
-  return { formatMinutes, formatServings, formatRecipeFacts };
+  /** Returns { quantity, name }. A recipe that the user wrote keeps its units; others follow the measurement system. */
+  function formatIngredientParts(ingredient, recipe) {
+    const parts = formatFoodQuantityParts(ingredient);
+    const keepsUnit = recipe.source === 'user' && ingredient.amount !== null;
+    return keepsUnit ? { ...parts, quantity: formatExactQuantity(ingredient.amount, ingredient.unit) } : parts;
+  }
+
+  return { formatMinutes, formatServings, formatRecipeFacts, formatIngredientParts };
 }

@@ -14,7 +14,7 @@ export {
   listLeftoverSlots,
 } from './slots.js';
 export { summarizePlan } from './summarizePlan.js';
-export { listThawNeeds } from './thawNeeds.js';
+export { listThawNeeds, requiresThawing } from './thawNeeds.js';
 export { isRatableSlot, listRatableSlots, listUnconfirmedSlots } from './mealHistory.js';
 export { listElapsedMeals, planRemainingWeek } from './planRemainingWeek.js';
 export { createExclusionLookup, hasKnownConflict } from './recipeExclusion.js';
@@ -36,3 +36,4 @@ export {
 } from './slotEdits.js';
 export { createWeekPlan, getWeekPlan, listWeekPlans } from './weekPlans.js';
 export { listCellMarks, listLeftoverOptions, listWeekDays, parseSlotId } from './weekCells.js';
+export { listLearnedSignals } from './learnedSignals.js';

@@ -4,9 +4,12 @@ export { CUISINES, DISH_TYPES, MACROS, MAX_SERVINGS, MEALS, PROFILE_DIETS } from
 export { DIETARY_FILTERS, DIETARY_FILTER_IDS, HIGH_PROTEIN_GRAMS } from './dietaryFilters.js';
 export { NO_RECIPE_FILTERS, countActiveFilters, filterRecipes, fitsMeal } from './filterRecipes.js';
 export { getRecipePictures } from './getRecipePictures.js';
-export { createMatchContext, matchRecipe } from './matchRecipe.js';
+export { EMPTY_INGREDIENT_ROW, mergeIngredientRows, parseIngredientRows } from './ingredientRows.js';
+export { createMatchContext, isRescuable, matchRecipe } from './matchRecipe.js';
 export { rankRecipes } from './rankRecipes.js';
 export { getRecipeConflicts, isRecipeAllowed } from './recipeConflicts.js';
-export { RECIPE_RECORD_SCHEMAS } from './recordSchemas.js';
+export { MAX_INGREDIENT_COUNT, MAX_STEP_COUNT, analyzeFormValues, createRecipeFormSchema } from './recipeFormSchema.js';
+export { RECIPE_RECORD_SCHEMAS, photoDataUriSchema } from './recordSchemas.js';
 export { prepareRecipeSearch, searchRecipes } from './searchRecipes.js';
-export { toRecipeRecord } from './toRecipeRecord.js';
+export { toNutritionFormValues, toRecipeFormValues } from './toRecipeFormValues.js';
+export { applyRecipeEdit, toRecipeRecord } from './toRecipeRecord.js';

@@ -6,14 +6,17 @@ import { matchIngredient } from './matchIngredient.js';
 
 const MATCH_RATIO_WEIGHT = 0.5;
 
+/** Returns true when item is still urgent and has at most EXPIRING_DAYS left. */
+export function isRescuable(item, today) {
+  return getUrgency(item, today) > 0 && getDaysLeft(item.expiresOn, today) <= EXPIRING_DAYS;
+}
+
 /** Returns the lookups and caches that matchRecipe uses for one state of the pantry on today. */
 export function createMatchContext({ pantryItems, today, profile }) {
-  const getItemUrgency = memoize((item) => getUrgency(item, today));
-
   return {
     stockIndex: createStockIndex({ pantryItems, today, profile }),
-    getItemUrgency,
-    isItemExpiring: memoize((item) => getItemUrgency(item) > 0 && getDaysLeft(item.expiresOn, today) <= EXPIRING_DAYS),
+    getItemUrgency: memoize((item) => getUrgency(item, today)),
+    isItemRescuable: memoize((item) => isRescuable(item, today)),
     matchByRecipe: new WeakMap(),
   };
 }
@@ -32,7 +35,7 @@ export function matchRecipe(recipe, context, servings = recipe.servings) {
   return context.matchByRecipe.get(recipe);
 }
 
-function calculateMatch(recipe, { stockIndex, getItemUrgency, isItemExpiring }, scale) {
+function calculateMatch(recipe, { stockIndex, getItemUrgency, isItemRescuable }, scale) {
   const ingredients = matchIngredients(analyzeRecipe(recipe).ingredients, stockIndex, scale);
   const requiredEntries = ingredients.filter((entry) => !entry.ingredient.optional && !entry.isAssumed);
   const shortages = requiredEntries.filter((entry) => entry.status !== 'have');
@@ -44,7 +47,7 @@ function calculateMatch(recipe, { stockIndex, getItemUrgency, isItemExpiring }, 
     shortages,
     matchRatio,
     matchedItems,
-    rescuedItems: matchedItems.filter(isItemExpiring).sort(compareByExpiry),
+    rescuedItems: matchedItems.filter(isItemRescuable).sort(compareByExpiry),
     useItUpScore: sumBy(matchedItems, getItemUrgency) + MATCH_RATIO_WEIGHT * matchRatio,
   };
 }

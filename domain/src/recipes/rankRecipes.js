@@ -1,21 +1,18 @@
 import { matchRecipe } from './matchRecipe.js';
 
-const compareByScore = (first, second) => second.useItUpScore - first.useItUpScore;
-const compareByRatio = (first, second) => second.matchRatio - first.matchRatio;
-const compareByShortageCount = (first, second) => first.shortages.length - second.shortages.length;
-
 const COMPARATOR_BY_ORDER = {
-  useItUp: (first, second) => compareByScore(first, second) || compareByShortageCount(first, second),
+  useItUp: (first, second) => second.useItUpScore - first.useItUpScore || first.shortageCount - second.shortageCount,
   match: (first, second) =>
-    compareByRatio(first, second) || compareByShortageCount(first, second) || compareByScore(first, second),
+    second.matchRatio - first.matchRatio ||
+    first.shortageCount - second.shortageCount ||
+    second.useItUpScore - first.useItUpScore,
 };
 
 /** Returns recipes best first. order is 'useItUp' (by use-it-up score) or 'match' (by match ratio). */
 export function rankRecipes(recipes, matchContext, order = 'useItUp') {
-  const compareMatches = COMPARATOR_BY_ORDER[order];
-
-  return recipes
-    .map((recipe) => ({ recipe, match: matchRecipe(recipe, matchContext) }))
-    .sort((first, second) => compareMatches(first.match, second.match))
-    .map((entry) => entry.recipe);
+  const entries = recipes.map((recipe) => {
+    const { useItUpScore, matchRatio, shortages } = matchRecipe(recipe, matchContext);
+    return { recipe, useItUpScore, matchRatio, shortageCount: shortages.length };
+  });
+  return entries.sort(COMPARATOR_BY_ORDER[order]).map((entry) => entry.recipe);
 }

@@ -11,8 +11,8 @@ import { PantryMatchRing } from './PantryMatchRing';
 import { RecipeRow } from './RecipeRow';
 import { RecipeSearchField } from './RecipeSearchField';
 
-/** Chooses one of the suggestible recipes and closes. Those that fit meal are listed first. */
-export function RecipePickerSheet({ title, subtitle, meal, onSelect, onClose }) {
+/** Chooses a suggestible recipe and closes. Those that fit meal come first. header is shown while the query is empty. */
+export function RecipePickerSheet({ title, subtitle, meal, header, onSelect, onClose }) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const corpus = useRecipes();
@@ -51,6 +51,7 @@ export function RecipePickerSheet({ title, subtitle, meal, onSelect, onClose }) 
         data={results}
         keyExtractor={(recipe) => recipe.id}
         renderItem={renderRecipe}
+        ListHeaderComponent={deferredQuery === '' ? header : null}
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

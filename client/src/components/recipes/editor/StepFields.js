@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../../constants/theme';
+import { AppText } from '../../common/AppText';
+import { Column } from '../../common/Column';
+import { FormTextField } from '../../common/FormTextField';
+import { IconButton } from '../../common/IconButton';
+import { Row } from '../../common/Row';
+
+export function StepFields({ control, index, isLast, onMove, onRemove }) {
+  const { t } = useTranslation();
+  const number = index + 1;
+  const label = t('recipes.editor.step', { number });
+
+  return (
+    <Column style={styles.fields}>
+      <Row style={styles.header}>
+        <AppText aria-hidden variant="label" color="secondaryText" style={styles.label}>
+          {label}
+        </AppText>
+        <IconButton
+          icon="arrow-up"
+          size={20}
+          label={t('recipes.editor.moveStepUp', { number })}
+          disabled={index === 0}
+          onPress={() => onMove(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          size={20}
+          label={t('recipes.editor.moveStepDown', { number })}
+          disabled={isLast}
+          onPress={() => onMove(index, index + 1)}
+        />
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color="secondaryText"
+          label={t('recipes.editor.removeStep', { number })}
+          onPress={() => onRemove(index)}
+        />
+      </Row>
+      <FormTextField
+        multiline
+        isLabelHidden
+        control={control}
+        name={`steps.${index}.text`}
+        label={label}
+        placeholder={t('recipes.editor.stepPlaceholder')}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { padding: SPACE.md, paddingTop: SPACE.xs },
+  header: { gap: 0, marginRight: -SPACE.xs },
+  label: { flex: 1, paddingLeft: SPACE.xs },
+});

@@ -1,0 +1,51 @@
+import { MAX_STEP_COUNT } from '@thyme-left/domain/recipes';
+import { useTranslation } from 'react-i18next';
+import { playSelectionHaptic } from '../../../utils/haptics';
+import { Button } from '../../common/Button';
+import { FieldFrame } from '../../common/FieldFrame';
+import { RowGroup } from '../../common/RowGroup';
+import { SectionHeader } from '../../common/SectionHeader';
+import { StepFields } from './StepFields';
+import { useEditableRows } from './useEditableRows';
+
+export function StepListFields({ control, getValues }) {
+  const { t } = useTranslation();
+  const { fields, append, move, removeRow, errorText } = useEditableRows({
+    control,
+    getValues,
+    name: 'steps',
+    removalMessage: t('recipes.editor.stepRemoved'),
+  });
+
+  function moveStep(fromIndex, toIndex) {
+    playSelectionHaptic();
+    move(fromIndex, toIndex);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('recipes.steps')} />
+      <FieldFrame error={errorText}>
+        <RowGroup>
+          {fields.map((field, index) => (
+            <StepFields
+              key={field.id}
+              control={control}
+              index={index}
+              isLast={index === fields.length - 1}
+              onMove={moveStep}
+              onRemove={removeRow}
+            />
+          ))}
+        </RowGroup>
+      </FieldFrame>
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('recipes.editor.addStep')}
+        disabled={fields.length >= MAX_STEP_COUNT}
+        onPress={() => append({ text: '' })}
+      />
+    </>
+  );
+}

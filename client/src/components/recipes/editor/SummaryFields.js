@@ -1,0 +1,70 @@
+import { CUISINES, MEALS } from '@thyme-left/domain/recipes';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EMOJI_BY_MEAL } from '../../../constants/meals';
+import { SPACE } from '../../../constants/theme';
+import { toggleValue } from '../../../utils/toggleValue';
+import { Chip } from '../../common/Chip';
+import { Column } from '../../common/Column';
+import { FieldFrame } from '../../common/FieldFrame';
+import { FormTextField } from '../../common/FormTextField';
+import { Row } from '../../common/Row';
+import { SelectField } from '../../common/SelectField';
+
+export function SummaryFields({ control }) {
+  const { t } = useTranslation();
+  const { field: mealsField, fieldState: mealsState } = useController({ control, name: 'meals' });
+  const { field: cuisineField } = useController({ control, name: 'cuisine' });
+  const cuisineOptions = [
+    { value: null, label: t('recipes.editor.noCuisine') },
+    ...CUISINES.map((cuisine) => ({ value: cuisine, label: t(`foods.cuisines.${cuisine}`) })),
+  ];
+
+  return (
+    <Column gap="md" style={styles.fields}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('recipes.editor.title')}
+        placeholder={t('recipes.editor.titlePlaceholder')}
+      />
+      <Row align="flex-start">
+        {['minutes', 'servings'].map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`recipes.editor.${name}`)}
+            inputMode="numeric"
+            style={styles.half}
+          />
+        ))}
+      </Row>
+      <FieldFrame label={t('recipes.editor.meals')} error={mealsState.error && t(mealsState.error.message)}>
+        <Row wraps>
+          {MEALS.map((meal) => (
+            <Chip
+              key={meal}
+              emoji={EMOJI_BY_MEAL[meal]}
+              label={t(`foods.meals.${meal}`)}
+              isSelected={mealsField.value.includes(meal)}
+              onPress={() => mealsField.onChange(toggleValue(mealsField.value, meal))}
+            />
+          ))}
+        </Row>
+      </FieldFrame>
+      <SelectField
+        label={t('recipes.editor.cuisine')}
+        options={cuisineOptions}
+        value={cuisineField.value}
+        onChange={cuisineField.onChange}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { padding: SPACE.lg },
+  half: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { MAX_SERVINGS } from '@thyme-left/domain/recipes';
+import { useTranslation } from 'react-i18next';
+import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
+import { RowGroup } from '../../common/RowGroup';
+import { SectionHeader } from '../../common/SectionHeader';
+import { Stepper } from '../../common/Stepper';
+import { IngredientStockRow } from './IngredientStockRow';
+
+export function IngredientSection({ recipe, match, servings, onChangeServings }) {
+  const { t } = useTranslation();
+  const { formatServings } = useRecipeFormat();
+
+  return (
+    <>
+      <SectionHeader title={t('recipes.ingredients')}>
+        <Stepper
+          label={t('recipes.view.servingsLabel')}
+          value={servings}
+          valueText={formatServings(servings)}
+          min={recipe.minimumServings ?? 1}
+          max={MAX_SERVINGS}
+          onChange={onChangeServings}
+        />
+      </SectionHeader>
+      <RowGroup>
+        {match.ingredients.map((entry, index) => (
+          <IngredientStockRow key={index} entry={entry} recipe={recipe} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStoreValue } from '../../../hooks/useStoreValue';
+import { Chip } from '../../common/Chip';
+import { Row } from '../../common/Row';
+import { AddToPlanSheet } from '../../planner/AddToPlanSheet';
+import { RotationSheet } from '../../planner/RotationSheet';
+
+export function RecipeShortcuts({ recipe, servings, slotId }) {
+  const { t } = useTranslation();
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const isOnRotation = useStoreValue('planner', (state) =>
+    state.rotations.some(({ recipeId }) => recipeId === recipe.id),
+  );
+  const closeSheet = () => setOpenSheetName(null);
+
+  return (
+    <>
+      <Row wraps>
+        <Chip
+          icon="calendar-outline"
+          label={t('recipes.view.plan')}
+          onPress={() => setOpenSheetName('plan')}
+          style={styles.chip}
+        />
+        <Chip
+          icon="repeat"
+          label={t(isOnRotation ? 'recipes.view.onRotation' : 'recipes.view.rotation')}
+          onPress={() => setOpenSheetName('rotation')}
+          style={styles.chip}
+        />
+      </Row>
+      {openSheetName === 'plan' && (
+        <AddToPlanSheet
+          recipe={recipe}
+          servings={servings === recipe.servings ? undefined : servings}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheetName === 'rotation' && <RotationSheet recipe={recipe} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});
