@@ -4,6 +4,7 @@ export const CREATE_COOKING_TABLES = `
     id TEXT PRIMARY KEY,
     date TEXT NOT NULL,
     meal TEXT NOT NULL,
+    cookedAt TEXT NOT NULL,
     recipeId TEXT NOT NULL,
     title TEXT NOT NULL,
     cuisine TEXT,

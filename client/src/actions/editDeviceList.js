@@ -1,0 +1,11 @@
+import { isEqual } from 'es-toolkit';
+import { readDeviceValue, saveDeviceValue } from './deviceValues';
+
+/** Stores edit(list) under the device value id. An absent value is an empty list, and an unchanged one is not written. */
+export async function editDeviceList(repositories, id, edit) {
+  const list = (await readDeviceValue(repositories, id)) ?? [];
+  const editedList = edit(list);
+  if (!isEqual(editedList, list)) {
+    await saveDeviceValue(repositories, id, editedList);
+  }
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { playSuccessHaptic } from '../utils/haptics';
+import { useRunAction } from './useRunAction';
+import { useToast } from './useToast';
+
+/** Returns Cook, "Made it" and eating leftovers, with their toasts and navigation. Each resolves to false on failure. */
+export function useCookCommands() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const showToast = useToast();
+
+  /** finishParams opens the finish screen when the user has to enter an amount first. */
+  function presentOutcome({ result: { status, leftoverServings = 0 }, undo }, finishParams) {
+    if (status === 'needsAmounts') {
+      navigation.navigate('FinishCooking', finishParams);
+    } else if (status === 'duplicate') {
+      showToast({ message: t('cooking.toasts.duplicate') });
+    } else {
+      playSuccessHaptic();
+      showToast({ message: t('cooking.toasts.recorded', { count: leftoverServings }), undo });
+    }
+  }
+
+  /** cook is { recipe, servings?, slotId?, meal? }. */
+  function startCooking(cook) {
+    return runAction(async (actions) => {
+      await actions.cooking.startCook(cook);
+      navigation.navigate('Cooking', { recipeId: cook.recipe.id });
+    });
+  }
+
+  /** cook is the parameter of actions.cooking.finishCook. */
+  function markRecipeMade(cook) {
+    const finishParams = { recipeId: cook.recipe.id, servings: cook.servings, slotId: cook.slotId };
+    return runAction(async (actions) => presentOutcome(await actions.cooking.finishCook(cook), finishParams));
+  }
+
+  function markSlotMade(slot) {
+    const finishParams = { recipeId: slot.recipeId, slotId: slot.id };
+    return runAction(async (actions) => presentOutcome(await actions.cooking.confirmSlot(slot.id), finishParams));
+  }
+
+  function eatLeftovers(item, qty) {
+    return runAction(async (actions) => presentOutcome(await actions.cooking.eatLeftovers(item.id, qty)));
+  }
+
+  return { startCooking, markRecipeMade, markSlotMade, eatLeftovers };
+}

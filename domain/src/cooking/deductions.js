@@ -1,0 +1,46 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { toCalendarDate } from '../dates/calendarDate.js';
+import { SHORTAGE_TOLERANCE } from '../recipes/matchIngredient.js';
+import { createMatchContext, matchRecipe } from '../recipes/matchRecipe.js';
+import { roundQuantity } from '../units/roundQuantity.js';
+
+/**
+ * Returns { item, ingredient, qty, isSelected } for each batch that servings of recipe use when cooked on date.
+ * ingredient has the scaled amount. qty is in item.unit, and null when the amount is unknown or cannot be converted.
+ * isSelected is false for an ingredient that is optional or has no amount. Batches added after date are not used.
+ */
+export function listDeductions({ recipe, servings, date, pantryItems, profile }) {
+  const heldItems = pantryItems.filter((item) => !item.addedAt || toCalendarDate(item.addedAt) <= date);
+  const match = matchRecipe(recipe, createMatchContext({ pantryItems: heldItems, today: date, profile }), servings);
+  const deductions = match.ingredients.flatMap(listIngredientDeductions);
+  return Object.values(groupBy(deductions, ({ item }) => item.id)).map(mergeBatchDeductions);
+}
+
+/** Returns the first selected deduction whose quantity the user has to enter, or undefined. */
+export function findUnmeasuredDeduction(deductions) {
+  return deductions.find(({ isSelected, qty }) => isSelected && qty === null);
+}
+
+/** Returns { itemId, qty } for each selected deduction. */
+export function toStockUses(deductions) {
+  return deductions.filter(({ isSelected }) => isSelected).map(({ item, qty }) => ({ itemId: item.id, qty }));
+}
+
+function listIngredientDeductions({ ingredient, amount, stockUses }) {
+  const isSelected = !ingredient.optional && amount !== null;
+  return stockUses.map(({ item, qty }) => ({ item, ingredient: { ...ingredient, amount }, qty, isSelected }));
+}
+
+function mergeBatchDeductions(batchDeductions) {
+  const selectedDeductions = batchDeductions.filter(({ isSelected }) => isSelected);
+  const deductions = selectedDeductions.length > 0 ? selectedDeductions : batchDeductions;
+  const unmeasuredDeduction = deductions.find(({ qty }) => qty === null);
+  if (unmeasuredDeduction) {
+    return unmeasuredDeduction;
+  }
+  const [{ item }] = deductions;
+  const qty = roundQuantity(sumBy(deductions, (deduction) => deduction.qty));
+  // 1 lb from a 454 g batch must not leave 0.4 g in stock.
+  const isWholeBatch = item.qty - qty <= qty * SHORTAGE_TOLERANCE;
+  return { ...deductions[0], qty: isWholeBatch ? item.qty : qty };
+}

@@ -1,0 +1,23 @@
+import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
+
+const MAX_ITEM_NAME_LENGTH = 80;
+
+/** Returns the pantry draft for servings of a cooked recipe. */
+export function createLeftoverDraft(recipe, { servings, location = 'fridge' }) {
+  return { name: recipe.title.slice(0, MAX_ITEM_NAME_LENGTH), recipeId: recipe.id, qty: servings, location };
+}
+
+/** Returns the { itemId, qty } uses that serve a leftovers slot from the pantry, earliest expiry first. */
+export function listLeftoverUses(slot, pantryItems) {
+  const batches = pantryItems.filter(
+    (item) => item.recipeId === slot.recipeId && item.unit === 'item' && isUsableOn(item, slot.date),
+  );
+  const uses = [];
+  let missingServings = slot.servings;
+  for (const batch of batches.sort(compareByExpiry)) {
+    const qty = Math.min(batch.qty, missingServings);
+    uses.push({ itemId: batch.id, qty });
+    missingServings -= qty;
+  }
+  return uses.filter(({ qty }) => qty > 0);
+}

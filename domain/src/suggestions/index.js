@@ -1,0 +1,1 @@
+export { getAvailableMinutes, getMealAt } from './mealClock.js';
