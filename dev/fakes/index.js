@@ -1,6 +1,7 @@
 import { createDevApiClient } from './devApiClient';
 import { createFakeBarcodeScanner } from './fakeBarcodeScanner';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeErrorMonitor } from './fakeErrorMonitor';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeLiveDisplay } from './fakeLiveDisplay';
 import { createFakeNetworkMonitor } from './fakeNetworkMonitor';
@@ -23,7 +24,8 @@ export function createFakeServices({ clock, apiUrl, storage }) {
     barcodeScanner: createFakeBarcodeScanner(context),
     billing: createFakeBilling({ ...context, apiClient }),
     clock,
-    fileSystem: createFakeFileSystem(context),
+    errorMonitor: createFakeErrorMonitor(),
+    fileSystem: createFakeFileSystem(),
     liveDisplay: createFakeLiveDisplay(context),
     networkMonitor,
     notifier: createFakeNotifier(context),

@@ -2,7 +2,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { DeviceSection } from './DeviceSection';
-import { FilesSection } from './FilesSection';
 import { LiveDisplaySection } from './LiveDisplaySection';
 import { NotificationsSection } from './NotificationsSection';
 import { ScannerSection } from './ScannerSection';
@@ -21,7 +20,6 @@ export function DevPanel(props) {
       <SignInCodesSection {...props} />
       <ScannerSection {...props} />
       <SharingSection {...props} />
-      <FilesSection {...props} />
       <LiveDisplaySection {...props} />
       <WidgetSection {...props} />
       <NotificationsSection {...props} />

@@ -7,6 +7,7 @@ import { createFakeServices } from '../fakes';
 import { createFakeClock } from '../fakes/fakeClock';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { seedScenario } from '../scenarios';
+import { downloadTextFile, pickBrowserFile } from './browserFiles';
 import { openRoute } from './openRoute';
 
 /**
@@ -15,7 +16,7 @@ import { openRoute } from './openRoute';
  */
 export function createPreviewControls() {
   // The browser gives one connection exclusive access to the database file.
-  const database = { ...createDatabaseService(), open: once(createDatabaseService().open) };
+  const database = { open: once(createDatabaseService().open) };
   const store = createStore(() => ({ services: createPreviewServices(database), app: null }));
 
   async function stopApp() {
@@ -72,8 +73,11 @@ export function createPreviewControls() {
 function createPreviewServices(database) {
   const storage = window.localStorage;
   const apiUrl = getDevApiUrl(window.location.hostname);
+  const fakes = createFakeServices({ clock: createFakeClock({ storage }), apiUrl, storage });
   return {
-    ...createFakeServices({ clock: createFakeClock({ storage }), apiUrl, storage }),
+    ...fakes,
+    fileSystem: { ...fakes.fileSystem, pickFile: pickBrowserFile },
+    sharing: { ...fakes.sharing, shareTextFile: downloadTextFile },
     createId: randomUUID,
     database,
     // A browser reports no currency, units or first weekday.

@@ -1,3 +1,6 @@
-export function createPrivacyActions() {
-  return { recordError: (error) => console.warn(error) };
+import { createBackupActions } from './privacy/backupActions';
+import { createErrorLogActions } from './privacy/errorLogActions';
+
+export function createPrivacyActions(context) {
+  return { ...createBackupActions(context), ...createErrorLogActions(context) };
 }

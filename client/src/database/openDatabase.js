@@ -32,7 +32,7 @@ export async function openDatabase({ connection, clock, commitHooks = [] }) {
    * Runs write(repositories) atomically, publishes the changes, and resolves to { result, undo }.
    * write must not call runQuery or runTransaction, which would wait for it forever.
    */
-  function runTransaction(write, { origin = 'user' } = {}) {
+  function runTransaction(write, { origin = 'user', hooks = commitHooks } = {}) {
     return mutex.runExclusive(async () => {
       const session = openSession();
       const repositories = createRepositories(session);
@@ -41,7 +41,7 @@ export async function openDatabase({ connection, clock, commitHooks = [] }) {
       await connection.withTransactionAsync(async () => {
         result = await write(repositories);
         ownChanges = session.listChanges();
-        for (const runHook of commitHooks) {
+        for (const runHook of hooks) {
           await runHook(repositories, { changes: session.listChanges(), origin, now: session.now, tableSchemas });
         }
       });
@@ -60,10 +60,15 @@ export async function openDatabase({ connection, clock, commitHooks = [] }) {
     }
   }
 
+  /** Rewrites the database file and empties its log, so that no deleted row remains in either. */
+  function compact() {
+    return mutex.runExclusive(() => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'));
+  }
+
   function subscribe(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  return { runQuery, runTransaction, subscribe, tableSchemas, waitUntilIdle: () => mutex.waitForUnlock() };
+  return { runQuery, runTransaction, subscribe, compact, tableSchemas, waitUntilIdle: () => mutex.waitForUnlock() };
 }

@@ -4,6 +4,7 @@ import { createBarcodeScanner } from './barcodeScanner';
 import { createBilling } from './billing';
 import { createClock } from './clock';
 import { createDatabaseService } from './database';
+import { createErrorMonitor } from './errorMonitor';
 import { createFileSystem } from './fileSystem';
 import { createLiveDisplay } from './liveDisplay';
 import { readDeviceLocale } from './locale';
@@ -25,6 +26,7 @@ export function createPhoneServices({ apiUrl }) {
     clock: createClock(),
     createId: randomUUID,
     database: createDatabaseService(),
+    errorMonitor: createErrorMonitor(),
     fileSystem: createFileSystem(),
     liveDisplay: createLiveDisplay(),
     locale: readDeviceLocale(),

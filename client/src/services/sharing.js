@@ -1,13 +1,14 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
+import { getShareDirectory } from './fileSystem';
 
 export function createSharing() {
   /** expo-sharing takes only files, so the text is written to the cache directory first. */
   async function shareTextFile({ fileName, text, mimeType }) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(getShareDirectory(), fileName);
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });
@@ -15,7 +16,7 @@ export function createSharing() {
 
   async function sharePdf({ fileName, html }) {
     const { uri } = await printToFileAsync({ html });
-    const file = new File(Paths.cache, fileName);
+    const file = new File(getShareDirectory(), fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   }

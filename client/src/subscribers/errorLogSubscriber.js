@@ -1,3 +1,3 @@
-export function startErrorLogSubscriber() {
-  return () => {};
+export function startErrorLogSubscriber({ services, actions }) {
+  return services.errorMonitor.subscribe(actions.privacy.recordError);
 }

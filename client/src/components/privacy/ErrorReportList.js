@@ -1,0 +1,45 @@
+import { toCalendarDate } from '@thyme-left/domain/dates';
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { Sheet } from '../common/Sheet';
+
+/** Lists reports newest first. A tap shows the whole report. */
+export function ErrorReportList({ reports }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormat();
+  const [openReport, setOpenReport] = useState(null);
+
+  function formatReportTime({ at }) {
+    return `${formatDate(toCalendarDate(at))}, ${formatTime(format(at, 'HH:mm'))}`;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('privacy.errorLog.reports', { count: reports.length })} />
+      <RowGroup>
+        {[...reports].reverse().map((report) => (
+          <ListRow
+            key={report.id}
+            title={formatReportTime(report)}
+            subtitle={report.message}
+            onPress={() => setOpenReport(report)}
+          />
+        ))}
+      </RowGroup>
+      {openReport && (
+        <Sheet title={formatReportTime(openReport)} onClose={() => setOpenReport(null)}>
+          <AppText selectable>{openReport.message}</AppText>
+          <AppText selectable variant="caption" color="secondaryText">
+            {openReport.stack}
+          </AppText>
+        </Sheet>
+      )}
+    </>
+  );
+}

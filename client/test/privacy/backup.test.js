@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { BACKUP_TABLES } from '@thyme-left/domain/backup';
+import { difference } from 'es-toolkit';
+import { seedScenario } from '../../../dev/scenarios';
+import { press, renderApp } from '../support/renderApp';
+import { createTestServices, saveRows, startTestRuntime } from '../support/testRuntime';
+
+const PARTY_LIST = { id: 'party', name: 'Party' };
+
+async function exportBackupText(runtime) {
+  await runtime.actions.privacy.exportBackup();
+  return runtime.services.sharing.getLastCall().text;
+}
+
+async function restoreBackupText(runtime, text) {
+  runtime.services.fileSystem.setPickedFile({ text });
+  await runtime.actions.privacy.restoreBackup(await runtime.actions.privacy.pickBackup());
+}
+
+function readBackupTables(runtime) {
+  return runtime.database.runQuery((repositories) => repositories.backup.readTables(BACKUP_TABLES));
+}
+
+function listShoppingListNames(runtime) {
+  return runtime.stores.shopping.getState().shoppingLists.map((list) => list.name);
+}
+
+function renderBackupScreen() {
+  return renderApp({ route: 'Backup', seed: (runtime) => saveRows(runtime, { shoppingLists: [PARTY_LIST] }) });
+}
+
+test('backs up every table that holds what the user entered', async () => {
+  const { database } = await startTestRuntime();
+
+  const omittedTables = difference(Object.keys(database.tableSchemas), BACKUP_TABLES);
+
+  expect(omittedTables.sort()).toEqual(['deviceState', 'errorReports', 'sharedAllergies', 'syncEntries']);
+});
+
+test('restores every row of the sample kitchen on another phone', async () => {
+  const services = createTestServices();
+  await seedScenario('sample', services);
+  const oldPhone = await startTestRuntime({ services });
+  const newPhone = await startTestRuntime();
+
+  await restoreBackupText(newPhone, await exportBackupText(oldPhone));
+
+  expect(await readBackupTables(newPhone)).toEqual(await readBackupTables(oldPhone));
+});
+
+test('replaces the rows on the phone once the restore is confirmed', async () => {
+  const oldPhone = await startTestRuntime();
+  await saveRows(oldPhone, { shoppingLists: [{ id: 'camping', name: 'Camping' }] });
+  const app = await renderBackupScreen();
+  app.services.fileSystem.setPickedFile({ text: await exportBackupText(oldPhone) });
+
+  await press('Restore a backup');
+  await press('Restore');
+
+  expect(listShoppingListNames(app)).toEqual(['Camping']);
+});
+
+test('keeps the old rows when the database refuses a restored row', async () => {
+  const runtime = await startTestRuntime();
+  await saveRows(runtime, { shoppingLists: [PARTY_LIST] });
+
+  await expect(
+    runtime.actions.privacy.restoreBackup({ tables: { purchases: [{ id: 'incomplete' }] } }),
+  ).rejects.toThrow('NOT NULL');
+
+  expect((await readBackupTables(runtime)).shoppingLists).toMatchObject([PARTY_LIST]);
+});
+
+test.each([
+  { cause: 'foreign', file: { text: 'milk, eggs' }, expectedMessage: /isn't a Thyme Left backup/ },
+  { cause: 'damaged', file: { text: '{"format":"thyme-left-backup","vers' }, expectedMessage: /damaged or incomplete/ },
+  { cause: 'newer', file: { text: '{"format":"thyme-left-backup","version":2}' }, expectedMessage: /newer version/ },
+  { cause: 'oversized', file: { text: '', byteCount: 500_000_000 }, expectedMessage: /up to 100 MB/ },
+])('names the cause and changes nothing when the file is $cause', async ({ file, expectedMessage }) => {
+  const app = await renderBackupScreen();
+  app.services.fileSystem.setPickedFile(file);
+
+  await press('Restore a backup');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(listShoppingListNames(app)).toEqual(['Party']);
+});
+
+test('returns to the welcome screen after erasing everything', async () => {
+  await renderBackupScreen();
+
+  await press(/^Erase everything/);
+  await press('Erase');
+
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+});
+
+test('erases tombstones too', async () => {
+  const runtime = await startTestRuntime();
+  await saveRows(runtime, { shoppingLists: [PARTY_LIST] });
+  await runtime.database.runTransaction(({ shoppingLists }) => shoppingLists.remove('party'));
+
+  await runtime.actions.privacy.eraseAllData();
+
+  expect(await runtime.database.runQuery(({ shoppingLists }) => shoppingLists.listStoredByIds(['party']))).toEqual([]);
+});
+
+test('keeps a store purchase after erasing everything', async () => {
+  const runtime = await startTestRuntime();
+  await runtime.actions.account.purchasePlan('yearly');
+
+  await runtime.actions.privacy.eraseAllData();
+
+  expect(runtime.stores.device.getState().entitlement.active).toBe(true);
+});

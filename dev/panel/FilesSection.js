@@ -1,3 +1,0 @@
-export function FilesSection() {
-  return null;
-}

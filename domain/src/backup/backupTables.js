@@ -1,0 +1,18 @@
+import { PANTRY_RECORD_SCHEMAS } from '../pantry/recordSchemas.js';
+import { PLANNER_RECORD_SCHEMAS } from '../planner/recordSchemas.js';
+import { PROFILE_RECORD_SCHEMAS } from '../profile/recordSchemas.js';
+import { settingSchema } from '../profile/settingSchema.js';
+import { RECIPE_RECORD_SCHEMAS } from '../recipes/recordSchemas.js';
+import { SHOPPING_RECORD_SCHEMAS } from '../shopping/recordSchemas.js';
+
+/** The row schema of each table in a backup. Sign-in, sync state and other members' allergies are not backed up. */
+export const BACKUP_RECORD_SCHEMAS = {
+  settings: settingSchema,
+  householdSettings: PROFILE_RECORD_SCHEMAS.householdSettings,
+  ...PANTRY_RECORD_SCHEMAS,
+  ...RECIPE_RECORD_SCHEMAS,
+  ...PLANNER_RECORD_SCHEMAS,
+  ...SHOPPING_RECORD_SCHEMAS,
+};
+
+export const BACKUP_TABLES = Object.keys(BACKUP_RECORD_SCHEMAS);

@@ -1,0 +1,2 @@
+export { BackupError, MAX_BACKUP_MEGABYTES, assertBackupSize, parseBackup, serializeBackup } from './backupFile.js';
+export { BACKUP_RECORD_SCHEMAS, BACKUP_TABLES } from './backupTables.js';
