@@ -1,7 +1,7 @@
 import { getFoodById, inflectFoodName } from '@thyme-left/domain/foods';
-import { listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
+import { groupNeedsByMeal, listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
 import { convertAmount } from '@thyme-left/domain/units';
-import { sortBy, uniqBy, upperFirst } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 
 export const DETAIL_SEPARATOR = ' · ';
 
@@ -9,6 +9,7 @@ export const DETAIL_SEPARATOR = ' · ';
 const MAX_NAMED_MEALS = 2;
 /** A smaller estimate keeps its cents. */
 const MIN_ROUNDED_TOTAL = 10;
+const LABEL_PRECISION = 3;
 /** The units that pack labels use for each base unit, largest first. */
 const LABEL_UNITS = {
   us: { g: ['lb', 'oz'], ml: ['fl_oz'], item: ['item'] },
@@ -33,7 +34,7 @@ export function formatLineTitle({ item, amounts }, { formatExactQuantity, format
 /** Returns the { amount, unit } that the label of pack shows in measurementSystem. */
 export function getPackLabelQuantity(pack, measurementSystem) {
   const quantities = LABEL_UNITS[measurementSystem][pack.unit].map((unit) => ({
-    amount: convertAmount(pack.size, pack.unit, unit, null),
+    amount: Number(convertAmount(pack.size, pack.unit, unit, null).toPrecision(LABEL_PRECISION)),
     unit,
   }));
   return quantities.find(({ amount }) => amount >= 1) ?? quantities.at(-1);
@@ -48,7 +49,7 @@ export function formatPackSize(pack, { t, format, measurementSystem }) {
     return t('shopping.line.pieces', { count: pack.size });
   }
   const { amount, unit } = getPackLabelQuantity(pack, measurementSystem);
-  return `${format.formatNumber(amount, unit === 'kg' || unit === 'l' ? 2 : 1)} ${format.formatUnit(unit)}`;
+  return `${format.formatNumber(amount, LABEL_PRECISION)} ${format.formatUnit(unit)}`;
 }
 
 /** Formats the total of needs in the recipes' own units. Returns '' if none of them has an amount. */
@@ -59,6 +60,11 @@ export function formatNeeds(item, needs, { formatQuantity }) {
     .join(' + ');
 }
 
+/** Returns the texts below a line's title: its pack and need, its meals and its note, where it has them. */
+export function listLineDetails(line, textContext) {
+  return compact([formatLineAmounts(line, textContext), formatLineMeals(line, textContext), line.item.note]);
+}
+
 /** Formats "1 lb · you need 14 oz". The need is left out where it repeats the title. */
 export function formatLineAmounts(line, textContext) {
   const { t, format } = textContext;
@@ -67,12 +73,12 @@ export function formatLineAmounts(line, textContext) {
   const need = formatNeeds(item, listMealNeeds(item), format);
   const isNeedShown = need !== '' && need !== format.formatQuantity(amounts[0].amount, amounts[0].unit);
   const texts = [packText, isNeedShown && t('shopping.line.need', { need })];
-  return upperFirst(texts.filter(Boolean).join(DETAIL_SEPARATOR));
+  return upperFirst(compact(texts).join(DETAIL_SEPARATOR));
 }
 
 /** Formats "Shrimp tacos Tue, Bean burrito Wed" or "For 3 meals". Returns '' for a manual entry. */
-export function formatLineMeals({ item }, { t, format }) {
-  const meals = uniqBy(sortBy(listMealNeeds(item), ['date']), (need) => need.slotId ?? need.recipeId);
+function formatLineMeals({ item }, { t, format }) {
+  const meals = groupNeedsByMeal(item);
   if (meals.length > MAX_NAMED_MEALS) {
     return t('shopping.line.mealCount', { count: meals.length });
   }

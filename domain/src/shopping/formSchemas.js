@@ -4,9 +4,10 @@ import { createQuantityTextSchema } from '../pantry/itemFormSchema.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { getUnitKind, UNITS } from '../units/units.js';
+import { isDiscreteUnit } from './itemAmounts.js';
 
-export const PACK_NAMES = UNITS.filter((unit) => ['count', 'pack'].includes(getUnitKind(unit)));
-export const PACK_SIZE_UNITS = ['g', 'kg', 'oz', 'lb', 'ml', 'l', 'fl_oz', 'pint', 'quart', 'gallon', 'item'];
+const PACK_NAMES = UNITS.filter((unit) => ['count', 'pack'].includes(getUnitKind(unit)));
+const PACK_SIZE_UNITS = ['g', 'kg', 'oz', 'lb', 'ml', 'l', 'fl_oz', 'pint', 'quart', 'gallon', 'item'];
 
 const MAX_PRICE = 100_000_000;
 const MAX_NOTE_LENGTH = 120;
@@ -44,6 +45,20 @@ export function createPackFormSchema(locale) {
       price: createPriceTextSchema(locale),
     })
     .transform(normalizePack);
+}
+
+/** Returns the unpriced pack that the form starts from for a food that has none, given the quantity on its line. */
+export function inferPack({ amount, unit }) {
+  if (isDiscreteUnit(unit)) {
+    return { name: PACK_NAMES.includes(unit) ? unit : 'item', size: 1, unit: 'item', price: null };
+  }
+  return normalizePack({ name: 'pack', size: amount, unit, price: null });
+}
+
+/** Returns the { names, units } that a pack of food can have. A pack that food's amounts cannot convert to is omitted. */
+export function listPackOptions(food) {
+  const units = PACK_SIZE_UNITS.filter((unit) => !food || convertAmount(1, unit, food.pack.unit, food) !== null);
+  return { names: PACK_NAMES.filter((name) => name !== 'item' || units.includes('item')), units };
 }
 
 function normalizePack({ name, size, unit, price }) {

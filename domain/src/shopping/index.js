@@ -2,9 +2,9 @@ export { buildShoppingList } from './buildShoppingList.js';
 export {
   createPackFormSchema,
   createPriceTextSchema,
+  inferPack,
+  listPackOptions,
   noteTextSchema,
-  PACK_NAMES,
-  PACK_SIZE_UNITS,
 } from './formSchemas.js';
 export { isDiscreteUnit } from './itemAmounts.js';
 export { planLineStorage, toPantryDrafts } from './lineStorage.js';
@@ -20,7 +20,7 @@ export {
   setLineAmount,
   sortAisles,
 } from './listLines.js';
-export { getList, getWeeklyBudget, listActiveLists, MAIN_LIST_ID } from './lists.js';
+export { countRemainingItems, getList, getWeeklyBudget, listActiveLists, MAIN_LIST_ID } from './lists.js';
 export {
   countListChanges,
   listPlanNeedIds,
@@ -30,11 +30,13 @@ export {
   replaceRecipeNeeds,
 } from './mealNeeds.js';
 export { mergeAmounts } from './mergeAmounts.js';
-export { listMealNeeds } from './needs.js';
+export { groupNeedsByMeal, listMealNeeds } from './needs.js';
 export { calculatePackCount, getPack } from './packs.js';
+export { applySuggestion, parseEntries } from './parseEntries.js';
 export { addPlanDates, getShoppingDate, listUnshoppedWeeks } from './planDates.js';
 export { createPurchases } from './purchases.js';
 export { SHOPPING_RECORD_SCHEMAS } from './recordSchemas.js';
 export { listRequiredStock } from './requiredStock.js';
 export { listPeriodStarts, listRuns, SPENDING_PERIODS, summarizeSpending, sumPurchases } from './spending.js';
 export { listStarterTemplates } from './starterTemplates.js';
+export { listStaplesToRestock, omitListedFoods } from './staples.js';

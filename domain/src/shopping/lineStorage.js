@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual, pick, upperFirst } from 'es-toolkit';
 import { getFoodById } from '../foods/catalog.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
@@ -48,8 +48,18 @@ export function toPantryDrafts({ item, amounts }, frozenShare = 0) {
     ...otherQuantities,
   ];
   return batches
-    .map((batch, index) => ({ ...batch, id: `${item.batchId}:${index}`, name: item.name, foodId: item.foodId }))
+    .map((batch, index) => ({
+      ...batch,
+      id: `${item.batchId}:${index}`,
+      name: getPantryName(item),
+      foodId: item.foodId,
+    }))
     .filter((draft) => draft.qty > 0);
+}
+
+function getPantryName({ name, foodId }) {
+  const food = getFoodById(foodId);
+  return upperFirst(name === food?.name ? food.pluralName : name);
 }
 
 /** The pantry sizes a pack by the catalog, so a corrected pack is stored by its contents. So are eggs. */

@@ -25,3 +25,7 @@ export function listActiveLists(shoppingLists) {
 export function getWeeklyBudget(shoppingLists) {
   return getList(shoppingLists, MAIN_LIST_ID).budget;
 }
+
+export function countRemainingItems(listItems, listId) {
+  return listItems.filter((item) => item.listId === listId && !item.checked).length;
+}

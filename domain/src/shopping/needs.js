@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition, sortBy, sumBy } from 'es-toolkit';
 import { getFoodById } from '../foods/catalog.js';
 import { groupToMap } from '../planner/groupToMap.js';
 import { mergeAmounts } from './mergeAmounts.js';
@@ -27,6 +27,15 @@ export function listMealNeeds(item) {
     const isCoveredByPlan = planNeeds.length > 0 && sumNeeds(planNeeds) >= sumNeeds(unplannedNeeds);
     return isCoveredByPlan ? planNeeds : unplannedNeeds;
   });
+}
+
+/** Returns { key, title, date, needs } for each meal or unplanned recipe that needs item, earliest first. */
+export function groupNeedsByMeal(item) {
+  const needsByMeal = groupToMap(
+    sortBy(listMealNeeds(item), [(need) => need.date ?? '']),
+    (need) => need.slotId ?? need.recipeId,
+  );
+  return [...needsByMeal].map(([key, needs]) => ({ key, title: needs[0].title, date: needs[0].date, needs }));
 }
 
 /** Returns the quantities that recipes need in total. "1 can" in a recipe is the catalog's can, not a corrected one. */

@@ -1,5 +1,5 @@
 import { getList, isEmptyItem, removeLine, toPantryDrafts } from '@thyme-left/domain/shopping';
-import { isEqual, partition, upperFirst } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import { addPantryBatches } from '../pantryWrites';
 
 /** Returns the list with listId, or the main list if there is none. */
@@ -31,9 +31,7 @@ export async function saveListItems(repositories, items) {
 
 /** Moves the line of each transfer, { line, frozenShare? }, from its list to the pantry. */
 export async function moveLinesToPantry(repositories, transfers, context) {
-  const drafts = transfers
-    .flatMap(({ line, frozenShare }) => toPantryDrafts(line, frozenShare))
-    .map((draft) => ({ ...draft, name: upperFirst(draft.name) }));
+  const drafts = transfers.flatMap(({ line, frozenShare }) => toPantryDrafts(line, frozenShare));
   // What stays of an item takes a new batchId, or its later purchase would overwrite these batches.
   const remainingItems = transfers.map(({ line }) => ({ ...removeLine(line), batchId: context.services.createId() }));
   await addPantryBatches(repositories, drafts, context);

@@ -3,7 +3,7 @@ import { MAIN_LIST_ID } from '@thyme-left/domain/shopping';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII, SPACE } from '../../constants/theme';
-import { useStoreValue } from '../../hooks/useStoreValue';
+import { useRemainingCount } from '../../hooks/useShoppingLists';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -14,10 +14,7 @@ export function CartButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const count = useStoreValue(
-    'shopping',
-    (state) => state.listItems.filter((item) => item.listId === MAIN_LIST_ID && !item.checked).length,
-  );
+  const count = useRemainingCount(MAIN_LIST_ID);
 
   return (
     <IconButton

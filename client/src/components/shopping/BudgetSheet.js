@@ -1,0 +1,33 @@
+import { MAIN_LIST_ID, createPriceTextSchema } from '@thyme-left/domain/shopping';
+import { useTranslation } from 'react-i18next';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useServices } from '../../hooks/useRuntime';
+import { useShoppingList } from '../../hooks/useShoppingLists';
+import { formatAmountInput } from '../../utils/pantryText';
+import { ValueSheet } from './ValueSheet';
+
+/** Edits the budget of a list. That of the main list is the weekly budget. */
+export function BudgetSheet({ listId = MAIN_LIST_ID, onClose }) {
+  const { t } = useTranslation();
+  const { locale } = useServices();
+  const runAction = useRunAction();
+  const list = useShoppingList(listId);
+  const isWeekly = list.id === MAIN_LIST_ID;
+
+  function saveBudget(budget) {
+    return runAction((actions) => actions.shopping.setBudget(list.id, budget), { message: t('shopping.budget.saved') });
+  }
+
+  return (
+    <ValueSheet
+      title={t('shopping.budget.set')}
+      label={t(isWeekly ? 'shopping.budget.weekly' : 'shopping.budget.forList')}
+      hint={t(isWeekly ? 'shopping.budget.weeklyHint' : 'shopping.budget.listHint')}
+      inputMode="decimal"
+      schema={createPriceTextSchema(locale)}
+      initialText={list.budget === null ? '' : formatAmountInput(list.budget, locale)}
+      onSubmit={saveBudget}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+export const AISLE_PICTURES = {
+  produce: '🥬',
+  bakery: '🥖',
+  deli: '🥪',
+  meat_seafood: '🥩',
+  dairy_eggs: '🥛',
+  frozen: '🧊',
+  pasta_grains: '🍝',
+  cans_oils: '🥫',
+  sauces: '🫙',
+  world_foods: '🥢',
+  spices: '🧂',
+  baking: '🧁',
+  breakfast: '🥣',
+  snacks: '🥨',
+  drinks: '🧃',
+  other: '🛍️',
+};

@@ -1,0 +1,69 @@
+import { SPENDING_PERIODS, listPeriodStarts, summarizeSpending } from '@thyme-left/domain/shopping';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useProfile, useToday } from '../../../hooks/useStoreValue';
+import { EmptyState } from '../../common/EmptyState';
+import { ErrorState } from '../../common/ErrorState';
+import { LoadingState } from '../../common/LoadingState';
+import { SegmentedControl } from '../../common/SegmentedControl';
+import { CategoryShares } from './CategoryShares';
+import { SpendingTrend } from './SpendingTrend';
+import { WasteTrend } from './WasteTrend';
+
+/** Spending and waste by week or by month. */
+export function SpendingAnalytics() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
+  const [period, setPeriod] = useState('week');
+  const {
+    data: spending,
+    isPending,
+    isError,
+    refetch,
+  } = useDatabaseQuery({
+    key: ['spending', period, today, weekStartsOn],
+    tableNames: ['purchases', 'pantryEvents'],
+    keepsPreviousData: true,
+    read: (repositories) => readSpending(repositories, { period, today, weekStartsOn }),
+  });
+
+  if (isPending) {
+    return <LoadingState />;
+  }
+  if (isError) {
+    return <ErrorState onRetry={refetch} />;
+  }
+  return (
+    <>
+      <SegmentedControl
+        label={t('shopping.spending.period')}
+        options={SPENDING_PERIODS.map((value) => ({ value, label: t(`shopping.spending.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      {spending.spent > 0 ? (
+        <>
+          <SpendingTrend spending={spending} />
+          <CategoryShares spending={spending} />
+        </>
+      ) : (
+        <EmptyState
+          emoji="🧾"
+          sideEmojis={['🪙', '🥕']}
+          title={t('shopping.spending.emptyTitle')}
+          message={t('shopping.spending.emptyMessage')}
+        />
+      )}
+      {(spending.spent > 0 || spending.wasted > 0) && <WasteTrend spending={spending} />}
+    </>
+  );
+}
+
+async function readSpending(repositories, { period, today, weekStartsOn }) {
+  const periodStarts = listPeriodStarts(period, { today, weekStartsOn });
+  const purchases = await repositories.purchases.listBetween(periodStarts[0], today);
+  const pantryEvents = await repositories.pantryEvents.listBetween(periodStarts[0], today);
+  return { period, ...summarizeSpending({ purchases, pantryEvents, periodStarts }) };
+}

@@ -1,0 +1,48 @@
+import { getFoodPicture } from '@thyme-left/domain/foods';
+import { isDiscreteUnit } from '@thyme-left/domain/shopping';
+import { StyleSheet } from 'react-native';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { useTextContext } from '../../../hooks/useShoppingLists';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { Column } from '../../common/Column';
+import { PictureTile } from '../../common/PictureTile';
+import { Row } from '../../common/Row';
+import { Stepper } from '../../common/Stepper';
+
+/** The picture, price and amount of a line. A weight or volume is edited through onEdit, and a count in place. */
+export function LineAmount({ line, onEdit }) {
+  const { t, format } = useTextContext();
+  const runAction = useRunAction();
+  const [{ amount, unit }] = line.amounts;
+  const amountText = format.formatExactQuantity(amount, unit);
+
+  return (
+    <Row wraps gap="md">
+      <PictureTile emoji={getFoodPicture(line.item)} size={64} />
+      <Column style={styles.control}>
+        {isDiscreteUnit(unit) ? (
+          <Stepper
+            label={t('shopping.line.amountName')}
+            value={amount}
+            valueText={amountText}
+            onChange={(nextAmount) => runAction((actions) => actions.shopping.setAmount(line, nextAmount))}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="pencil"
+            label={amountText}
+            aria-label={t('shopping.line.editAmount', { amount: amountText })}
+            onPress={onEdit}
+          />
+        )}
+      </Column>
+      {line.estPrice !== null && <AppText variant="section">{format.formatMoney(line.estPrice)}</AppText>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexGrow: 1 },
+});

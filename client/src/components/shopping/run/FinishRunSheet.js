@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getFoodPicture } from '@thyme-left/domain/foods';
+import { createPriceTextSchema, estimateTotal } from '@thyme-left/domain/shopping';
+import { compact, uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { RADII } from '../../../constants/theme';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { useServices } from '../../../hooks/useRuntime';
+import { useListLines, useRemainingCount, useTextContext } from '../../../hooks/useShoppingLists';
+import { toggleValue } from '../../../utils/toggleValue';
+import { ArtworkScene } from '../../common/ArtworkScene';
+import { Button } from '../../common/Button';
+import { FormTextField } from '../../common/FormTextField';
+import { Sheet } from '../../common/Sheet';
+import { FreezerChecklist } from './FreezerChecklist';
+
+/** The one confirmation that records the real total and puts the checked lines of a list away. */
+export function FinishRunSheet({ listId, onFinished, onClose }) {
+  const { t, format } = useTextContext();
+  const { locale } = useServices();
+  const runAction = useRunAction();
+  const checkedLines = useListLines(listId).filter((line) => line.checked);
+  const remainingCount = useRemainingCount(listId);
+  const [unfrozenItemIds, setUnfrozenItemIds] = useState([]);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ total: createPriceTextSchema(locale) })),
+    defaultValues: { total: '' },
+  });
+
+  const finishRun = handleSubmit(async ({ total }) => {
+    const toast = { message: ({ count }) => t('shopping.finish.done', { count }), canUndo: true };
+    if (await runAction((actions) => actions.shopping.finishRun({ listId, total, unfrozenItemIds }), toast)) {
+      onFinished();
+    }
+  });
+
+  return (
+    <Sheet
+      title={t('shopping.finish.title')}
+      subtitle={compact([
+        t('shopping.finish.subtitle', { count: checkedLines.length }),
+        remainingCount > 0 && t('shopping.finish.remaining', { count: remainingCount }),
+      ]).join(' ')}
+      footer={<Button grows icon="bag-check" label={t('shopping.finish.confirm')} onPress={finishRun} />}
+      onClose={onClose}
+    >
+      <ArtworkScene
+        emoji="🛍️"
+        sideEmojis={uniq(checkedLines.map((line) => getFoodPicture(line.item)))}
+        height={104}
+        style={styles.artwork}
+      />
+      <FormTextField
+        control={control}
+        name="total"
+        label={t('shopping.finish.total')}
+        hint={t('shopping.finish.totalHint')}
+        placeholder={format.formatMoney(estimateTotal(checkedLines).total)}
+        inputMode="decimal"
+      />
+      <FreezerChecklist
+        lines={checkedLines}
+        unfrozenItemIds={unfrozenItemIds}
+        onToggle={(itemId) => setUnfrozenItemIds(toggleValue(unfrozenItemIds, itemId))}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { borderRadius: RADII.recipeCard },
+});

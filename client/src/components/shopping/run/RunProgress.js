@@ -1,0 +1,48 @@
+import { estimateTotal } from '@thyme-left/domain/shopping';
+import { StyleSheet } from 'react-native';
+import { useTextContext } from '../../../hooks/useShoppingLists';
+import { AppText } from '../../common/AppText';
+import { Card } from '../../common/Card';
+import { Column } from '../../common/Column';
+import { LinearProgress } from '../../common/LinearProgress';
+import { Row } from '../../common/Row';
+
+// The card does not scroll, so it must leave room for the lines.
+const MAX_TEXT_SCALE = 1.3;
+
+/** The count left, the running total and a bar, fixed above the lines of a run. */
+export function RunProgress({ lines, budget }) {
+  const { t, format } = useTextContext();
+  const checkedLines = lines.filter((line) => line.checked);
+  const { total, unpricedCount } = estimateTotal(checkedLines);
+  const progressText = t('shopping.run.progress', { checkedCount: checkedLines.length, lineCount: lines.length });
+  const isOverBudget = budget !== null && total > budget;
+
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <Column fills>
+          <AppText aria-live="polite" variant="heading" maxScale={MAX_TEXT_SCALE}>
+            {t('shopping.run.remaining', { count: lines.length - checkedLines.length })}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" maxScale={MAX_TEXT_SCALE}>
+            {progressText}
+          </AppText>
+        </Column>
+        <Column accessible align="flex-end">
+          <AppText variant="heading" color={isOverBudget ? 'warning' : 'success'} maxScale={MAX_TEXT_SCALE}>
+            {format.formatMoney(total)}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" maxScale={MAX_TEXT_SCALE}>
+            {t(isOverBudget ? 'shopping.run.overBudget' : 'shopping.run.soFar', { count: unpricedCount })}
+          </AppText>
+        </Column>
+      </Row>
+      <LinearProgress progress={checkedLines.length / Math.max(1, lines.length)} label={progressText} height={10} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+});

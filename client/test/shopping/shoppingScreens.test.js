@@ -1,0 +1,213 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { saveRows } from '../support/testRuntime';
+import { createRecipe, planDinner, readPantry, readPurchases, readTitles, shopDinner } from './shoppingFixtures';
+
+const PILAF = createRecipe('Pilaf', [[200, 'g', 'rice']]);
+const LEMON_TART = createRecipe('Lemon tart', [[2, 'item', 'lemons']]);
+
+async function addBasics({ actions }) {
+  await actions.shopping.setPack({ name: 'lemon' }, { name: 'item', size: 1, unit: 'item', price: 1 });
+  await actions.shopping.setPack({ name: 'milk' }, { name: 'carton', size: 946, unit: 'ml', price: 40 });
+  await actions.shopping.addFoods([{ name: 'lemon', qty: 2 }, { name: 'milk' }, { name: '<b>zorb</b>' }]);
+}
+
+function renderList(options) {
+  return renderApp({ route: 'Shopping', seed: addBasics, ...options });
+}
+
+async function chooseMenuItem(name) {
+  await press('More options');
+  await press(name);
+}
+
+describe('quick add', () => {
+  test('a suggestion keeps the typed amount', async () => {
+    const app = await renderList({ seed: null });
+    await press('Add something');
+
+    await typeText('What do you need?', '3 avoc');
+    await press('Add Avocados');
+
+    expect(readTitles(app)).toEqual(['3 avocados']);
+  });
+
+  test('an invalid entry is named, and the text stays', async () => {
+    const app = await renderList({ seed: null });
+    await press('Add something');
+
+    await typeText('What do you need?', 'milk, 0 lemons');
+    await press('Add to the list');
+
+    expect(screen.getByText(/^“0 lemons”/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('milk, 0 lemons')).toBeOnTheScreen();
+    expect(readTitles(app)).toEqual([]);
+  });
+
+  test('a low staple is offered until it is listed', async () => {
+    await renderList({ seed: ({ actions }) => actions.pantry.addItems([{ name: 'Eggs', qty: 2, lowThreshold: 4 }]) });
+
+    await press('Add Eggs');
+
+    expect(screen.getByText('1 carton eggs')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add Eggs' })).toBeNull();
+  });
+});
+
+describe('the plan', () => {
+  test('a changed plan is offered as an update', async () => {
+    const app = await renderList({ seed: (runtime) => shopDinner(runtime, PILAF) });
+    expect(screen.queryByText('Update list')).toBeNull();
+    await runInAct(() => planDinner(app, LEMON_TART));
+    expect(screen.getByText(/^1 to add and 1 to remove/)).toBeOnTheScreen();
+
+    await press('Update list');
+
+    expect(readTitles(app)).toEqual(['2 lemons']);
+    expect(screen.queryByText('Update list')).toBeNull();
+  });
+
+  test('the coming week is offered on Saturday', async () => {
+    await renderList({ now: '2027-01-16T10:00', seed: (runtime) => planDinner(runtime, PILAF, { dayIndex: 8 }) });
+
+    await press('Add next week');
+
+    expect(screen.getByText(/Pilaf Tue/)).toBeOnTheScreen();
+  });
+});
+
+describe('prices and the budget', () => {
+  test('the estimate counts unpriced lines and is compared with a typed budget', async () => {
+    await renderList();
+
+    await press(/About \$42 \+ 1 unpriced/);
+    await typeText('Weekly budget', '$30');
+    await press('Save');
+
+    expect(screen.getByText('$12 over budget')).toBeOnTheScreen();
+  });
+
+  test('editing only the price keeps the exact pack size', async () => {
+    const app = await renderList();
+    await press(/1 carton milk/);
+    await press(/Price and pack size/);
+
+    await typeText('Price per carton', '2,50');
+    await press('Save');
+
+    expect(app.stores.shopping.getState().packSizes).toContainEqual(
+      expect.objectContaining({ id: 'milk', size: 946, price: 2.5 }),
+    );
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with hasPlus=%s, %i spending charts are shown', async (hasPlus, expectedCount) => {
+    const purchases = [{ id: 'run:dairy', runId: 'run', date: '2027-01-11', category: 'dairy', total: 25 }];
+    await renderApp({ route: 'Budget', hasPlus, seed: (runtime) => saveRows(runtime, { purchases }) });
+
+    await screen.findByText(hasPlus ? 'Where it goes' : 'Spent this week');
+
+    expect(screen.queryAllByRole('img', { name: /^Last 8 weeks.*\$25$/ })).toHaveLength(expectedCount);
+  });
+});
+
+describe('the menu', () => {
+  test('copies the list as text in the chosen aisle order', async () => {
+    const app = await renderList({ profile: { aisleOrder: ['dairy_eggs'] } });
+
+    await chooseMenuItem('Copy as text');
+
+    expect(app.services.sharing.getLastCall().text).toBe(
+      'Shopping list:\n\nDairy and eggs:\n- 1 carton milk\n\nProduce:\n- 2 lemons\n\nOther:\n- <b>zorb</b>',
+    );
+  });
+
+  test.each(['Print', 'Share as a PDF'])('"%s" escapes the text that the user typed', async (name) => {
+    const app = await renderList();
+
+    await chooseMenuItem(name);
+
+    expect(app.services.sharing.getLastCall().html).toContain('&lt;b&gt;zorb&lt;/b&gt;');
+  });
+
+  test('reports a failure to print', async () => {
+    const app = await renderList();
+    jest.spyOn(app.services.sharing, 'printHtml').mockRejectedValue(new Error('no printer'));
+
+    await chooseMenuItem('Print');
+
+    expect(screen.getByText("That didn't work. Try again.")).toBeOnTheScreen();
+  });
+
+  test('moves an aisle', async () => {
+    const app = await renderList();
+    await chooseMenuItem('Aisle order');
+
+    await press('Move Bakery up');
+
+    expect(app.stores.profile.getState().profile.aisleOrder.slice(0, 3)).toEqual(['bakery', 'produce', 'deli']);
+  });
+
+  test('opens a new list and applies a starter to it alone', async () => {
+    const app = await renderList();
+    await chooseMenuItem('New list');
+    await typeText('List name', 'Party');
+    await press('Create list');
+
+    await press('Use a template');
+    await press(/Taco night/);
+
+    expect(screen.getByText('2 avocados')).toBeOnTheScreen();
+    expect(readTitles(app)).toHaveLength(3);
+  });
+});
+
+describe('the grocery run', () => {
+  async function checkLemonsInRun() {
+    const app = await renderList();
+    await press('Start run');
+    await press('2 lemons', 'checkbox');
+    return app;
+  }
+
+  test('shows progress and a running total', async () => {
+    await checkLemonsInRun();
+    await press('1 carton milk', 'checkbox');
+
+    expect(screen.getByText('1 left to get')).toBeOnTheScreen();
+    expect(screen.getByText('$42.00')).toBeOnTheScreen();
+  });
+
+  test('one confirmation records the total and fills the pantry', async () => {
+    const app = await checkLemonsInRun();
+
+    await press('Finish run');
+    await typeText('What did you pay?', '2.35');
+    await press('Put it all away');
+
+    expect(readPantry(app)).toMatchObject([{ name: 'Lemons', qty: 2 }]);
+    expect(await readPurchases(app)).toMatchObject([{ category: 'produce', total: 2.35 }]);
+    expect(await screen.findByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+  });
+
+  test('an unreadable total changes nothing', async () => {
+    const app = await checkLemonsInRun();
+
+    await press('Finish run');
+    await typeText('What did you pay?', 'lots');
+    await press('Put it all away');
+
+    expect(screen.getByText('Enter an amount, such as 4.50.')).toBeOnTheScreen();
+    expect(readPantry(app)).toEqual([]);
+  });
+
+  test('a link to a run that has ended leads to the list', async () => {
+    await renderList({ route: 'GroceryRun' });
+
+    await press('Open your list');
+
+    expect(await screen.findByText('2 lemons')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,85 @@
+import { captureState } from '../support/captureState.js';
+import { press, typeText } from '../support/preview.js';
+
+const LONG_NAME = 'Those extra large compostable kitchen caddy liners with the tie handles Sam likes'.slice(0, 80);
+const LIST = { route: 'Shopping' };
+const EMPTY_LIST = { route: 'Shopping', scenario: 'empty' };
+
+async function chooseMenuItem(page, name) {
+  await press(page, 'More options');
+  await press(page, name);
+}
+
+async function addText(page, text) {
+  await press(page, 'Add something');
+  await typeText(page, 'What do you need?', text);
+  await press(page, 'Add to the list');
+}
+
+/** Opens a run in which the first checkedCount items are checked. */
+async function startRun(page, checkedCount) {
+  await press(page, 'Start run');
+  await page.evaluate(async (count) => {
+    const { actions, stores } = window.previewControls.getRuntime();
+    for (const item of stores.shopping.getState().listItems.slice(0, count)) {
+      await actions.shopping.setChecked(item.id, true);
+    }
+  }, checkedCount);
+}
+
+function openPlannedLine(page) {
+  return press(page, /· you need/);
+}
+
+captureState('list', LIST);
+captureState('list-whole', { ...LIST, height: 3600 });
+captureState('list-empty', EMPTY_LIST);
+captureState('list-cleared', LIST, (page) => chooseMenuItem(page, 'Clear list'));
+captureState('list-outdated', LIST, (page) =>
+  page.evaluate(() => {
+    const { actions, stores } = window.previewControls.getRuntime();
+    actions.pantry.deleteItems(stores.pantry.getState().pantryItems.map((item) => item.id));
+  }),
+);
+captureState('list-long-names', EMPTY_LIST, async (page) => {
+  await chooseMenuItem(page, 'New list');
+  await typeText(page, 'List name', LONG_NAME);
+  await press(page, 'Create list');
+  await addText(page, `${LONG_NAME}, 12 eggs, 500 g ground beef`);
+  await press(page, 'Close');
+});
+captureState('menu', LIST, (page) => press(page, 'More options'));
+captureState('add', LIST, (page) => press(page, 'Add'));
+captureState('add-suggestions', LIST, async (page) => {
+  await press(page, 'Add');
+  await typeText(page, 'What do you need?', '2 toma');
+});
+captureState('add-error', EMPTY_LIST, (page) => addText(page, 'milk, 0 lemons'));
+captureState('line', LIST, openPlannedLine);
+captureState('line-pack', LIST, async (page) => {
+  await openPlannedLine(page);
+  await press(page, /^Price and pack size/);
+});
+captureState('stock-check', LIST, (page) => press(page, /^Check you still have/));
+captureState('templates', LIST, async (page) => {
+  await chooseMenuItem(page, 'Save as a template');
+  await typeText(page, 'Template name', 'Big shop');
+  await press(page, 'Save');
+  await chooseMenuItem(page, 'Use a template');
+});
+captureState('aisles', { scenario: 'empty', route: 'AisleOrder' });
+captureState('run', LIST, (page) => startRun(page, 8));
+captureState('run-complete', LIST, async (page) => {
+  await startRun(page, Infinity);
+  await chooseMenuItem(page, "Hide what's in the cart");
+});
+captureState('run-finish', LIST, async (page) => {
+  await startRun(page, -2);
+  await press(page, 'Finish run');
+});
+captureState('run-none', { scenario: 'empty', route: 'GroceryRun' });
+captureState('budget', { route: 'Budget', hasPlus: true, height: 2100 });
+captureState('budget-months', { route: 'Budget', hasPlus: true }, (page) => press(page, 'By month', 'radio'));
+captureState('budget-locked', { route: 'Budget' });
+captureState('budget-empty', { scenario: 'empty', route: 'Budget', hasPlus: true });
+captureState('budget-edit', { route: 'Budget' }, (page) => press(page, /^Weekly budget/));
