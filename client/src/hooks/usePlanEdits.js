@@ -1,43 +1,48 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
-import { usePlannerText } from './usePlannerText';
 import { useRunAction } from './useRunAction';
+import { useActions } from './useRuntime';
 
-/** Returns the edits of cells and rotations. Each confirms itself with a toast that offers Undo. */
+/** Returns the planner's edits that confirm themselves with a toast and Undo. Each resolves to true on success. */
 export function usePlanEdits() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { formatPlannedMessage } = usePlannerText();
+  const { planner } = useActions();
   const runAction = useRunAction();
 
-  function runEdit(edit, message) {
-    return runAction((actions) => edit(actions.planner), { message, canUndo: true });
+  /** getValues(result) returns the values of the message planner.toasts[toastName]. */
+  function reportEdit(transaction, toastName, getValues) {
+    const message = (result) => t(`planner.toasts.${toastName}`, getValues?.(result));
+    return runAction(() => transaction, { message, canUndo: true });
   }
 
-  function formatSwapMessage(recipes) {
-    return t('planner.banners.swapped', { count: recipes.length, title: recipes[0]?.shortTitle ?? recipes[0]?.title });
-  }
-
-  function moveMeal(cell, targetCell) {
-    const message = t('planner.move.done', { weekday: formatDate(targetCell.date, 'weekdayLong') });
-    return runEdit((planner) => planner.moveSlot(cell, targetCell), message);
-  }
+  const getDayValues = (cell) => ({ weekday: formatDate(cell.date, 'weekdayLong') });
+  const getSwapValues = (recipes) => ({ count: recipes.length, title: recipes[0]?.shortTitle ?? recipes[0]?.title });
 
   return {
-    moveMeal,
-    planRecipe: (cell, choice) => runEdit((planner) => planner.planRecipe(cell, choice), formatPlannedMessage(cell)),
-    planLeftovers: (cell, sourceCell) =>
-      runEdit((planner) => planner.planLeftovers(cell, sourceCell.slot), t('planner.leftovers.done')),
-    planEatingOut: (cell) => runEdit((planner) => planner.planEatingOut(cell), t('planner.meal.eatingOutPlanned')),
-    swapConflicts: (slots) => runEdit((planner) => planner.swapForBestAlternatives(slots), formatSwapMessage),
-    clearMeal: (cell) => runEdit((planner) => planner.clearCells([cell]), t('planner.meal.cleared')),
-    clearWeek: (cells) => runEdit((planner) => planner.clearCells(cells), t('planner.menu.cleared')),
-    skipMeal: (slot) => runEdit((planner) => planner.skipMeal(slot), t('planner.meal.skipped')),
-    rescheduleMeal: (cell, targetCell) =>
-      runEdit((planner) => planner.rescheduleMeal(cell.slot, targetCell), formatPlannedMessage(targetCell)),
-    saveRotation: (recipe, schedule) =>
-      runEdit((planner) => planner.saveRotation(recipe, schedule), t('planner.rotations.saved')),
-    stopRotation: (rotation) =>
-      runEdit((planner) => planner.deleteRotation(rotation.id), t('planner.rotations.stopped')),
+    planRecipe: (cell, choice) => reportEdit(planner.planRecipe(cell, choice), 'planned', () => getDayValues(cell)),
+    planLeftovers: (cell, sourceCell) => reportEdit(planner.planLeftovers(cell, sourceCell.slot), 'leftovers'),
+    planEatingOut: (cell) => reportEdit(planner.planEatingOut(cell), 'eatingOut'),
+    swapConflicts: (cells) =>
+      reportEdit(planner.swapForBestAlternatives(cells.map((cell) => cell.slot)), 'swapped', getSwapValues),
+    moveMeal: (cell, target) => reportEdit(planner.moveSlot(cell, target), 'moved', () => getDayValues(target)),
+    rescheduleMeal: (cell, target) =>
+      reportEdit(planner.rescheduleMeal(cell.slot, target), 'planned', () => getDayValues(target)),
+    skipMeal: (cell) => reportEdit(planner.skipMeal(cell.slot), 'skipped'),
+    clearMeal: (cell) => reportEdit(planner.clearCells([cell]), 'mealCleared'),
+    clearWeek: (slots) => reportEdit(planner.clearCells(slots), 'weekCleared'),
+
+    savePlan: (weekStart, name) => reportEdit(planner.savePlan(weekStart, name), 'planSaved'),
+    applySavedPlan: (savedPlan, weekStart) =>
+      reportEdit(planner.applySavedPlan(savedPlan, weekStart), 'planApplied', ({ slots }) => ({ count: slots.length })),
+    renameSavedPlan: (id, name) => reportEdit(planner.renameSavedPlan(id, name), 'planRenamed'),
+    deleteSavedPlan: (id) => reportEdit(planner.deleteSavedPlan(id), 'planDeleted'),
+
+    saveRotation: (recipe, schedule) => reportEdit(planner.saveRotation(recipe, schedule), 'rotationSaved'),
+    stopRotation: (rotation) => reportEdit(planner.deleteRotation(rotation.id), 'rotationStopped'),
+    planDueRotations: (weekStart) => reportEdit(planner.planDueRotations(weekStart), 'rotationsPlanned'),
+
+    clearFeedback: (recipeId) => reportEdit(planner.clearFeedback(recipeId), 'forgotten'),
+    clearRating: (weekStart) => reportEdit(planner.rateWeek(weekStart, null), 'forgotten'),
   };
 }

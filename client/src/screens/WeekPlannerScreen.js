@@ -1,5 +1,60 @@
+import { getWeekEnd, getWeekStart } from '@thyme-left/domain/dates';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { EmptyState } from '../components/common/EmptyState';
+import { ErrorState } from '../components/common/ErrorState';
+import { LoadingState } from '../components/common/LoadingState';
+import { PlanWeekPager } from '../components/planner/PlanWeekPager';
+import { WeekPlanView } from '../components/planner/WeekPlanView';
 import { TabScreen } from '../components/shell/TabScreen';
+import { SPACE } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useStoredWeek } from '../hooks/useStoredWeek';
+import { useProfile, useToday } from '../hooks/useStoreValue';
 
-export function WeekPlannerScreen() {
-  return <TabScreen title="Planner" />;
+const DATE_SCHEMA = z.iso.date();
+
+export function WeekPlannerScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const bottomInset = useBottomInset();
+  const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
+  // A deep link can put any text in the parameter.
+  const weekStart = getWeekStart(DATE_SCHEMA.safeParse(route.params?.weekStart).data ?? today, weekStartsOn);
+  const { input, query } = useStoredWeek(weekStart);
+  const hasGrid = input !== null && (input.plan.slots.length > 0 || getWeekEnd(weekStart) >= today);
+  const showCurrentWeek = () => navigation.setParams({ weekStart: undefined });
+
+  return (
+    <TabScreen title={t('common.navigation.Planner')} isScrollable={false}>
+      <View style={styles.pager}>
+        <PlanWeekPager
+          weekStart={weekStart}
+          onChange={(newWeekStart) => navigation.setParams({ weekStart: newWeekStart })}
+        />
+      </View>
+      {hasGrid ? (
+        <WeekPlanView input={input} onShowCurrentWeek={showCurrentWeek} />
+      ) : (
+        <ScrollView contentContainerStyle={{ padding: SPACE.lg, paddingBottom: bottomInset + SPACE.lg }}>
+          {!input && (query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />)}
+          {input && (
+            <EmptyState
+              emoji="🍽️"
+              sideEmojis={['🗓️', '🥄']}
+              title={t('planner.empty.pastTitle')}
+              message={t('planner.empty.pastMessage')}
+              actionLabel={t('planner.goToCurrentWeek')}
+              onAction={showCurrentWeek}
+            />
+          )}
+        </ScrollView>
+      )}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  pager: { paddingHorizontal: SPACE.sm, paddingVertical: 3 },
+});

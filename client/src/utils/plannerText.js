@@ -1,10 +1,11 @@
+import { getWeekEnd } from '@thyme-left/domain/dates';
 import { listCellMarks, parseSlotId } from '@thyme-left/domain/planner';
 
 const MAX_NAME_COUNT = 4;
 const MAX_CELL_COUNT = 2;
 
 /** Returns the functions that put cells, reasons and rotations into words. format is from createFormat. */
-export function createPlannerText({ t, format: { formatDate, formatList } }) {
+export function createPlannerText({ t, format: { formatDate, formatDateRange, formatList } }) {
   /** Returns text such as "Monday's dinner". */
   function formatCellName({ date, meal }) {
     return t('planner.cell.name', { weekday: formatDate(date, 'weekdayLong'), meal: t(`planner.mealNames.${meal}`) });
@@ -75,8 +76,12 @@ export function createPlannerText({ t, format: { formatDate, formatList } }) {
     });
   }
 
-  function formatPlannedMessage({ date }) {
-    return t('planner.planned', { weekday: formatDate(date, 'weekdayLong') });
+  function formatWeekRange(weekStart) {
+    return formatDateRange(weekStart, getWeekEnd(weekStart));
+  }
+
+  function formatWeekSubtitle({ plan, profile }) {
+    return t('planner.weekSubtitle', { dates: formatWeekRange(plan.weekStart), count: profile.householdSize });
   }
 
   return {
@@ -88,6 +93,7 @@ export function createPlannerText({ t, format: { formatDate, formatList } }) {
     formatNames,
     formatReason,
     formatRotation,
-    formatPlannedMessage,
+    formatWeekRange,
+    formatWeekSubtitle,
   };
 }

@@ -32,8 +32,8 @@ export function DayList({ days, isCellDisabled, onPressCell }) {
             subtitle={t(`foods.meals.${cell.meal}`)}
             detail={<MarkBadges marks={listCellMarks(cell)} style={styles.marks} />}
             trailing={null}
-            disabled={isCellDisabled(cell)}
-            onPress={() => onPressCell(cell)}
+            disabled={isCellDisabled?.(cell)}
+            onPress={onPressCell && (() => onPressCell(cell))}
           />
         ))}
       </RowGroup>

@@ -24,7 +24,7 @@ export function WeekGrid({ days, isCellDisabled, onPressCell }) {
         <View key={date} style={styles.day}>
           <DayLabel date={date} />
           {cells.map((cell) => (
-            <GridCell key={cell.id} cell={cell} isDisabled={isCellDisabled(cell)} onPress={onPressCell} />
+            <GridCell key={cell.id} cell={cell} isDisabled={isCellDisabled?.(cell)} onPress={onPressCell} />
           ))}
         </View>
       ))}

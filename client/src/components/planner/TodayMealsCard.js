@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { explainSlot, listWeekDays } from '@thyme-left/domain/planner';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlanInput } from '../../hooks/usePlanInput';
+import { openTab } from '../../navigation/openTab';
+import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
+import { CellSheets } from './CellSheets';
+import { TodayMealRow } from './TodayMealRow';
+
+/** The meals that are planned for today, if any. A tap opens the same sheets as in the planner. */
+export function TodayMealsCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const input = usePlanInput();
+  const [openCellId, setOpenCellId] = useState(null);
+  const cells = useMemo(() => listWeekDays(input).find((day) => day.date === input.today).cells, [input]);
+  const plannedCells = cells.filter((cell) => cell.slot);
+  const openCell = plannedCells.find((cell) => cell.id === openCellId);
+  if (plannedCells.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('planner.todayMeals.title')}
+        actionLabel={t('planner.todayMeals.action')}
+        onAction={() => openTab(navigation, 'Planner', { weekStart: input.plan.weekStart })}
+      />
+      <RowGroup>
+        {plannedCells.map((cell) => (
+          <TodayMealRow key={cell.id} cell={cell} onPress={() => setOpenCellId(cell.id)} />
+        ))}
+      </RowGroup>
+      {openCell && (
+        <CellSheets
+          cell={{ ...openCell, explanation: explainSlot({ ...input, slotId: openCell.id }) }}
+          input={input}
+          onClose={() => setOpenCellId(null)}
+        />
+      )}
+    </>
+  );
+}
