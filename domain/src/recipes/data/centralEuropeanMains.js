@@ -76,7 +76,7 @@ export const CENTRAL_EUROPEAN_MAINS = [
     servings: 2,
     minimumServings: 1,
     tags: ['comfort'],
-    picture: '🍄',
+    picture: '🍲',
     ingredients: [
       [1, 'lb', 'mushroom', 'sliced'],
       [6, 'oz', 'egg noodles'],

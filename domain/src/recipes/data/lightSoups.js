@@ -193,7 +193,7 @@ export const LIGHT_SOUPS = [
     servings: 2,
     minimumServings: 1,
     tags: ['comfort', 'keeps_well'],
-    picture: '🍄',
+    picture: '🍲',
     ingredients: [
       [1, 'lb', 'mushroom', 'sliced'],
       [1, 'item', 'onion', 'chopped'],

@@ -401,7 +401,7 @@ export const VEGAN_TOASTS_AND_BAKES = [
     servings: 2,
     minimumServings: 1,
     tags: [],
-    picture: '🍄',
+    picture: '🍞',
     ingredients: [
       [8, 'oz', 'mushroom', 'sliced'],
       [1, 'can', 'white beans', 'drained'],
