@@ -28,7 +28,7 @@ export function usePlanEdits() {
     moveMeal: (cell, target) => reportEdit(planner.moveSlot(cell, target), 'moved', () => getDayValues(target)),
     rescheduleMeal: (cell, target) =>
       reportEdit(planner.rescheduleMeal(cell.slot, target), 'planned', () => getDayValues(target)),
-    skipMeal: (cell) => reportEdit(planner.skipMeal(cell.slot), 'skipped'),
+    skipMeal: (slot) => reportEdit(planner.skipMeal(slot), 'skipped'),
     clearMeal: (cell) => reportEdit(planner.clearCells([cell]), 'mealCleared'),
     clearWeek: (slots) => reportEdit(planner.clearCells(slots), 'weekCleared'),
 

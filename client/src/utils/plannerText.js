@@ -1,8 +1,14 @@
 import { getWeekEnd } from '@thyme-left/domain/dates';
+import { inflectFoodName, resolveFood } from '@thyme-left/domain/foods';
 import { listCellMarks, parseSlotId } from '@thyme-left/domain/planner';
 
 const MAX_NAME_COUNT = 4;
 const MAX_CELL_COUNT = 2;
+
+/** Returns "avocado" for one avocado and "avocados" for two. */
+function inflectItemName(item) {
+  return inflectFoodName({ ...item, name: resolveFood(item)?.name ?? item.name }, { isPluralCount: item.qty > 1 });
+}
 
 /** Returns the functions that put cells, reasons and rotations into words. format is from createFormat. */
 export function createPlannerText({ t, format: { formatDate, formatDateRange, formatList } }) {
@@ -48,6 +54,11 @@ export function createPlannerText({ t, format: { formatDate, formatDateRange, fo
     return formatList([...shownNames, t('planner.moreNames', { count: names.length - shownNames.length })]);
   }
 
+  /** Names foods without an amount, as in "eggs and cabbage". */
+  function formatFoodNames(names) {
+    return formatNames(names.map((name) => inflectFoodName({ name, unit: 'g' }, { isPluralCount: true })));
+  }
+
   function formatReason(reason) {
     const key = `planner.reasons.${reason.type}`;
     switch (reason.type) {
@@ -56,9 +67,9 @@ export function createPlannerText({ t, format: { formatDate, formatDateRange, fo
       case 'rotation':
         return t(`${key}.${reason.every}`);
       case 'rescues':
-        return t(key, { names: formatNames(reason.names) });
+        return t(key, { names: formatNames(reason.items.map(inflectItemName)) });
       case 'sharesPack':
-        return t(key, { names: formatNames(reason.names), cells: formatSlotIds(reason.slotIds) });
+        return t(key, { names: formatFoodNames(reason.names), cells: formatSlotIds(reason.slotIds) });
       case 'usesPantry':
         return t(reason.count === reason.total ? 'planner.reasons.usesOnlyPantry' : key, reason);
       case 'variety':
@@ -91,6 +102,7 @@ export function createPlannerText({ t, format: { formatDate, formatDateRange, fo
     formatCellLabel,
     formatSlotIds,
     formatNames,
+    formatFoodNames,
     formatReason,
     formatRotation,
     formatWeekRange,

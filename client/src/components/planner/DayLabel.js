@@ -4,8 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useStoreValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
-
-export const DAY_LABEL_WIDTH = 34;
+import { DAY_LABEL_WIDTH } from './gridMetrics';
 
 const MAX_TEXT_SCALE = 1.15;
 

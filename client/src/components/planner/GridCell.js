@@ -1,28 +1,43 @@
+import { listCellMarks } from '@thyme-left/domain/planner';
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { usePlannerText } from '../../hooks/usePlannerText';
 import { Touchable } from '../common/Touchable';
-import { RecipeTile } from './RecipeTile';
-import { VacantTile } from './VacantTile';
+import { CellTile } from './CellTile';
+
+/** Every edit explains the whole week again, but a cell shows only the marks of its explanation. */
+function arePropsEqual({ cell: previousCell, ...previousProps }, { cell, ...props }) {
+  return (
+    shallow(previousProps, props) &&
+    shallow({ ...previousCell, explanation: null }, { ...cell, explanation: null }) &&
+    isEqual(listCellMarks(previousCell), listCellMarks(cell))
+  );
+}
 
 /** A cell is a button when it has onPress, and a preview otherwise. */
-export function GridCell({ cell, isDisabled, onPress }) {
+export const GridCell = memo(function GridCell({ cell, isDisabled, onPress }) {
   const { formatCellLabel } = usePlannerText();
-  const label = formatCellLabel(cell);
-  const tile = cell.recipe ? <RecipeTile cell={cell} /> : <VacantTile cell={cell} />;
 
   if (!onPress) {
     return (
-      <View accessible role="img" aria-label={label} style={styles.cell}>
-        {tile}
+      <View accessible role="img" aria-label={formatCellLabel(cell)} style={styles.cell}>
+        <CellTile cell={cell} />
       </View>
     );
   }
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress(cell)} style={styles.cell}>
-      {tile}
+    <Touchable
+      aria-label={formatCellLabel(cell)}
+      disabled={isDisabled}
+      onPress={() => onPress(cell)}
+      style={styles.cell}
+    >
+      <CellTile cell={cell} />
     </Touchable>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },

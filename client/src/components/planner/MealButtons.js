@@ -1,19 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useMealCooking } from '../../hooks/useMealCooking';
+import { useCookCommands } from '../../hooks/useCookCommands';
 import { usePlanEdits } from '../../hooks/usePlanEdits';
 import { Button } from '../common/Button';
 
 /** The footer of a meal that has a recipe and is not cooked: Cook while it is to come, and whether it was made. */
 export function MealButtons({ cell, onClose }) {
   const { t } = useTranslation();
-  const { startCooking, confirmMeal } = useMealCooking();
+  const { startCooking, markSlotMade } = useCookCommands();
   const { skipMeal } = usePlanEdits();
-  const { slot, isEditable } = cell;
+  const { slot, recipe, explanation, isEditable } = cell;
   const canCook = isEditable && slot.kind === 'recipe';
 
   function closeAndRun(action) {
     onClose();
-    action(cell);
+    action(slot);
+  }
+
+  function cookSlot({ id, meal }) {
+    startCooking({ recipe, servings: explanation.cookedServings, slotId: id, meal });
   }
 
   return (
@@ -26,11 +30,9 @@ export function MealButtons({ cell, onClose }) {
         variant={canCook ? 'secondary' : 'primary'}
         icon="checkmark"
         label={t(`planner.meal.confirm.${slot.kind}`)}
-        onPress={() => closeAndRun(confirmMeal)}
+        onPress={() => closeAndRun(markSlotMade)}
       />
-      {canCook && (
-        <Button grows icon="flame" label={t('planner.meal.cook')} onPress={() => closeAndRun(startCooking)} />
-      )}
+      {canCook && <Button grows icon="flame" label={t('planner.meal.cook')} onPress={() => closeAndRun(cookSlot)} />}
     </>
   );
 }

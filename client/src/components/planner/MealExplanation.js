@@ -21,12 +21,12 @@ const ICON_BY_REASON = {
 /** Says why a meal is in the plan, and what it takes: servings to cook, and food to buy, freeze and thaw. */
 export function MealExplanation({ explanation }) {
   const { t } = useTranslation();
-  const { formatReason, formatNames, formatSlotIds } = usePlannerText();
+  const { formatReason, formatFoodNames, formatSlotIds } = usePlannerText();
   const { reasons, cookedServings, surplusServings, leftoverSlotIds } = explanation;
 
   function createFoodLine(noteName, style) {
     const names = explanation[`${noteName}Names`];
-    return names.length > 0 && { ...style, text: t(`planner.notes.${noteName}`, { names: formatNames(names) }) };
+    return names.length > 0 && { ...style, text: t(`planner.notes.${noteName}`, { names: formatFoodNames(names) }) };
   }
 
   const reasonLines = reasons

@@ -2,25 +2,24 @@ import { listCellMarks } from '@thyme-left/domain/planner';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
-import { useLayout } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { RecipeThumbnail } from '../recipes/RecipeThumbnail';
 import { CELL_MARKS } from './cellMarks';
+import { MIN_PICTURE_HEIGHT, useTileLayout } from './useTileLayout';
 
-const PICTURE_SIZE = 50;
+const PICTURE_SIZE = 48;
 const MARK_POSITIONS = [{ right: 3 }, { left: 3 }];
 
 /** The face of a grid cell that has a recipe: its picture, its short title and its two most important marks. */
 export function RecipeTile({ cell }) {
   const { t } = useTranslation();
-  const { isNarrow, textScale } = useLayout();
+  const { titleLineCount, captionHeight } = useTileLayout();
   const styles = useStyles();
   const { slot, recipe, hasConflict } = cell;
   const title = slot.kind === 'leftovers' ? t('planner.cell.leftovers') : (recipe.shortTitle ?? recipe.title);
   const marks = listCellMarks(cell).slice(0, MARK_POSITIONS.length);
-  const wrapsTitle = isNarrow || textScale > 1;
 
   return (
     <View style={[styles.tile, hasConflict && styles.conflict]}>
@@ -29,13 +28,8 @@ export function RecipeTile({ cell }) {
         size={PICTURE_SIZE}
         style={[styles.picture, slot.status === 'skipped' && styles.skipped]}
       />
-      <View style={[styles.caption, wrapsTitle && styles.tallCaption]}>
-        <AppText
-          variant="micro"
-          color={hasConflict ? 'danger' : 'text'}
-          align="center"
-          numberOfLines={wrapsTitle ? 2 : 1}
-        >
+      <View style={[styles.caption, { height: captionHeight }]}>
+        <AppText variant="micro" color={hasConflict ? 'danger' : 'text'} align="center" numberOfLines={titleLineCount}>
           {title}
         </AppText>
       </View>
@@ -57,10 +51,9 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: `0 1px 4px ${colors.track}`,
   },
   conflict: { backgroundColor: colors.dangerFill, boxShadow: `0 0 0 2px ${colors.dangerGraphic}` },
-  picture: { flexGrow: 1, width: '100%', height: 36, borderRadius: 0 },
+  picture: { flexGrow: 1, width: '100%', height: MIN_PICTURE_HEIGHT, paddingBottom: 3, borderRadius: 0 },
   skipped: { opacity: 0.35 },
-  caption: { justifyContent: 'center', paddingHorizontal: 2, paddingTop: 2, paddingBottom: 3 },
-  tallCaption: { minHeight: 33 },
+  caption: { justifyContent: 'center', paddingHorizontal: 2 },
   mark: {
     position: 'absolute',
     top: 3,

@@ -1,11 +1,10 @@
+import { MAX_SERVINGS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
 import { useRecipeFormat } from '../../hooks/useRecipeFormat';
 import { useRunAction } from '../../hooks/useRunAction';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Stepper } from '../common/Stepper';
-
-const MAX_SLOT_SERVINGS = 24;
 
 /** The time and calories of a planned recipe, and the servings of its slot. */
 export function ServingsRow({ cell: { slot, recipe } }) {
@@ -22,7 +21,7 @@ export function ServingsRow({ cell: { slot, recipe } }) {
         label={t('planner.meal.servingsLabel')}
         value={slot.servings}
         valueText={formatServings(slot.servings)}
-        max={MAX_SLOT_SERVINGS}
+        max={MAX_SERVINGS}
         onChange={(servings) => runAction((actions) => actions.planner.setServings(slot, servings))}
       />
     </Row>

@@ -17,19 +17,20 @@ export function SharePlanSheet({ input, onClose }) {
   const html = renderPlanPage(week, { t, format });
   const fileName = t('planner.share.fileName', { weekStart: input.plan.weekStart });
 
+  const runExport = (exportPlan, message) =>
+    runAction(exportPlan, { message, failureMessage: t('planner.share.failed') });
   const items = [
     {
       label: t('planner.share.pdf'),
       subtitle: t('planner.share.pdfSubtitle'),
       icon: 'share-outline',
-      onPress: () => runAction(() => sharing.sharePdf({ fileName, html })),
+      onPress: () => runExport(() => sharing.sharePdf({ fileName, html })),
     },
-    { label: t('planner.share.print'), icon: 'print-outline', onPress: () => runAction(() => sharing.printHtml(html)) },
+    { label: t('planner.share.print'), icon: 'print-outline', onPress: () => runExport(() => sharing.printHtml(html)) },
     {
       label: t('planner.share.copy'),
       icon: 'copy-outline',
-      onPress: () =>
-        runAction(() => sharing.copyText(formatPlanText(week, { t, format })), { message: t('planner.share.copied') }),
+      onPress: () => runExport(() => sharing.copyText(formatPlanText(week, { t, format })), t('planner.share.copied')),
     },
   ];
 

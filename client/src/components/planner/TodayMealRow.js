@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { useMealCooking } from '../../hooks/useMealCooking';
+import { useCookCommands } from '../../hooks/useCookCommands';
 import { usePlannerText } from '../../hooks/usePlannerText';
 import { useRecipeFormat } from '../../hooks/useRecipeFormat';
 import { Button } from '../common/Button';
@@ -18,7 +18,7 @@ export function TodayMealRow({ cell, onPress }) {
   const { isLargeText } = useLayout();
   const { formatCellLabel } = usePlannerText();
   const { formatMinutes } = useRecipeFormat();
-  const { confirmMeal } = useMealCooking();
+  const { markSlotMade } = useCookCommands();
   const { slot, recipe, meal, isEditable, hasConflict } = cell;
   const effort = slot.kind === 'leftovers' ? t('planner.cell.leftovers') : formatMinutes(recipe?.minutes);
   const canConfirm = recipe !== null && isEditable && !hasConflict;
@@ -41,7 +41,7 @@ export function TodayMealRow({ cell, onPress }) {
             variant="tonal"
             label={confirmLabel}
             aria-label={t('planner.meal.actionLabel', { action: confirmLabel, title: recipe.title })}
-            onPress={() => confirmMeal(cell)}
+            onPress={() => markSlotMade(slot)}
           />
         ) : (
           <MarkBadges marks={listCellMarks(cell).slice(0, 1)} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useMealCooking } from '../../hooks/useMealCooking';
+import { useCookCommands } from '../../hooks/useCookCommands';
 import { usePlanEdits } from '../../hooks/usePlanEdits';
 import { useRecipe } from '../../hooks/useRecipes';
 import { Button } from '../common/Button';
@@ -8,11 +8,11 @@ import { MealQuestionRow } from './MealQuestionRow';
 
 export function UnconfirmedMealRow({ slot }) {
   const { t } = useTranslation();
-  const { confirmMeal } = useMealCooking();
+  const { markSlotMade } = useCookCommands();
   const { skipMeal } = usePlanEdits();
   const recipe = useRecipe(slot.recipeId);
   const answers = [
-    { label: t('planner.meal.confirm.recipe'), variant: 'tonal', submit: confirmMeal },
+    { label: t('planner.meal.confirm.recipe'), variant: 'tonal', submit: markSlotMade },
     { label: t('planner.review.no'), variant: 'secondary', submit: skipMeal },
   ];
 
@@ -28,7 +28,7 @@ export function UnconfirmedMealRow({ slot }) {
               variant={variant}
               label={label}
               aria-label={t('planner.meal.actionLabel', { action: label, title: recipe.title })}
-              onPress={() => submit({ slot, recipe })}
+              onPress={() => submit(slot)}
             />
           ))}
         </Row>

@@ -33,7 +33,6 @@ export function VacantTile({ cell }) {
 const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
-    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

@@ -20,6 +20,7 @@ export function WeekButtons({ input, hasPendingMeals, isGenerating, onGenerate, 
   const canGenerate = useHasFeature('learningPlanner');
   const { runAfterReview, reviewSheet } = useMealReview();
   const [isGenerateSheetOpen, setIsGenerateSheetOpen] = useState(false);
+  const hasShortLabels = isNarrow || textScale > 1;
 
   function openGenerateSheet() {
     runWithPlus('learningPlanner', () => runAfterReview(() => setIsGenerateSheetOpen(true)));
@@ -44,13 +45,18 @@ export function WeekButtons({ input, hasPendingMeals, isGenerating, onGenerate, 
       {hasPendingMeals && (
         <Button
           aria-label={t('planner.buttons.shop')}
-          label={t(isNarrow || textScale > 1 ? 'planner.buttons.shopShort' : 'planner.buttons.shop')}
+          label={t(hasShortLabels ? 'planner.buttons.shopShort' : 'planner.buttons.shop')}
           onPress={() => runAfterReview(shopWeek)}
           style={styles.button}
         />
       )}
       {!hasPendingMeals && !canGenerate && (
-        <Button label={t('planner.buttons.addMeal')} onPress={onAddMeal} style={styles.button} />
+        <Button
+          aria-label={t('planner.buttons.addMeal')}
+          label={t(hasShortLabels ? 'common.add' : 'planner.buttons.addMeal')}
+          onPress={onAddMeal}
+          style={styles.button}
+        />
       )}
       {reviewSheet}
       {isGenerateSheetOpen && (

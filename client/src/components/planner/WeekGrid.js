@@ -2,17 +2,27 @@ import { MEALS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { DAY_LABEL_WIDTH, DayLabel } from './DayLabel';
+import { CellDragArea } from './CellDragArea';
+import { DayLabel } from './DayLabel';
 import { GridCell } from './GridCell';
-
-const GRID_GAP = 5;
+import { FIRST_COLUMN_OFFSET, GRID_GAP } from './gridMetrics';
+import { useTileLayout } from './useTileLayout';
 
 /** One row a day and one column a meal. The rows grow to fill the height that the parent has left. */
-export function WeekGrid({ days, isCellDisabled, onPressCell }) {
+export function WeekGrid({ days, isCellDisabled, onPressCell, onMoveCell }) {
   const { t } = useTranslation();
+  const { minRowHeight } = useTileLayout();
+  const rows = days.map(({ date, cells }) => (
+    <View key={date} style={[styles.day, { height: minRowHeight }]}>
+      <DayLabel date={date} />
+      {cells.map((cell) => (
+        <GridCell key={cell.id} cell={cell} isDisabled={isCellDisabled?.(cell)} onPress={onPressCell} />
+      ))}
+    </View>
+  ));
 
   return (
-    <View style={styles.grid}>
+    <View style={styles.rows}>
       <View aria-hidden style={styles.header}>
         {MEALS.map((meal) => (
           <AppText key={meal} variant="badge" color="secondaryText" align="center" style={styles.mealName}>
@@ -20,21 +30,20 @@ export function WeekGrid({ days, isCellDisabled, onPressCell }) {
           </AppText>
         ))}
       </View>
-      {days.map(({ date, cells }) => (
-        <View key={date} style={styles.day}>
-          <DayLabel date={date} />
-          {cells.map((cell) => (
-            <GridCell key={cell.id} cell={cell} isDisabled={isCellDisabled?.(cell)} onPress={onPressCell} />
-          ))}
-        </View>
-      ))}
+      {onMoveCell ? (
+        <CellDragArea days={days} onMoveCell={onMoveCell} style={styles.rows}>
+          {rows}
+        </CellDragArea>
+      ) : (
+        rows
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: GRID_GAP },
-  header: { flexDirection: 'row', gap: GRID_GAP, paddingLeft: DAY_LABEL_WIDTH + GRID_GAP },
+  rows: { flexGrow: 1, gap: GRID_GAP },
+  header: { flexDirection: 'row', gap: GRID_GAP, paddingLeft: FIRST_COLUMN_OFFSET },
   mealName: { flex: 1 },
-  day: { flexGrow: 1, flexDirection: 'row', gap: GRID_GAP, minHeight: 50 },
+  day: { flexGrow: 1, flexDirection: 'row', gap: GRID_GAP },
 });

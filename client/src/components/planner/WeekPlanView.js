@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { usePlanEdits } from '../../hooks/usePlanEdits';
 import { useWeekGeneration } from '../../hooks/useWeekGeneration';
 import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
@@ -22,6 +23,7 @@ export function WeekPlanView({ input, onShowCurrentWeek }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { generateWeek, isGenerating, notices, dismissNotices } = useWeekGeneration(input.plan);
+  const { moveMeal } = usePlanEdits();
   const [pressedCell, setPressedCell] = useState(null);
   const days = useMemo(() => listWeekDays(input, { explanations: explainPlan(input) }), [input]);
   const cells = days.flatMap((day) => day.cells);
@@ -37,6 +39,7 @@ export function WeekPlanView({ input, onShowCurrentWeek }) {
           days={days}
           isCellDisabled={isGenerating ? isAnyCell : isPastAndEmpty}
           onPressCell={setPressedCell}
+          onMoveCell={moveMeal}
         />
       </ScrollView>
       <ActionBar isTransparent>
