@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
 import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
 import { ExpiringStrip } from '../components/pantry/ExpiringStrip';
+import { RateWeekCard } from '../components/planner/RateWeekCard';
+import { TodayMealsCard } from '../components/planner/TodayMealsCard';
 import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { TabScreen } from '../components/shell/TabScreen';
 import { TodayHeader } from '../components/today/TodayHeader';
@@ -28,6 +30,8 @@ export function TodayScreen({ navigation }) {
         />
       )}
       {isPantryEmpty && <CommonFoodGrid />}
+      <TodayMealsCard />
+      <RateWeekCard />
     </TabScreen>
   );
 }
