@@ -131,3 +131,4 @@ captureState(
   { route: 'SavedPlans', profile: { allergies: ['fish'] } },
   pressInOrder('Use Cozy winter week'),
 );
+captureState('today-cards', { height: 2000 }, planUnusualMeals);

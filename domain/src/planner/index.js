@@ -31,7 +31,7 @@ export {
   putSlot,
   reconcileLeftovers,
   removeSlot,
-  rescheduleSlot,
+  skipSlot,
   updateSlot,
 } from './slotEdits.js';
 export { createWeekPlan, getWeekPlan, listWeekPlans } from './weekPlans.js';

@@ -58,10 +58,10 @@ export function exchangeSlots(slots, firstCell, secondCell) {
   });
 }
 
-/** Plans the meal of a past slot again at cell, and marks the past slot as skipped. */
-export function rescheduleSlot(slots, pastSlot, { date, meal }) {
-  const { recipeId, servings } = pastSlot;
-  return putSlot(updateSlot(slots, pastSlot, { status: 'skipped' }), { date, meal, recipeId, servings });
+/** Marks a past slot as skipped, with the past slots that were to be served from its leftovers. */
+export function skipSlot(slots, pastSlot, today) {
+  const isUnserved = (slot) => slot.sourceSlotId === pastSlot.id && slot.status === 'planned' && slot.date < today;
+  return slots.map((slot) => (slot.id === pastSlot.id || isUnserved(slot) ? { ...slot, status: 'skipped' } : slot));
 }
 
 /**

@@ -1,20 +1,30 @@
 import { getWeekStart } from '@thyme-left/domain/dates';
-import { listMissingRotationSlots } from '@thyme-left/domain/planner';
+import { getNextRotationDate, isSameCell, listMissingRotationSlots } from '@thyme-left/domain/planner';
 import { getPlanInput } from '../../utils/planInput';
 import { storeRecipe } from '../recipeWrites';
 import { editSlots } from './planWrites';
 
 export function createRotationActions({ database, stores }) {
-  /** A recipe has at most one rotation, which has the recipe's id. Its first meal is planned if that cell is free. */
+  /** Plans the next meal of rotation if its cell is free, or marks that meal if it is planned already. */
+  function planNextOccurrence(repositories, rotation, recipe) {
+    const { today } = stores.clock.getState();
+    const cell = { date: getNextRotationDate(rotation, today), meal: rotation.meal };
+    const input = getPlanInput(stores, getWeekStart(cell.date, stores.profile.getState().profile.weekStartsOn));
+    const isOccurrence = (slot) => isSameCell(slot, cell) && slot.recipeId === recipe.id;
+
+    return editSlots(repositories, { today }, (slots) => [
+      ...slots.map((slot) => (isOccurrence(slot) ? { ...slot, rotationId: rotation.id } : slot)),
+      ...listMissingRotationSlots({ ...input, recipes: [recipe], rotations: [rotation] }),
+    ]);
+  }
+
+  /** A recipe has at most one rotation, which has the recipe's id. */
   function saveRotation(recipe, { meal, every, nextDate }) {
     return database.runTransaction(async (repositories) => {
       const rotation = { id: recipe.id, recipeId: recipe.id, meal, every, nextDate };
-      const input = getPlanInput(stores, getWeekStart(nextDate, stores.profile.getState().profile.weekStartsOn));
       await storeRecipe(repositories, recipe);
       await repositories.rotations.save(rotation);
-      await repositories.planSlots.saveAll(
-        listMissingRotationSlots({ ...input, recipes: [recipe], rotations: [rotation] }),
-      );
+      await planNextOccurrence(repositories, rotation, recipe);
     });
   }
 
@@ -22,7 +32,7 @@ export function createRotationActions({ database, stores }) {
   function deleteRotation(id) {
     return database.runTransaction(async (repositories) => {
       await repositories.rotations.remove(id);
-      await editSlots(repositories, stores.clock.getState(), (slots) =>
+      await editSlots(repositories, { today: stores.clock.getState().today }, (slots) =>
         slots.map((slot) => (slot.rotationId === id ? { ...slot, rotationId: null } : slot)),
       );
     });

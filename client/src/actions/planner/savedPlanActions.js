@@ -16,7 +16,7 @@ export function createSavedPlanActions({ database, stores, services }) {
     return database.runTransaction(async (repositories) => {
       const input = getPlanInput(stores, weekStart);
       const resolvedPlan = resolveSavedPlan({ ...input, savedSlots });
-      await editSlots(repositories, input, (slots) => resolvedPlan.slots.reduce(putSlot, slots));
+      await editSlots(repositories, { today: input.today }, (slots) => resolvedPlan.slots.reduce(putSlot, slots));
       return resolvedPlan;
     });
   }

@@ -6,7 +6,7 @@ import {
   putSlot,
   rankSwapAlternatives,
   removeSlot,
-  rescheduleSlot,
+  skipSlot,
   updateSlot,
 } from '@thyme-left/domain/planner';
 import { compact } from 'es-toolkit';
@@ -100,18 +100,22 @@ export function createSlotActions({ database, stores }) {
     return runCellEdit([slot], (slots) => updateSlot(slots, slot, { isLocked }));
   }
 
-  function runHistoryEdit(pastSlot, edit) {
-    return database.runTransaction((repositories) =>
-      editSlots(repositories, { today: getToday(), fromDate: pastSlot.date }, edit),
-    );
+  function skipPastSlot(repositories, pastSlot) {
+    const today = getToday();
+    return editSlots(repositories, { today, fromDate: pastSlot.date }, (slots) => skipSlot(slots, pastSlot, today));
   }
 
   function skipMeal(pastSlot) {
-    return runHistoryEdit(pastSlot, (slots) => updateSlot(slots, pastSlot, { status: 'skipped' }));
+    return database.runTransaction((repositories) => skipPastSlot(repositories, pastSlot));
   }
 
+  /** Plans a meal that was not made again at cell. */
   function rescheduleMeal(pastSlot, cell) {
-    return runHistoryEdit(pastSlot, (slots) => rescheduleSlot(slots, pastSlot, cell));
+    return database.runTransaction(async (repositories) => {
+      const { recipeId, servings } = pastSlot;
+      await skipPastSlot(repositories, pastSlot);
+      await editCells(repositories, [cell], (slots) => fillCell(slots, cell, { recipeId, servings }));
+    });
   }
 
   return {

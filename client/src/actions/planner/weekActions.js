@@ -20,7 +20,7 @@ export function createWeekActions({ database, stores, services }) {
       const { slots: weekSlots, notices } = planRemainingWeek({ ...input, now, seed, keepsPlannedMeals });
       const generatedAt = now.toISOString();
 
-      await editSlots(repositories, input, (slots) => [
+      await editSlots(repositories, { today: input.today }, (slots) => [
         ...differenceBy(slots, input.plan.slots, (slot) => slot.id),
         ...weekSlots,
       ]);

@@ -1,4 +1,3 @@
-import { DAYS_PER_WEEK, addDays } from '@thyme-left/domain/dates';
 import { listLeftoverOptions } from '@thyme-left/domain/planner';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,10 +55,8 @@ export function CellSheets({ cell, input, onClose }) {
       );
     case 'leftovers':
       return <LeftoverLinkSheet cell={cell} options={leftoverOptions} onClose={onClose} />;
-    case 'rotation': {
-      const nextCell = { date: addDays(cell.date, DAYS_PER_WEEK), meal: cell.meal };
-      return cell.recipe && <RotationSheet recipe={cell.recipe} initialCell={nextCell} onClose={onClose} />;
-    }
+    case 'rotation':
+      return cell.recipe && <RotationSheet recipe={cell.recipe} initialCell={cell} onClose={onClose} />;
     default:
       return (
         <MealSheet hasLeftoverOptions={hasLeftoverSources || leftoverOptions.targetCells.length > 0} {...sharedProps} />

@@ -1,0 +1,181 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '../support/renderApp';
+import {
+  NEXT_WEEK,
+  PANCAKES,
+  PIZZA,
+  PLAIN_RICE,
+  createMealSlot,
+  getRiceGrams,
+  getSlot,
+  renderPlanner,
+} from './plannerFixtures';
+
+const PLUS_NEXT_WEEK = { hasPlus: true, params: { weekStart: NEXT_WEEK } };
+
+async function submitGeneration() {
+  await press('Plan my week');
+  await screen.findByRole('button', { name: 'Undo' });
+}
+
+describe('Generate', () => {
+  test('opens the paywall for a free user', async () => {
+    const app = await renderPlanner();
+
+    await press('Generate');
+
+    expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { feature: 'learningPlanner' } });
+  });
+
+  test('plans only the chosen meals, with lunches from dinners', async () => {
+    const app = await renderPlanner({}, PLUS_NEXT_WEEK);
+
+    await press('Generate');
+    await press('Breakfast', 'checkbox');
+    await press('Dinners make lunches', 'switch');
+    await submitGeneration();
+
+    expect(app.stores.planner.getState().planSlots).toHaveLength(14);
+    expect(getSlot(app, '2027-01-19:lunch')).toMatchObject({ kind: 'leftovers', sourceSlotId: '2027-01-18:dinner' });
+  });
+
+  test('requires at least one meal', async () => {
+    await renderPlanner({}, { ...PLUS_NEXT_WEEK, profile: { plannedMeals: ['dinner'] } });
+
+    await press('Generate');
+    await press('Dinner', 'checkbox');
+
+    expect(screen.getByText('Choose at least one meal.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Plan my week' })).toBeDisabled();
+  });
+
+  test('keeps the meals that were chosen by hand', async () => {
+    const app = await renderPlanner({ planSlots: [createMealSlot('2027-01-20:dinner', PANCAKES)] }, PLUS_NEXT_WEEK);
+
+    await press('Generate');
+    await submitGeneration();
+
+    expect(getSlot(app, '2027-01-20:dinner').recipeId).toBe(PANCAKES.id);
+  });
+
+  test('shows progress before the work starts', async () => {
+    const { actions } = await renderPlanner({}, PLUS_NEXT_WEEK);
+    const { generateWeek } = actions.planner;
+    let wasProgressShown = false;
+    jest.spyOn(actions.planner, 'generateWeek').mockImplementation((...parameters) => {
+      wasProgressShown = screen.queryByText('Planning your week…') !== null;
+      return generateWeek(...parameters);
+    });
+
+    await press('Generate');
+    fireEvent.press(screen.getByRole('button', { name: 'Plan my week' }));
+    await screen.findByText('Week planned');
+
+    expect(wasProgressShown).toBe(true);
+  });
+
+  test('explains an exceeded budget, a replaced lock and a skipped rotation', async () => {
+    const rows = {
+      shoppingLists: [{ id: 'main', budget: 5 }],
+      planSlots: [createMealSlot('2027-01-19:breakfast', PANCAKES, { isLocked: true })],
+      rotations: [{ id: PIZZA.id, recipeId: PIZZA.id, meal: 'dinner', every: 'week', nextDate: '2027-01-22' }],
+    };
+    await renderPlanner(rows, { ...PLUS_NEXT_WEEK, profile: { diets: ['vegan'] } });
+    await press('Generate');
+    await submitGeneration();
+
+    await press('Details');
+
+    expect(screen.getByText(/your budget is \$5\./)).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^Tuesday's breakfast was ${PANCAKES.title}`))).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^${PIZZA.title} is due`))).toBeOnTheScreen();
+  });
+
+  test('says why meals stay empty on an impossible diet', async () => {
+    const profile = {
+      diets: ['vegan', 'low_carb'],
+      allergies: ['soy', 'tree_nuts'],
+      avoidedFoods: ['salt', 'coconut milk'],
+    };
+    await renderPlanner({}, { ...PLUS_NEXT_WEEK, profile });
+    await press('Generate');
+    await submitGeneration();
+
+    await press('Details');
+
+    expect(screen.getByText(/meals are empty because no recipe/)).toBeOnTheScreen();
+  });
+});
+
+describe('the review of unconfirmed meals', () => {
+  const planSlots = [createMealSlot('2027-01-10:dinner', PLAIN_RICE), createMealSlot('2027-01-13:dinner', PIZZA)];
+
+  test('deducts a meal that was made before the list is written', async () => {
+    const app = await renderPlanner({ planSlots });
+
+    await press('Shop this week');
+    await press('Made it: Plain rice');
+    await press('Continue');
+
+    expect(getRiceGrams(app)).toBe(300);
+    expect(app.navigation.getCurrentRoute().name).toBe('Shopping');
+  });
+
+  test('deducts nothing for a meal that was not made', async () => {
+    const app = await renderPlanner({ planSlots });
+
+    await press('Shop this week');
+    await press("Didn't: Plain rice");
+
+    expect(getSlot(app, '2027-01-10:dinner').status).toBe('skipped');
+    expect(getRiceGrams(app)).toBe(500);
+  });
+
+  test('is not repeated on the day that it was skipped', async () => {
+    await renderPlanner({ planSlots }, { hasPlus: true });
+    await press('Generate');
+    await press('Skip for now');
+    await press('Close');
+
+    await press('Generate');
+
+    expect(screen.getByText('Generate your week')).toBeOnTheScreen();
+  });
+});
+
+test('shows a week from years ago', async () => {
+  const planSlots = [createMealSlot('2024-03-05:dinner', PLAIN_RICE, { status: 'cooked' })];
+
+  await renderPlanner({ planSlots }, { params: { weekStart: '2024-03-04' } });
+
+  expect(await screen.findByRole('button', { name: "Tuesday's dinner: Plain rice, Made" })).toBeOnTheScreen();
+});
+
+test('shows the current week for a link with an invalid date', async () => {
+  await renderPlanner({}, { params: { weekStart: 'soon' } });
+
+  expect(screen.getByText('Jan 11 – 17')).toBeOnTheScreen();
+});
+
+describe('sharing', () => {
+  async function sharePlan(title, buttonName) {
+    const planSlots = [createMealSlot('2027-01-12:dinner', PLAIN_RICE)];
+    const { services } = await renderPlanner({ recipes: [{ ...PLAIN_RICE, title }], planSlots });
+    await press('Plan options');
+    await press('Share this plan');
+    await press(buttonName);
+    return services.sharing.getLastCall();
+  }
+
+  test('escapes a recipe title in the page', async () => {
+    const { html } = await sharePlan('<b>Mac & cheese</b>', /^Send as a page/);
+
+    expect(html).toContain('&lt;b&gt;Mac &amp; cheese&lt;/b&gt;');
+  });
+
+  test('copies only the days that have meals', async () => {
+    const { text } = await sharePlan('Plain rice', 'Copy as text');
+
+    expect(text).toBe('Meal plan\nJan 11 – 17, for 2 people\n\nTuesday, January 12\nDinner: Plain rice');
+  });
+});
