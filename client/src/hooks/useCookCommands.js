@@ -31,6 +31,13 @@ export function useCookCommands() {
     });
   }
 
+  function stopCooking(recipeId) {
+    return runAction((actions) => actions.cooking.cancelCook(recipeId), {
+      message: t('cooking.toasts.stopped'),
+      canUndo: true,
+    });
+  }
+
   /** cook is the parameter of actions.cooking.finishCook. */
   function markRecipeMade(cook) {
     const finishParams = { recipeId: cook.recipe.id, servings: cook.servings, slotId: cook.slotId };
@@ -46,5 +53,5 @@ export function useCookCommands() {
     return runAction(async (actions) => presentOutcome(await actions.cooking.eatLeftovers(item.id, qty)));
   }
 
-  return { startCooking, markRecipeMade, markSlotMade, eatLeftovers };
+  return { startCooking, stopCooking, markRecipeMade, markSlotMade, eatLeftovers };
 }

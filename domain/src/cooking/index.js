@@ -1,3 +1,4 @@
+export { analyzeSteps } from './analyzeSteps.js';
 export { createCookDraft, findPlannedSlot, getMealInstant } from './cookDraft.js';
 export { addCookToFeedback, createCookEvent, createServingLog, isCookRecorded } from './cookRecords.js';
 export { findUnmeasuredDeduction, listDeductions, toStockUses } from './deductions.js';

@@ -1,10 +1,9 @@
 import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
-
-const MAX_ITEM_NAME_LENGTH = 80;
+import { MAX_NAME_LENGTH } from '../pantry/itemFormSchema.js';
 
 /** Returns the pantry draft for servings of a cooked recipe. */
 export function createLeftoverDraft(recipe, { servings, location = 'fridge' }) {
-  return { name: recipe.title.slice(0, MAX_ITEM_NAME_LENGTH), recipeId: recipe.id, qty: servings, location };
+  return { name: recipe.title.slice(0, MAX_NAME_LENGTH), recipeId: recipe.id, qty: servings, location };
 }
 
 /** Returns the { itemId, qty } uses that serve a leftovers slot from the pantry, earliest expiry first. */

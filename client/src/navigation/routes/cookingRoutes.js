@@ -1,1 +1,11 @@
-export const COOKING_ROUTES = [];
+import { CookingScreen } from '../../screens/CookingScreen';
+
+export const COOKING_ROUTES = [
+  {
+    name: 'Cooking',
+    getComponent: () => CookingScreen,
+    path: 'cooking',
+    // A swipe to the right goes to the previous step, not to the previous screen.
+    options: { animation: 'slide_from_bottom', gestureEnabled: false },
+  },
+];

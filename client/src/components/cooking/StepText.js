@@ -1,0 +1,25 @@
+import { Fragment } from 'react';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../common/AppText';
+
+const MAX_FULL_SIZE_LENGTH = 130;
+
+/** The text of a step with its durations highlighted. A long step or a narrow phone gets a smaller size. */
+export function StepText({ step: { text, durations } }) {
+  const { isNarrow } = useLayout();
+  const variant = isNarrow || text.length > MAX_FULL_SIZE_LENGTH ? 'compactStep' : 'step';
+
+  return (
+    <AppText variant={variant}>
+      {durations.map(({ startIndex, endIndex }, index) => (
+        <Fragment key={startIndex}>
+          {text.slice(durations[index - 1]?.endIndex, startIndex)}
+          <AppText variant={variant} color="primary">
+            {text.slice(startIndex, endIndex)}
+          </AppText>
+        </Fragment>
+      ))}
+      {text.slice(durations.at(-1)?.endIndex)}
+    </AppText>
+  );
+}

@@ -1,0 +1,76 @@
+import { findUnmeasuredDeduction, toStockUses } from '@thyme-left/domain/cooking';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
+import { playSelectionHaptic } from '../../../utils/haptics';
+import { Button } from '../../common/Button';
+import { Notice } from '../../common/Notice';
+import { RowGroup } from '../../common/RowGroup';
+import { Screen } from '../../common/Screen';
+import { SectionHeader } from '../../common/SectionHeader';
+import { FeaturedRecipeCard } from '../../recipes/FeaturedRecipeCard';
+import { DeductionAmountSheet } from './DeductionAmountSheet';
+import { DeductionRow } from './DeductionRow';
+import { LeftoverFields } from './LeftoverFields';
+
+/** Lets the user adjust draft, the result of createCookDraft, and calls onSubmit({ uses, leftovers }). */
+export function FinishForm({ draft, onSubmit }) {
+  const { t } = useTranslation();
+  const { formatServings } = useRecipeFormat();
+  const [editsByItemId, setEditsByItemId] = useState({});
+  const [leftovers, setLeftovers] = useState({ servings: draft.leftoverServings, location: 'fridge' });
+  const [openDeduction, setOpenDeduction] = useState(null);
+  const deductions = draft.deductions.map((deduction) => ({ ...deduction, ...editsByItemId[deduction.item.id] }));
+
+  function editDeduction({ item }, fields) {
+    playSelectionHaptic();
+    setEditsByItemId((edits) => ({ ...edits, [item.id]: { ...edits[item.id], ...fields } }));
+  }
+
+  async function submitForm() {
+    const unmeasuredDeduction = findUnmeasuredDeduction(deductions);
+    if (unmeasuredDeduction) {
+      setOpenDeduction(unmeasuredDeduction);
+    } else {
+      await onSubmit({ uses: toStockUses(deductions), leftovers });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('cooking.finish.title')}
+      footer={<Button grows label={t('cooking.finish.confirm')} onPress={submitForm} />}
+    >
+      <FeaturedRecipeCard
+        recipe={draft.recipe}
+        artworkHeight={104}
+        eyebrow={t('cooking.finish.eyebrow', { servings: formatServings(draft.servings) })}
+        highlight={t('cooking.finish.logNote')}
+      />
+      <SectionHeader title={t('cooking.finish.stockTitle')} />
+      {deductions.length === 0 ? (
+        <Notice message={t('cooking.finish.noStock')} />
+      ) : (
+        <RowGroup>
+          {deductions.map((deduction) => (
+            <DeductionRow
+              key={deduction.item.id}
+              deduction={deduction}
+              onToggle={() => editDeduction(deduction, { isSelected: !deduction.isSelected })}
+              onAdjust={() => setOpenDeduction(deduction)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {draft.servings > 1 && <LeftoverFields draft={draft} leftovers={leftovers} onChange={setLeftovers} />}
+      {openDeduction && (
+        <DeductionAmountSheet
+          deduction={openDeduction}
+          recipe={draft.recipe}
+          onSubmit={(qty) => editDeduction(openDeduction, { qty, isSelected: true })}
+          onClose={() => setOpenDeduction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

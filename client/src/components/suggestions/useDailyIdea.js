@@ -1,0 +1,27 @@
+import { pickDailyIdea } from '@thyme-left/domain/suggestions';
+import { useEffect, useMemo } from 'react';
+import { usePlanInput } from '../../hooks/usePlanInput';
+import { useLibraryRecipes } from '../../hooks/useRecipes';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+
+/** Returns today's idea, or null, and stores its recipe id so that the next pick on this date prefers it. */
+export function useDailyIdea() {
+  const { actions, stores } = useRuntime();
+  const input = usePlanInput();
+  const recipes = useValueWhileFocused(useLibraryRecipes());
+  // The stored id is read without a subscription, because storing a pick must not rank the recipes again.
+  const idea = useMemo(
+    () => pickDailyIdea(recipes, input, stores.device.getState().dailyIdea?.[input.today]),
+    [recipes, input, stores],
+  );
+  const recipeId = idea?.recipe.id;
+
+  useEffect(() => {
+    if (recipeId) {
+      actions.cooking.saveDailyIdea(input.today, recipeId).catch(actions.privacy.recordError);
+    }
+  }, [actions, input.today, recipeId]);
+
+  return idea;
+}

@@ -1,0 +1,53 @@
+import { pickDailyIdea } from '../../src/suggestions/index.js';
+import { buildRecipe } from '../cooking/cookingFixtures.js';
+import { TODAY, buildItem } from '../pantry/pantryFixtures.js';
+import { buildInput } from './suggestionFixtures.js';
+
+const RECIPES = [
+  buildRecipe('spinach pasta', ['100 g spinach', '200 g pasta']),
+  buildRecipe('spinach eggs', ['100 g spinach', '2 eggs']),
+  buildRecipe('tomato eggs', ['1 tomato', '2 eggs']),
+];
+const [spinach, eggs, tomato] = [
+  buildItem('Spinach', { daysLeft: 1 }),
+  buildItem('Eggs', { daysLeft: 2 }),
+  buildItem('Tomato', { daysLeft: 2 }),
+];
+const pantryItems = [spinach, eggs, tomato, buildItem('Pasta')];
+
+const pickId = (options, previousId) =>
+  pickDailyIdea(RECIPES, buildInput(RECIPES, { pantryItems, ...options }), previousId)?.recipe.id ?? null;
+
+test('picks the best recipe for the most urgent food', () => {
+  expect(pickId()).toBe('spinach eggs');
+});
+
+test('keeps the earlier idea although another one scores higher', () => {
+  expect(pickId({}, 'spinach pasta')).toBe('spinach pasta');
+});
+
+test.each([
+  ['its urgent food is gone', { pantryItems: [eggs, tomato, buildItem('Pasta')] }, 'tomato eggs'],
+  [
+    'a more urgent food arrives',
+    { pantryItems: [...pantryItems, buildItem('Tomato', { daysLeft: 0 })] },
+    'tomato eggs',
+  ],
+  ['a main ingredient is gone', { pantryItems: [spinach, eggs] }, 'spinach eggs'],
+  ['a new allergy excludes it', { profile: { allergies: ['gluten'] } }, 'spinach eggs'],
+  ['it has been cooked', { feedback: { 'spinach pasta': { lastCookedOn: TODAY } } }, 'spinach eggs'],
+])('replaces the earlier idea when %s', (_, options, expectedId) => {
+  expect(pickId(options, 'spinach pasta')).toBe(expectedId);
+});
+
+test("picks today's planned meal when it uses the most urgent food", () => {
+  expect(pickId({ plannedDays: { 'spinach pasta': 0 } }, 'spinach eggs')).toBe('spinach pasta');
+});
+
+test("ignores today's planned meal when it does not use the most urgent food", () => {
+  expect(pickId({ plannedDays: { 'tomato eggs': 0 } })).toBe('spinach eggs');
+});
+
+test('has no idea for an empty pantry', () => {
+  expect(pickId({ pantryItems: [] })).toBeNull();
+});
