@@ -108,6 +108,7 @@ export const FONT_FAMILIES = {
 export const TEXT_VARIANTS = {
   display: { fontSize: 44, lineHeight: 52, fontFamily: FONT_FAMILIES.extraBold, maxScale: 1.2 },
   step: { fontSize: 30, lineHeight: 41, fontFamily: FONT_FAMILIES.bold, maxScale: 1.4 },
+  compactStep: { fontSize: 24, lineHeight: 33, fontFamily: FONT_FAMILIES.bold, maxScale: 1.6 },
   title: { fontSize: 26, lineHeight: 32, fontFamily: FONT_FAMILIES.extraBold, maxScale: 1.5 },
   heading: { fontSize: 22, lineHeight: 28, fontFamily: FONT_FAMILIES.extraBold, maxScale: 1.6 },
   section: { fontSize: 18, lineHeight: 24, fontFamily: FONT_FAMILIES.extraBold, maxScale: 1.8 },

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
+import { ResumeCookCards } from '../components/cooking/ResumeCookCards';
 import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
 import { ExpiringStrip } from '../components/pantry/ExpiringStrip';
 import { RateWeekCard } from '../components/planner/RateWeekCard';
 import { TodayMealsCard } from '../components/planner/TodayMealsCard';
 import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { TabScreen } from '../components/shell/TabScreen';
+import { DailyIdeaCard } from '../components/suggestions/DailyIdeaCard';
+import { SurpriseButton } from '../components/suggestions/SurpriseButton';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { useStoreValue } from '../hooks/useStoreValue';
 
@@ -16,6 +19,7 @@ export function TodayScreen({ navigation }) {
   return (
     <TabScreen title={t('common.navigation.Today')}>
       <TodayHeader isFirstUse={isPantryEmpty} />
+      <ResumeCookCards />
       <NotificationPermissionNotice />
       <ExpiringStrip />
       {isPantryEmpty && (
@@ -30,6 +34,8 @@ export function TodayScreen({ navigation }) {
         />
       )}
       {isPantryEmpty && <CommonFoodGrid />}
+      {!isPantryEmpty && <DailyIdeaCard />}
+      <SurpriseButton variant={isPantryEmpty ? 'secondary' : 'primary'} />
       <TodayMealsCard />
       <RateWeekCard />
     </TabScreen>

@@ -7,6 +7,7 @@ import { startProgressSubscriber } from './progressSubscriber';
 import { startQuerySubscriber } from './querySubscriber';
 import { startReminderSubscriber } from './reminderSubscriber';
 import { startSyncSubscriber } from './syncSubscriber';
+import { startTimerAlertSubscriber } from './timerAlertSubscriber';
 import { startWidgetSubscriber } from './widgetSubscriber';
 
 const SUBSCRIBERS = [
@@ -17,6 +18,7 @@ const SUBSCRIBERS = [
   startProgressSubscriber,
   startAccountSubscriber,
   startReminderSubscriber,
+  startTimerAlertSubscriber,
   startSyncSubscriber,
   startLiveDisplaySubscriber,
   startWidgetSubscriber,

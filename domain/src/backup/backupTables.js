@@ -1,3 +1,4 @@
+import { COOKING_RECORD_SCHEMAS } from '../cooking/recordSchemas.js';
 import { PANTRY_RECORD_SCHEMAS } from '../pantry/recordSchemas.js';
 import { PLANNER_RECORD_SCHEMAS } from '../planner/recordSchemas.js';
 import { PROFILE_RECORD_SCHEMAS } from '../profile/recordSchemas.js';
@@ -13,6 +14,7 @@ export const BACKUP_RECORD_SCHEMAS = {
   ...RECIPE_RECORD_SCHEMAS,
   ...PLANNER_RECORD_SCHEMAS,
   ...SHOPPING_RECORD_SCHEMAS,
+  ...COOKING_RECORD_SCHEMAS,
 };
 
 export const BACKUP_TABLES = Object.keys(BACKUP_RECORD_SCHEMAS);
