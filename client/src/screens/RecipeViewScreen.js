@@ -6,7 +6,7 @@ import { useRecipe } from '../hooks/useRecipes';
 import { useStoreValue } from '../hooks/useStoreValue';
 
 export function RecipeViewScreen({ route }) {
-  const { recipeId, recipe: unstoredRecipe, slotId } = route.params;
+  const { recipeId, recipe: unstoredRecipe, servings, slotId } = route.params;
   const recipe = useRecipe(recipeId) ?? (unstoredRecipe && analyzeRecipe(unstoredRecipe));
   const slots = useStoreValue('planner', (state) => state.planSlots);
   if (!recipe) {
@@ -15,7 +15,7 @@ export function RecipeViewScreen({ route }) {
 
   // Cooking from the page of a leftovers slot, or of a meal that is already cooked, is a new cook.
   const slot = slots.find(({ id, kind, status }) => id === slotId && kind === 'recipe' && status !== 'cooked');
-  const initialServings = slot ? getCookedServings(slot, slots, recipe) : recipe.servings;
+  const initialServings = slot ? getCookedServings(slot, slots, recipe) : (servings ?? recipe.servings);
 
   return (
     <RecipePage

@@ -11,7 +11,7 @@ export function CoverImage({ uri, recyclingKey }) {
 
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       source={{ uri }}
       recyclingKey={recyclingKey}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useIsFavorite } from '../../hooks/useRecipes';
@@ -6,6 +7,7 @@ import { Icon } from '../common/Icon';
 
 /** A heart on the corner of its parent, when the recipe is a favorite. */
 export function FavoriteMark({ recipeId }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isFavorite = useIsFavorite(recipeId);
   if (!isFavorite) {
@@ -13,7 +15,7 @@ export function FavoriteMark({ recipeId }) {
   }
 
   return (
-    <View style={styles.mark}>
+    <View role="img" aria-label={t('recipes.favorite')} style={styles.mark}>
       <Icon name="heart" size={14} color="dangerGraphic" />
     </View>
   );

@@ -4,6 +4,7 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
 import { Chip } from '../../common/Chip';
 import { Column } from '../../common/Column';
@@ -18,6 +19,7 @@ import { IngredientTextField } from './IngredientTextField';
 export function IngredientFields({ control, index, onSplit, onRemove }) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const { formatUnit } = useFormat();
   const rowName = `ingredients.${index}`;
   const number = index + 1;
   const { field: unitField } = useController({ control, name: `${rowName}.unit` });
@@ -27,9 +29,9 @@ export function IngredientFields({ control, index, onSplit, onRemove }) {
   const unitOptions = useMemo(
     () => [
       { value: null, label: t('recipes.editor.noUnit') },
-      ...UNITS.map((unit) => ({ value: unit, label: t(`units.${unit}`, { count: 1 }) })),
+      ...UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) })),
     ],
-    [t],
+    [t, formatUnit],
   );
 
   return (
@@ -56,15 +58,16 @@ export function IngredientFields({ control, index, onSplit, onRemove }) {
             // The decimal keypad has no slash for fractions. FieldFrame shows the error at the row's full width.
             keyboardType="numbers-and-punctuation"
             error={null}
-            style={isLargeText ? styles.wideQuantity : styles.quantity}
+            style={isLargeText ? styles.halfWidth : styles.amount}
           />
           <SelectField
             isLabelHidden
             label={t('recipes.editor.ingredientUnit', { number })}
             options={unitOptions}
             value={unitField.value}
+            valueText={unitField.value ? formatUnit(unitField.value) : t('recipes.editor.unit')}
             onChange={unitField.onChange}
-            style={isLargeText ? styles.wideQuantity : styles.quantity}
+            style={isLargeText ? styles.halfWidth : styles.unit}
           />
           <Chip
             label={t('recipes.editor.optional')}
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
   fields: { padding: SPACE.md },
   text: { flex: 1 },
   removeButton: { marginTop: SPACE.xs, marginRight: -SPACE.xs },
-  quantity: { flexGrow: 1, flexBasis: 84, minWidth: 0 },
-  wideQuantity: { flexGrow: 1, flexBasis: 140, minWidth: 0 },
+  amount: { flexGrow: 1, flexBasis: 64, minWidth: 0 },
+  unit: { flexGrow: 2, flexBasis: 96, minWidth: 0 },
+  halfWidth: { flexGrow: 1, flexBasis: '45%', minWidth: 0 },
 });

@@ -1,18 +1,16 @@
-import { getRecipePictures } from '@thyme-left/domain/recipes';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
+import { StyleSheet } from 'react-native';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import { useServices } from '../../../hooks/useRuntime';
-import { ArtworkScene } from '../../common/ArtworkScene';
 import { Button } from '../../common/Button';
 import { MenuSheet } from '../../common/MenuSheet';
 import { Notice } from '../../common/Notice';
-import { CoverImage } from '../CoverImage';
+import { Row } from '../../common/Row';
+import { RecipeThumbnail } from '../RecipeThumbnail';
 
-const PREVIEW_HEIGHT = 150;
+const PREVIEW_SIZE = 84;
 
 export function PhotoField({ control, baseRecipe }) {
   const { t } = useTranslation();
@@ -23,7 +21,7 @@ export function PhotoField({ control, baseRecipe }) {
   const { field: imageUrlField } = useController({ control, name: 'imageUrl' });
   const { pickPhoto, isCameraDenied } = usePhotoPicker(photoField.onChange);
   const photoUri = photoField.value ?? imageUrlField.value;
-  const { dish, ingredients } = getRecipePictures({ ...baseRecipe, title });
+  const { id = '', picture, ingredients } = baseRecipe;
 
   function removePhoto() {
     photoField.onChange(null);
@@ -43,9 +41,8 @@ export function PhotoField({ control, baseRecipe }) {
 
   return (
     <>
-      <View>
-        <ArtworkScene emoji={dish} sideEmojis={ingredients} height={PREVIEW_HEIGHT} tintKey={baseRecipe.id} />
-        <CoverImage uri={photoUri} />
+      <Row gap="md">
+        <RecipeThumbnail recipe={{ id, picture, ingredients, title, imageUrl: photoUri }} size={PREVIEW_SIZE} />
         <Button
           isSmall
           variant="secondary"
@@ -54,14 +51,13 @@ export function PhotoField({ control, baseRecipe }) {
           onPress={() => setIsMenuOpen(true)}
           style={styles.button}
         />
-      </View>
+      </Row>
       {isCameraDenied && (
         <Notice
           tone="warning"
           message={t('recipes.editor.photo.cameraDenied')}
           actionLabel={t('common.openSettings')}
           onAction={permissions.openSettings}
-          style={styles.notice}
         />
       )}
       {isMenuOpen && (
@@ -77,6 +73,5 @@ export function PhotoField({ control, baseRecipe }) {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: SPACE.sm, bottom: SPACE.sm },
-  notice: { margin: SPACE.lg, marginBottom: 0 },
+  button: { flexShrink: 1 },
 });

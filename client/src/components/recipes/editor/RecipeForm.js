@@ -67,7 +67,7 @@ export function RecipeForm({ title, baseRecipe }) {
 
   return (
     <Screen hasInputs title={title} footer={<Button grows label={t('recipes.editor.save')} onPress={submitForm} />}>
-      <Card isFlush>
+      <Card>
         <PhotoField control={control} baseRecipe={baseRecipe} />
         <SummaryFields control={control} />
       </Card>

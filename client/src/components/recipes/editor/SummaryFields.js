@@ -3,10 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EMOJI_BY_MEAL } from '../../../constants/meals';
-import { SPACE } from '../../../constants/theme';
+import { useLayout } from '../../../hooks/useLayout';
 import { toggleValue } from '../../../utils/toggleValue';
 import { Chip } from '../../common/Chip';
-import { Column } from '../../common/Column';
 import { FieldFrame } from '../../common/FieldFrame';
 import { FormTextField } from '../../common/FormTextField';
 import { Row } from '../../common/Row';
@@ -14,6 +13,7 @@ import { SelectField } from '../../common/SelectField';
 
 export function SummaryFields({ control }) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const { field: mealsField, fieldState: mealsState } = useController({ control, name: 'meals' });
   const { field: cuisineField } = useController({ control, name: 'cuisine' });
   const cuisineOptions = [
@@ -22,14 +22,14 @@ export function SummaryFields({ control }) {
   ];
 
   return (
-    <Column gap="md" style={styles.fields}>
+    <>
       <FormTextField
         control={control}
         name="title"
         label={t('recipes.editor.title')}
         placeholder={t('recipes.editor.titlePlaceholder')}
       />
-      <Row align="flex-start">
+      <Row stacksOnLargeText align="flex-start">
         {['minutes', 'servings'].map((name) => (
           <FormTextField
             key={name}
@@ -37,7 +37,7 @@ export function SummaryFields({ control }) {
             name={name}
             label={t(`recipes.editor.${name}`)}
             inputMode="numeric"
-            style={styles.half}
+            style={!isLargeText && styles.half}
           />
         ))}
       </Row>
@@ -60,11 +60,10 @@ export function SummaryFields({ control }) {
         value={cuisineField.value}
         onChange={cuisineField.onChange}
       />
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { padding: SPACE.lg },
   half: { flex: 1 },
 });

@@ -12,6 +12,11 @@ export const RecipeOverview = memo(function RecipeOverview({ recipe }) {
   const { t } = useTranslation();
   const { isHidden, toggleHidden, saveToMyRecipes } = useRecipeCommands(recipe);
   const canBeSaved = recipe.source !== 'builtin' && !recipe.isInMyRecipes;
+  const notes = [
+    recipe.tags?.includes('make_ahead') && t('recipes.view.makeAhead'),
+    recipe.tags?.includes('unknown_yield') && t('recipes.view.unknownYield', { count: recipe.servings }),
+    !recipe.nutritionPerServing && t('recipes.nutrition.unknown'),
+  ].filter(Boolean);
 
   return (
     <>
@@ -25,15 +30,8 @@ export const RecipeOverview = memo(function RecipeOverview({ recipe }) {
           onAction={toggleHidden}
         />
       )}
-      {recipe.nutritionPerServing ? (
-        <NutritionStats nutrition={recipe.nutritionPerServing} />
-      ) : (
-        <Notice tone="neutral" message={t('recipes.nutrition.unknown')} />
-      )}
-      {recipe.tags?.includes('make_ahead') && <Notice icon="time" message={t('recipes.view.makeAhead')} />}
-      {recipe.tags?.includes('unknown_yield') && (
-        <Notice message={t('recipes.view.unknownYield', { count: recipe.servings })} />
-      )}
+      {recipe.nutritionPerServing && <NutritionStats nutrition={recipe.nutritionPerServing} />}
+      {notes.length > 0 && <Notice message={notes.join(' ')} />}
       {canBeSaved && (
         <Button variant="secondary" icon="bookmark-outline" label={t('recipes.menu.save')} onPress={saveToMyRecipes} />
       )}

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCookCommands } from '../../../hooks/useCookCommands';
 import { useLayout } from '../../../hooks/useLayout';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { Button } from '../../common/Button';
 
 export function RecipePageButtons({ recipe, servings, slotId, hasShortages }) {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
-  const navigation = useNavigation();
+  const { isLargeText, isNarrow } = useLayout();
+  const { startCooking } = useCookCommands();
   const runAction = useRunAction();
 
   function addMissingToList() {
@@ -25,14 +25,14 @@ export function RecipePageButtons({ recipe, servings, slotId, hasShortages }) {
           grows
           variant="secondary"
           icon={isLargeText ? null : 'cart-outline'}
-          label={t(isLargeText ? 'recipes.view.addMissingShort' : 'recipes.view.addMissing')}
+          label={t(isLargeText || isNarrow ? 'recipes.view.addMissingShort' : 'recipes.view.addMissing')}
           onPress={addMissingToList}
         />
       )}
       <Button
         grows
         label={t('recipes.view.cook')}
-        onPress={() => navigation.navigate('Cooking', { recipeId: recipe.id, servings, slotId })}
+        onPress={() => startCooking({ recipe, servings, slotId })}
         style={styles.cookButton}
       />
     </>

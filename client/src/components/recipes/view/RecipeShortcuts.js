@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCookCommands } from '../../../hooks/useCookCommands';
+import { usePendingCallback } from '../../../hooks/usePendingCallback';
 import { useStoreValue } from '../../../hooks/useStoreValue';
 import { Chip } from '../../common/Chip';
 import { Row } from '../../common/Row';
@@ -13,6 +15,10 @@ export function RecipeShortcuts({ recipe, servings, slotId }) {
   const isOnRotation = useStoreValue('planner', (state) =>
     state.rotations.some(({ recipeId }) => recipeId === recipe.id),
   );
+  const { markRecipeMade } = useCookCommands();
+  const [markMade] = usePendingCallback(() => markRecipeMade({ recipe, servings, slotId }));
+  // Unless the user changed the servings, the planner uses the household size.
+  const plannedServings = servings === recipe.servings ? undefined : servings;
   const closeSheet = () => setOpenSheetName(null);
 
   return (
@@ -30,14 +36,9 @@ export function RecipeShortcuts({ recipe, servings, slotId }) {
           onPress={() => setOpenSheetName('rotation')}
           style={styles.chip}
         />
+        <Chip icon="checkmark-done" label={t('recipes.view.madeIt')} onPress={markMade} style={styles.chip} />
       </Row>
-      {openSheetName === 'plan' && (
-        <AddToPlanSheet
-          recipe={recipe}
-          servings={servings === recipe.servings ? undefined : servings}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheetName === 'plan' && <AddToPlanSheet recipe={recipe} servings={plannedServings} onClose={closeSheet} />}
       {openSheetName === 'rotation' && <RotationSheet recipe={recipe} onClose={closeSheet} />}
     </>
   );

@@ -1,0 +1,21 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RICE_RECIPE, createRecipeRow, createSeed } from '../recipes/recipeFixtures';
+import { press, renderApp, typeText } from '../support/renderApp';
+
+test('a long press and a confirmation delete a recipe from My Recipes and from search', async () => {
+  const recipes = [RICE_RECIPE, createRecipeRow('tart', 'Lemon tart', ['3 lemons'])];
+  await renderApp({ seed: createSeed({ recipes }), route: 'Recipes', params: { tab: 'mine' } });
+
+  fireEvent(await screen.findByText('Lemon rice bowl'), 'longPress');
+  await press('Delete');
+  expect(screen.getByText('Delete this recipe?')).toBeOnTheScreen();
+  await press('Delete');
+
+  expect(await screen.findByText('Recipe deleted')).toBeOnTheScreen();
+  expect(screen.queryByText('Lemon rice bowl')).not.toBeOnTheScreen();
+
+  await typeText('Recipe or ingredient', 'lemon');
+
+  expect(screen.getByText('Lemon tart')).toBeOnTheScreen();
+  expect(screen.queryByText('Lemon rice bowl')).not.toBeOnTheScreen();
+});

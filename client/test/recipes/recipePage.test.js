@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderApp } from '../support/renderApp';
+import { TODAY } from '../support/testRuntime';
+import { ONLINE_RECIPE, RICE_RECIPE, createRecipeRow, createSeed, listStoredRecipes } from './recipeFixtures';
+
+const UNKNOWN_RECIPE = createRecipeRow('unknown', 'Secret stew', ['2 tbsp secret mix']);
+
+function openRecipe(recipe, { params, planSlots = [], ...options } = {}) {
+  const seed = createSeed({ recipes: [recipe], planSlots, pantryDrafts: [{ name: 'rice', qty: 250, unit: 'g' }] });
+  return renderApp({ seed, route: 'RecipeView', params: { recipeId: recipe.id, ...params }, ...options });
+}
+
+function openOnlineRecipe(options) {
+  return renderApp({ route: 'RecipeView', params: { recipeId: ONLINE_RECIPE.id, recipe: ONLINE_RECIPE }, ...options });
+}
+
+test('scales amounts as fractions while the nutrition of a serving stays fixed', async () => {
+  await openRecipe({ ...RICE_RECIPE, nutritionPerServing: { kcal: 410 } });
+
+  await press('Increase servings');
+
+  expect(screen.getByText('¾ cup milk')).toBeOnTheScreen();
+  expect(screen.getByText('1½ lemons')).toBeOnTheScreen();
+  expect(screen.getByText('410')).toBeOnTheScreen();
+});
+
+test('an owned ingredient becomes not enough at more servings', async () => {
+  await openRecipe(RICE_RECIPE);
+  expect(screen.getByLabelText('In your pantry')).toBeOnTheScreen();
+
+  await press('Increase servings');
+
+  expect(screen.getByText('you need 50 g more')).toBeOnTheScreen();
+});
+
+test('adds only the missing ingredients to the list in one tap', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+
+  await press('Add missing to list');
+
+  expect(
+    app.stores.shopping
+      .getState()
+      .listItems.map((item) => item.foodId)
+      .sort(),
+  ).toEqual(['lemon', 'milk']);
+});
+
+test('opens a planned meal at its servings', async () => {
+  const slot = { id: `${TODAY}:dinner`, date: TODAY, meal: 'dinner', recipeId: 'rice', servings: 5 };
+
+  await openRecipe(RICE_RECIPE, { planSlots: [slot], params: { slotId: slot.id } });
+
+  expect(screen.getByText('5 servings')).toBeOnTheScreen();
+});
+
+test('Cook starts cooking mode with the chosen servings', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+
+  await press('Increase servings');
+  await press('Cook');
+
+  expect(app.navigation.getCurrentRoute().name).toBe('Cooking');
+  expect(app.stores.device.getState().cookSessions).toMatchObject([{ recipeId: 'rice', servings: 3 }]);
+});
+
+test('"Made it" deducts the ingredients', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+
+  await press('Made it');
+
+  expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ qty: 50 }]);
+});
+
+test('says that nutrition is unknown instead of showing 0', async () => {
+  await openRecipe(UNKNOWN_RECIPE);
+
+  expect(screen.getByText("We can't work out the nutrition of this recipe.")).toBeOnTheScreen();
+  expect(screen.queryByText(/^0( |$)/)).not.toBeOnTheScreen();
+});
+
+test('names an ingredient that could not be checked for an allergy', async () => {
+  await openRecipe(UNKNOWN_RECIPE, { profile: { allergies: ['peanuts'] } });
+
+  expect(screen.getByText(/couldn't check secret mix for your diet and allergies/)).toBeOnTheScreen();
+});
+
+test('warns about an allergen of the profile', async () => {
+  await openOnlineRecipe({ profile: { allergies: ['peanuts'] } });
+
+  expect(screen.getByText('Contains peanuts.')).toBeOnTheScreen();
+});
+
+test('credits an online recipe and links to its source', async () => {
+  const app = await openOnlineRecipe();
+
+  await press('Example Cookbook', 'link');
+
+  expect(screen.getByText('CC BY-SA 4.0')).toBeOnTheScreen();
+  expect(app.services.sharing.getLastCall()).toEqual({ method: 'openUrl', url: ONLINE_RECIPE.sourceUrl });
+});
+
+test('saves an online recipe to My Recipes', async () => {
+  const app = await openOnlineRecipe();
+
+  await press('Save to My Recipes');
+
+  expect(listStoredRecipes(app)).toMatchObject([{ id: 'online_1', isInMyRecipes: true, license: 'CC BY-SA 4.0' }]);
+});
+
+test('deleting from the menu leaves the page', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+
+  await press('More options');
+  await press('Delete');
+  await press('Delete');
+
+  expect(app.navigation.getCurrentRoute().name).toBe('Today');
+});
