@@ -1,6 +1,16 @@
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunAction } from './useRunAction';
+
+const NOTICE_ORDER = [
+  'noRecipes',
+  'lockedSlotReplaced',
+  'tooFewRecipes',
+  'overBudget',
+  'rotationSkipped',
+  'overTimeLimit',
+];
 
 function waitForNextFrame() {
   return new Promise((resolve) => requestAnimationFrame(resolve));
@@ -15,7 +25,8 @@ export function useWeekGeneration(plan) {
 
   async function runGeneration(actions, options) {
     const outcome = await actions.planner.generateWeek(plan.weekStart, options);
-    setLastResult({ ...outcome.result, planId: plan.id });
+    const notices = sortBy(outcome.result.notices, [(notice) => NOTICE_ORDER.indexOf(notice.type)]);
+    setLastResult({ planId: plan.id, generatedAt: outcome.result.generatedAt, notices });
     return outcome;
   }
 

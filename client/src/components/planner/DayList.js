@@ -1,46 +1,31 @@
-import { listCellMarks } from '@thyme-left/domain/planner';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { usePlannerText } from '../../hooks/usePlannerText';
 import { useToday } from '../../hooks/useStoreValue';
-import { Badge } from '../common/Badge';
-import { Column } from '../common/Column';
-import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
-import { CellRow } from './CellRow';
-import { MarkBadges } from './MarkBadges';
+import { Button } from '../common/Button';
+import { DaySection } from './DaySection';
 
-/** The week as a list of days, for text sizes at which three columns do not fit. */
+/** The week as a list of days, for text sizes at which three columns do not fit. The current week starts at today. */
 export function DayList({ days, isCellDisabled, onPressCell }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { formatCellLabel } = usePlannerText();
   const today = useToday();
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  const todayIndex = days.findIndex((day) => day.date === today);
+  const hiddenDayCount = showsEarlierDays ? 0 : Math.max(0, todayIndex);
 
-  return days.map(({ date, cells }) => (
-    <Column key={date} gap="sm">
-      <SectionHeader title={formatDate(date, 'weekdayMonthDay')}>
-        {date === today && <Badge tone="success" label={t('planner.today')} />}
-      </SectionHeader>
-      <RowGroup>
-        {cells.map((cell) => (
-          <CellRow
-            key={cell.id}
-            cell={cell}
-            aria-label={formatCellLabel(cell)}
-            subtitle={t(`foods.meals.${cell.meal}`)}
-            detail={<MarkBadges marks={listCellMarks(cell)} style={styles.marks} />}
-            trailing={null}
-            disabled={isCellDisabled?.(cell)}
-            onPress={onPressCell && (() => onPressCell(cell))}
-          />
-        ))}
-      </RowGroup>
-    </Column>
-  ));
+  return (
+    <>
+      {hiddenDayCount > 0 && (
+        <Button
+          isSmall
+          variant="text"
+          icon="chevron-up"
+          label={t('planner.showEarlierDays')}
+          onPress={() => setShowsEarlierDays(true)}
+        />
+      )}
+      {days.slice(hiddenDayCount).map((day) => (
+        <DaySection key={day.date} day={day} isCellDisabled={isCellDisabled} onPressCell={onPressCell} />
+      ))}
+    </>
+  );
 }
-
-const styles = StyleSheet.create({
-  marks: { alignSelf: 'stretch' },
-});

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { createExclusionLookup } from '@thyme-left/domain/planner';
+import { MEALS } from '@thyme-left/domain/recipes';
+import { intersection } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlannerText } from '../../hooks/usePlannerText';
-import { useRecipes } from '../../hooks/useRecipes';
 import { formatRoundedMoney } from '../../utils/shoppingText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -11,21 +13,23 @@ import { Sheet } from '../common/Sheet';
 const ROUTE_BY_NOTICE_TYPE = { noRecipes: 'DietSettings', tooFewRecipes: 'RecipeEditor', rotationSkipped: 'Rotations' };
 
 /** Explains each rule that the generator relaxed or could not meet, with a link to its remedy. */
-export function NoticeListSheet({ notices, onClose }) {
+export function NoticeListSheet({ notices, input, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { formatSlotIds } = usePlannerText();
-  const recipes = useRecipes();
+  const getExclusion = createExclusionLookup(input);
 
+  /** Each type of notice has only the fields that its message uses. */
   function formatMessage({ type, count, meals = [], cost = 0, budget = 0, slotId, recipeId }) {
     return t(`planner.notices.${type}.message`, {
       count,
-      meals: format.formatList(meals.map((meal) => t(`planner.mealNames.${meal}`))),
+      meals: format.formatList(intersection(MEALS, meals).map((meal) => t(`planner.mealNames.${meal}`))),
       cost: formatRoundedMoney(cost, format),
       budget: formatRoundedMoney(budget, format),
       cell: slotId && formatSlotIds([slotId]),
-      recipe: recipes.find((recipe) => recipe.id === recipeId)?.title,
+      recipe: input.recipes.find((recipe) => recipe.id === recipeId)?.title,
+      cause: t(`planner.notices.causes.${getExclusion(recipeId) ?? 'noFreeCell'}`),
     });
   }
 

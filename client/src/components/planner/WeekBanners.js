@@ -34,7 +34,7 @@ export function WeekBanners({ input, cells, notices, onDismissNotices }) {
           tone="warning"
           icon="information-circle"
           message={t('planner.banners.notices', {
-            count: notices.length,
+            count: notices.length - 1,
             title: t(`planner.notices.${notices[0].type}.title`),
           })}
           actionLabel={t('planner.banners.details')}
@@ -50,7 +50,7 @@ export function WeekBanners({ input, cells, notices, onDismissNotices }) {
           onAction={() => planDueRotations(input.plan.weekStart)}
         />
       )}
-      {areNoticesOpen && <NoticeListSheet notices={notices} onClose={closeNotices} />}
+      {areNoticesOpen && <NoticeListSheet notices={notices} input={input} onClose={closeNotices} />}
     </>
   );
 }

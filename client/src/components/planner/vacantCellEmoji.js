@@ -5,5 +5,5 @@ export function getVacantCellEmoji({ slot, meal }) {
   if (!slot) {
     return EMOJI_BY_MEAL[meal];
   }
-  return slot.kind === 'eating_out' ? '🥂' : '🗑️';
+  return slot.kind === 'eating_out' ? '🛎️' : '🗑️';
 }
