@@ -14,7 +14,8 @@ const OWN_SERVERS = [
   },
   {
     command: 'node ../dev/backend/main.mjs',
-    env: { PORT: String(API_PORT), SMTP_PORT: String(SMTP_PORT), HOST: '127.0.0.1', DATABASE_NAME: 'thyme_left_e2e' },
+    env: { PORT: String(API_PORT), SMTP_PORT: String(SMTP_PORT), HOST: '127.0.0.1', TEMPORARY_DATABASE: '1' },
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
     port: API_PORT,
     timeout: 300_000,
   },

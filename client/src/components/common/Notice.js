@@ -16,7 +16,16 @@ const ICON_BY_TONE = {
 };
 
 /** A tinted message, with an optional button. */
-export function Notice({ message, title, tone = 'info', icon = ICON_BY_TONE[tone], actionLabel, onAction, style }) {
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon = ICON_BY_TONE[tone],
+  actionLabel,
+  onAction,
+  maxScale,
+  style,
+}) {
   const { colors } = useTheme();
 
   return (
@@ -28,7 +37,9 @@ export function Notice({ message, title, tone = 'info', icon = ICON_BY_TONE[tone
             {title}
           </AppText>
         )}
-        <AppText color={tone}>{message}</AppText>
+        <AppText color={tone} maxScale={maxScale}>
+          {message}
+        </AppText>
         {actionLabel && (
           <Button isSmall variant="secondary" label={actionLabel} onPress={onAction} style={styles.action} />
         )}
