@@ -2,6 +2,7 @@ import {
   copyLowThreshold,
   createPantryEvent,
   extendExpiry,
+  getItemKey,
   learnFoodDefaults,
   moveBatch,
   openBatch,
@@ -35,6 +36,7 @@ export function createPantryActions(context) {
       const foodDefaults = await readFoodDefaults(repositories);
       const item = updatePantryItem(storedItem, changes, { ...createDomainContext(context), foodDefaults });
       await repositories.pantryItems.save(item);
+      await forgetRenamedFood(repositories, storedItem);
       await saveFoodSettings(repositories, item, { corrections, hasNewThreshold: changes.lowThreshold !== undefined });
       return item;
     });
@@ -101,5 +103,13 @@ async function saveFoodSettings(repositories, item, { corrections, hasNewThresho
   if (hasNewThreshold) {
     const batches = await repositories.pantryItems.listBatchesOf([item]);
     await repositories.pantryItems.saveAll(batches.map((batch) => copyLowThreshold(batch, item)));
+  }
+}
+
+/** Renaming the last batch of the user's own food corrects a typo, which must not stay among the suggestions. */
+async function forgetRenamedFood({ pantryItems, foodDefaults }, previousItem) {
+  const batches = await pantryItems.listBatchesOf([previousItem]);
+  if (previousItem.foodId === null && batches.length === 0) {
+    await foodDefaults.remove(getItemKey(previousItem));
   }
 }

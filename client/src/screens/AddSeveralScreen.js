@@ -1,28 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import { MAX_LIST_ROWS } from '@thyme-left/domain/pantry';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button';
-import { Card } from '../components/common/Card';
 import { Column } from '../components/common/Column';
 import { DiscardGuard } from '../components/common/DiscardGuard';
+import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
-import { TextField } from '../components/common/TextField';
 import { DraftRow } from '../components/pantry/addSeveral/DraftRow';
 import { DraftSheet } from '../components/pantry/addSeveral/DraftSheet';
+import { ItemListInput } from '../components/pantry/addSeveral/ItemListInput';
 import { useItemListRows } from '../components/pantry/addSeveral/useItemListRows';
-import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
 import { SPACE } from '../constants/theme';
 import { usePantryCommands } from '../hooks/usePantryCommands';
 
 export function AddSeveralScreen({ navigation }) {
   const { t } = useTranslation();
   const commands = usePantryCommands();
-  const [text, setText] = useState('');
   const [editedRow, setEditedRow] = useState(null);
-  const { rows, listError, replaceDraft, removeRow } = useItemListRows(text);
+  const { text, rows, listError, setText, replaceDraft, removeRow } = useItemListRows();
   const isSavedRef = useRef(false);
 
   async function saveRows() {
@@ -37,20 +34,15 @@ export function AddSeveralScreen({ navigation }) {
 
   const header = (
     <Column gap="md">
-      <Card>
-        <TextField
-          multiline
-          autoFocus
-          label={t('pantry.several.label')}
-          placeholder={t('pantry.several.placeholder')}
-          hint={t('pantry.several.hint')}
-          error={listError && t(listError, { maxRowCount: MAX_LIST_ROWS })}
-          value={text}
-          onChangeText={setText}
-          inputStyle={styles.input}
+      <ItemListInput text={text} rows={rows} error={listError} onChangeText={setText} />
+      {rows.length === 0 && !listError && (
+        <EmptyState
+          emoji="🛍️"
+          sideEmojis={['🥛', '🍗', '🥚', '🥫']}
+          title={t('pantry.several.emptyTitle')}
+          message={t('pantry.several.hint')}
         />
-      </Card>
-      {text === '' && <CommonFoodGrid />}
+      )}
       {rows.length > 0 && (
         <SectionHeader title={t('pantry.itemCount', { count: rows.length })} caption={t('pantry.several.reviewHint')} />
       )}

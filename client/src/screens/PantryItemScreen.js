@@ -1,12 +1,15 @@
+import { findCurrentBatch } from '@thyme-left/domain/pantry';
 import { useState } from 'react';
 import { ItemDetails } from '../components/pantry/item/ItemDetails';
 import { MissingItem } from '../components/pantry/MissingItem';
-import { usePantryItem } from '../hooks/usePantry';
+import { usePantryItem, usePantryItems } from '../hooks/usePantry';
 
 export function PantryItemScreen({ navigation, route }) {
   // Keeps the page intact while the screen slides away after a removal.
   const [removedItem, setRemovedItem] = useState(null);
-  const item = usePantryItem(route.params.itemId) ?? removedItem;
+  const pantryItems = usePantryItems();
+  const storedItem = usePantryItem(route.params.itemId);
+  const item = removedItem ?? (storedItem && findCurrentBatch(pantryItems, storedItem));
 
   function leaveScreen() {
     setRemovedItem(item);

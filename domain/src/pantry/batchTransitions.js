@@ -97,7 +97,7 @@ export function extendExpiry(item, today) {
 }
 
 /** A batch in grams, cups or slices counts as one pack, since the size of its packs is unknown. */
-function isCountedInPacks(item) {
+export function isCountedInPacks(item) {
   return ['count', 'pack'].includes(getUnitKind(item.unit));
 }
 

@@ -5,6 +5,7 @@ export {
   consumeBatch,
   extendExpiry,
   getThawLocation,
+  isCountedInPacks,
   isWorthFreezing,
   moveBatch,
   openBatch,
@@ -32,6 +33,7 @@ export { createPantryEvent } from './pantryEvent.js';
 export {
   buildExpiringStrip,
   buildPantryList,
+  findCurrentBatch,
   listExpiredItems,
   listExpiringItems,
   listVisibleItems,

@@ -6,9 +6,9 @@ export function resolveItemFood(item) {
   return item.recipeId ? null : resolveFood(item);
 }
 
-/** Returns the key that all batches of one food share. */
+/** Returns the key that all batches of one food share. A name of only punctuation is its own key. */
 export function getItemKey(item) {
-  return item.recipeId ? `leftovers:${item.recipeId}` : getFoodKey(item);
+  return item.recipeId ? `leftovers:${item.recipeId}` : getFoodKey(item) || item.name;
 }
 
 export function getItemPicture(item) {

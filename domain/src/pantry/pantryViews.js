@@ -2,7 +2,7 @@ import { countBy, groupBy, partition } from 'es-toolkit';
 import { addDays } from '../dates/calendarDate.js';
 import { CATEGORIES, normalizeFoodName } from '../foods/index.js';
 import { compareForDisplay, EXPIRING_DAYS, getDaysLeft, getExpiryStatus, isExpired } from './expiry.js';
-import { getItemKey, groupBatchesByKey, resolveItemFood } from './itemFood.js';
+import { getItemKey, groupBatchesByKey, listBatches, resolveItemFood } from './itemFood.js';
 import { findLowStockBatches } from './lowStock.js';
 
 /** With more expired items than this, the expiring strip shows one tile for all of them. */
@@ -14,6 +14,14 @@ export function listVisibleItems(pantryItems) {
     const stockedBatches = batches.filter((batch) => batch.qty > 0);
     return stockedBatches.length > 0 ? stockedBatches : batches.slice(0, 1);
   });
+}
+
+/** Returns item, or the next batch of its food once item is used up. */
+export function findCurrentBatch(pantryItems, item) {
+  const [nextBatch = item] = listBatches(pantryItems, item)
+    .filter((batch) => batch.qty > 0)
+    .sort(compareForDisplay);
+  return item.qty > 0 ? item : nextBatch;
 }
 
 /** Returns the items in stock with at most EXPIRING_DAYS left, expired ones included, earliest first. */

@@ -3,8 +3,8 @@ import { ALLERGENS, CATEGORIES, LOCATIONS } from '../foods/constants.js';
 import { UNITS } from '../units/units.js';
 import { PANTRY_EVENT_TYPES } from './pantryEvent.js';
 
-/** Longer than the form's limit, since leftovers take a recipe's title. */
-const MAX_TEXT_LENGTH = 200;
+/** Longer than the form's limit: leftovers take a recipe's title, and Unicode decomposition can triple a key. */
+const MAX_TEXT_LENGTH = 300;
 
 const textSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { usePantryItems } from '../../hooks/usePantry';
 import { usePantryCommands } from '../../hooks/usePantryCommands';
 import { useQuickAddItems } from '../../hooks/useQuickAddItems';
@@ -18,6 +19,7 @@ const TILE_COUNT_INCREMENT = 16;
 /** Foods that are not in stock, most bought first. The user ticks any number and adds them with their defaults. */
 export function CommonFoodGrid() {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const commands = usePantryCommands();
   const pantryItems = usePantryItems();
   const quickAddItems = useQuickAddItems();
@@ -30,17 +32,13 @@ export function CommonFoodGrid() {
   }, [pantryItems, quickAddItems]);
   const selectedDrafts = drafts.filter((draft) => selectedNames.includes(draft.name));
   const hasSelection = selectedDrafts.length > 0;
+  const isButtonInHeader = tileCount === INITIAL_TILE_COUNT && !isLargeText;
 
   async function addSelectedFoods() {
     if (await commands.addItems(selectedDrafts)) {
       setSelectedNames([]);
     }
   }
-  const addButtonProps = {
-    icon: 'add',
-    label: t('pantry.addCount', { count: selectedDrafts.length }),
-    onPress: addSelectedFoods,
-  };
 
   if (drafts.length === 0) {
     return null;
@@ -51,7 +49,9 @@ export function CommonFoodGrid() {
         title={t(pantryItems.length === 0 ? 'pantry.grid.firstTitle' : 'pantry.grid.title')}
         style={styles.header}
       >
-        {hasSelection && <Button isSmall {...addButtonProps} />}
+        {hasSelection && isButtonInHeader && (
+          <Button isSmall label={t('pantry.grid.add', { count: selectedDrafts.length })} onPress={addSelectedFoods} />
+        )}
       </SectionHeader>
       <View style={styles.grid}>
         {drafts.slice(0, tileCount).map((draft) => (
@@ -63,7 +63,9 @@ export function CommonFoodGrid() {
           />
         ))}
       </View>
-      {hasSelection && tileCount > INITIAL_TILE_COUNT && <Button {...addButtonProps} />}
+      {hasSelection && !isButtonInHeader && (
+        <Button label={t('pantry.addCount', { count: selectedDrafts.length })} onPress={addSelectedFoods} />
+      )}
       {drafts.length > tileCount && (
         <Button
           isSmall
@@ -78,6 +80,6 @@ export function CommonFoodGrid() {
 
 const styles = StyleSheet.create({
   // The height of the button is reserved, so that the tiles do not move when it appears.
-  header: { minHeight: MIN_TOUCH_SIZE, marginTop: 0 },
+  header: { minHeight: MIN_TOUCH_SIZE, marginTop: 0, alignContent: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
 });

@@ -26,8 +26,8 @@ export function ItemRow({ item, today, isLow = false, isCompact = false, trailin
     <Container style={[styles.row, style]} {...containerProps}>
       <PictureTile emoji={getItemPicture(item)} />
       <Column fills align="flex-start" style={styles.texts}>
-        <Row gap="xs" style={styles.title}>
-          <AppText variant="row" maxScale={1.7} numberOfLines={3} style={styles.name}>
+        <Row wraps gap="xs" style={styles.title}>
+          <AppText variant="row" maxScale={1.7} numberOfLines={4} style={styles.name}>
             {item.name}
           </AppText>
           {isLow && item.qty > 0 && <Badge tone="info" label={t('pantry.low.badge')} style={styles.lowBadge} />}

@@ -2,8 +2,8 @@ import { isExpired } from '@thyme-left/domain/pantry';
 import { useCallback, useState } from 'react';
 import { usePantryCommands } from '../../hooks/usePantryCommands';
 import { useToday } from '../../hooks/useStoreValue';
-import { ConsumeSheet } from './ConsumeSheet';
 import { RemovalReasonSheet } from './RemovalReasonSheet';
+import { UsedAmountSheet } from './UsedAmountSheet';
 
 /**
  * Returns startConsuming(item), startDeleting(item), and the sheet that they open, which the screen renders.
@@ -28,7 +28,13 @@ export function useItemSheets(onRemove) {
 
   const itemSheet = (
     <>
-      {consumedItem && <ConsumeSheet item={consumedItem} onClose={() => setConsumedItem(null)} />}
+      {consumedItem && (
+        <UsedAmountSheet
+          item={consumedItem}
+          onSubmit={(qty) => commands.consumeItems([consumedItem], qty)}
+          onClose={() => setConsumedItem(null)}
+        />
+      )}
       {expiredItem && (
         <RemovalReasonSheet item={expiredItem} onRemove={onRemove} onClose={() => setExpiredItem(null)} />
       )}

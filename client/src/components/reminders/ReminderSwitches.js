@@ -1,6 +1,7 @@
 import { EXPIRY_ALERT_TIME, RECAP_ALERT_TIME, STREAK_ALERT_TIME, THAW_ALERT_TIME } from '@thyme-left/domain/reminders';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { useProfileEditor } from '../../hooks/useProfileEditor';
 import { RowGroup } from '../common/RowGroup';
 import { ToggleRow } from '../common/ToggleRow';
@@ -17,6 +18,7 @@ const SWITCHES = [
 export function ReminderSwitches() {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
+  const { isLargeText } = useLayout();
   const { profile, onChange } = useProfileEditor();
 
   return (
@@ -24,7 +26,7 @@ export function ReminderSwitches() {
       {SWITCHES.map(({ kind, profileField, time }) => (
         <ToggleRow
           key={kind}
-          emoji={EMOJI_BY_REMINDER_KIND[kind]}
+          emoji={isLargeText ? null : EMOJI_BY_REMINDER_KIND[kind]}
           title={t(`reminders.kinds.${kind}.name`)}
           subtitle={t(`reminders.kinds.${kind}.description`, { time: time && formatTime(time) })}
           value={profile[profileField]}

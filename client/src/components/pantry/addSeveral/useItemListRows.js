@@ -1,21 +1,33 @@
 import { parseItemList } from '@thyme-left/domain/pantry';
-import { useMemo, useState } from 'react';
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
 import { useServices } from '../../../hooks/useRuntime';
 
 /**
- * Parses text into rows, { key, text, draft, error }, with the user's edits and removals applied.
- * A row's key comes from its text, so an edit survives typing elsewhere in the list.
+ * Holds a typed list and its rows, { key, text, draft, error }, with the user's edits and removals applied.
+ * A row's key comes from its text, so an edit survives typing elsewhere and is dropped with its own text.
  */
-export function useItemListRows(text) {
+export function useItemListRows() {
   const { locale } = useServices();
+  const [list, setList] = useState({ text: '', rows: [], error: null });
   const [editByKey, setEditByKey] = useState({});
-  const { rows: parsedRows, error } = useMemo(() => parseItemList(text, locale), [text, locale]);
-  const keyedRows = useMemo(() => assignKeys(parsedRows), [parsedRows]);
   const saveEdit = (row, edit) => setEditByKey({ ...editByKey, [row.key]: edit });
 
+  function setText(text) {
+    const { rows, error } = parseItemList(text, locale);
+    const keyedRows = assignKeys(rows);
+    setList({ text, rows: keyedRows, error });
+    if (!error) {
+      const rowKeys = keyedRows.map((row) => row.key);
+      setEditByKey(pick(editByKey, rowKeys));
+    }
+  }
+
   return {
-    rows: keyedRows.map((row) => ({ ...row, ...editByKey[row.key] })).filter((row) => !row.isRemoved),
-    listError: error,
+    text: list.text,
+    listError: list.error,
+    rows: list.rows.map((row) => ({ ...row, ...editByKey[row.key] })).filter((row) => !row.isRemoved),
+    setText,
     replaceDraft: (row, draft) => saveEdit(row, { draft, error: null }),
     removeRow: (row) => saveEdit(row, { isRemoved: true }),
   };

@@ -6,13 +6,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, FONT_FAMILIES } from '../../../constants/theme';
 import { useFoodDefaults } from '../../../hooks/usePantry';
 import { useQuickAddItems } from '../../../hooks/useQuickAddItems';
-import { Chip } from '../../common/Chip';
 import { FormTextField } from '../../common/FormTextField';
-import { HorizontalScroller } from '../../common/HorizontalScroller';
 import { PictureTile } from '../../common/PictureTile';
 import { Row } from '../../common/Row';
-
-const QUICK_ADD_COUNT = 8;
+import { SuggestionChips } from '../SuggestionChips';
 
 /** The item's picture, its name, and suggestions: completions of the name, or usual purchases while it is empty. */
 export function NameFields({ form, autoFocus = false }) {
@@ -20,14 +17,14 @@ export function NameFields({ form, autoFocus = false }) {
   const foodDefaults = useFoodDefaults();
   const quickAddItems = useQuickAddItems();
   const { name } = form.values;
-  const suggestions = name.trim() === '' ? quickAddItems.slice(0, QUICK_ADD_COUNT) : suggestItems(name, foodDefaults);
+  const suggestions = name.trim() === '' ? quickAddItems : suggestItems(name, foodDefaults);
 
   useEffect(() => {
     prepareFoodSuggestions();
   }, []);
 
-  function selectSuggestion(suggestion) {
-    form.setFields({ name: suggestion.name });
+  function selectSuggestion(suggestedName) {
+    form.setFields({ name: suggestedName });
     Keyboard.dismiss();
   }
 
@@ -48,18 +45,7 @@ export function NameFields({ form, autoFocus = false }) {
           inputStyle={name !== '' && styles.input}
         />
       </Row>
-      {form.isNewItem && suggestions.length > 0 && (
-        <HorizontalScroller key={name}>
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion.name}
-              label={suggestion.name}
-              emoji={getItemPicture(suggestion)}
-              onPress={() => selectSuggestion(suggestion)}
-            />
-          ))}
-        </HorizontalScroller>
-      )}
+      {form.isNewItem && <SuggestionChips drafts={suggestions} onSelect={selectSuggestion} />}
     </>
   );
 }

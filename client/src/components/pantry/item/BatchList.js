@@ -16,7 +16,7 @@ export function BatchList({ batches, selectedId, onSelect }) {
   const today = useToday();
   const stockedBatches = batches.filter((batch) => batch.qty > 0).sort(compareByExpiry);
 
-  if (stockedBatches.every((batch) => batch.id === selectedId)) {
+  if (stockedBatches.length <= 1) {
     return null;
   }
   return (

@@ -8,11 +8,11 @@ import { Column } from '../../common/Column';
 import { Picture } from '../../common/Picture';
 
 export function ItemActionTile({ emoji, label, caption, onPress }) {
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const [handlePress] = usePendingCallback(onPress);
 
   return (
-    <Card onPress={handlePress} style={[styles.tile, isLargeText && styles.wide]}>
+    <Card onPress={handlePress} style={[styles.tile, (isLargeText || (isNarrow && caption)) && styles.wide]}>
       <Picture emoji={emoji} size={30} />
       <Column fills>
         <AppText variant="label">{label}</AppText>

@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePantryCommands } from '../../../hooks/usePantryCommands';
 import { useToday } from '../../../hooks/useStoreValue';
-import { formatDaysLeft } from '../../../utils/pantryText';
+import { formatShelfLife } from '../../../utils/pantryText';
 import { Row } from '../../common/Row';
 import { CorrectDateSheet } from '../CorrectDateSheet';
 import { ItemActionTile } from './ItemActionTile';
@@ -29,9 +29,13 @@ export function ItemActions({ item, onRemove }) {
   const canExtend = canExtendExpiry(item, today);
 
   function describeOutcome({ expiresOn, location }) {
-    const daysLeftText = formatDaysLeft(getDaysLeft(expiresOn, today), t);
-    const isNewLocationImplied = location === item.location || location === 'freezer';
-    return isNewLocationImplied ? daysLeftText : `${t(`foods.locations.${location}`)} · ${daysLeftText}`;
+    if (!expiresOn || expiresOn <= today) {
+      return null;
+    }
+    const duration = formatShelfLife(getDaysLeft(expiresOn, today), t);
+    return t(location === 'fridge' && item.location !== 'fridge' ? 'pantry.keepsChilled' : 'pantry.keeps', {
+      duration,
+    });
   }
 
   function createMoveTile(key, emoji, location) {

@@ -17,6 +17,8 @@ export function PantryFilters({ filters, counts, onChange, onStartSelecting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locationOptions = [{ value: 'all', label: t('pantry.list.all') }, ...listLocationOptions(t)];
+  // The summaries give way to the results, which must fit above the keyboard.
+  const isSearching = filters.query !== '';
 
   return (
     <Column gap="md">
@@ -31,7 +33,7 @@ export function PantryFilters({ filters, counts, onChange, onStartSelecting }) {
         value={filters.location}
         onChange={(location) => onChange({ location })}
       />
-      <FreshnessBar counts={counts} />
+      {!isSearching && <FreshnessBar counts={counts} />}
       <HorizontalScroller>
         {Object.entries(VIEW_ICONS).map(([view, icon]) => (
           <Chip
@@ -44,7 +46,7 @@ export function PantryFilters({ filters, counts, onChange, onStartSelecting }) {
         ))}
         <Chip icon="checkmark-done" label={t('pantry.selection.start')} onPress={onStartSelecting} />
       </HorizontalScroller>
-      {counts.expired > 0 && (
+      {!isSearching && counts.expired > 0 && (
         <RowGroup>
           <ListRow
             emoji="⏰"

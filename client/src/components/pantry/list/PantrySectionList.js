@@ -7,7 +7,7 @@ import { SPACE } from '../../../constants/theme';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useToday } from '../../../hooks/useStoreValue';
 import { SectionHeader } from '../../common/SectionHeader';
-import { SwipeableItemRow } from './SwipeableItemRow';
+import { PantryListRow } from './PantryListRow';
 
 /** The pantry's sections as one recycling list. selectedIds is null outside selection mode. */
 export function PantrySectionList({ sections, lowItemKeys, selectedIds, handlers, header, footer }) {
@@ -27,7 +27,7 @@ export function PantrySectionList({ sections, lowItemKeys, selectedIds, handlers
       );
     }
     return (
-      <SwipeableItemRow
+      <PantryListRow
         item={entry.item}
         today={today}
         isLow={lowItemKeys.has(getItemKey(entry.item))}

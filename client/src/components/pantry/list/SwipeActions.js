@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { useTheme } from '../../../hooks/useTheme';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
@@ -6,9 +7,13 @@ import { Touchable } from '../../common/Touchable';
 
 const ACTION_WIDTH = 78;
 
-/** The buttons behind a swiped row. actions is [{ name, label, icon, color, onPress }]. */
-export function SwipeActions({ actions, isRevealed, onSelect }) {
+/** The buttons behind a swiped row. actions is [{ name, label, icon, color }]. It copies translation into swipeOffset. */
+export function SwipeActions({ actions, isRevealed, translation, swipeOffset, onSelect }) {
   const { colors } = useTheme();
+  useAnimatedReaction(
+    () => translation.get(),
+    (offset) => swipeOffset.set(offset),
+  );
 
   // The swipeable measures this width in advance. The buttons render only once they can be seen.
   return (
