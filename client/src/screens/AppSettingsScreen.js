@@ -4,6 +4,7 @@ import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
+import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
 import { useProfile } from '../hooks/useStoreValue';
 
@@ -18,6 +19,7 @@ export function AppSettingsScreen({ navigation }) {
 
   return (
     <Screen title={t('settings.title')}>
+      <NotificationPermissionNotice />
       <AccountSettingsRows />
 
       <SectionHeader title={t('settings.sections.kitchen')} />
