@@ -1,3 +1,4 @@
+import { BARCODE_RECORD_SCHEMAS } from '../barcodes/recordSchemas.js';
 import { COOKING_RECORD_SCHEMAS } from '../cooking/recordSchemas.js';
 import { PANTRY_RECORD_SCHEMAS } from '../pantry/recordSchemas.js';
 import { PLANNER_RECORD_SCHEMAS } from '../planner/recordSchemas.js';
@@ -11,6 +12,7 @@ export const BACKUP_RECORD_SCHEMAS = {
   settings: settingSchema,
   householdSettings: PROFILE_RECORD_SCHEMAS.householdSettings,
   ...PANTRY_RECORD_SCHEMAS,
+  ...BARCODE_RECORD_SCHEMAS,
   ...RECIPE_RECORD_SCHEMAS,
   ...PLANNER_RECORD_SCHEMAS,
   ...SHOPPING_RECORD_SCHEMAS,
