@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, press, typeText } from '../support/preview.js';
+import { press, typeText } from '../support/preview.js';
 
 const LONG_PRESS_MS = 700;
 const BUILT_IN_ID = 'chicken_and_avocado_salad';
@@ -67,9 +67,8 @@ captureState('filters-plus', { ...BUILT_IN_TAB, scenario: 'empty', hasPlus: true
 });
 
 captureState('page', { route: 'RecipeView', params: { recipeId: BUILT_IN_ID } });
-captureState('page-scaled', { route: 'RecipeView', params: { recipeId: BUILT_IN_ID } }, async (page) => {
+captureState('page-scaled', { route: 'RecipeView', params: { recipeId: BUILT_IN_ID }, height: 1100 }, async (page) => {
   await page.getByRole('button', { name: 'Increase servings' }).click({ clickCount: 5, delay: 50 });
-  await getVisibleText(page, 'Steps').scrollIntoViewIfNeeded();
 });
 captureState('page-photo', { route: 'RecipeView', params: { recipeId: 'sample_tomato_soup' } });
 captureState('page-unknown-facts', {

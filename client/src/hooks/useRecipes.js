@@ -7,6 +7,7 @@ import {
   listRecipes,
   listSuggestibleRecipes,
 } from '../store/recipeSelectors';
+import { usePantryItems } from './usePantry';
 import { useProfile, useStoreValue, useToday } from './useStoreValue';
 
 export function useRecipes() {
@@ -32,7 +33,7 @@ export function useIsFavorite(recipeId) {
 
 /** Indexes the whole pantry, so a list calls it once and passes each row its match. */
 export function useMatchContext() {
-  const pantryItems = useStoreValue('pantry', (state) => state.pantryItems);
+  const pantryItems = usePantryItems();
   const today = useToday();
   const profile = useProfile();
   return useMemo(() => createMatchContext({ pantryItems, today, profile }), [pantryItems, today, profile]);

@@ -10,7 +10,7 @@ import { FilterChipGroup } from './FilterChipGroup';
 
 const LIMITS_BY_FILTER = {
   maxMinutes: [15, 30, 45, 60],
-  maxCalories: [300, 400, 500, 700],
+  maxCalories: [400, 500, 700],
   minProtein: [15, HIGH_PROTEIN_GRAMS, 40],
 };
 
@@ -24,6 +24,7 @@ export function RecipeFilterSheet({ filters, resultCount, onChange, onClose }) {
   const footer = (
     <>
       <Button
+        grows
         variant="secondary"
         label={t('recipes.filters.clear')}
         disabled={countActiveFilters(filters) === 0}

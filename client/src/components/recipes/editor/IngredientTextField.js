@@ -16,7 +16,7 @@ export function IngredientTextField({ control, index, onSplit, style }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name: `ingredients.${index}.text` });
+  } = useController({ control, name: `ingredients.${index}.text`, rules: { deps: ['ingredients'] } });
   const food = findFood(value);
 
   return (

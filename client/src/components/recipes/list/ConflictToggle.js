@@ -26,5 +26,5 @@ export function ConflictToggle({ conflictCount, showsConflicts, onChange }) {
 
 const styles = StyleSheet.create({
   row: { marginVertical: -SPACE.sm },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: SPACE.sm },
 });
