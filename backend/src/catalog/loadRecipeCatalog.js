@@ -11,7 +11,7 @@ const WORKER_OPTIONS = {
   minThreads: 1,
   maxThreads: 3,
   idleTimeout: Infinity,
-  resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 12 },
+  resourceLimits: { maxOldGenerationSizeMb: 80, maxYoungGenerationSizeMb: 12 },
 };
 
 /**

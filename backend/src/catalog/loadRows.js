@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { uniqBy } from 'es-toolkit';
 
 const MAX_BATCH_LINE_COUNT = 2000;
-const MAX_BATCH_TEXT_LENGTH = 300_000;
+const MAX_BATCH_TEXT_LENGTH = 150_000;
 /** Batches are parsed ahead of the one that PostgreSQL is storing. This limit bounds the loader's memory. */
 const MAX_PENDING_BATCH_COUNT = 6;
 

@@ -1,0 +1,119 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createOnlineRecipe,
+  createResultPage,
+  rejectRequest,
+  renderOnlineApp,
+  setOnline,
+} from '../support/onlineFixtures';
+import { press, typeText } from '../support/renderApp';
+
+const PILAF = createOnlineRecipe('Pilaf');
+const SATAY = createOnlineRecipe('Satay', 'peanuts');
+
+function openOnlineTab(searchRecipes, options) {
+  return renderOnlineApp({
+    searchRecipes,
+    hasPlus: true,
+    isSignedIn: true,
+    route: 'Recipes',
+    params: { tab: 'online' },
+    ...options,
+  });
+}
+
+test('lists results with their pantry match, their credit and the size of the catalog', async () => {
+  const seed = ({ actions }) => actions.pantry.addItems([{ name: 'Rice', qty: 500, unit: 'g' }]);
+
+  await openOnlineTab(() => createResultPage([PILAF]), { seed });
+
+  expect(await screen.findByText('Searching 4,004 recipes')).toBeOnTheScreen();
+  expect(await screen.findByText('100%')).toBeOnTheScreen();
+  expect(screen.getByText('Example Kitchen')).toBeOnTheScreen();
+});
+
+test('sends the typed query and shows its correction', async () => {
+  await openOnlineTab(({ q }) => createResultPage([PILAF], { correctedQuery: q === 'pilav' ? 'pilaf' : null }));
+
+  await typeText('Recipe or ingredient', ' pilav ');
+
+  expect(await screen.findByText('Showing results for “pilaf”')).toBeOnTheScreen();
+});
+
+test('applies allergies on the phone without sending them', async () => {
+  const searchRecipes = jest.fn(() => createResultPage([PILAF, SATAY]));
+
+  await openOnlineTab(searchRecipes, { profile: { allergies: ['peanuts'] } });
+  await screen.findByText('Pilaf');
+
+  expect(screen.queryByText('Satay')).toBeNull();
+  expect(screen.getByText('Show 1 that may not suit you')).toBeOnTheScreen();
+  expect(JSON.stringify(searchRecipes.mock.calls)).not.toContain('peanut');
+});
+
+test('loads the next page when the profile excludes the first', async () => {
+  const searchRecipes = ({ cursor }) =>
+    cursor ? createResultPage([PILAF]) : createResultPage([SATAY], { nextCursor: '0-1' });
+
+  await openOnlineTab(searchRecipes, { profile: { allergies: ['peanuts'] } });
+
+  expect(await screen.findByText('Pilaf')).toBeOnTheScreen();
+});
+
+test('keeps the loaded results when the next page fails', async () => {
+  await openOnlineTab(({ cursor }) =>
+    cursor ? rejectRequest('internal_error') : createResultPage([PILAF], { nextCursor: '0-1' }),
+  );
+
+  expect(await screen.findByText("Couldn't load more recipes.")).toBeOnTheScreen();
+  expect(screen.getByText('Pilaf')).toBeOnTheScreen();
+});
+
+test('saves a result to My Recipes', async () => {
+  const app = await openOnlineTab(() => createResultPage([PILAF]));
+
+  await press('Save Pilaf to My Recipes');
+
+  expect(app.stores.recipes.getState().recipes).toMatchObject([
+    { id: PILAF.id, isInMyRecipes: true, creditText: 'Example Kitchen' },
+  ]);
+});
+
+test('loads the results on a retry after an error', async () => {
+  const searchRecipes = jest
+    .fn(() => createResultPage([PILAF]))
+    .mockImplementationOnce(() => rejectRequest('internal_error'));
+  await openOnlineTab(searchRecipes);
+
+  await press('Try again');
+
+  expect(await screen.findByText('Pilaf')).toBeOnTheScreen();
+});
+
+test('loads the results when the connection returns', async () => {
+  const seed = ({ services }) => services.networkMonitor.setOnline(false);
+  const app = await openOnlineTab(() => createResultPage([PILAF]), { seed });
+
+  await setOnline(app, true);
+
+  expect(await screen.findByText('Pilaf')).toBeOnTheScreen();
+});
+
+test('says when the catalog is empty', async () => {
+  await openOnlineTab(() => createResultPage([], { catalogSize: 0 }));
+
+  expect(await screen.findByText('No online recipes yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Paywall', /Plus/, { hasPlus: false }],
+  ['SignIn', 'Sign in', { isSignedIn: false }],
+])('leads to %s instead of searching', async (expectedRoute, buttonName, options) => {
+  const searchRecipes = jest.fn();
+  const app = await openOnlineTab(searchRecipes, options);
+
+  await press(buttonName);
+
+  await waitFor(() => expect(app.navigation.getCurrentRoute().name).toBe(expectedRoute));
+  expect(searchRecipes).not.toHaveBeenCalled();
+});

@@ -1,0 +1,99 @@
+import { signIn } from '../support/account.js';
+import { captureState } from '../support/captureState.js';
+import { mockResponse, scanProduct } from '../support/online.js';
+import { getVisibleText, navigate, press, typeText } from '../support/preview.js';
+
+const ONLINE_TAB = { scenario: 'empty', route: 'Recipes', params: { tab: 'online' } };
+const IMPORT = { scenario: 'empty', hasPlus: true, route: 'RecipeImport' };
+const SCANNER = { scenario: 'empty', route: 'Scanner' };
+const SUBSCRIBER = { scenario: 'empty', hasPlus: true };
+const LONG_NAME = 'Slow-roasted heritage tomato and smoked garlic passata with basil, family bottle';
+
+const goOffline = (page) => page.evaluate(() => window.previewControls.getServices().networkMonitor.setOnline(false));
+const waitForText = (page, text) => getVisibleText(page, text).waitFor();
+
+async function openOnlineTab(page, expectedText = /^Searching/) {
+  await signIn(page);
+  await navigate(page, ONLINE_TAB.route, ONLINE_TAB.params);
+  await waitForText(page, expectedText);
+}
+
+async function searchOnline(page, query, expectedText) {
+  await openOnlineTab(page);
+  await page.getByLabel('Recipe or ingredient').fill(query);
+  await waitForText(page, expectedText);
+}
+
+captureState('search', { hasPlus: true }, (page) => openOnlineTab(page));
+captureState('search-corrected', { hasPlus: true, profile: { allergies: ['gluten'] } }, (page) =>
+  searchOnline(page, 'chiken', /^Showing results/),
+);
+captureState('search-no-results', SUBSCRIBER, (page) => searchOnline(page, 'xylophone', /^No recipes/));
+captureState('search-loading', SUBSCRIBER, async (page) => {
+  await page.route(/\/recipes\?/, () => {}, { times: 1 });
+  await openOnlineTab(page, 'Online');
+});
+captureState('search-error', SUBSCRIBER, async (page) => {
+  await mockResponse(page, '/recipes', { status: 500, json: { error: { code: 'internal_error' } } });
+  await openOnlineTab(page, "Couldn't load recipes");
+});
+captureState('search-empty-catalog', SUBSCRIBER, async (page) => {
+  await mockResponse(page, '/recipes', { json: { recipes: [], nextCursor: null, catalogSize: 0 } });
+  await openOnlineTab(page, 'No online recipes yet');
+});
+captureState('search-connection-lost', SUBSCRIBER, async (page) => {
+  await openOnlineTab(page);
+  await goOffline(page);
+});
+captureState('search-offline', ONLINE_TAB, goOffline);
+captureState('search-locked', ONLINE_TAB);
+captureState('search-signed-out', { ...ONLINE_TAB, hasPlus: true });
+
+captureState('import', IMPORT, (page) => signIn(page));
+captureState('import-failed', IMPORT, async (page) => {
+  await signIn(page);
+  await mockResponse(page, '/import', { status: 422, json: { error: { code: 'import_failed' } } });
+  await typeText(page, 'Recipe link', 'https://recipes.invalid/leek-soup');
+  await press(page, 'Get the recipe');
+  await waitForText(page, "Couldn't read that page");
+});
+captureState('import-text', IMPORT, (page) => press(page, 'Pasted text', 'radio'));
+captureState('import-offline', IMPORT, goOffline);
+captureState('import-signed-out', IMPORT);
+captureState('import-locked', { ...IMPORT, hasPlus: false });
+
+captureState('scanner', SCANNER);
+captureState('scanner-empty-bag', { ...SCANNER, hasPlus: true }, (page) => press(page, 'Whole bag', 'radio'));
+captureState('scanner-bag', { ...SCANNER, profile: { allergies: ['peanuts'] }, height: 1000 }, async (page) => {
+  await press(page, 'Whole bag', 'radio');
+  await press(page, 'Turn on the light');
+  await page.evaluate(
+    (name) => window.previewControls.getRuntime().actions.online.addToBag({ barcode: '1', name }),
+    LONG_NAME,
+  );
+  for (const productName of ['Whole milk', 'Crunchy peanut butter', 'Free-range eggs']) {
+    await scanProduct(page, productName);
+    await waitForText(page, productName);
+  }
+});
+captureState('scanner-denied', { scenario: 'empty' }, async (page) => {
+  await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('camera', 'denied'));
+  await navigate(page, 'Scanner');
+});
+captureState('scanner-failed', SCANNER, async (page) => {
+  await press(page, 'Turn on the light');
+  await page.evaluate(() => window.previewControls.getServices().barcodeScanner.failCamera());
+});
+captureState('scanner-typed', SCANNER, async (page) => {
+  await press(page, 'Type a barcode');
+  await typeText(page, 'Barcode number', '2000000000016');
+  await press(page, 'Look it up');
+});
+captureState('scan-found', { ...SCANNER, profile: { allergies: ['peanuts'] } }, async (page) => {
+  await scanProduct(page, 'Crunchy peanut butter');
+  await waitForText(page, /^Barcode/);
+});
+captureState('scan-unknown', SCANNER, async (page) => {
+  await scanProduct(page);
+  await waitForText(page, /^Barcode/);
+});
