@@ -3,7 +3,7 @@ import { FOODS } from '@thyme-left/domain/foods';
 import { MAIN_LIST_ID } from '@thyme-left/domain/shopping';
 import { range, round } from 'es-toolkit';
 
-const WEEKLY_BUDGET = 120;
+const WEEKLY_BUDGET = 150;
 const MANUAL_ENTRIES = [{ name: 'coffee' }, { name: 'orange', qty: 4, unit: 'item' }];
 const EXTRA_ENTRIES_PER_SCALE = 20;
 const HISTORY_WEEK_COUNT = 22;

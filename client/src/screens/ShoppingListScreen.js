@@ -44,12 +44,12 @@ export function ShoppingListScreen({ navigation, route }) {
       {hasLines && <ListSummary list={list} lines={lines} onPress={() => setSheetName('budget')} />}
       {followsPlan && <PlanUpdateNotice list={list} />}
       {list.id === MAIN_LIST_ID && <UnshoppedWeeks planDates={list.planDates} />}
-      {!hasLines && <EmptyList onOpenSheet={setSheetName} />}
+      {!hasLines && <EmptyList planDates={list.planDates} onOpenSheet={setSheetName} />}
+      {followsPlan && <StockCheck planDates={list.planDates} />}
     </Column>
   );
   const suggestions = (
-    <Column gap="md" style={[styles.section, !hasLines && { paddingBottom: bottomInset }]}>
-      {followsPlan && <StockCheck planDates={list.planDates} />}
+    <Column style={[styles.section, !hasLines && { paddingBottom: bottomInset }]}>
       <LowStaples lines={lines} onAdd={addFoods} />
     </Column>
   );

@@ -1,7 +1,7 @@
 import { getFoodById, inflectFoodName } from '@thyme-left/domain/foods';
 import { groupNeedsByMeal, listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
 import { convertAmount } from '@thyme-left/domain/units';
-import { compact, upperFirst } from 'es-toolkit';
+import { compact, round, upperFirst } from 'es-toolkit';
 
 export const DETAIL_SEPARATOR = ' · ';
 
@@ -9,7 +9,8 @@ export const DETAIL_SEPARATOR = ' · ';
 const MAX_NAMED_MEALS = 2;
 /** A smaller estimate keeps its cents. */
 const MIN_ROUNDED_TOTAL = 10;
-const LABEL_PRECISION = 3;
+const PIECE_UNITS = ['head', 'ear'];
+const LABEL_DECIMAL_COUNTS = { kg: 2, l: 2, lb: 2, oz: 1, fl_oz: 1, g: 1, ml: 0, item: 1 };
 /** The units that pack labels use for each base unit, largest first. */
 const LABEL_UNITS = {
   us: { g: ['lb', 'oz'], ml: ['fl_oz'], item: ['item'] },
@@ -21,7 +22,9 @@ export function getListName(list, t) {
 }
 
 /** Formats what to pick up: "2 cans black beans", "200 g + 1 cup birdseed" or "Paper towels". */
-export function formatLineTitle({ item, amounts }, { formatExactQuantity, formatQuantity }) {
+export function formatLineTitle(line, { formatExactQuantity, formatQuantity }) {
+  const { item } = line;
+  const amounts = line.amounts.map((quantity) => applyPieceUnit(quantity, item));
   const [{ amount, unit }] = amounts;
   if (!item.foodId && amounts.length === 1 && amount === 1 && unit === 'item') {
     return upperFirst(item.name);
@@ -31,16 +34,22 @@ export function formatLineTitle({ item, amounts }, { formatExactQuantity, format
   return `${quantityText} ${inflectFoodName({ ...item, unit }, { isPluralCount: amount > 1 || amounts.length > 1 })}`;
 }
 
+/** Lettuce is picked up by the head, and corn by the ear. */
+function applyPieceUnit(quantity, { foodId }) {
+  const unit = getFoodById(foodId)?.unit;
+  return quantity.unit === 'item' && PIECE_UNITS.includes(unit) ? { ...quantity, unit } : quantity;
+}
+
 /** Returns the { amount, unit } that the label of pack shows in measurementSystem. */
 export function getPackLabelQuantity(pack, measurementSystem) {
   const quantities = LABEL_UNITS[measurementSystem][pack.unit].map((unit) => ({
-    amount: Number(convertAmount(pack.size, pack.unit, unit, null).toPrecision(LABEL_PRECISION)),
+    amount: round(convertAmount(pack.size, pack.unit, unit, null), LABEL_DECIMAL_COUNTS[unit]),
     unit,
   }));
   return quantities.find(({ amount }) => amount >= 1) ?? quantities.at(-1);
 }
 
-/** Formats "17 fl oz" or "6-pack". Returns null for food that is sold by the piece or has no pack. */
+/** Formats "8 oz" or "6 count". Returns null for food that is sold by the piece or has no pack. */
 export function formatPackSize(pack, { t, format, measurementSystem }) {
   if (!pack || (pack.unit === 'item' && pack.size === 1)) {
     return null;
@@ -49,7 +58,7 @@ export function formatPackSize(pack, { t, format, measurementSystem }) {
     return t('shopping.line.pieces', { count: pack.size });
   }
   const { amount, unit } = getPackLabelQuantity(pack, measurementSystem);
-  return `${format.formatNumber(amount, LABEL_PRECISION)} ${format.formatUnit(unit)}`;
+  return `${format.formatNumber(amount, LABEL_DECIMAL_COUNTS[unit])} ${format.formatUnit(unit)}`;
 }
 
 /** Formats the total of needs in the recipes' own units. Returns '' if none of them has an amount. */
@@ -72,7 +81,10 @@ export function formatLineAmounts(line, textContext) {
   const packText = amounts[0].unit === item.pack?.name ? formatPackSize(item.pack, textContext) : null;
   const need = formatNeeds(item, listMealNeeds(item), format);
   const isNeedShown = need !== '' && need !== format.formatQuantity(amounts[0].amount, amounts[0].unit);
-  const texts = [packText, isNeedShown && t('shopping.line.need', { need })];
+  const texts = [
+    packText && t('shopping.line.packSize', { size: packText, count: amounts[0].amount }),
+    isNeedShown && t('shopping.line.need', { need }),
+  ];
   return upperFirst(compact(texts).join(DETAIL_SEPARATOR));
 }
 

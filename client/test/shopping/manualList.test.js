@@ -28,6 +28,8 @@ describe('typed entries', () => {
     ['1 kg rice, 500 g rice', ['1.5 kg rice']],
     ['2 bottles milk', ['2 bottles milk']],
     ['paper towels', ['Paper towels']],
+    ['garlic', ['1 head garlic']],
+    ['milk\n\n- 2 lemons', ['2 lemons', '1 carton milk']],
     ['2 green apples, 3 red apples', ['2 green apples', '3 red apples']],
   ])('"%s" is listed as %j', async (text, expectedTitles) => {
     await addText(text);
@@ -110,6 +112,14 @@ describe('a corrected pack', () => {
     await shopping.setPack(readLines(runtime)[0].item, SMALL_BOX);
 
     expect(readTitles(runtime)).toEqual(['2 boxes rice']);
+  });
+
+  test('keeps the number of pieces when the food is sold loose', async () => {
+    await addText('2 cartons eggs');
+
+    await shopping.setPack(readLines(runtime)[0].item, { name: 'item', size: 1, unit: 'item', price: 0.4 });
+
+    expect(readTitles(runtime)).toEqual(['12 eggs']);
   });
 
   test('is remembered for the next list', async () => {

@@ -9,7 +9,7 @@ export {
 export { isDiscreteUnit } from './itemAmounts.js';
 export { planLineStorage, toPantryDrafts } from './lineStorage.js';
 export { addEntries, applyEntries, toEntries } from './listEntries.js';
-export { isEmptyItem, setItemChecked, setItemPack } from './listItem.js';
+export { getPluralName, isEmptyItem, setItemChecked, setItemPack } from './listItem.js';
 export {
   estimateTotal,
   getItemLine,

@@ -3,6 +3,7 @@ import { getFoodById } from '../foods/catalog.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 import { countPacks } from './itemAmounts.js';
+import { getPluralName } from './listItem.js';
 import { isManualNeed, isPlanNeed, listMealNeeds } from './needs.js';
 import { planPurchaseStorage } from './purchaseStorage.js';
 
@@ -51,15 +52,10 @@ export function toPantryDrafts({ item, amounts }, frozenShare = 0) {
     .map((batch, index) => ({
       ...batch,
       id: `${item.batchId}:${index}`,
-      name: getPantryName(item),
+      name: upperFirst(getPluralName(item)),
       foodId: item.foodId,
     }))
     .filter((draft) => draft.qty > 0);
-}
-
-function getPantryName({ name, foodId }) {
-  const food = getFoodById(foodId);
-  return upperFirst(name === food?.name ? food.pluralName : name);
 }
 
 /** The pantry sizes a pack by the catalog, so a corrected pack is stored by its contents. So are eggs. */

@@ -1,6 +1,7 @@
 import { isEqual, uniq } from 'es-toolkit';
 import { normalizeFoodName } from '../foods/normalizeFoodName.js';
 import { getFoodKey, resolveFood } from '../foods/resolveFood.js';
+import { convertAmount } from '../units/convertAmount.js';
 import { calculateAmounts, estimatePrice, getPackedFood, sumAmounts } from './itemAmounts.js';
 import { createNeed, isManualNeed, listMealNeeds, sumMealNeeds } from './needs.js';
 import { getPack } from './packs.js';
@@ -13,6 +14,10 @@ const MAX_NAME_LENGTH = 200;
 export function getListItemId(listId, record) {
   const key = findExactFood(record)?.id ?? normalizeFoodName(record.name).slice(0, MAX_NAME_LENGTH);
   return `${listId}:${key}`;
+}
+
+export function getPluralName(record) {
+  return findExactFood(record)?.pluralName ?? record.name;
 }
 
 /** Returns an item without needs for the food of record, which has at least a name. */
@@ -64,9 +69,7 @@ export function setItemPack(item, pack) {
   if (isEqual({ ...item.pack, price: pack.price }, pack)) {
     return updateSummary({ ...item, pack });
   }
-  const renameUnit = (quantity) => (quantity.unit === item.pack?.name ? { ...quantity, unit: pack.name } : quantity);
-  // A count of loose pieces keeps its meaning, but a count of the previous pack refers to the new one.
-  const convertQuantity = item.pack?.name === 'item' ? (quantity) => quantity : renameUnit;
+  const convertQuantity = (quantity) => convertPackCount(quantity, item, pack);
   const needs = item.needs.map((need) => (isManualNeed(need) ? convertQuantity(need) : need));
   const repackedItem = { ...item, pack, needs, cartAmounts: item.cartAmounts.map(convertQuantity) };
   if (item.checked && needs.length > 0) {
@@ -80,6 +83,16 @@ export function emptyItemCart(item) {
   const needs = [...listMealNeeds(item), ...item.needs.filter(isManualNeed)];
   const remainingNeeds = subtractAmounts(needs, item.cartAmounts, getPackedFood(item));
   return updateSummary({ ...item, needs: remainingNeeds, cartAmounts: [] });
+}
+
+/** 2 bags become 2 boxes. A count of loose pieces is preserved: 2 cartons of 6 eggs become 12 eggs, not 2. */
+function convertPackCount(quantity, item, newPack) {
+  if (quantity.unit !== item.pack?.name || quantity.unit === 'item') {
+    return quantity;
+  }
+  const pieceCount =
+    newPack.name === 'item' ? convertAmount(quantity.amount, quantity.unit, 'item', getPackedFood(item)) : null;
+  return { ...quantity, amount: Math.ceil(pieceCount ?? quantity.amount), unit: newPack.name };
 }
 
 function recalculateAmounts(item) {

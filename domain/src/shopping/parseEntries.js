@@ -1,4 +1,5 @@
 import { lowerFirst } from 'es-toolkit';
+import { normalizeFoodName } from '../foods/normalizeFoodName.js';
 import { resolveFood } from '../foods/resolveFood.js';
 import { parseItemList } from '../pantry/parseItemList.js';
 
@@ -8,9 +9,9 @@ import { parseItemList } from '../pantry/parseItemList.js';
  */
 export function parseEntries(text, locale) {
   const { rows, error } = parseItemList(text, locale);
-  const invalidRow = rows.find((row) => row.error);
+  const invalidRow = rows.find((row) => row.error || normalizeFoodName(row.draft.name) === '');
   if (invalidRow) {
-    return { entries: [], error: { key: invalidRow.error, text: invalidRow.text } };
+    return { entries: [], error: { key: invalidRow.error ?? 'common.nameRequired', text: invalidRow.text } };
   }
   if (rows.length === 0) {
     return { entries: [], error: { key: error ?? 'shopping.errors.entryRequired' } };

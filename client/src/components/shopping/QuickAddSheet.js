@@ -10,6 +10,7 @@ import { usePendingCallback } from '../../hooks/usePendingCallback';
 import { useQuickAddItems } from '../../hooks/useQuickAddItems';
 import { useServices } from '../../hooks/useRuntime';
 import { useAddFoods, useListLines } from '../../hooks/useShoppingLists';
+import { Column } from '../common/Column';
 import { IconButton } from '../common/IconButton';
 import { SectionHeader } from '../common/SectionHeader';
 import { Sheet } from '../common/Sheet';
@@ -79,15 +80,17 @@ export function QuickAddSheet({ listId, onClose }) {
           />
         }
       />
-      {text.trim() === '' ? (
-        <>
-          <LowStaples lines={lines} onAdd={submitFoods} />
-          <SectionHeader title={t('shopping.add.usual')} />
-          <FoodChips foods={usualFoods} onSelect={(food) => submitFoods([food])} />
-        </>
-      ) : (
-        <FoodChips foods={suggestions} onSelect={(food) => submitFoods([applySuggestion(entries[0], food)])} />
-      )}
+      <Column gap="md" style={styles.suggestions}>
+        {text.trim() === '' ? (
+          <>
+            <LowStaples lines={lines} onAdd={submitFoods} />
+            <SectionHeader title={t('shopping.add.usual')} />
+            <FoodChips foods={usualFoods} onSelect={(food) => submitFoods([food])} />
+          </>
+        ) : (
+          <FoodChips foods={suggestions} onSelect={(food) => submitFoods([applySuggestion(entries[0], food)])} />
+        )}
+      </Column>
     </Sheet>
   );
 }
@@ -98,5 +101,7 @@ function formatError({ key, text }, t) {
 
 const styles = StyleSheet.create({
   input: { minHeight: 0, alignSelf: 'center' },
+  // The reserved height keeps the field from jumping as the suggestions change.
+  suggestions: { minHeight: 320 },
   submit: { marginRight: -SPACE.sm },
 });

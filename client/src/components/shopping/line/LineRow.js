@@ -17,6 +17,7 @@ import { useLineToggle } from './useLineToggle';
 export const LineRow = memo(function LineRow({ line, shoppingDate, onOpen }) {
   const textContext = useTextContext();
   const { isLargeText, isNarrow } = useLayout();
+  const isStacked = isLargeText || isNarrow;
   const toggleProps = useLineToggle(line);
   const price = line.estPrice !== null && (
     <AppText variant="label" maxScale={1.6}>
@@ -30,12 +31,12 @@ export const LineRow = memo(function LineRow({ line, shoppingDate, onOpen }) {
         <CheckCircle isChecked={line.checked} />
       </Touchable>
       <Touchable onPress={() => onOpen(line)} style={styles.content}>
-        {!isLargeText && <PictureTile emoji={getFoodPicture(line.item)} size={isNarrow ? 32 : 40} />}
+        {!isLargeText && <PictureTile emoji={getFoodPicture(line.item)} size={40} />}
         <LineText line={line} details={listLineDetails(line, textContext)}>
           <StorageBadge line={line} shoppingDate={shoppingDate} />
-          {isLargeText && price}
+          {isStacked && price}
         </LineText>
-        {!isLargeText && price}
+        {!isStacked && price}
       </Touchable>
     </View>
   );

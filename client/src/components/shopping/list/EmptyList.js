@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../hooks/useStoreValue';
 import { openTab } from '../../../navigation/openTab';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { Row } from '../../common/Row';
 
-export function EmptyList({ onOpenSheet }) {
+export function EmptyList({ planDates, onOpenSheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
+  const isWeekShopped = planDates.some((date) => date >= today);
 
   return (
     <EmptyState
       emoji="🛒"
       sideEmojis={['🥖', '🥛', '🍋', '🥕']}
-      title={t('shopping.empty.title')}
-      message={t('shopping.empty.message')}
+      title={t(isWeekShopped ? 'shopping.empty.doneTitle' : 'shopping.empty.title')}
+      message={t(isWeekShopped ? 'shopping.empty.doneMessage' : 'shopping.empty.message')}
       actionLabel={t('shopping.empty.add')}
       actionIcon="add"
       onAction={() => onOpenSheet('add')}
@@ -29,7 +32,7 @@ export function EmptyList({ onOpenSheet }) {
         <Button
           grows
           variant="secondary"
-          label={t('shopping.empty.plan')}
+          label={t(isWeekShopped ? 'shopping.empty.seePlan' : 'shopping.empty.plan')}
           onPress={() => openTab(navigation, 'Planner')}
         />
       </Row>

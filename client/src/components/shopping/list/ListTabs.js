@@ -1,6 +1,7 @@
 import { countRemainingItems, listActiveLists } from '@thyme-left/domain/shopping';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useListItems } from '../../../hooks/useShoppingLists';
 import { useStoreValue } from '../../../hooks/useStoreValue';
 import { DETAIL_SEPARATOR, getListName } from '../../../utils/shoppingText';
@@ -29,8 +30,13 @@ export function ListTabs({ listId, onSelect }) {
           label={formatLabel(list)}
           isSelected={list.id === listId}
           onPress={() => onSelect(list.id)}
+          style={styles.tab}
         />
       ))}
     </HorizontalScroller>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: { maxWidth: 280, alignSelf: 'center' },
+});

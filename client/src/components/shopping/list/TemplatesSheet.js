@@ -1,4 +1,4 @@
-import { listStarterTemplates, toEntries } from '@thyme-left/domain/shopping';
+import { getPluralName, listStarterTemplates, toEntries } from '@thyme-left/domain/shopping';
 import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -36,10 +36,7 @@ export function TemplatesSheet({ listId, onClose }) {
   }
 
   function getRowProps(entries) {
-    const names = entries
-      .slice(0, MAX_NAMED_FOODS)
-      .map((entry) => entry.name)
-      .join(', ');
+    const names = entries.slice(0, MAX_NAMED_FOODS).map(getPluralName).join(', ');
     const subtitle = t('shopping.templates.foods', {
       names: upperFirst(names),
       count: Math.max(0, entries.length - MAX_NAMED_FOODS),

@@ -1,6 +1,7 @@
 import { estimateTotal } from '@thyme-left/domain/shopping';
 import { StyleSheet } from 'react-native';
 import { useTextContext } from '../../../hooks/useShoppingLists';
+import { formatRoundedMoney } from '../../../utils/shoppingText';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Column';
@@ -17,6 +18,10 @@ export function RunProgress({ lines, budget }) {
   const { total, unpricedCount } = estimateTotal(checkedLines);
   const progressText = t('shopping.run.progress', { checkedCount: checkedLines.length, lineCount: lines.length });
   const isOverBudget = budget !== null && total > budget;
+  const totalCaption =
+    budget === null || unpricedCount > 0
+      ? t('shopping.run.soFar', { count: unpricedCount })
+      : t('shopping.run.ofBudget', { budget: formatRoundedMoney(budget, format) });
 
   return (
     <Card style={styles.card}>
@@ -34,7 +39,7 @@ export function RunProgress({ lines, budget }) {
             {format.formatMoney(total)}
           </AppText>
           <AppText variant="caption" color="secondaryText" maxScale={MAX_TEXT_SCALE}>
-            {t(isOverBudget ? 'shopping.run.overBudget' : 'shopping.run.soFar', { count: unpricedCount })}
+            {totalCaption}
           </AppText>
         </Column>
       </Row>
