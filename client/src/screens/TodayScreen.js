@@ -7,6 +7,7 @@ import { RateWeekCard } from '../components/planner/RateWeekCard';
 import { TodayMealsCard } from '../components/planner/TodayMealsCard';
 import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { TabScreen } from '../components/shell/TabScreen';
+import { GroceryRunCard } from '../components/shopping/GroceryRunCard';
 import { DailyIdeaCard } from '../components/suggestions/DailyIdeaCard';
 import { SurpriseButton } from '../components/suggestions/SurpriseButton';
 import { TodayHeader } from '../components/today/TodayHeader';
@@ -20,6 +21,7 @@ export function TodayScreen({ navigation }) {
     <TabScreen title={t('common.navigation.Today')}>
       <TodayHeader isFirstUse={isPantryEmpty} />
       <ResumeCookCards />
+      <GroceryRunCard />
       <NotificationPermissionNotice />
       <ExpiringStrip />
       {isPantryEmpty && (
