@@ -10,7 +10,7 @@ const MONTHS_BY_PLAN = { monthly: 1, yearly: 12 };
 const SERVER_EXPIRY = '2100-01-01T00:00:00.000Z';
 
 /**
- * A store that starts a 7-day trial and then renews it. manage() acts as a user who turns renewal off, or on again.
+ * A store that grants one 7-day trial and then renews. manage() acts as a user who turns renewal off, or on again.
  * Once the user is signed in, it reports the subscription to the dev backend, as a store's server would.
  */
 export function createFakeBilling({ clock, apiClient, tokenStore, storage }) {
@@ -30,7 +30,7 @@ export function createFakeBilling({ clock, apiClient, tokenStore, storage }) {
       return { active: true, source: 'store', ...subscription };
     }
     if (!subscription?.willRenew) {
-      return FREE_ENTITLEMENT;
+      return { ...FREE_ENTITLEMENT, isTrialUsed: subscription !== null };
     }
     updateSubscription({
       expiresAt: addMonths(subscription.expiresAt, MONTHS_BY_PLAN[subscription.plan]).toISOString(),
@@ -40,7 +40,7 @@ export function createFakeBilling({ clock, apiClient, tokenStore, storage }) {
 
   async function reportToBackend({ active, plan, trialEndsAt }) {
     const token = await tokenStore.getToken();
-    const report = `${token}/${trialEndsAt}`;
+    const report = `${token}/${plan}`;
     const { subscription, lastReport } = store.getState();
     if (token && subscription && report !== lastReport) {
       await (active
@@ -67,8 +67,8 @@ export function createFakeBilling({ clock, apiClient, tokenStore, storage }) {
 
   async function purchase(plan) {
     await waitForApproval();
-    const trialEndsAt = addDays(clock.now(), TRIAL_DAYS).toISOString();
-    updateSubscription({ plan, trialEndsAt, expiresAt: trialEndsAt, willRenew: true });
+    const trialEndsAt = readEntitlement().isTrialUsed ? null : addDays(clock.now(), TRIAL_DAYS).toISOString();
+    updateSubscription({ plan, trialEndsAt, expiresAt: trialEndsAt ?? clock.now().toISOString(), willRenew: true });
     return getEntitlement();
   }
 
@@ -77,11 +77,18 @@ export function createFakeBilling({ clock, apiClient, tokenStore, storage }) {
     return getEntitlement();
   }
 
+  async function manage() {
+    const { active, willRenew } = readEntitlement();
+    if (active) {
+      updateSubscription({ willRenew: !willRenew });
+    }
+  }
+
   return {
     getEntitlement,
     purchase,
     restore,
-    manage: async () => updateSubscription({ willRenew: !store.getState().subscription.willRenew }),
+    manage,
     expireSubscription: () => updateSubscription({ expiresAt: clock.now().toISOString(), willRenew: false }),
     setDelay: (delayMs) => store.setState({ delayMs }),
     setRefusing: (isRefusing) => store.setState({ isRefusing }),

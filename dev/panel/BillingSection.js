@@ -21,7 +21,10 @@ export function BillingSection({ services: { billing, clock } }) {
           : 'No purchase'}
       </PanelText>
       <PanelRow>
-        <PanelButton label="Start trial" onPress={() => changeSubscription(() => billing.purchase('yearly'))} />
+        <PanelButton
+          label={subscription ? 'Subscribe' : 'Start trial'}
+          onPress={() => changeSubscription(() => billing.purchase('yearly'))}
+        />
         {subscription && <PanelButton label="Expire" onPress={() => changeSubscription(billing.expireSubscription)} />}
         <PanelButton
           label="Slow store"

@@ -22,7 +22,7 @@ export function useAccountRequest() {
     }
   }
 
-  return { runRequest, failure };
+  return { runRequest, failure, clearFailure: () => setFailure(null) };
 }
 
 function describeFailure(t, error, isOnline) {

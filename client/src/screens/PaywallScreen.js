@@ -12,12 +12,14 @@ import { Column } from '../components/common/Column';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { FEATURE_EMOJIS, PLUS_EMOJIS } from '../constants/plus';
+import { useEntitlement } from '../hooks/useAccount';
 import { usePlanPrice } from '../hooks/usePlanPrice';
 import { useReturnOnUnlock } from '../hooks/useReturnOnUnlock';
 
 export function PaywallScreen({ route }) {
   const { t } = useTranslation();
   const hadPlus = useReturnOnUnlock();
+  const hasTrial = !useEntitlement().isTrialUsed;
   const [selectedPlan, setSelectedPlan] = useState(PLANS[0]);
   const price = usePlanPrice(selectedPlan);
   const feature = route.params?.feature;
@@ -38,7 +40,7 @@ export function PaywallScreen({ route }) {
   }
 
   return (
-    <Screen {...screenProps} footer={<PurchaseBar plan={selectedPlan} price={price} />}>
+    <Screen {...screenProps} footer={<PurchaseBar plan={selectedPlan} price={price} hasTrial={hasTrial} />}>
       <HeroCard
         emojis={FEATURE_EMOJIS[feature] ?? PLUS_EMOJIS}
         title={t(`${textKey}.title`)}
@@ -50,7 +52,7 @@ export function PaywallScreen({ route }) {
           ))}
         </Column>
       </HeroCard>
-      <TrialTimeline price={price} />
+      {hasTrial && <TrialTimeline price={price} />}
       <PaidFeatureList />
       <Notice tone="success" title={t('account.paywall.alwaysFreeTitle')} message={t('account.paywall.alwaysFree')} />
       <PaywallLinks />

@@ -15,7 +15,7 @@ export class ApiRequestError extends Error {
 
 /**
  * Each method resolves to the response body. Its options are those of axios, and isAnonymous omits the token.
- * subscribe reports each failed request that carried the current token.
+ * subscribe reports each failure of a request that was not anonymous, unless the token was replaced meanwhile.
  */
 export function createApiClient({ apiUrl, tokenStore, httpClient = create() }) {
   const listeners = new Set();
@@ -39,7 +39,7 @@ export function createApiClient({ apiUrl, tokenStore, httpClient = create() }) {
       return response.data;
     } catch (cause) {
       const error = toRequestError(cause);
-      if (token && token === (await tokenStore.getToken())) {
+      if (!isAnonymous && token === (await tokenStore.getToken())) {
         listeners.forEach((listener) => listener(error));
       }
       throw error;

@@ -16,7 +16,8 @@ export class BillingError extends Error {
 }
 
 /**
- * getEntitlement(), purchase(plan) and restore() resolve to the store's entitlement, which also has willRenew.
+ * getEntitlement(), purchase(plan) and restore() resolve to the store's entitlement. An active one also has willRenew,
+ * and one that has ended has isTrialUsed.
  * No store is connected, so there is never a purchase, and Plus comes only from the user's account.
  */
 export function createBilling() {

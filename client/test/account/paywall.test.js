@@ -40,6 +40,16 @@ describe('the paywall', () => {
     expect(getEntitlement(app)).toMatchObject({ active: true, plan: 'monthly' });
   });
 
+  test('offers no second trial after Plus has ended', async () => {
+    const app = await renderApp({ hasPlus: true, seed: ({ services }) => services.billing.expireSubscription() });
+    await app.navigate('Paywall');
+    expect(screen.queryByText('How your trial works')).not.toBeOnTheScreen();
+
+    await press('Subscribe');
+
+    expect(getEntitlement(app)).toMatchObject({ active: true, trialEndsAt: null });
+  });
+
   test('shows a spinner and ignores further taps while the store is slow', async () => {
     const app = await renderApp({ route: 'Paywall' });
     const purchase = jest.spyOn(app.services.billing, 'purchase').mockReturnValue(new Promise(noop));
@@ -103,6 +113,6 @@ describe('the subscription screen', () => {
     expect(await screen.findByText('Yours until Jan 18, 2027')).toBeOnTheScreen();
 
     await runInAct(() => app.services.clock.advance({ days: 7 }));
-    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+    expect(await screen.findByText('Plus has ended')).toBeOnTheScreen();
   });
 });

@@ -102,6 +102,15 @@ test('erases a token that an earlier installation left in the keychain', async (
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 
+test('prompts for a sign-in on a phone that was restored without its keychain', async () => {
+  const { services } = await startSignedInPhone(backend);
+  await services.tokenStore.clearToken();
+
+  await renderApp({ services });
+
+  expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
+});
+
 test("keeps the account's Plus offline, across a restart", async () => {
   const { services } = await startSignedInPhone(backend, { email: 'plus@example.com' });
   services.networkMonitor.setOnline(false);

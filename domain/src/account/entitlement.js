@@ -4,10 +4,13 @@ export const TRIAL_DAYS = 7;
 /** source is 'store' for a purchase on this phone, 'account' for the user's subscription and 'household' for the owner's. */
 export const FREE_ENTITLEMENT = { active: false, source: null, plan: null, trialEndsAt: null, expiresAt: null };
 
-/** Returns 'free', 'household', 'canceled', 'trial', 'renewing' or 'granted'. Only a store reports willRenew. */
-export function getSubscriptionStatus({ active, source, trialEndsAt, willRenew }, now) {
+/**
+ * Returns 'free', 'ended', 'household', 'canceled', 'trial', 'renewing' or 'granted'.
+ * Only a store reports willRenew and isTrialUsed.
+ */
+export function getSubscriptionStatus({ active, source, trialEndsAt, willRenew, isTrialUsed }, now) {
   if (!active) {
-    return 'free';
+    return isTrialUsed ? 'ended' : 'free';
   }
   if (source === 'household') {
     return 'household';

@@ -11,6 +11,6 @@ export async function saveEntitlementReport(repositories, report) {
   await saveDeviceValue(
     repositories,
     'entitlement',
-    [reports.store, reports.server].find((entitlement) => entitlement?.active) ?? FREE_ENTITLEMENT,
+    [reports.store, reports.server].find((entitlement) => entitlement?.active) ?? reports.store ?? FREE_ENTITLEMENT,
   );
 }

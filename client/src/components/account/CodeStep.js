@@ -11,7 +11,6 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
-import { FailureNotice } from './FailureNotice';
 import { HeroCard } from './HeroCard';
 import { ResendButton } from './ResendButton';
 
@@ -20,12 +19,12 @@ const CODE_FORM_SCHEMA = verifyRequestSchema.pick({ code: true });
 export function CodeStep({ codeRequest, onCodeSent, onChangeEmail, onSignedIn }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { runRequest, failure } = useAccountRequest();
+  const { runRequest, failure, clearFailure } = useAccountRequest();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(CODE_FORM_SCHEMA),
     defaultValues: { code: '' },
   });
-  const [submitCode, isVerifying] = usePendingCallback(handleSubmit(verifyCode));
+  const [submitCode, isVerifying] = usePendingCallback(handleSubmit(verifyCode, clearFailure));
   const completeCode = CODE_FORM_SCHEMA.safeParse(useWatch({ control })).data?.code;
   const submitCompleteCode = useEffectEvent(submitCode);
 
@@ -68,8 +67,8 @@ export function CodeStep({ codeRequest, onCodeSent, onChangeEmail, onSignedIn })
           autoComplete="one-time-code"
           onSubmitEditing={submitCode}
           inputStyle={styles.code}
+          {...(failure && { error: failure.message })}
         />
-        <FailureNotice failure={failure} />
         <Column>
           <ResendButton sentAt={codeRequest.sentAt} onPress={() => runRequest(resendCode)} />
           <Button isSmall variant="text" label={t('account.signIn.changeEmail')} onPress={onChangeEmail} />

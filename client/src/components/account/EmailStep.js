@@ -8,7 +8,6 @@ import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
-import { FailureNotice } from './FailureNotice';
 import { HeroCard } from './HeroCard';
 
 const EMAIL_FORM_SCHEMA = codeRequestSchema.pick({ email: true });
@@ -16,14 +15,16 @@ const EMAIL_FORM_SCHEMA = codeRequestSchema.pick({ email: true });
 /** Calls onCodeSent with the result of actions.account.requestCode. */
 export function EmailStep({ initialEmail, onCodeSent }) {
   const { t } = useTranslation();
-  const { runRequest, failure } = useAccountRequest();
+  const { runRequest, failure, clearFailure } = useAccountRequest();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(EMAIL_FORM_SCHEMA),
     defaultValues: { email: initialEmail },
   });
-  const [submitEmail, isSending] = usePendingCallback(
-    handleSubmit((form) => runRequest(async (actions) => onCodeSent(await actions.account.requestCode(form)))),
-  );
+  const [submitEmail, isSending] = usePendingCallback(handleSubmit(requestCode, clearFailure));
+
+  function requestCode(form) {
+    return runRequest(async (actions) => onCodeSent(await actions.account.requestCode(form)));
+  }
 
   return (
     <Screen
@@ -48,8 +49,8 @@ export function EmailStep({ initialEmail, onCodeSent }) {
           autoCorrect={false}
           enterKeyHint="send"
           onSubmitEditing={submitEmail}
+          {...(failure && { error: failure.message })}
         />
-        <FailureNotice failure={failure} />
       </HeroCard>
       <Notice icon="lock-closed" message={t('account.signIn.privacy')} />
     </Screen>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { ArtworkScene } from '../common/ArtworkScene';
 import { Card } from '../common/Card';
@@ -7,9 +8,16 @@ import { Column } from '../common/Column';
 
 /** A card that opens a screen: a short band of artwork, a heading, one sentence and children. */
 export function HeroCard({ emojis: [emoji, ...sideEmojis], title, message, children }) {
+  const { colors } = useTheme();
+
   return (
     <Card isFlush>
-      <ArtworkScene emoji={emoji} sideEmojis={sideEmojis} height={116} />
+      <ArtworkScene
+        emoji={emoji}
+        sideEmojis={sideEmojis}
+        height={116}
+        style={{ backgroundColor: colors.successFill }}
+      />
       <Column gap="lg" style={styles.body}>
         <Column gap="xs">
           <AppText role="heading" variant="heading" align="center">

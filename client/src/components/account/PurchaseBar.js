@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FailureNotice } from './FailureNotice';
 
-export function PurchaseBar({ plan, price }) {
+export function PurchaseBar({ plan, price, hasTrial }) {
   const { t } = useTranslation();
   const { runRequest, failure } = useAccountRequest();
 
@@ -14,11 +14,11 @@ export function PurchaseBar({ plan, price }) {
     <Column fills gap="sm">
       <FailureNotice failure={failure} />
       <Button
-        label={t('account.paywall.start', { days: TRIAL_DAYS })}
+        label={t(hasTrial ? 'account.paywall.start' : 'account.paywall.subscribe', { days: TRIAL_DAYS })}
         onPress={() => runRequest((actions) => actions.account.purchasePlan(plan))}
       />
       <AppText variant="caption" color="secondaryText" align="center" maxScale={1.3}>
-        {t('account.paywall.renewal', { days: TRIAL_DAYS, price })}
+        {t(hasTrial ? 'account.paywall.trialRenewal' : 'account.paywall.renewal', { days: TRIAL_DAYS, price })}
       </AppText>
     </Column>
   );

@@ -11,7 +11,8 @@ import { AllergyPicker } from '../settings/AllergyPicker';
 export function AllergyQuestion({ sharesAllergies, onSharingChange }) {
   const { t } = useTranslation();
   const { profile, onChange } = useProfileEditor();
-  const [hasAllergies, setHasAllergies] = useState(profile.allergies.length + profile.avoidedFoods.length > 0);
+  // null leaves the question unanswered.
+  const [hasAllergies, setHasAllergies] = useState(profile.allergies.length + profile.avoidedFoods.length > 0 || null);
   const options = [
     { value: false, label: t('household.allergies.no') },
     { value: true, label: t('household.allergies.yes') },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasFeature } from '../../hooks/useAccount';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { usePlusGate } from '../../hooks/usePlusGate';
 import { useStoreValue } from '../../hooks/useStoreValue';
@@ -14,6 +15,7 @@ import { MemberRow } from './MemberRow';
 export function MemberList({ members }) {
   const { t } = useTranslation();
   const runWithPlus = usePlusGate();
+  const canInvite = useHasFeature('householdSync');
   const isOwner = useStoreValue('device', selectIsOwner);
   const { runRequest, failure } = useAccountRequest();
   const [invite, setInvite] = useState(null);
@@ -35,6 +37,7 @@ export function MemberList({ members }) {
       </RowGroup>
       {isOwner && (
         <Button
+          variant={canInvite ? 'primary' : 'secondary'}
           icon="person-add"
           label={t('household.invite.label')}
           onPress={() => runWithPlus('householdSync', createInvite)}

@@ -18,6 +18,7 @@ export function MemberRow({ member }) {
   const canRemove = useStoreValue('device', selectIsOwner) && !isCurrentUser;
   const [isConfirming, setIsConfirming] = useState(false);
   const { email } = member;
+  const [name, domain] = email.split('@');
   const role = t(member.isOwner ? 'household.members.owner' : 'household.members.member');
 
   const avatar = (
@@ -41,8 +42,8 @@ export function MemberRow({ member }) {
     <>
       <ListRow
         leading={avatar}
-        title={email}
-        subtitle={isCurrentUser ? t('household.members.you', { role }) : role}
+        title={name}
+        subtitle={t(isCurrentUser ? 'household.members.you' : 'household.members.other', { domain, role })}
         trailing={canRemove && removeButton}
       />
       {isConfirming && (

@@ -39,6 +39,7 @@ export function SyncStatusCard() {
     signedOut: () => navigation.navigate('SignIn'),
     plusRequired: () => navigation.navigate('Paywall', { feature: 'householdSync' }),
     failed: retryChanges,
+    syncing: retryChanges,
     synced: retryChanges,
   };
 
@@ -55,7 +56,9 @@ export function SyncStatusCard() {
           <AppText variant="caption" color="secondaryText">
             {t(`household.status.${status}.message`, { time })}
           </AppText>
-          {queuedCount > 0 && <Badge tone="info" label={t('household.queued', { count: queuedCount })} />}
+          {queuedCount > 0 && status !== 'syncing' && (
+            <Badge tone="info" label={t('household.queued', { count: queuedCount })} />
+          )}
         </Column>
       </Row>
       {rejectedCount > 0 && <Notice tone="warning" message={t('household.rejected', { count: rejectedCount })} />}
