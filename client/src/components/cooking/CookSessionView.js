@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/theme';
 import { useRunAction } from '../../hooks/useRunAction';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
-import { TimerTray } from '../timers/TimerTray';
 import { AddTimerSheet } from './AddTimerSheet';
 import { CookOverviewSheet } from './CookOverviewSheet';
 import { LeaveCookSheet } from './LeaveCookSheet';
@@ -50,11 +47,6 @@ export function CookSessionView({ recipe, session }) {
       footer={<StepButtons stepIndex={stepIndex} stepCount={stepCount} onMove={moveStep} onFinish={openFinishScreen} />}
     >
       <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
-      {timers.otherTimers.length > 0 && (
-        <View style={styles.tray}>
-          <TimerTray timers={timers.otherTimers} />
-        </View>
-      )}
       <StepSwiper key={stepIndex} onSwipe={moveStep}>
         <StepPage recipe={recipe} servings={servings} step={step} timers={timers} />
       </StepSwiper>
@@ -66,7 +58,3 @@ export function CookSessionView({ recipe, session }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tray: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-});

@@ -42,6 +42,6 @@ export function ResumeCookCard({ session: { recipeId, stepIndex } }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.md },
+  card: { paddingVertical: SPACE.md, boxShadow: 'none' },
   recipe: { flex: 1, paddingHorizontal: 0, paddingVertical: 0 },
 });

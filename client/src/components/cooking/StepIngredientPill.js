@@ -27,7 +27,7 @@ export function StepIngredientPill({ mention: { ingredient, isPartial }, recipe,
         {`${quantity} ${name}`.trim()}
         {notes.length > 0 && (
           <AppText variant="caption" color="secondaryText" maxScale={1.6}>
-            {` ${notes.join(', ')}`}
+            {` · ${notes.join(', ')}`}
           </AppText>
         )}
       </AppText>

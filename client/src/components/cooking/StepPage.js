@@ -1,4 +1,5 @@
 import { getRecipePictures } from '@thyme-left/domain/recipes';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SPACE } from '../../constants/theme';
@@ -6,33 +7,55 @@ import { Column } from '../common/Column';
 import { Picture } from '../common/Picture';
 import { Row } from '../common/Row';
 import { MutedTimerNotice } from '../timers/MutedTimerNotice';
+import { TimerTray } from '../timers/TimerTray';
+import { StartTimerButtons } from './StartTimerButtons';
 import { StepIngredientPill } from './StepIngredientPill';
 import { StepText } from './StepText';
 import { StepTimerPanel } from './StepTimerPanel';
 
 const ENTER_MS = 200;
+const MIN_TIMER_PANEL_HEIGHT = 290;
+const MIN_PICTURE_HEIGHT = 190;
+const TRAY_ROW_HEIGHT = 52;
 
-/** timers is the result of useStepTimers. A step without a timer shows the dish instead. */
+/**
+ * timers is the result of useStepTimers. Where the large ring would need scrolling, the step's timers join the others
+ * in the tray, which is always visible.
+ */
 export function StepPage({ recipe, servings, step, timers }) {
-  const hasTimerPanel = Boolean(timers.stepTimer) || timers.idleDurations.length > 0;
+  const [pageHeight, setPageHeight] = useState(Infinity);
+  const [instructionHeight, setInstructionHeight] = useState(0);
+  const freeHeight = pageHeight - instructionHeight - timers.otherTimers.length * TRAY_ROW_HEIGHT;
+  const isTimed = Boolean(timers.stepTimer) || timers.idleDurations.length > 0;
+  const hasTimerPanel = isTimed && freeHeight >= MIN_TIMER_PANEL_HEIGHT;
 
   return (
-    <Animated.View entering={FadeIn.duration(ENTER_MS)} style={styles.page}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <StepText step={step} />
-        <Row wraps>
-          {step.ingredients.map((mention, index) => (
-            <StepIngredientPill key={index} mention={mention} recipe={recipe} servings={servings} />
-          ))}
-        </Row>
+    <Animated.View
+      entering={FadeIn.duration(ENTER_MS)}
+      onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
+      style={styles.page}
+    >
+      <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+        <Column gap="lg" onLayout={({ nativeEvent }) => setInstructionHeight(nativeEvent.layout.height)}>
+          {timers.stepTimer && <MutedTimerNotice />}
+          <StepText step={step} />
+          <Row wraps>
+            {step.ingredients.map((mention, index) => (
+              <StepIngredientPill key={index} mention={mention} recipe={recipe} servings={servings} />
+            ))}
+          </Row>
+        </Column>
         <Column align="center" style={styles.center}>
-          {hasTimerPanel ? (
-            <StepTimerPanel timers={timers} />
-          ) : (
+          {hasTimerPanel && <StepTimerPanel timers={timers} />}
+          {!isTimed && freeHeight >= MIN_PICTURE_HEIGHT && (
             <Picture emoji={getRecipePictures(recipe).dish} size={150} />
           )}
         </Column>
-        {timers.stepTimer && <MutedTimerNotice />}
+      </ScrollView>
+      <ScrollView style={styles.tray}>
+        <TimerTray timers={hasTimerPanel ? timers.otherTimers : timers.allTimers}>
+          {!hasTimerPanel && <StartTimerButtons timers={timers} />}
+        </TimerTray>
       </ScrollView>
     </Animated.View>
   );
@@ -40,6 +63,7 @@ export function StepPage({ recipe, servings, step, timers }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg, paddingBottom: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
   center: { flexGrow: 1, justifyContent: 'center' },
+  tray: { flexGrow: 0, maxHeight: '40%', marginTop: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

@@ -3,6 +3,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../common/AppText';
 
 const MAX_FULL_SIZE_LENGTH = 130;
+const SPACE_BEFORE_UNIT = / (?=\S+$)/;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** The text of a step with its durations highlighted. A long step or a narrow phone gets a smaller size. */
 export function StepText({ step: { text, durations } }) {
@@ -15,7 +17,7 @@ export function StepText({ step: { text, durations } }) {
         <Fragment key={startIndex}>
           {text.slice(durations[index - 1]?.endIndex, startIndex)}
           <AppText variant={variant} color="primary">
-            {text.slice(startIndex, endIndex)}
+            {text.slice(startIndex, endIndex).replace(SPACE_BEFORE_UNIT, NO_BREAK_SPACE)}
           </AppText>
         </Fragment>
       ))}

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { CountdownDial } from '../timers/CountdownDial';
-import { TimerButton } from '../timers/TimerButton';
 import { TimerControls } from '../timers/TimerControls';
 import { TimerRing } from '../timers/TimerRing';
+import { StartTimerButtons } from './StartTimerButtons';
 
-/** The step's running timer or its first duration, and a start button for each idle duration. timers is of useStepTimers. */
+/** The ring of the step's timer, or of its first duration before one is started. timers is the result of useStepTimers. */
 export function StepTimerPanel({ timers }) {
   const { t } = useTranslation();
-  const { stepTimer, idleDurations, getTimerLabel, startTimer } = timers;
+  const { stepTimer, idleDurations, getTimerLabel } = timers;
   const [nextDuration] = idleDurations;
 
   return (
@@ -28,16 +28,9 @@ export function StepTimerPanel({ timers }) {
           progress={0}
         />
       )}
-      {idleDurations.length > 0 && (
+      {nextDuration && (
         <Row wraps justify="center">
-          {idleDurations.map((duration) => (
-            <TimerButton
-              key={duration.startIndex}
-              icon="play"
-              label={t('cooking.timer.start', { time: formatCountdown(duration.seconds) })}
-              onPress={() => startTimer(duration)}
-            />
-          ))}
+          <StartTimerButtons timers={timers} />
         </Row>
       )}
     </Column>

@@ -6,7 +6,7 @@ import { useTimers } from '../../hooks/useTimers';
 import { playSelectionHaptic } from '../../utils/haptics';
 
 /**
- * Returns the timers as one step shows them: stepTimer (the latest one started from it), otherTimers (of any recipe),
+ * Returns the timers as one step shows them: allTimers, stepTimer (the latest one started from step), otherTimers,
  * idleDurations (those of step that have no timer) and startTimer({ seconds, startIndex?, subject? }).
  */
 export function useStepTimers({ recipeId, step, stepIndex }) {
@@ -30,6 +30,7 @@ export function useStepTimers({ recipeId, step, stepIndex }) {
   }
 
   return {
+    allTimers: timers,
     stepTimer,
     otherTimers: timers.filter((timer) => timer !== stepTimer),
     idleDurations: step.durations.filter(

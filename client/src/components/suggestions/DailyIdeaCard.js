@@ -23,17 +23,13 @@ export function DailyIdeaCard() {
   }
   const { recipe, match, todaySlot } = idea;
   const explanation = explainSuggestion(idea, today);
-  const eyebrowParts = [
-    t('cooking.idea.eyebrow'),
-    todaySlot && t(`cooking.idea.planned.${todaySlot.meal}`),
-    formatMinutes(recipe.minutes),
-  ];
+  const detail = todaySlot ? t(`cooking.idea.planned.${todaySlot.meal}`) : formatMinutes(recipe.minutes);
 
   return (
     <FeaturedRecipeCard
       recipe={recipe}
       match={match}
-      eyebrow={eyebrowParts.filter(Boolean).join(' · ')}
+      eyebrow={[t('cooking.idea.eyebrow'), detail].filter(Boolean).join(' · ')}
       highlight={formatShortReason(idea, explanation.rescues, { t, format })}
       onPress={() => openSuggestion(navigation, idea)}
     >

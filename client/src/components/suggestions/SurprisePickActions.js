@@ -47,5 +47,5 @@ export function SurprisePickActions({ pick: { recipe, servings, todaySlot }, mea
 
 const styles = StyleSheet.create({
   cook: { width: '100%' },
-  half: { minWidth: '35%' },
+  half: { flexBasis: '40%', paddingHorizontal: 0 },
 });

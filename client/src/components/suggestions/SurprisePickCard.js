@@ -27,7 +27,7 @@ export function SurprisePickCard({ pick }) {
       <FeaturedRecipeCard
         recipe={recipe}
         match={match}
-        artworkHeight={isNarrow || isLargeText ? 88 : 160}
+        artworkHeight={isNarrow || isLargeText ? 88 : 136}
         eyebrow={recipe.source === 'online' ? t('cooking.surprise.online') : null}
         caption={t('cooking.surprise.facts', { facts: formatRecipeFacts(recipe), servings })}
         onPress={() => openSuggestion(navigation, pick)}

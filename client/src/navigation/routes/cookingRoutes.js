@@ -1,4 +1,5 @@
 import { CookingScreen } from '../../screens/CookingScreen';
+import { FinishCookingScreen } from '../../screens/FinishCookingScreen';
 
 export const COOKING_ROUTES = [
   {
@@ -8,4 +9,5 @@ export const COOKING_ROUTES = [
     // A swipe to the right goes to the previous step, not to the previous screen.
     options: { animation: 'slide_from_bottom', gestureEnabled: false },
   },
+  { name: 'FinishCooking', getComponent: () => FinishCookingScreen },
 ];
