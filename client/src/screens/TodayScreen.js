@@ -9,6 +9,7 @@ import { NotificationPermissionNotice } from '../components/reminders/Notificati
 import { TabScreen } from '../components/shell/TabScreen';
 import { GroceryRunCard } from '../components/shopping/GroceryRunCard';
 import { DailyIdeaCard } from '../components/suggestions/DailyIdeaCard';
+import { LeftoverOffers } from '../components/suggestions/LeftoverOffers';
 import { SurpriseButton } from '../components/suggestions/SurpriseButton';
 import { TodayHeader } from '../components/today/TodayHeader';
 import { useStoreValue } from '../hooks/useStoreValue';
@@ -36,6 +37,7 @@ export function TodayScreen({ navigation }) {
         />
       )}
       {isPantryEmpty && <CommonFoodGrid />}
+      <LeftoverOffers />
       {!isPantryEmpty && <DailyIdeaCard />}
       <SurpriseButton variant={isPantryEmpty ? 'secondary' : 'primary'} />
       <TodayMealsCard />
