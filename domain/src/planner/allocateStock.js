@@ -1,13 +1,11 @@
 import { resolveFood } from '../foods/resolveFood.js';
 import { consumeBatch } from '../pantry/batchTransitions.js';
 import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
+import { SHORTAGE_TOLERANCE } from '../recipes/matchIngredient.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 import { listDemands } from './demands.js';
 import { createPlanContext } from './planContext.js';
-
-/** A shortage below this fraction of a demand is a conversion artifact: 340 g covers 12 oz, which is 340.2 g. */
-const SHORTAGE_TOLERANCE = 0.02;
 
 /**
  * Allocates the pantry to the pending slots of input.plan, after those of earlier weeks.

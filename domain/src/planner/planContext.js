@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK } from '../dates/calendarDate.js';
+import { getWeekEnd } from '../dates/calendarDate.js';
 import { createStockIndex } from '../pantry/stockIndex.js';
 import { DEFAULT_PROFILE } from '../profile/defaultProfile.js';
 import { analyzeRecipe } from '../recipes/analyzeRecipe.js';
@@ -60,8 +60,4 @@ export function replaceContextSlots(context, slots) {
     slots,
     leftoverSlots: [...otherWeekSlots, ...slots.filter((slot) => slot.kind === 'leftovers')],
   };
-}
-
-function getWeekEnd(weekStart) {
-  return addDays(weekStart, DAYS_PER_WEEK - 1);
 }

@@ -1,6 +1,7 @@
 import { getDaysBetween } from '../dates/calendarDate.js';
 import { listSatisfiedFoodIds } from '../foods/catalog.js';
 import { resolveFood } from '../foods/resolveFood.js';
+import { fitsMeal } from '../recipes/filterRecipes.js';
 import { createAllocator } from './allocateStock.js';
 import { listDemands, listSlotDemands } from './demands.js';
 import { createRecipeHistory } from './generator/recipeHistory.js';
@@ -28,7 +29,7 @@ export function rankSwapAlternatives({ date, meal, limit = DEFAULT_LIMIT, ...inp
   const week = createWeekModel(context, { history: createRecipeHistory(context) });
   const cell = week.cells.find(({ slot }) => slot === openSlot);
   const candidates = week.candidates.filter(
-    ({ recipe, meals }) => meals.includes(meal) && recipe.id !== currentSlot?.recipeId,
+    ({ recipe }) => fitsMeal(recipe, meal) && recipe.id !== currentSlot?.recipeId,
   );
   const facts = {
     demandsByFoodGroup: groupToMap(listDemands([...context.earlierSlots, ...otherSlots], context), getFoodGroup),

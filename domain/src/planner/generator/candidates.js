@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { getFoodById } from '../../foods/catalog.js';
@@ -5,7 +6,7 @@ import { LIKED_WEIGHT } from '../preferences.js';
 import { ASSUMED, WEIGHTS } from './weights.js';
 
 /** Returns a candidate for each recipe: the figures of one serving that the cost functions read. */
-export function createCandidates(recipes, { ledgers, history, replacedRecipeIds, seed }) {
+export function createCandidates(recipes, { ledgers, history, profile, replacedRecipeIds, seed }) {
   const getNoise = seed === null ? () => 0 : createRandom(seed);
   return recipes.map((recipe) => {
     const { portions, price, produceGrams } = measureServing(recipe, ledgers);
@@ -15,7 +16,7 @@ export function createCandidates(recipes, { ledgers, history, replacedRecipeIds,
       portions,
       price,
       produceGrams,
-      meals: recipe.meals?.length > 0 ? recipe.meals : ASSUMED.meals,
+      proteinKey: profile.diets.includes('vegan') ? findMainProteinFoodId(recipe) : recipe.mainProtein,
       preferenceCost: getHistoryCost(recipe, history) + replacementCost + WEIGHTS.noise * getNoise(),
       isRecent: history.getRecency(recipe) > 0,
     };
@@ -23,7 +24,7 @@ export function createCandidates(recipes, { ledgers, history, replacedRecipeIds,
 }
 
 /** Returns a function that yields a deterministic sequence of numbers from 0 to 1 for an integer seed. */
-export function createRandom(seed) {
+function createRandom(seed) {
   const generator = xoroshiro128plus(seed);
   // The first outputs for consecutive seeds are correlated until the generator jumps ahead.
   generator.jump();
@@ -38,14 +39,25 @@ function measureServing(recipe, ledgers) {
       const grams = (recipeGrams ?? ASSUMED.ingredientGrams) / recipe.servings;
       serving.portions.push({ ledger, grams });
       serving.price += grams * ledger.pricePerGram;
-      serving.produceGrams += getFoodById(foodId)?.category === 'produce' ? grams : 0;
+      serving.produceGrams += isFreshProduce(getFoodById(foodId)) ? grams : 0;
     }
   }
   return serving;
 }
 
+/** The produce category also has tofu and tempeh. */
+function isFreshProduce(food) {
+  return food?.category === 'produce' && (food.attributes.includes('vegetable') || food.attributes.includes('fruit'));
+}
+
+/** Nearly every vegan dinner has a legume as its main protein, so tofu, lentils and chickpeas count separately. */
+function findMainProteinFoodId({ ingredients }) {
+  return maxBy(ingredients, ({ foodId, grams }) => grams * (getFoodById(foodId)?.nutrition.protein ?? 0))?.foodId;
+}
+
 function getHistoryCost(recipe, history) {
   const weight = history.getWeight(recipe);
-  const familiarityCost = weight === LIKED_WEIGHT ? 0 : WEIGHTS.earlierUse * history.getUseCount(recipe);
-  return WEIGHTS.recentRepeat * history.getRecency(recipe) + familiarityCost - WEIGHTS.appeal * weight;
+  const appeal = history.isOwnChoice(recipe) ? WEIGHTS.ownRecipeAppeal : WEIGHTS.appeal;
+  const earlierUseCost = weight === LIKED_WEIGHT ? 0 : WEIGHTS.earlierUse * Math.sqrt(history.getUseCount(recipe));
+  return WEIGHTS.recentRepeat * history.getRecency(recipe) + earlierUseCost - appeal * weight;
 }

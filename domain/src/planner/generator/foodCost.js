@@ -28,13 +28,10 @@ export function calculateFoodCost(ledger) {
   return wastedGrams * ledger.costPerWastedGram + projection.purchaseCount * ledger.costPerPack + projection.timingCost;
 }
 
-/** Returns the probability that food of pack which outlasts the week's meals, and keeps until lastDay, is wasted. */
-export function estimateWasteRisk(pack, lastDay, reuseRate) {
-  if (lastDay <= LAST_DAY) {
-    return 1;
-  }
-  const risk = Math.exp((LAST_DAY - lastDay) * reuseRate);
-  return pack.isFrozen ? Math.max(risk, WASTE_MODEL.frozenRisk) : risk;
+/** Returns the probability that food of pack is wasted if the week does not use it and it keeps until lastDay. */
+export function estimateWasteRisk({ isFrozen }, lastDay) {
+  const risk = lastDay > LAST_DAY ? WASTE_MODEL.dailyUnusedProbability ** (lastDay - LAST_DAY) : 1;
+  return isFrozen ? Math.max(risk, WASTE_MODEL.frozenUnusedProbability) : risk;
 }
 
 function consumeGrams(projection, ledger, day) {
@@ -46,8 +43,10 @@ function consumeGrams(projection, ledger, day) {
     const grams = Math.min(requiredGrams, projection.grams);
     requiredGrams -= grams;
     projection.grams -= grams;
-    projection.wastedGrams += grams * WASTE_MODEL.skipProbability * projection.pack.wasteRisk;
   }
+  const { pack } = projection;
+  const skipWasteRisk = pack.isFrozenOnArrival && day <= pack.lastUnfrozenDay ? 1 : pack.wasteRisk;
+  projection.wastedGrams += ledger.gramsByDay[day] * WASTE_MODEL.skipProbability * skipWasteRisk;
   projection.timingCost += getTimingCost(projection, day);
 }
 
@@ -77,22 +76,22 @@ function openPacks(projection, pack, packCount, day) {
   projection.pack = pack;
   projection.grams = pack.grams * packCount;
   projection.expiryDay = Math.min(pack.expiryDay, day + pack.openedExpiryDays);
-  projection.lastDay = Math.min(pack.lastDay, day + pack.openedLastDays);
+  projection.lastDay = projection.expiryDay + pack.openedGraceDays;
 }
 
-function getTimingCost({ pack, expiryDay, lastDay }, day) {
-  if (day < pack.firstDay || day > lastDay) {
+function getTimingCost({ pack, expiryDay }, day) {
+  if (day < pack.firstDay || day > pack.lastDay) {
     return WEIGHTS.unavailableFood;
   }
   if (day > expiryDay) {
     return WEIGHTS.pastExpiryFood;
   }
-  return day > pack.lastUnfrozenDay ? WEIGHTS.thawedFood : 0;
+  return pack.isFrozenOnArrival && day > pack.lastUnfrozenDay ? WEIGHTS.thawedFood : 0;
 }
 
 /** Returns the expected wasted grams of the opened pack and of the stock packs that the week does not open. */
-function estimateSurplusWaste({ pack, grams, lastDay, stockIndex }, { stockPacks, reuseRate }) {
-  let wastedGrams = pack ? grams * estimateWasteRisk(pack, lastDay, reuseRate) : 0;
+function estimateSurplusWaste({ pack, grams, lastDay, stockIndex }, { stockPacks }) {
+  let wastedGrams = pack ? grams * estimateWasteRisk(pack, lastDay) : 0;
   for (let index = stockIndex; index < stockPacks.length; index += 1) {
     wastedGrams += stockPacks[index].grams * stockPacks[index].wasteRisk;
   }

@@ -6,26 +6,26 @@ import { createPlanAllocator } from '../allocateStock.js';
 import { groupToMap } from '../groupToMap.js';
 import { calculateFoodCost } from './foodCost.js';
 import { createPurchasePack, createStockPacks } from './projectedPacks.js';
-import { WASTE_MODEL, WEIGHTS } from './weights.js';
+import { HOUSEHOLD_EXPONENTS, WEIGHTS } from './weights.js';
 
 /**
- * Returns a Map from food key to a ledger for each food of recipes. A ledger holds the food's supply, the grams
- * that the week requires on each day, and their cost.
+ * Returns a Map from food key to a ledger for each food of recipes that is not assumed to be on hand. A ledger holds
+ * the food's supply, the grams that the week requires on each day, and cached costs.
  */
 export function createFoodLedgers(recipes, context) {
-  const ingredients = recipes.flatMap((recipe) => recipe.ingredients);
-  const ingredientsByFoodKey = groupToMap(ingredients, (ingredient) => ingredient.foodKey);
+  const ingredientsByFoodKey = new Map();
+  for (const { ingredients } of recipes) {
+    ingredients.forEach((ingredient) => ingredientsByFoodKey.set(ingredient.foodKey, ingredient));
+  }
   // A batch supplies only the most specific food that it satisfies, so that no stock is counted twice.
   const batchesByFoodKey = groupToMap(listUnallocatedBatches(context), (batch) =>
     listSatisfiedFoodKeys(batch, context.profile).find((foodKey) => ingredientsByFoodKey.has(foodKey)),
   );
 
   const ledgers = new Map();
-  for (const [foodKey, [ingredient, ...otherIngredients]] of ingredientsByFoodKey) {
+  for (const [foodKey, ingredient] of ingredientsByFoodKey) {
     if (!context.stockIndex.isOnHandByDefault(ingredient)) {
-      const batches = batchesByFoodKey.get(foodKey) ?? [];
-      const recipeShare = otherIngredients.length / recipes.length;
-      ledgers.set(foodKey, createLedger({ ingredient, batches, recipeShare }, context));
+      ledgers.set(foodKey, createLedger(ingredient, batchesByFoodKey.get(foodKey) ?? [], context));
     }
   }
   return ledgers;
@@ -34,18 +34,15 @@ export function createFoodLedgers(recipes, context) {
 /** Adds grams, which may be negative, to the demand for the ledger's food on day. */
 export function addDemand(ledger, day, grams) {
   ledger.gramsByDay[day] = roundQuantity(ledger.gramsByDay[day] + grams);
-  updateCost(ledger);
+  clearCachedCosts(ledger);
 }
 
-/** Returns the change in the ledger's cost that grams more on day would cause. It is cached until the next change. */
+/** Returns the change in the ledger's cost that grams more on day would cause. It is negative for a rescue. */
 export function getMarginalCost(ledger, day, grams) {
-  const costsByGrams = (ledger.marginalCosts[day] ??= new Map());
+  const costsByGrams = (ledger.marginalCostsByDay[day] ??= new Map());
   let marginalCost = costsByGrams.get(grams);
   if (marginalCost === undefined) {
-    const plannedGrams = ledger.gramsByDay[day];
-    ledger.gramsByDay[day] = plannedGrams + grams;
-    marginalCost = calculateFoodCost(ledger) - ledger.cost;
-    ledger.gramsByDay[day] = plannedGrams;
+    marginalCost = calculateMarginalCost(ledger, day, grams);
     costsByGrams.set(grams, marginalCost);
   }
   return marginalCost;
@@ -54,12 +51,21 @@ export function getMarginalCost(ledger, day, grams) {
 /** Multiplies the weight of spending in the ledger's cost by factor. */
 export function scaleSpendWeight(ledger, factor) {
   ledger.costPerPack *= factor;
-  updateCost(ledger);
+  clearCachedCosts(ledger);
 }
 
-function updateCost(ledger) {
-  ledger.cost = calculateFoodCost(ledger);
-  ledger.marginalCosts = [];
+function calculateMarginalCost(ledger, day, grams) {
+  ledger.cost ??= calculateFoodCost(ledger);
+  const plannedGrams = ledger.gramsByDay[day];
+  ledger.gramsByDay[day] = plannedGrams + grams;
+  const cost = calculateFoodCost(ledger);
+  ledger.gramsByDay[day] = plannedGrams;
+  return cost - ledger.cost;
+}
+
+function clearCachedCosts(ledger) {
+  ledger.cost = null;
+  ledger.marginalCostsByDay.fill(null);
 }
 
 function listUnallocatedBatches(context) {
@@ -69,22 +75,19 @@ function listUnallocatedBatches(context) {
     .sort(compareByExpiry);
 }
 
-function createLedger({ ingredient, batches, recipeShare }, context) {
-  const { weekStart, profile } = context;
-  const reuseRate = WASTE_MODEL.baseReuseRate + WASTE_MODEL.reuseRatePerRecipeShare * recipeShare;
-  const purchasePack = createPurchasePack(ingredient, reuseRate, context);
+function createLedger(ingredient, batches, context) {
+  const { householdSize } = context.profile;
+  const purchasePack = createPurchasePack(ingredient, context);
   const pricePerGram = purchasePack.price / purchasePack.grams;
-  const ledger = {
-    stockPacks: batches.flatMap((batch) => createStockPacks(batch, { weekStart, reuseRate })),
+  const wasteCost = WEIGHTS.wastedGram + WEIGHTS.wastedPrice * pricePerGram;
+  return {
+    stockPacks: batches.flatMap((batch) => createStockPacks(batch, context.weekStart)),
     purchasePack,
     pricePerGram,
-    reuseRate,
-    costPerWastedGram: (WEIGHTS.wastedGram + WEIGHTS.wastedPrice * pricePerGram) / profile.householdSize,
-    costPerPack: (WEIGHTS.spentPrice * purchasePack.price) / profile.householdSize,
+    costPerWastedGram: wasteCost / householdSize ** HOUSEHOLD_EXPONENTS.waste,
+    costPerPack: (WEIGHTS.spentPrice * purchasePack.price) / householdSize ** HOUSEHOLD_EXPONENTS.spend,
     gramsByDay: Array(DAYS_PER_WEEK).fill(0),
-    cost: 0,
-    marginalCosts: [],
+    cost: null,
+    marginalCostsByDay: Array(DAYS_PER_WEEK).fill(null),
   };
-  updateCost(ledger);
-  return ledger;
 }

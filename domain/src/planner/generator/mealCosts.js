@@ -27,14 +27,14 @@ function getTimeCost(candidate, cell, profile) {
 }
 
 /** Keeps the week from reducing waste and spending through smaller meals with less protein and produce. */
-function getNutritionCost({ recipe, produceGrams }, { meal }, { kcalGoal }) {
+function getNutritionCost({ recipe, produceGrams }, { meal }, { kcalGoal, diets }) {
   const protein = recipe.nutritionPerServing?.protein ?? ASSUMED.proteinGrams;
   const kcal = recipe.nutritionPerServing?.kcal ?? ASSUMED.kcal;
-  return (
+  const cost =
     WEIGHTS.missingProteinGram * Math.max(0, LIMITS.proteinGrams[meal] - protein) +
     WEIGHTS.missingProduceGram * Math.max(0, LIMITS.produceGrams[meal] - produceGrams) +
-    WEIGHTS.missingKcal * Math.max(0, LIMITS.kcalShare[meal] * kcalGoal - kcal)
-  );
+    WEIGHTS.missingKcal * Math.max(0, LIMITS.kcalShare[meal] * kcalGoal - kcal);
+  return diets.length > 0 ? cost * WEIGHTS.dietNutritionFactor : cost;
 }
 
 function getLeftoversCost({ recipe }, { servings, hasLeftovers }) {

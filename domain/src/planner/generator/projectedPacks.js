@@ -11,20 +11,21 @@ import { ASSUMED } from './weights.js';
 
 /*
  * A projected pack is a batch reduced to the numbers that calculateFoodCost reads. Its days count from weekStart,
- * except openedExpiryDays and openedLastDays, which count from opening. lastDay is the last usable day.
+ * and lastDay is the last usable one. Opening limits the expiry to openedExpiryDays later, and the pack then stays
+ * usable for openedGraceDays after it.
  */
 
 /** Returns the projected packs of a pantry batch. More packs than days are grouped, which bounds the projection. */
-export function createStockPacks(batch, { weekStart, reuseRate }) {
+export function createStockPacks(batch, weekStart) {
   const batchGrams = convertToGrams(batch.qty, batch.unit, resolveFood(batch)) ?? ASSUMED.packGrams;
   const openedBatch = openUndatedPack(batch, weekStart);
   const packCount = openedBatch.qty < batch.qty ? clamp(Math.ceil(batch.qty), DAYS_PER_WEEK) : 1;
-  const pack = createPack({ batch, openedBatch, grams: batchGrams / packCount }, { weekStart, reuseRate });
+  const pack = createPack({ batch, openedBatch, grams: batchGrams / packCount }, weekStart);
   return Array(packCount).fill(pack);
 }
 
 /** Returns the projected pack of ingredient when it is bought on shoppingDate, and frozen if the list says so. */
-export function createPurchasePack(ingredient, reuseRate, context) {
+export function createPurchasePack(ingredient, context) {
   const { weekStart, shoppingDate, packSizes } = context;
   const food = resolveFood(ingredient);
   const retailPack = getPack(food ?? { id: ingredient.foodKey }, packSizes);
@@ -34,14 +35,15 @@ export function createPurchasePack(ingredient, reuseRate, context) {
   const batch = shouldFreeze ? { ...freshBatch, location: 'freezer', expiresOn: null } : freshBatch;
 
   return {
-    ...createPack({ batch, openedBatch: openUndatedPack(batch, weekStart), grams }, { weekStart, reuseRate }),
+    ...createPack({ batch, openedBatch: openUndatedPack(batch, weekStart), grams }, weekStart),
     price: retailPack?.price ?? ASSUMED.packPrice,
     firstDay: toDay(shoppingDate, weekStart),
-    lastUnfrozenDay: shouldFreeze ? toDay(freshBatch.expiresOn, weekStart) : Infinity,
+    isFrozenOnArrival: shouldFreeze,
+    lastUnfrozenDay: toDay(freshBatch.expiresOn, weekStart),
   };
 }
 
-function createPack({ batch, openedBatch, grams }, { weekStart, reuseRate }) {
+function createPack({ batch, openedBatch, grams }, weekStart) {
   const isFrozen = batch.location === 'freezer';
   const lastDay = toDay(getLastUsableDate(batch), weekStart);
   return {
@@ -49,12 +51,13 @@ function createPack({ batch, openedBatch, grams }, { weekStart, reuseRate }) {
     price: 0,
     isFrozen,
     firstDay: 0,
+    isFrozenOnArrival: false,
     lastUnfrozenDay: Infinity,
     expiryDay: toDay(batch.expiresOn, weekStart),
     lastDay,
     openedExpiryDays: toDay(openedBatch.expiresOn, weekStart),
-    openedLastDays: toDay(getLastUsableDate(openedBatch), weekStart),
-    wasteRisk: estimateWasteRisk({ isFrozen }, lastDay, reuseRate),
+    openedGraceDays: getGraceDays(openedBatch.expiresOn ? openedBatch : batch),
+    wasteRisk: estimateWasteRisk({ isFrozen }, lastDay),
   };
 }
 
@@ -64,6 +67,10 @@ function openUndatedPack(batch, date) {
   return canOpenBatch(batch) ? openBatch(undatedBatch, { today: date, createId: () => batch.id }).at(-1) : undatedBatch;
 }
 
-function toDay(date, weekStart) {
-  return date ? getDaysBetween(weekStart, date) : Infinity;
+function getGraceDays(batch) {
+  return toDay(getLastUsableDate(batch), batch.expiresOn);
+}
+
+function toDay(date, firstDate) {
+  return date ? getDaysBetween(firstDate, date) : Infinity;
 }

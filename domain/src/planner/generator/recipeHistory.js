@@ -8,7 +8,7 @@ const VARIETY_WEEK_COUNT = 12;
 /** Returns lookups of what the user's other weeks and feedback say about a recipe. */
 export function createRecipeHistory({ plans, weekStart, recipeFeedback, profile }) {
   const preferences = learnPreferences(plans);
-  const hiddenIds = new Set(recipeFeedback.filter((feedback) => feedback.isHidden).map((feedback) => feedback.id));
+  const feedbackById = new Map(recipeFeedback.map((feedback) => [feedback.id, feedback]));
   const otherPlans = plans.filter((plan) => plan.weekStart !== weekStart && plan.slots.some((slot) => slot.recipeId));
   const latestPlans = orderBy(otherPlans, ['weekStart'], ['desc']).slice(0, VARIETY_WEEK_COUNT);
   const recencyById = rankByRecency(listNoRepeatPlans(latestPlans));
@@ -19,7 +19,9 @@ export function createRecipeHistory({ plans, weekStart, recipeFeedback, profile 
     getWeight,
     /** Returns false for a recipe that conflicts with the profile or was passed. This rule is never relaxed. */
     isPermitted: (recipe) => getWeight(recipe) > 0 && isRecipeAllowed(recipe, profile),
-    isHidden: (recipe) => hiddenIds.has(recipe.id),
+    isHidden: (recipe) => Boolean(feedbackById.get(recipe.id)?.isHidden),
+    /** Returns true for a recipe of My Recipes or a favorite. */
+    isOwnChoice: (recipe) => recipe.source !== 'builtin' || Boolean(feedbackById.get(recipe.id)?.isFavorite),
     /** Returns 0 for a recipe that the repeat rule allows, and otherwise more for a more recent use. */
     getRecency: (recipe) => recencyById.get(recipe.id) ?? 0,
     getUseCount: (recipe) => useCountById.get(recipe.id) ?? 0,

@@ -1,8 +1,13 @@
+import { sortBy } from 'es-toolkit';
+import { fitsMeal } from '../../recipes/filterRecipes.js';
 import { groupToMap } from '../groupToMap.js';
 import { getMealCost } from './mealCosts.js';
 import { getWeekCost } from './weekCosts.js';
 import { assignCandidate, getCandidateCost, getFoodCost, rankCandidates } from './weekModel.js';
 import { SEARCH } from './weights.js';
+
+/** Dinners open the most packs, so the smaller meals of each day are chosen to finish them. */
+const FILL_ORDER = ['dinner', 'lunch', 'breakfast'];
 
 /** Gives each open cell its options, and fills it with the one that adds the least cost to the week. */
 export function fillCells(week) {
@@ -16,7 +21,7 @@ export function fillCells(week) {
       }));
     }
   }
-  openCells.forEach((cell) => assignBestOption(cell, week));
+  sortBy(openCells, ['day', (cell) => FILL_ORDER.indexOf(cell.meal)]).forEach((cell) => assignBestOption(cell, week));
 }
 
 /** Runs one pass of local search: chooses each cell again given all others, then exchanges the days of meals. */
@@ -34,7 +39,7 @@ export function improveCells(week) {
 
 /** Limits the search to the most promising candidates. Recent recipes join only if the others could run out. */
 function selectCandidates(cell, week) {
-  const mealCandidates = week.candidates.filter((candidate) => candidate.meals.includes(cell.meal));
+  const mealCandidates = week.candidates.filter((candidate) => fitsMeal(candidate.recipe, cell.meal));
   const unusedCandidates = mealCandidates.filter((candidate) => !candidate.isRecent);
   const candidates = unusedCandidates.length >= week.cells.length ? unusedCandidates : mealCandidates;
   return rankCandidates(candidates, cell, week).slice(0, SEARCH.maxCandidatesPerMeal);
@@ -46,6 +51,7 @@ function assignBestOption(cell, week) {
   let bestCost = bestCandidate ? getCandidateCost(bestCandidate, cell, week) : Infinity;
 
   for (const { candidate, mealCost } of cell.options) {
+    // The week cost is never negative, so it is computed only for an option that can still win.
     const lowerBound = mealCost + getFoodCost(candidate, cell);
     const cost = lowerBound < bestCost ? lowerBound + getWeekCost(candidate, cell, week) : Infinity;
     if (cost < bestCost) {
@@ -61,7 +67,8 @@ function exchangeIfCheaper(firstCell, secondCell, week) {
   const current = [firstCell.candidate, secondCell.candidate];
   const exchanged = [secondCell.candidate, firstCell.candidate];
   const exchangedCost = reassignCells(cells, exchanged, week);
-  if (exchangedCost < reassignCells(cells, current, week)) {
+  const currentCost = reassignCells(cells, current, week);
+  if (exchangedCost < currentCost) {
     reassignCells(cells, exchanged, week);
   }
 }

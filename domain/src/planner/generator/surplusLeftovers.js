@@ -1,6 +1,6 @@
+import { getLeftoverDays } from '../slotEdits.js';
 import { applyMinimumServings } from '../slots.js';
 import { assignCandidate } from './weekModel.js';
-import { LIMITS } from './weights.js';
 
 /**
  * Serves the surplus servings of indivisible recipes as leftovers in the open cells of the following days.
@@ -8,7 +8,7 @@ import { LIMITS } from './weights.js';
  */
 export function linkSurplusLeftovers(week) {
   for (const cell of week.cells) {
-    const source = cell.isOpen && !cell.hasLeftovers && week.cells.find((other) => canSupplyLeftovers(other, cell));
+    const source = cell.isOpen && !cell.hasLeftovers && week.cells.find((other) => hasSurplusFor(other, cell));
     if (source) {
       assignCandidate(cell, null);
       Object.assign(cell, { isOpen: false, sourceCell: source });
@@ -18,10 +18,10 @@ export function linkSurplusLeftovers(week) {
 }
 
 /** Leftovers of a breakfast are a breakfast, and other leftovers are a lunch. */
-function canSupplyLeftovers(source, cell) {
+function hasSurplusFor(source, cell) {
   const dayCount = cell.day - source.day;
   const meal = source.isBreakfast ? 'breakfast' : 'lunch';
-  if (!source.isPending || cell.meal !== meal || dayCount < 1 || dayCount > LIMITS.leftoverDays) {
+  if (!source.isPending || cell.meal !== meal || dayCount < 1 || dayCount > getLeftoverDays()) {
     return false;
   }
   return applyMinimumServings(source.servings, source.candidate?.recipe) - source.servings >= cell.servings;

@@ -3,23 +3,23 @@ import { ASSUMED, LIMITS, WEIGHTS } from './weights.js';
 /** Returns the costs of candidate in cell that depend on the other meals of week. They are never negative. */
 export function getWeekCost(candidate, cell, week) {
   return (
-    getVarietyCost(candidate.recipe, cell, week) +
-    getDinnerProteinCost(candidate.recipe, cell, week) +
+    getVarietyCost(candidate, cell, week) +
+    getDinnerProteinCost(candidate, cell, week) +
     getDailyKcalCost(candidate, cell, week)
   );
 }
 
-function getVarietyCost(recipe, cell, { cells }) {
+function getVarietyCost(candidate, cell, { cells }) {
   let cost = 0;
   for (const other of cells) {
     if (other.candidate && other !== cell) {
-      cost += getSimilarityCost(recipe, cell, other);
+      cost += getSimilarityCost(candidate, cell, other);
     }
   }
   return cost;
 }
 
-function getSimilarityCost(recipe, cell, other) {
+function getSimilarityCost({ recipe, proteinKey }, cell, other) {
   const otherRecipe = other.candidate.recipe;
   if (recipe === otherRecipe) {
     return WEIGHTS.sameWeekRepeat + WEIGHTS.closeRepeat / (1 + Math.abs(cell.day - other.day));
@@ -30,15 +30,15 @@ function getSimilarityCost(recipe, cell, other) {
   const cost =
     (recipe.dishType && recipe.dishType === otherRecipe.dishType ? WEIGHTS.sameDishType : 0) +
     (recipe.cuisine && recipe.cuisine === otherRecipe.cuisine ? WEIGHTS.sameCuisine : 0) +
-    (recipe.mainProtein && recipe.mainProtein === otherRecipe.mainProtein ? WEIGHTS.sameProtein : 0);
+    (proteinKey && proteinKey === other.candidate.proteinKey ? WEIGHTS.sameProtein : 0);
   return cost > 0 && Math.abs(cell.day - other.day) <= 1 ? cost * WEIGHTS.adjacentDayFactor : cost;
 }
 
-function getDinnerProteinCost({ mainProtein }, cell, { dinnerCells }) {
-  if (cell.meal !== 'dinner' || !mainProtein) {
+function getDinnerProteinCost({ proteinKey }, cell, { dinnerCells }) {
+  if (cell.meal !== 'dinner' || !proteinKey) {
     return 0;
   }
-  const others = dinnerCells.filter((other) => other !== cell && other.candidate?.recipe.mainProtein === mainProtein);
+  const others = dinnerCells.filter((other) => other !== cell && other.candidate?.proteinKey === proteinKey);
   return others.length >= LIMITS.dinnersPerProtein ? WEIGHTS.dinnerProteinOverLimit : 0;
 }
 

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { addDays, getDaysBetween, listWeekDates } from '../../dates/calendarDate.js';
 import { MEALS } from '../../recipes/constants.js';
-import { getRecipeConflicts } from '../../recipes/recipeConflicts.js';
+import { hasKnownConflict } from '../recipeExclusion.js';
 import { listDueRotations } from '../rotations.js';
 import { compareSlots, createSlot, getSlotId, isPendingSlot, keepsWell } from '../slots.js';
 
@@ -33,8 +33,7 @@ export function isOpenSlot(slot) {
 
 /** The user chose a locked or rotated recipe, so only a pass or a known conflict rejects it. */
 function isAcceptable(recipe, { profile }, history) {
-  const { allergens, diets, avoidedFoods } = getRecipeConflicts(recipe, profile);
-  return history.getWeight(recipe) > 0 && [...allergens, ...diets, ...avoidedFoods].length === 0;
+  return history.getWeight(recipe) > 0 && !hasKnownConflict(recipe, profile);
 }
 
 function selectKeptSlots(context, history) {

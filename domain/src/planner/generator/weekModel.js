@@ -21,7 +21,7 @@ export function createWeekModel(context, { history, replacedRecipeIds = new Set(
   const suggestedRecipes = context.recipes.filter((recipe) => canSuggest(recipe, history)).map(analyzeRecipe);
   const recipes = union(suggestedRecipes, plannedRecipes);
   const ledgers = createFoodLedgers(recipes, context);
-  const candidates = createCandidates(recipes, { ledgers, history, replacedRecipeIds, seed });
+  const candidates = createCandidates(recipes, { ledgers, history, profile: context.profile, replacedRecipeIds, seed });
   const cells = context.slots.map((slot) => createCell(slot, context));
 
   for (const cell of cells) {

@@ -1,53 +1,60 @@
 /** The generator minimizes a sum of costs. These weights convert each quantity to that common unit. */
 export const WEIGHTS = {
-  // Food, for each person of the household.
-  wastedGram: 0.04,
-  wastedPrice: 0.5,
-  spentPrice: 0.6,
-  consumedPrice: 0.6,
+  // Each gram or currency unit of food. spentPrice is for whole packs, consumedPrice for what one serving uses.
+  wastedGram: 0.065,
+  wastedPrice: 0.7,
+  spentPrice: 1.2,
+  consumedPrice: 2.2,
 
   // Each day on which a food is used.
-  unavailableFood: 25,
-  pastExpiryFood: 0.7,
-  thawedFood: 0.3,
+  unavailableFood: 150,
+  pastExpiryFood: 1.5,
+  thawedFood: 0.4,
 
-  // Each meal.
-  appeal: 6,
+  // Each meal. appeal is a reward, which the weight learned from likes and ratings multiplies.
+  appeal: 12,
+  ownRecipeAppeal: 16,
   noise: 2,
-  earlierUse: 0.7,
-  replacedRecipe: 4,
-  minute: 0.04,
-  minuteOverQuickLimit: 0.3,
-  missingProteinGram: 0.1,
-  missingProduceGram: 0.01,
-  missingKcal: 0.005,
+  earlierUse: 2.3,
+  replacedRecipe: 6,
+  minute: 0.06,
+  minuteOverQuickLimit: 0.5,
+  missingProteinGram: 0.23,
+  missingProduceGram: 0.018,
+  missingKcal: 0.003,
+  // A diet removes sources of protein and produce, so it multiplies the three costs above by this factor.
+  dietNutritionFactor: 2.5,
   surplusServing: 8,
-  poorLeftovers: 30,
+  poorLeftovers: 100,
 
-  // Each pair of meals, or each day.
-  sameCuisine: 0.4,
-  sameDishType: 0.7,
-  sameProtein: 0.2,
+  // Each pair of similar meals. adjacentDayFactor multiplies the cost of a pair on the same or consecutive days.
+  sameCuisine: 0.6,
+  sameDishType: 1,
+  sameProtein: 0.6,
   adjacentDayFactor: 3,
-  closeRepeat: 100,
-  kcalOutsideRange: 0.01,
+  closeRepeat: 300,
 
-  // Rules, in ascending priority. Each outweighs all costs above it, so it is broken only when nothing else fits.
-  dinnerProteinOverLimit: 1e3,
-  weeknightOverLimit: 1e4,
-  recentRepeat: 1e5,
-  sameWeekRepeat: 1e6,
+  // Each day.
+  kcalOutsideRange: 0.02,
+
+  // Rules, in ascending priority. Each outweighs the costs above it, so it is broken only when nothing else fits.
+  dinnerProteinOverLimit: 1e5,
+  weeknightOverLimit: 1e6,
+  recentRepeat: 1e7,
+  sameWeekRepeat: 1e9,
 };
+
+/** Costs are divided by the household size to these powers: spending grows almost with it, and waste hardly. */
+export const HOUSEHOLD_EXPONENTS = { spend: 0.8, waste: 0.35 };
 
 /** The estimates behind the projected waste. */
 export const WASTE_MODEL = {
   /** The probability that a planned meal is not cooked. */
-  skipProbability: 0.15,
-  /** The daily rate at which later weeks use a surplus: a base rate, plus a rate for each recipe that has the food. */
-  baseReuseRate: 0.03,
-  reuseRatePerRecipeShare: 1,
+  skipProbability: 0.2,
+  /** The probability that a surplus stays unused through one more day after the week. */
+  dailyUnusedProbability: 0.92,
   /** The probability that frozen food is never used. */
-  frozenRisk: 0.25,
+  frozenUnusedProbability: 0.2,
 };
 
 export const LIMITS = {
@@ -55,27 +62,27 @@ export const LIMITS = {
   quickWeekdayMinutes: { breakfast: 15, lunch: 25, dinner: Infinity },
   /** The fraction of the daily calorie goal for each meal. The rest is for snacks and drinks. */
   kcalShare: { breakfast: 0.22, lunch: 0.28, dinner: 0.33 },
-  kcalTolerance: 0.15,
-  proteinGrams: { breakfast: 20, lunch: 28, dinner: 35 },
-  produceGrams: { breakfast: 120, lunch: 250, dinner: 250 },
-  leftoverDays: 3,
+  /** The fraction of the daily calorie goal by which a day may differ at no cost. */
+  kcalTolerance: 0.12,
+  /** Protein and fresh produce in one serving lower the cost up to these amounts. */
+  proteinGrams: { breakfast: 30, lunch: 40, dinner: 45 },
+  produceGrams: { breakfast: 200, lunch: 300, dinner: 300 },
 };
 
 /** Values for what a user's recipe or food leaves unknown. They affect only the ranking, never an amount or a price. */
 export const ASSUMED = {
-  meals: ['lunch', 'dinner'],
   minutes: { breakfast: 15, lunch: 25, dinner: 35 },
   kcal: 500,
   proteinGrams: 25,
-  ingredientGrams: 25,
-  packGrams: 100,
-  packPrice: 2,
+  ingredientGrams: 50,
+  packGrams: 50,
+  packPrice: 1.5,
 };
 
 export const SEARCH = {
-  improvementPassCount: 3,
-  maxCandidatesPerMeal: 200,
+  improvementPassCount: 2,
+  maxCandidatesPerMeal: 150,
   /** While the week exceeds the budget, each further pass multiplies the weight of spending by this factor. */
-  budgetSpendFactor: 2.5,
+  budgetSpendFactor: 3,
   maxBudgetPassCount: 4,
 };
