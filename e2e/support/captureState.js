@@ -88,7 +88,7 @@ async function applyVariant(page, { theme, textScale, width, height }) {
     async (fields) => {
       await window.previewControls.getRuntime()?.actions.settings.updateProfile(fields);
     },
-    { textScale },
+    { theme, textScale },
   );
   await page.waitForTimeout(SETTLE_MS);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
