@@ -1,31 +1,23 @@
-import { BackupError, MAX_BACKUP_MEGABYTES } from '@thyme-left/domain/backup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { EmptyState } from '../components/common/EmptyState';
 import { ListRow } from '../components/common/ListRow';
-import { Notice } from '../components/common/Notice';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
-import { Sheet } from '../components/common/Sheet';
-import { RestoreBackupSheet } from '../components/privacy/RestoreBackupSheet';
+import { BackupErrorSheet } from '../components/privacy/BackupErrorSheet';
+import { RestoreBackupButton } from '../components/privacy/RestoreBackupButton';
 import { SignOutNotice } from '../components/privacy/SignOutNotice';
 import { useRunAction } from '../hooks/useRunAction';
 import { useActions } from '../hooks/useRuntime';
+import { openTab } from '../navigation/openTab';
 
-export function BackupScreen() {
+export function BackupScreen({ navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'privacy.backup' });
   const { privacy } = useActions();
   const runAction = useRunAction();
-  const [pickedBackup, setPickedBackup] = useState(null);
-  const [errorCode, setErrorCode] = useState(null);
+  const [exportError, setExportError] = useState(null);
   const [isEraseOpen, setIsEraseOpen] = useState(false);
-
-  function showFileError(error) {
-    setErrorCode(error instanceof BackupError ? error.code : 'unreadable');
-    privacy.recordError(error);
-  }
 
   return (
     <Screen title={t('title')}>
@@ -36,13 +28,12 @@ export function BackupScreen() {
         message={t('export.message')}
         actionLabel={t('export.action')}
         actionIcon="share-outline"
-        onAction={() => privacy.exportBackup().catch(showFileError)}
+        onAction={() => privacy.exportBackup().catch(setExportError)}
       >
-        <Button
+        <RestoreBackupButton
           variant="secondary"
           icon="download-outline"
-          label={t('restore.title')}
-          onPress={() => privacy.pickBackup().then(setPickedBackup, showFileError)}
+          onRestored={() => openTab(navigation, 'Today')}
         />
       </EmptyState>
       <RowGroup>
@@ -55,12 +46,7 @@ export function BackupScreen() {
         />
       </RowGroup>
 
-      {errorCode && (
-        <Sheet title={t('errors.title')} onClose={() => setErrorCode(null)}>
-          <Notice tone="danger" message={t(`errors.${errorCode}`, { maxMegabytes: MAX_BACKUP_MEGABYTES })} />
-        </Sheet>
-      )}
-      {pickedBackup && <RestoreBackupSheet backup={pickedBackup} onClose={() => setPickedBackup(null)} />}
+      {exportError && <BackupErrorSheet error={exportError} onClose={() => setExportError(null)} />}
       {isEraseOpen && (
         <ConfirmSheet
           isDestructive

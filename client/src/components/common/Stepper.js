@@ -12,6 +12,7 @@ export function Stepper({
   value,
   onChange,
   valueText = String(value),
+  textVariant = 'label',
   min = 1,
   max = Infinity,
   step = 1,
@@ -34,7 +35,7 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => changeBy(-step)}
       />
-      <AppText aria-live="polite" variant="label" align="center" maxScale={1.6} style={styles.value}>
+      <AppText aria-live="polite" variant={textVariant} align="center" maxScale={1.6} style={styles.value}>
         {valueText}
       </AppText>
       <IconButton

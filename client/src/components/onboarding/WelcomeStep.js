@@ -11,6 +11,7 @@ import { Column } from '../common/Column';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Screen } from '../common/Screen';
+import { RestoreBackupButton } from '../privacy/RestoreBackupButton';
 
 const EMOJI_BY_BENEFIT = { track: '🔔', plan: '🗓️', shop: '🛒' };
 const LOGO_SIZE = 64;
@@ -47,6 +48,7 @@ export function WelcomeStep({ onStart }) {
         <AppText variant="caption" color="secondaryText" align="center">
           {t('onboarding.welcome.privacy')}
         </AppText>
+        <RestoreBackupButton isSmall variant="text" />
       </Column>
     </Screen>
   );

@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { toCalendarDate } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useRunAction } from '../../hooks/useRunAction';
 import { createStylesHook } from '../../hooks/useTheme';
-import { openTab } from '../../navigation/openTab';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { StatGroup } from '../common/StatGroup';
 import { SignOutNotice } from './SignOutNotice';
 
 const COUNTED_TABLES = ['pantryItems', 'recipes', 'planSlots'];
 
-export function RestoreBackupSheet({ backup, onClose }) {
+export function RestoreBackupSheet({ backup, onRestored, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'privacy.backup' });
   const styles = useStyles();
-  const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormat();
   const runAction = useRunAction();
   const stats = COUNTED_TABLES.map((tableName) => ({
@@ -27,7 +24,7 @@ export function RestoreBackupSheet({ backup, onClose }) {
       message: t('restore.done'),
     });
     if (isRestored) {
-      openTab(navigation, 'Today');
+      onRestored?.();
     }
     return isRestored;
   }

@@ -26,6 +26,7 @@ export function HouseholdSizePicker({ profile: { householdSize }, onChange }) {
       <Stepper
         label={t('settings.household.size')}
         value={householdSize}
+        textVariant="section"
         valueText={t('settings.household.people', { count: householdSize })}
         min={MIN_HOUSEHOLD_SIZE}
         max={MAX_HOUSEHOLD_SIZE}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { EMOJI_BY_MEAL } from '../../constants/meals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
+import { ArtworkScene } from '../common/ArtworkScene';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Stepper } from '../common/Stepper';
@@ -18,6 +19,7 @@ export function MealTimePicker({ profile: { mealTimes }, onChange }) {
 
   return (
     <RowGroup>
+      <ArtworkScene emoji="⏰" sideEmojis={['☀️', '🌙', '☕', '🥐']} height={150} />
       {Object.entries(EMOJI_BY_MEAL).map(([meal, emoji]) => (
         <ListRow
           key={meal}
