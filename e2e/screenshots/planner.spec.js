@@ -109,6 +109,12 @@ captureState('meal-move', PLANNER, pressInOrder(/^Monday's dinner/, 'Move'));
 captureState('meal-leftovers', PLANNER, pressInOrder(/^Tuesday's dinner/, 'Leftovers'));
 captureState('meal-rotation', PLANNER, pressInOrder(/^Monday's dinner/, 'Repeat'));
 
+captureState(
+  'add-to-plan',
+  { route: 'RecipeView', params: { recipeId: 'ham_and_mushroom_pizza' }, scenario: 'empty' },
+  pressInOrder(/plan/i),
+);
+
 captureState('review', PLANNER, async (page) => {
   await markUnconfirmed(page);
   await press(page, 'Shop this week');

@@ -6,6 +6,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
+import { HeadlineCard } from '../components/planner/HeadlineCard';
 import { RotationRow } from '../components/planner/RotationRow';
 import { RotationSheet } from '../components/planner/RotationSheet';
 import { RecipePickerSheet } from '../components/recipes/RecipePickerSheet';
@@ -18,19 +19,26 @@ export function RotationListScreen() {
   const [editedRecipe, setEditedRecipe] = useState(null);
   const rotations = sortBy(input.rotations, [(rotation) => getNextRotationDate(rotation, input.today)]);
   const getExclusion = createExclusionLookup(input);
-  const introKey = rotations.length > 0 ? 'planner.rotations.intro' : 'planner.rotations.empty';
 
   return (
     <Screen
       title={t('planner.rotations.title')}
       footer={<Button grows icon="add" label={t('planner.rotations.add')} onPress={() => setIsPickerOpen(true)} />}
     >
-      <EmptyState
-        emoji="🍕"
-        sideEmojis={['🌮', '🥞', '🍛', '🍝']}
-        title={t(`${introKey}.title`)}
-        message={t(`${introKey}.message`)}
-      />
+      {rotations.length > 0 ? (
+        <HeadlineCard
+          emoji="🗓️"
+          title={t('planner.rotations.intro.title')}
+          message={t('planner.rotations.intro.message')}
+        />
+      ) : (
+        <EmptyState
+          emoji="🍕"
+          sideEmojis={['🌮', '🥞', '🍛', '🍝']}
+          title={t('planner.rotations.empty.title')}
+          message={t('planner.rotations.empty.message')}
+        />
+      )}
       <RowGroup>
         {rotations.map((rotation) => (
           <RotationRow

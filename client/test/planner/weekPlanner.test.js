@@ -121,6 +121,17 @@ describe('the review of unconfirmed meals', () => {
     expect(app.navigation.getCurrentRoute().name).toBe('Shopping');
   });
 
+  test('confirms all meals in one tap, with one undo', async () => {
+    const app = await renderPlanner({ planSlots: [...planSlots, createMealSlot('2027-01-08:dinner', PLAIN_RICE)] });
+    await press('Shop this week');
+
+    await press('Made them all');
+    expect(getRiceGrams(app)).toBe(100);
+    await press('Undo');
+
+    expect(getRiceGrams(app)).toBe(500);
+  });
+
   test('deducts nothing for a meal that was not made', async () => {
     const app = await renderPlanner({ planSlots });
 
@@ -141,6 +152,28 @@ describe('the review of unconfirmed meals', () => {
 
     expect(screen.getByText('Generate your week')).toBeOnTheScreen();
   });
+});
+
+test('a later shopping day removes the need to freeze', async () => {
+  const recipes = [{ ...PLAIN_RICE, ingredients: [{ name: 'chicken breast', amount: 400, unit: 'g' }] }];
+  await renderPlanner({ recipes, planSlots: [createMealSlot('2027-01-17:dinner', PLAIN_RICE)] });
+  await press(/from your pantry/);
+  expect(screen.getByText('Freeze when you get home')).toBeOnTheScreen();
+
+  await press(/^Shopping day/);
+  await press('16');
+
+  expect(screen.getByText('Sat, Jan 16')).toBeOnTheScreen();
+  expect(screen.queryByText('Freeze when you get home')).toBeNull();
+});
+
+test('lists the days from today on at large text, and earlier ones on request', async () => {
+  await renderPlanner({}, { now: '2027-01-14T12:00', profile: { textScale: 2 } });
+  expect(screen.queryByRole('heading', { name: 'Mon, Jan 11' })).toBeNull();
+
+  await press('Show earlier days');
+
+  expect(screen.getByRole('heading', { name: 'Mon, Jan 11' })).toBeOnTheScreen();
 });
 
 test('shows a week from years ago', async () => {

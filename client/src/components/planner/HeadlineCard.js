@@ -5,7 +5,7 @@ import { Card } from '../common/Card';
 import { Column } from '../common/Column';
 import { Picture } from '../common/Picture';
 
-/** A picture and a sentence in the place of the week's figures. children are at its right. */
+/** A low card with a picture, a title and a sentence. children are at its right. */
 export function HeadlineCard({ emoji, title, message, children, ...cardProps }) {
   return (
     <Card style={styles.card} {...cardProps}>

@@ -3,11 +3,11 @@ import { useCookCommands } from '../../hooks/useCookCommands';
 import { usePlanEdits } from '../../hooks/usePlanEdits';
 import { Button } from '../common/Button';
 
-/** The footer of a meal that has a recipe and is not cooked: Cook while it is to come, and whether it was made. */
+/** The footer of a meal that has a recipe and is not cooked yet. */
 export function MealButtons({ cell, onClose }) {
   const { t } = useTranslation();
   const { startCooking, markSlotMade } = useCookCommands();
-  const { skipMeal } = usePlanEdits();
+  const { skipMeal, swapConflicts } = usePlanEdits();
   const { slot, recipe, explanation, isEditable } = cell;
   const canCook = isEditable && slot.kind === 'recipe';
 
@@ -18,6 +18,10 @@ export function MealButtons({ cell, onClose }) {
 
   function cookSlot({ id, meal }) {
     startCooking({ recipe, servings: explanation.cookedServings, slotId: id, meal });
+  }
+
+  if (cell.hasConflict) {
+    return <Button grows icon="shuffle" label={t('planner.meal.swapConflict')} onPress={() => swapConflicts([cell])} />;
   }
 
   return (

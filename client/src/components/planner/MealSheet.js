@@ -28,7 +28,7 @@ export function MealSheet({ cell, hasLeftoverOptions, onOpenSheet, onClose }) {
   return (
     <Sheet title={formatCellContent(cell)} subtitle={formatCellHeading(cell)} footer={footer} onClose={onClose}>
       <MealHero cell={cell} />
-      {hasConflict && <MealConflictNotice cell={cell} />}
+      {hasConflict && <MealConflictNotice recipe={recipe} />}
       {!recipe && (
         <AppText color="secondaryText">
           {t(slot.kind === 'eating_out' ? 'planner.meal.eatingOutMessage' : 'planner.meal.deletedMessage')}

@@ -1,5 +1,5 @@
 import { summarizePlan } from '@thyme-left/domain/planner';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { formatRoundedMoney } from '../../utils/shoppingText';
@@ -11,7 +11,9 @@ export function PlanFigures({ input, pendingMealCount }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
-  const summary = useMemo(() => summarizePlan(input), [input]);
+  // An edit shows in its cell or sheet before the figures are computed again.
+  const deferredInput = useDeferredValue(input);
+  const summary = useMemo(() => summarizePlan(deferredInput), [deferredInput]);
   const { rescuedItems, expiringItems, pantryShare, cost, unpricedCount } = summary;
   const isOverBudget = input.budget !== null && cost > input.budget;
 

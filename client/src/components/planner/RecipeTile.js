@@ -48,7 +48,7 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     borderRadius: RADII.control,
     backgroundColor: colors.surface,
-    boxShadow: `0 1px 4px ${colors.track}`,
+    boxShadow: `0 0 0 1px ${colors.track}`,
   },
   conflict: { backgroundColor: colors.dangerFill, boxShadow: `0 0 0 2px ${colors.dangerGraphic}` },
   picture: { flexGrow: 1, width: '100%', height: MIN_PICTURE_HEIGHT, paddingBottom: 3, borderRadius: 0 },

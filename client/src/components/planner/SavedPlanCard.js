@@ -32,7 +32,7 @@ export function SavedPlanCard({ savedPlan, weekStart }) {
       <Column gap="md" style={styles.body}>
         <Row>
           <Column fills>
-            <AppText role="heading" variant="section">
+            <AppText role="heading" variant="section" maxScale={1.4}>
               {name}
             </AppText>
             <AppText variant="caption" color="secondaryText">

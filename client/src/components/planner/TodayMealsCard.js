@@ -27,7 +27,7 @@ export function TodayMealsCard() {
       <SectionHeader
         title={t('planner.todayMeals.title')}
         actionLabel={t('planner.todayMeals.action')}
-        onAction={() => openTab(navigation, 'Planner', { weekStart: input.plan.weekStart })}
+        onAction={() => openTab(navigation, 'Planner', { weekStart: undefined })}
       />
       <RowGroup>
         {plannedCells.map((cell) => (
