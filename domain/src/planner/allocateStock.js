@@ -1,6 +1,7 @@
 import { resolveFood } from '../foods/resolveFood.js';
 import { consumeBatch } from '../pantry/batchTransitions.js';
-import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
+import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
+import { isUsableOn } from '../pantry/expiry.js';
 import { SHORTAGE_TOLERANCE } from '../recipes/matchIngredient.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
@@ -42,10 +43,11 @@ export function createAllocator(findItems) {
   }
 
   function listUsableStock({ slot, ingredient }) {
+    const compareBatches = createConsumptionComparator(ingredient, slot.date);
     return findItems(ingredient)
       .flatMap((item) => listRemainders(item).map((batch) => ({ item, batch })))
       .filter(({ batch }) => isUsableOn(batch, slot.date))
-      .sort((first, second) => compareByExpiry(first.batch, second.batch));
+      .sort((first, second) => compareBatches(first.batch, second.batch));
   }
 
   function consumeStock({ item, batch }, qty, date) {

@@ -34,7 +34,7 @@ export function planPurchaseStorage({ ingredient, packs, uses }, context) {
     return { freeze: planFreezing(batch, laterUses), unavailableSlotIds: listSlotIds(earlyUses) };
   }
   const { allocateDemand } = createAllocator(() => [batch]);
-  const expiredUses = laterUses.filter((use) => allocateDemand({ ...use, unit: batch.unit }).isMissing);
+  const expiredUses = laterUses.filter((use) => allocateDemand({ ...use, ingredient, unit: batch.unit }).isMissing);
   return { freeze: null, unavailableSlotIds: listSlotIds([...earlyUses, ...expiredUses]) };
 }
 

@@ -76,7 +76,7 @@ function openPacks(projection, pack, packCount, day) {
   projection.pack = pack;
   projection.grams = pack.grams * packCount;
   projection.expiryDay = Math.min(pack.expiryDay, day + pack.openedExpiryDays);
-  projection.lastDay = projection.expiryDay + pack.openedGraceDays;
+  projection.lastDay = projection.expiryDay + pack.graceDays;
 }
 
 function getTimingCost({ pack, expiryDay }, day) {

@@ -11,8 +11,8 @@ import { ASSUMED } from './weights.js';
 
 /*
  * A projected pack is a batch reduced to the numbers that calculateFoodCost reads. Its days count from weekStart,
- * and lastDay is the last usable one. Opening limits the expiry to openedExpiryDays later, and the pack then stays
- * usable for openedGraceDays after it.
+ * and lastDay, graceDays after expiryDay, is the last one on which it is usable once open. Opening limits the expiry
+ * to openedExpiryDays later.
  */
 
 /** Returns the projected packs of a pantry batch. More packs than days are grouped, which bounds the projection. */
@@ -45,7 +45,9 @@ export function createPurchasePack(ingredient, context) {
 
 function createPack({ batch, openedBatch, grams }, weekStart) {
   const isFrozen = batch.location === 'freezer';
-  const lastDay = toDay(getLastUsableDate(batch), weekStart);
+  const expiryDay = toDay(batch.expiresOn, weekStart);
+  const graceDays = getGraceDays(openedBatch.expiresOn ? openedBatch : batch);
+  const lastDay = expiryDay + graceDays;
   return {
     grams: grams * (1 + PACK_SIZE_TOLERANCE),
     price: 0,
@@ -53,10 +55,10 @@ function createPack({ batch, openedBatch, grams }, weekStart) {
     firstDay: 0,
     isFrozenOnArrival: false,
     lastUnfrozenDay: Infinity,
-    expiryDay: toDay(batch.expiresOn, weekStart),
+    expiryDay,
+    graceDays,
     lastDay,
     openedExpiryDays: toDay(openedBatch.expiresOn, weekStart),
-    openedGraceDays: getGraceDays(openedBatch.expiresOn ? openedBatch : batch),
     wasteRisk: estimateWasteRisk({ isFrozen }, lastDay),
   };
 }

@@ -21,8 +21,9 @@ function getVarietyCost(candidate, cell, { cells }) {
 
 function getSimilarityCost({ recipe, proteinKey }, cell, other) {
   const otherRecipe = other.candidate.recipe;
+  const dayCount = Math.abs(cell.day - other.day);
   if (recipe === otherRecipe) {
-    return WEIGHTS.sameWeekRepeat + WEIGHTS.closeRepeat / (1 + Math.abs(cell.day - other.day));
+    return WEIGHTS.sameWeekRepeat + WEIGHTS.closeRepeat / (1 + dayCount);
   }
   if (cell.isBreakfast !== other.isBreakfast) {
     return 0;
@@ -31,7 +32,9 @@ function getSimilarityCost({ recipe, proteinKey }, cell, other) {
     (recipe.dishType && recipe.dishType === otherRecipe.dishType ? WEIGHTS.sameDishType : 0) +
     (recipe.cuisine && recipe.cuisine === otherRecipe.cuisine ? WEIGHTS.sameCuisine : 0) +
     (proteinKey && proteinKey === other.candidate.proteinKey ? WEIGHTS.sameProtein : 0);
-  return cost > 0 && Math.abs(cell.day - other.day) <= 1 ? cost * WEIGHTS.adjacentDayFactor : cost;
+  const mealFactor = cell.meal === other.meal ? 1 : WEIGHTS.lunchAndDinnerFactor;
+  const dayFactor = dayCount <= 1 ? WEIGHTS.adjacentDayFactor : 1;
+  return cost * mealFactor * dayFactor;
 }
 
 function getDinnerProteinCost({ proteinKey }, cell, { dinnerCells }) {

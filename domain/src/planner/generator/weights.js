@@ -27,11 +27,12 @@ export const WEIGHTS = {
   surplusServing: 8,
   poorLeftovers: 100,
 
-  // Each pair of similar meals. adjacentDayFactor multiplies the cost of a pair on the same or consecutive days.
-  sameCuisine: 0.6,
-  sameDishType: 1,
-  sameProtein: 0.6,
+  // Each pair of similar meals. The factors apply to a pair within a day of each other, and to a lunch and a dinner.
+  sameCuisine: 1.4,
+  sameDishType: 1.8,
+  sameProtein: 0.8,
   adjacentDayFactor: 3,
+  lunchAndDinnerFactor: 0.5,
   closeRepeat: 300,
 
   // Each day.
