@@ -30,7 +30,7 @@ test('an owned ingredient becomes not enough at more servings', async () => {
 
   await press('Increase servings');
 
-  expect(screen.getByText('you need 50 g more')).toBeOnTheScreen();
+  expect(screen.getByText('You need 50 g more')).toBeOnTheScreen();
 });
 
 test('adds only the missing ingredients to the list in one tap', async () => {

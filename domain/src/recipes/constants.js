@@ -65,7 +65,16 @@ export const PROFILE_DIETS = [
 ];
 
 export const MAX_SERVINGS = 100;
-
+export const MAX_INGREDIENT_COUNT = 100;
+export const MAX_STEP_COUNT = 100;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_INGREDIENT_LENGTH = 500;
+export const MAX_STEP_LENGTH = 5000;
+/** Keeps the largest recipe within the size limit of a synced record. */
+export const MAX_TOTAL_STEP_LENGTH = 50_000;
+export const MAX_MINUTES = 100_000;
+export const MAX_CALORIES = 10_000;
+export const MAX_MACRO_GRAMS = 1000;
 export const MAX_PHOTO_DATA_URI_LENGTH = 700_000;
 
 export const MACROS = ['protein', 'carbs', 'fat'];

@@ -4,21 +4,23 @@ import { parseDurationText } from '../online/recipeFacts.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { UNITS } from '../units/units.js';
 import { analyzeRecipe } from './analyzeRecipe.js';
-import { MAX_SERVINGS, MEALS } from './constants.js';
+import {
+  MAX_CALORIES,
+  MAX_INGREDIENT_COUNT,
+  MAX_INGREDIENT_LENGTH,
+  MAX_MACRO_GRAMS,
+  MAX_MINUTES,
+  MAX_SERVINGS,
+  MAX_STEP_COUNT,
+  MAX_STEP_LENGTH,
+  MAX_TITLE_LENGTH,
+  MAX_TOTAL_STEP_LENGTH,
+  MEALS,
+} from './constants.js';
 import { toIngredient } from './ingredientRows.js';
 import { photoDataUriSchema } from './recordSchemas.js';
 
-export const MAX_INGREDIENT_COUNT = 100;
-export const MAX_STEP_COUNT = 100;
-const MAX_TITLE_LENGTH = 200;
-const MAX_INGREDIENT_LENGTH = 500;
-const MAX_STEP_LENGTH = 5000;
-/** Keeps the largest recipe within the size limit of a synced record. */
-const MAX_TOTAL_STEP_LENGTH = 50_000;
-const MAX_MINUTES = 100_000;
 const MAX_AMOUNT = 100_000;
-const MAX_CALORIES = 10_000;
-const MAX_MACRO_GRAMS = 1000;
 
 /** Parses trimmed text with parseText and validates the number with schema. Empty text is null. */
 function createNumberTextSchema(parseText, schema) {

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fitsMeal, matchRecipe, rankRecipes, searchRecipes } from '@thyme-left/domain/recipes';
 import { partition } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useMatchContext, useRecipes, useSuggestibleRecipes } from '../../hooks/useRecipes';
@@ -15,6 +15,7 @@ import { RecipeSearchField } from './RecipeSearchField';
 export function RecipePickerSheet({ title, subtitle, meal, header, onSelect, onClose }) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const listRef = useRef(null);
   const corpus = useRecipes();
   const recipes = useSuggestibleRecipes();
   const matchContext = useMatchContext();
@@ -27,6 +28,10 @@ export function RecipePickerSheet({ title, subtitle, meal, header, onSelect, onC
     () => searchRecipes(rankedRecipes, deferredQuery, corpus),
     [rankedRecipes, deferredQuery, corpus],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [deferredQuery]);
 
   function selectRecipe(recipe) {
     onClose();
@@ -48,6 +53,7 @@ export function RecipePickerSheet({ title, subtitle, meal, header, onSelect, onC
     <Sheet isFlush isScrollable={false} title={title} subtitle={subtitle} onClose={onClose}>
       <RecipeSearchField value={query} onChangeText={setQuery} style={styles.inset} />
       <FlashList
+        ref={listRef}
         data={results}
         keyExtractor={(recipe) => recipe.id}
         renderItem={renderRecipe}

@@ -22,12 +22,7 @@ export function IngredientStockRow({ entry, recipe }) {
   const { formatIngredientParts } = useRecipeFormat();
   const { ingredient, amount, status, missingAmount } = entry;
   const { quantity, name } = formatIngredientParts({ ...ingredient, amount }, recipe);
-  const notes = [
-    ingredient.note,
-    ingredient.optional && t('recipes.view.optional'),
-    status === 'not_enough' &&
-      t('recipes.view.shortBy', formatIngredientParts({ ...ingredient, amount: missingAmount }, recipe)),
-  ].filter(Boolean);
+  const notes = [ingredient.note, ingredient.optional && t('recipes.view.optional')].filter(Boolean);
   const badge = <IngredientStockBadge entry={entry} />;
 
   return (
@@ -43,6 +38,11 @@ export function IngredientStockRow({ entry, recipe }) {
         {notes.length > 0 && (
           <AppText variant="caption" color="secondaryText" style={styles.text}>
             {notes.join(' · ')}
+          </AppText>
+        )}
+        {status === 'not_enough' && (
+          <AppText variant="caption" color="warning" style={styles.text}>
+            {t('recipes.view.shortBy', formatIngredientParts({ ...ingredient, amount: missingAmount }, recipe))}
           </AppText>
         )}
         {isLargeText && badge}

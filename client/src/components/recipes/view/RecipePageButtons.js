@@ -26,6 +26,7 @@ export function RecipePageButtons({ recipe, servings, slotId, hasShortages }) {
           variant="secondary"
           icon={isLargeText ? null : 'cart-outline'}
           label={t(isLargeText || isNarrow ? 'recipes.view.addMissingShort' : 'recipes.view.addMissing')}
+          aria-label={t('recipes.view.addMissing')}
           onPress={addMissingToList}
         />
       )}
