@@ -18,6 +18,11 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`), ...otherPatterns],
+  // Metro resolves this entry to its source. In the CommonJS build, Babel does not recognize its gestures as worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   testTimeout: 120_000,
