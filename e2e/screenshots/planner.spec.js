@@ -112,7 +112,7 @@ captureState('meal-rotation', PLANNER, pressInOrder(/^Monday's dinner/, 'Repeat'
 captureState(
   'add-to-plan',
   { route: 'RecipeView', params: { recipeId: 'ham_and_mushroom_pizza' }, scenario: 'empty' },
-  pressInOrder(/plan/i),
+  pressInOrder('Add to plan'),
 );
 
 captureState('review', PLANNER, async (page) => {

@@ -1,4 +1,4 @@
-import { MEALS, getRecipePictures } from '@thyme-left/domain/recipes';
+import { MEALS } from '@thyme-left/domain/recipes';
 import { escape } from 'es-toolkit';
 import { LIGHT_THEME } from '../constants/theme';
 import { getArtworkTint } from './artworkTint';
@@ -13,22 +13,29 @@ const PLAN_CSS = `
   tbody th b { display: block; color: var(--text); font-size: 15pt; }
   tbody td { height: 62pt; padding: 5pt 7pt; border-radius: 10pt; text-align: center; font-size: 10pt; font-weight: 600; }
   .vacant { border: 1px dashed var(--border); color: var(--secondary-text); }
-  .picture { display: block; font-size: 17pt; line-height: 1.2; }
+  small { display: block; margin-top: 2pt; color: var(--secondary-text); font-size: 9pt; font-weight: 400; }
 `;
+
+function renderCell(cell, textContext) {
+  const { slot, recipe } = cell;
+  const titleHtml = slot ? escape(createPlannerText(textContext).formatCellContent(cell)) : '';
+  if (!recipe) {
+    return `<td class="vacant">${titleHtml}</td>`;
+  }
+  const tint = getArtworkTint(LIGHT_THEME.colors, recipe.id);
+  return `<td style="background: ${tint}">${titleHtml}<small>${escape(formatEffort(cell, textContext.t))}</small></td>`;
+}
+
+function formatEffort({ slot, recipe: { minutes } }, t) {
+  if (slot.kind === 'leftovers') {
+    return t('planner.cell.leftovers');
+  }
+  return minutes ? t('recipes.minutes', { minutes }) : '';
+}
 
 function formatMeal(cell, textContext) {
   const title = createPlannerText(textContext).formatCellContent(cell);
   return cell.slot.kind === 'leftovers' ? textContext.t('planner.share.leftovers', { title }) : title;
-}
-
-function renderCell(cell, textContext) {
-  const mealHtml = cell.slot ? escape(formatMeal(cell, textContext)) : '';
-  if (!cell.recipe) {
-    return `<td class="vacant">${mealHtml}</td>`;
-  }
-  const tint = getArtworkTint(LIGHT_THEME.colors, cell.recipe.id);
-  const pictureHtml = `<span class="picture">${escape(getRecipePictures(cell.recipe).dish)}</span>`;
-  return `<td style="background: ${tint}">${pictureHtml}${mealHtml}</td>`;
 }
 
 function renderDay({ date, cells }, textContext) {

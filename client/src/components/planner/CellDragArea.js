@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { RADII } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
-import { playSelectionHaptic } from '../../utils/haptics';
-import { locateGridPoint } from './gridMetrics';
 import { CellTile } from './CellTile';
+import { locateGridPoint } from './gridMetrics';
 
-const LONG_PRESS_MS = 350;
+export const LONG_PRESS_MS = 350;
 const DRAGGED_SCALE = 1.12;
 
 /**
@@ -34,7 +33,6 @@ export function CellDragArea({ days, onMoveCell, style, children }) {
   function startDrag(event) {
     const location = locateEditableCell(event);
     if (location?.cell.slot) {
-      playSelectionHaptic();
       offset.set({ x: 0, y: 0 });
       setSource(location);
     }

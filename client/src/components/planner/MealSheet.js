@@ -6,10 +6,10 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
+import { ConflictNotice } from '../recipes/ConflictNotice';
 import { FeedbackButtons } from './FeedbackButtons';
 import { MealActions } from './MealActions';
 import { MealButtons } from './MealButtons';
-import { MealConflictNotice } from './MealConflictNotice';
 import { MealExplanation } from './MealExplanation';
 import { MealHero } from './MealHero';
 import { ServingsRow } from './ServingsRow';
@@ -28,7 +28,7 @@ export function MealSheet({ cell, hasLeftoverOptions, onOpenSheet, onClose }) {
   return (
     <Sheet title={formatCellContent(cell)} subtitle={formatCellHeading(cell)} footer={footer} onClose={onClose}>
       <MealHero cell={cell} />
-      {hasConflict && <MealConflictNotice recipe={recipe} />}
+      {recipe && isEditable && <ConflictNotice recipe={recipe} />}
       {!recipe && (
         <AppText color="secondaryText">
           {t(slot.kind === 'eating_out' ? 'planner.meal.eatingOutMessage' : 'planner.meal.deletedMessage')}

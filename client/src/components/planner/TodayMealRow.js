@@ -15,8 +15,8 @@ import { MarkBadges } from './MarkBadges';
 /** One of today's meals, with the button that confirms it, or else its status. */
 export function TodayMealRow({ cell, onPress }) {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
-  const { formatCellLabel } = usePlannerText();
+  const { isLargeText, isNarrow } = useLayout();
+  const { formatCellLabel, formatCellContent } = usePlannerText();
   const { formatMinutes } = useRecipeFormat();
   const { markSlotMade } = useCookCommands();
   const { slot, recipe, meal, isEditable, hasConflict } = cell;
@@ -29,6 +29,7 @@ export function TodayMealRow({ cell, onPress }) {
       <CellRow
         cell={cell}
         aria-label={formatCellLabel(cell)}
+        title={(isNarrow && recipe?.shortTitle) || formatCellContent(cell)}
         subtitle={compact([t(`foods.meals.${meal}`), effort]).join(' · ')}
         trailing={null}
         onPress={onPress}

@@ -16,7 +16,13 @@ export function WeekGrid({ days, isCellDisabled, onPressCell, onMoveCell }) {
     <View key={date} style={[styles.day, { height: minRowHeight }]}>
       <DayLabel date={date} />
       {cells.map((cell) => (
-        <GridCell key={cell.id} cell={cell} isDisabled={isCellDisabled?.(cell)} onPress={onPressCell} />
+        <GridCell
+          key={cell.id}
+          cell={cell}
+          isDisabled={isCellDisabled?.(cell)}
+          isDraggable={Boolean(onMoveCell && cell.slot && cell.isEditable)}
+          onPress={onPressCell}
+        />
       ))}
     </View>
   ));
