@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ALLERGENS } from '../../src/foods/index.js';
 import { BUILT_IN_RECIPES, MEALS } from '../../src/recipes/index.js';
 import { STEERS, rankSurprises } from '../../src/suggestions/index.js';

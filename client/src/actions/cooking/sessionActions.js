@@ -6,18 +6,11 @@ export function createSessionActions({ database, services }) {
   const markActive = (session) => ({ ...session, activeAt: services.clock.now().toISOString() });
 
   /** A session that recipe already has keeps its step and its timers. */
-  function startCook({ recipe, servings = recipe.servings, slotId, meal = null }) {
+  function startCook({ recipe, servings = recipe.servings, slotId = null, meal = null }) {
     return database.runTransaction(async (repositories) => {
-      const previousSession = await readSession(repositories, recipe.id);
-      const session = {
-        recipeId: recipe.id,
-        servings,
-        slotId: slotId ?? previousSession?.slotId ?? null,
-        meal,
-        stepIndex: previousSession?.stepIndex ?? 0,
-      };
+      const stepIndex = (await readSession(repositories, recipe.id))?.stepIndex ?? 0;
       await storeRecipe(repositories, recipe);
-      await saveSession(repositories, markActive(session));
+      await saveSession(repositories, markActive({ recipeId: recipe.id, servings, slotId, meal, stepIndex }));
     });
   }
 

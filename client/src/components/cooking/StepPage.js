@@ -7,11 +7,10 @@ import { Column } from '../common/Column';
 import { Picture } from '../common/Picture';
 import { Row } from '../common/Row';
 import { MutedTimerNotice } from '../timers/MutedTimerNotice';
-import { TimerTray } from '../timers/TimerTray';
-import { StartTimerButtons } from './StartTimerButtons';
 import { StepIngredientPill } from './StepIngredientPill';
 import { StepText } from './StepText';
 import { StepTimerPanel } from './StepTimerPanel';
+import { StepTimerTray } from './StepTimerTray';
 
 const ENTER_MS = 200;
 const MIN_TIMER_PANEL_HEIGHT = 290;
@@ -37,13 +36,13 @@ export function StepPage({ recipe, servings, step, timers }) {
     >
       <ScrollView style={styles.page} contentContainerStyle={styles.content}>
         <Column gap="lg" onLayout={({ nativeEvent }) => setInstructionHeight(nativeEvent.layout.height)}>
-          {timers.stepTimer && <MutedTimerNotice />}
           <StepText step={step} />
           <Row wraps>
             {step.ingredients.map((mention, index) => (
               <StepIngredientPill key={index} mention={mention} recipe={recipe} servings={servings} />
             ))}
           </Row>
+          {timers.stepTimer && <MutedTimerNotice />}
         </Column>
         <Column align="center" style={styles.center}>
           {hasTimerPanel && <StepTimerPanel timers={timers} />}
@@ -52,11 +51,7 @@ export function StepPage({ recipe, servings, step, timers }) {
           )}
         </Column>
       </ScrollView>
-      <ScrollView style={styles.tray}>
-        <TimerTray timers={hasTimerPanel ? timers.otherTimers : timers.allTimers}>
-          {!hasTimerPanel && <StartTimerButtons timers={timers} />}
-        </TimerTray>
-      </ScrollView>
+      <StepTimerTray timers={timers} includesStepTimers={!hasTimerPanel} />
     </Animated.View>
   );
 }
@@ -65,5 +60,4 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg },
   center: { flexGrow: 1, justifyContent: 'center' },
-  tray: { flexGrow: 0, maxHeight: '40%', marginTop: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

@@ -32,7 +32,6 @@ export function LeftoverRow({ item, recipe }) {
           <Button
             isSmall
             variant="tonal"
-            icon="restaurant"
             label={t('cooking.leftovers.eat')}
             aria-label={t('cooking.leftovers.eatLabel', { name: item.name })}
             onPress={eatServing}

@@ -28,6 +28,7 @@ export function TimerChip({ timer, onPress }) {
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
+    flexGrow: 1,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useCountdown } from '../../hooks/useTimers';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { TimerButton } from './TimerButton';
 
@@ -36,7 +35,7 @@ export function TimerControls({ timer }) {
       {status === 'ended' && <TimerButton icon="checkmark" label={t('common.done')} onPress={dismissTimer} />}
       <TimerButton label={t('cooking.timer.extend')} onPress={extendTimer} />
       {status !== 'ended' && (
-        <IconButton variant="round" icon="close" size={20} label={t('cooking.timer.cancel')} onPress={cancelTimer} />
+        <TimerButton label={t('common.cancel')} aria-label={t('cooking.timer.cancel')} onPress={cancelTimer} />
       )}
     </Row>
   );

@@ -3,16 +3,23 @@ import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
 import { Notice } from '../../common/Notice';
 import { UsedAmountSheet } from '../../pantry/UsedAmountSheet';
 
-/** Asks for the quantity of deduction, and calls onSubmit(qty) with it in the unit of the pantry item. */
-export function DeductionAmountSheet({ deduction: { item, ingredient }, recipe, onSubmit, onClose }) {
+/** Asks for the quantity of deduction, and calls onChange with its new qty and isSelected. */
+export function DeductionAmountSheet({ deduction: { item, ingredient }, recipe, onChange, onClose }) {
   const { t } = useTranslation();
-  const { formatIngredientParts } = useRecipeFormat();
+  const { quantity, name } = useRecipeFormat().formatIngredientParts(ingredient, recipe);
+
+  function deselectItem() {
+    onChange({ isSelected: false });
+    onClose();
+  }
 
   return (
-    <UsedAmountSheet item={item} onSubmit={onSubmit} onClose={onClose}>
-      {ingredient.amount !== null && (
-        <Notice message={t('cooking.finish.required', formatIngredientParts(ingredient, recipe))} />
-      )}
+    <UsedAmountSheet item={item} onSubmit={(qty) => onChange({ qty, isSelected: true })} onClose={onClose}>
+      <Notice
+        message={t('cooking.finish.required', { ingredient: `${quantity} ${name}`.trim() })}
+        actionLabel={t('cooking.finish.keepItem')}
+        onAction={deselectItem}
+      />
     </UsedAmountSheet>
   );
 }

@@ -27,6 +27,14 @@ export function FinishForm({ draft, onSubmit }) {
     setEditsByItemId((edits) => ({ ...edits, [item.id]: { ...edits[item.id], ...fields } }));
   }
 
+  function toggleDeduction(deduction) {
+    if (deduction.qty === null) {
+      setOpenDeduction(deduction);
+    } else {
+      editDeduction(deduction, { isSelected: !deduction.isSelected });
+    }
+  }
+
   async function submitForm() {
     const unmeasuredDeduction = findUnmeasuredDeduction(deductions);
     if (unmeasuredDeduction) {
@@ -45,6 +53,7 @@ export function FinishForm({ draft, onSubmit }) {
         recipe={draft.recipe}
         artworkHeight={104}
         eyebrow={t('cooking.finish.eyebrow', { servings: formatServings(draft.servings) })}
+        caption={leftovers.servings > 0 && t('cooking.finish.kept', { count: leftovers.servings })}
         highlight={t('cooking.finish.logNote')}
       />
       <SectionHeader title={t('cooking.finish.stockTitle')} />
@@ -56,7 +65,7 @@ export function FinishForm({ draft, onSubmit }) {
             <DeductionRow
               key={deduction.item.id}
               deduction={deduction}
-              onToggle={() => editDeduction(deduction, { isSelected: !deduction.isSelected })}
+              onToggle={() => toggleDeduction(deduction)}
               onAdjust={() => setOpenDeduction(deduction)}
             />
           ))}
@@ -67,7 +76,7 @@ export function FinishForm({ draft, onSubmit }) {
         <DeductionAmountSheet
           deduction={openDeduction}
           recipe={draft.recipe}
-          onSubmit={(qty) => editDeduction(openDeduction, { qty, isSelected: true })}
+          onChange={(fields) => editDeduction(openDeduction, fields)}
           onClose={() => setOpenDeduction(null)}
         />
       )}

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { press, renderApp } from '../support/renderApp';
+import { findItem, renderCooking } from './cookingSupport';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+test("shows only the current step's ingredients, at the chosen servings", async () => {
+  await renderCooking();
+  expect(screen.getByText('400 g rice')).toBeOnTheScreen();
+
+  await press('Next step');
+
+  expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
+  expect(screen.queryByText('400 g rice')).toBeNull();
+});
+
+test('keeps the screen awake', async () => {
+  await renderCooking();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('rescales the step when the servings change during the cook', async () => {
+  await renderCooking();
+
+  await press('Ingredients and steps');
+  await press('Decrease servings');
+  await press('Close');
+
+  expect(screen.getByText('300 g rice')).toBeOnTheScreen();
+});
+
+test('resumes at the same step from Today after a restart', async () => {
+  const { services } = await renderCooking();
+  await press('Next step');
+  screen.unmount();
+  await renderApp({ services });
+
+  await press(/Resume at step 2/);
+
+  expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
+});
+
+test('stopping removes the cook and its timers and deducts nothing', async () => {
+  const app = await renderCooking();
+  await press('Start 10:00');
+
+  await press('Leave cooking mode');
+  await press(/^Stop cooking/);
+
+  expect(app.stores.device.getState()).toMatchObject({ cookSessions: [], timers: [] });
+  expect(findItem(app, 'Rice').qty).toBe(500);
+});
+
+test('a recipe without steps shows its ingredients and can be finished', async () => {
+  await renderCooking({ recipeFields: { steps: [] } });
+
+  expect(screen.getByText('400 g rice')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+test('says so when there is no cook to resume', async () => {
+  await renderApp({ route: 'Cooking' });
+
+  expect(screen.getByText('Nothing on the stove')).toBeOnTheScreen();
+});

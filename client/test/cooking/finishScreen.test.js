@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderApp } from '../support/renderApp';
+import { RICE_RECIPE, findItem, renderCooking, seedRice } from './cookingSupport';
+
+const UNCONVERTIBLE_FIELDS = {
+  ingredients: [...RICE_RECIPE.ingredients, { amount: 2, unit: 'tbsp', name: 'zorblax' }],
+};
+const UNKNOWN_FOOD_JAR = { name: 'Zorblax', qty: 1, unit: 'jar' };
+
+async function openFinishScreen(options) {
+  const app = await renderCooking(options);
+  await press('Next step');
+  await press('Finish');
+  return app;
+}
+
+test('shows what will leave the pantry before anything does', async () => {
+  const app = await openFinishScreen();
+
+  expect(screen.getByText('Uses 400 g · leaves 100 g')).toBeOnTheScreen();
+  expect(findItem(app, 'Rice').qty).toBe(500);
+});
+
+test('deducts an adjusted amount', async () => {
+  const app = await openFinishScreen();
+
+  await press('Change the amount of Rice');
+  await press(/^Half/);
+  await press('Finish and update pantry');
+
+  expect(findItem(app, 'Rice').qty).toBe(250);
+});
+
+test('does not deduct an unchecked item', async () => {
+  const app = await openFinishScreen();
+
+  await press(/^Rice/, 'checkbox');
+  await press('Finish and update pantry');
+
+  expect(findItem(app, 'Rice').qty).toBe(500);
+});
+
+test('stores the chosen leftovers in the chosen location', async () => {
+  const app = await openFinishScreen();
+
+  await press('Increase leftover servings');
+  await press('Freezer', 'radio');
+  await press('Finish and update pantry');
+
+  expect(findItem(app, 'Rice bowl')).toMatchObject({ qty: 3, location: 'freezer' });
+});
+
+test('Undo restores the pantry and the cook in progress', async () => {
+  const app = await openFinishScreen();
+  await press('Finish and update pantry');
+
+  await press('Undo');
+
+  expect(findItem(app, 'Rice').qty).toBe(500);
+  expect(screen.getByText('Resume at step 2')).toBeOnTheScreen();
+});
+
+test('"Made it" asks how much was used where the units cannot be converted', async () => {
+  async function seed(runtime) {
+    await seedRice(runtime, UNCONVERTIBLE_FIELDS);
+    await runtime.actions.pantry.addItems([UNKNOWN_FOOD_JAR]);
+  }
+  const app = await renderApp({ seed, route: 'RecipeView', params: { recipeId: RICE_RECIPE.id } });
+  await press('Made it');
+  await press('Finish and update pantry');
+  expect(findItem(app, 'Rice').qty).toBe(500);
+
+  await press(/^Half/);
+  await press('Finish and update pantry');
+
+  expect(findItem(app, 'Zorblax').qty).toBe(0.5);
+  expect(findItem(app, 'Rice').qty).toBe(300);
+});
+
+test('an item whose amount is unknown can be left in the pantry', async () => {
+  const app = await openFinishScreen({ recipeFields: UNCONVERTIBLE_FIELDS, pantryDrafts: [UNKNOWN_FOOD_JAR] });
+
+  await press(/^Zorblax/, 'checkbox');
+  await press("Don't take any out");
+  await press('Finish and update pantry');
+
+  expect(findItem(app, 'Zorblax').qty).toBe(1);
+  expect(findItem(app, 'Rice').qty).toBe(100);
+});

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
+import { press, renderApp } from '../support/renderApp';
+import { TODAY, saveRows } from '../support/testRuntime';
+import { listRows } from './cookingSupport';
+import { getShownRecipe } from './surpriseSupport';
+
+async function openSurprise(options) {
+  const app = await renderApp(options);
+  await press('Surprise me for lunch');
+  return app;
+}
+
+test('Another shows a different recipe and records no feedback', async () => {
+  const app = await openSurprise();
+  const firstId = getShownRecipe().id;
+
+  await press('Another');
+
+  expect(getShownRecipe().id).not.toBe(firstId);
+  expect(await listRows(app, 'recipeFeedback')).toEqual([]);
+});
+
+test('Skip shows a different recipe and records the skip', async () => {
+  const app = await openSurprise();
+  const { id } = getShownRecipe();
+
+  await press('Skip');
+
+  expect(getShownRecipe().id).not.toBe(id);
+  expect(await listRows(app, 'recipeFeedback')).toMatchObject([{ id, skipped: 1, lastSkippedOn: TODAY }]);
+});
+
+test('Cook opens cooking mode for the whole household', async () => {
+  const app = await openSurprise({ profile: { householdSize: 7 } });
+  const { id } = getShownRecipe();
+
+  await press('Cook');
+
+  expect(await screen.findByText(/^Step 1 of/)).toBeOnTheScreen();
+  expect(app.stores.device.getState().cookSessions).toMatchObject([{ recipeId: id, servings: 7 }]);
+});
+
+test('the meal and the quick steer narrow the pick', async () => {
+  await openSurprise();
+
+  await press('Dinner', 'radio');
+  await press('Under 20 minutes', 'checkbox');
+
+  expect(getShownRecipe().meals).toContain('dinner');
+  expect(getShownRecipe().minutes).toBeLessThan(20);
+});
+
+test('a diet chosen from the sheet gives a new pick on return', async () => {
+  await openSurprise();
+  const firstId = getShownRecipe().id;
+
+  await press('Diet and allergies');
+  await press(/^Vegan/, 'checkbox');
+  await press('Back');
+
+  expect(getShownRecipe().id).not.toBe(firstId);
+  expect(getShownRecipe().diets).toContain('vegan');
+});
+
+test('offers the skipped recipes once skips have exhausted the candidates', async () => {
+  const recipeFeedback = BUILT_IN_RECIPES.map(({ id }) => ({ id, skipped: 1, lastSkippedOn: TODAY }));
+  await openSurprise({ seed: (runtime) => saveRows(runtime, { recipeFeedback }) });
+
+  await press('Show skipped');
+
+  expect(getShownRecipe().meals).toContain('lunch');
+});
+
+test('says that a pick from frozen stock needs thawing', async () => {
+  await openSurprise({ seed: ({ actions }) => actions.pantry.addItems([{ name: 'Shrimp', location: 'freezer' }]) });
+
+  expect(screen.getByText('Needs thawing: shrimp')).toBeOnTheScreen();
+});
+
+test('claims nothing about an empty pantry', async () => {
+  await openSurprise();
+
+  expect(screen.queryByText(/Rescues|pantry item|what you have at home/)).toBeNull();
+});

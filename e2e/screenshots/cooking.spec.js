@@ -1,0 +1,123 @@
+import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
+import { captureState } from '../support/captureState.js';
+import { navigate, press } from '../support/preview.js';
+
+const PAELLA = BUILT_IN_RECIPES.find(({ id }) => id === 'chicken_and_shrimp_paella');
+const RELISH_RECIPE = {
+  id: 'relish_rice',
+  source: 'user',
+  title: "Grandma Rosalind's slow Sunday rice with spinach, heirloom relish and a soft egg",
+  servings: 2,
+  ingredients: [
+    { amount: 1, unit: 'cup', name: 'rice' },
+    { amount: 2, unit: 'tbsp', name: "Rosalind's secret" },
+    { amount: 1, unit: 'item', name: 'egg', optional: true },
+  ],
+  steps: [],
+};
+
+async function startCook(page, { recipe = PAELLA, stepIndex = 0 } = {}) {
+  await page.evaluate(
+    async (cook) => {
+      const { cooking } = window.previewControls.getRuntime().actions;
+      await cooking.startCook(cook);
+      await cooking.updateCook(cook.recipe.id, { stepIndex: cook.stepIndex });
+    },
+    { recipe, stepIndex },
+  );
+  await navigate(page, 'Cooking');
+}
+
+async function startTwoTimers(page) {
+  await startCook(page);
+  await press(page, 'Start 6:00');
+  await press(page, 'Next step');
+  await press(page, 'Start 3:00');
+}
+
+function advanceClock(page, duration) {
+  return page.evaluate((value) => window.previewControls.getServices().clock.advance(value), duration);
+}
+
+function addItems(page, drafts) {
+  return page.evaluate(async (values) => {
+    await window.previewControls.getRuntime().actions.pantry.addItems(values);
+  }, drafts);
+}
+
+async function openUnmeasuredFinish(page) {
+  await addItems(page, [{ name: "Rosalind's secret", unit: 'jar' }]);
+  await startCook(page, { recipe: RELISH_RECIPE });
+  await press(page, 'Finish');
+}
+
+const openSurprise = (page) => press(page, /^Surprise me/);
+
+captureState('today', {});
+captureState('today-resume', {}, async (page) => {
+  await addItems(page, [{ name: RELISH_RECIPE.title, category: 'leftovers', expiresOn: '2027-01-11' }]);
+  await startTwoTimers(page);
+  await advanceClock(page, { minutes: 4 });
+  await press(page, 'Leave cooking mode');
+  await press(page, /^Come back/);
+});
+captureState('surprise', { now: '2027-01-11T17:30' }, async (page) => {
+  await openSurprise(page);
+  await press(page, 'Use it up', 'checkbox');
+});
+captureState('surprise-warnings', { scenario: 'empty', hasPlus: true, height: 1100 }, async (page) => {
+  await addItems(page, [
+    { name: 'Shrimp', location: 'freezer' },
+    { name: 'Garlic', expiresOn: '2027-01-10' },
+  ]);
+  await openSurprise(page);
+});
+captureState('surprise-skipped', { scenario: 'empty' }, async (page) => {
+  const rows = BUILT_IN_RECIPES.map(({ id }) => ({ id, skipped: 1, lastSkippedOn: '2027-01-11' }));
+  await page.evaluate(async (values) => {
+    await window.previewControls
+      .getRuntime()
+      .database.runTransaction(({ recipeFeedback }) => recipeFeedback.saveAll(values));
+  }, rows);
+  await openSurprise(page);
+});
+captureState('step', {}, (page) => startCook(page));
+captureState('step-timer', {}, async (page) => {
+  await startCook(page, { stepIndex: 2 });
+  await press(page, 'Start 13:00');
+  await advanceClock(page, { minutes: 4 });
+});
+captureState('step-timer-ended', {}, async (page) => {
+  await startTwoTimers(page);
+  await advanceClock(page, { minutes: 4 });
+});
+captureState('step-missing', {}, (page) => startCook(page, { recipe: RELISH_RECIPE }));
+captureState('timer-sheet', {}, async (page) => {
+  await startTwoTimers(page);
+  await press(page, /^Chicken thighs? timer/);
+});
+for (const [name, label] of Object.entries({
+  'add-timer': 'Add a timer',
+  overview: 'Ingredients and steps',
+  leave: 'Leave cooking mode',
+})) {
+  captureState(name, {}, async (page) => {
+    await startCook(page);
+    await press(page, label);
+  });
+}
+captureState('finish', { height: 1200 }, async (page) => {
+  await startCook(page, { stepIndex: 4 });
+  await press(page, 'Finish');
+});
+captureState('finish-unmeasured', {}, openUnmeasuredFinish);
+captureState('finish-amount', {}, async (page) => {
+  await openUnmeasuredFinish(page);
+  await press(page, 'Finish and update pantry');
+});
+captureState('no-cook', { scenario: 'empty', route: 'Cooking' });
+captureState('step-muted', {}, async (page) => {
+  await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('notifications', 'denied'));
+  await startCook(page, { stepIndex: 2 });
+  await press(page, 'Start 13:00');
+});
