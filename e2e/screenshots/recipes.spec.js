@@ -66,6 +66,11 @@ captureState('filters-plus', { ...BUILT_IN_TAB, scenario: 'empty', hasPlus: true
   await press(page, 'No nightshades', 'checkbox');
 });
 
+captureState('picker', { route: 'Rotations' }, async (page) => {
+  await press(page, 'Add a rotation');
+  await typeText(page, 'Recipe or ingredient', 'chicken');
+});
+
 captureState('page', { route: 'RecipeView', params: { recipeId: BUILT_IN_ID } });
 captureState('page-scaled', { route: 'RecipeView', params: { recipeId: BUILT_IN_ID }, height: 1100 }, async (page) => {
   await page.getByRole('button', { name: 'Increase servings' }).click({ clickCount: 5, delay: 50 });

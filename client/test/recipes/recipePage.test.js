@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../support/renderApp';
+import { press, renderApp, runInAct } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
 import { ONLINE_RECIPE, RICE_RECIPE, createRecipeRow, createSeed, listStoredRecipes } from './recipeFixtures';
 
 const UNKNOWN_RECIPE = createRecipeRow('unknown', 'Secret stew', ['2 tbsp secret mix']);
 
-function openRecipe(recipe, { params, planSlots = [], ...options } = {}) {
+async function openRecipe(recipe, { params, planSlots = [], ...options } = {}) {
   const seed = createSeed({ recipes: [recipe], planSlots, pantryDrafts: [{ name: 'rice', qty: 250, unit: 'g' }] });
-  return renderApp({ seed, route: 'RecipeView', params: { recipeId: recipe.id, ...params }, ...options });
+  const app = await renderApp({ seed, route: 'RecipeView', params: { recipeId: recipe.id, ...params }, ...options });
+  await runInAct(app.database.waitUntilIdle);
+  return app;
 }
 
 function openOnlineRecipe(options) {
@@ -72,6 +74,26 @@ test('"Made it" deducts the ingredients', async () => {
   expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ qty: 50 }]);
 });
 
+test('adds the recipe to the tapped meal of the plan', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+
+  await press('Add to plan');
+  await press(/^Tuesday.*dinner/i);
+
+  expect(app.stores.planner.getState().planSlots).toMatchObject([
+    { recipeId: 'rice', date: '2027-01-12', meal: 'dinner' },
+  ]);
+});
+
+test('puts the recipe on rotation', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+
+  await press('Rotation');
+  await press('Save');
+
+  expect(app.stores.planner.getState().rotations).toMatchObject([{ recipeId: 'rice' }]);
+});
+
 test('says that nutrition is unknown instead of showing 0', async () => {
   await openRecipe(UNKNOWN_RECIPE);
 
@@ -104,6 +126,7 @@ test('saves an online recipe to My Recipes', async () => {
   const app = await openOnlineRecipe();
 
   await press('Save to My Recipes');
+  await runInAct(app.database.waitUntilIdle);
 
   expect(listStoredRecipes(app)).toMatchObject([{ id: 'online_1', isInMyRecipes: true, license: 'CC BY-SA 4.0' }]);
 });

@@ -6,11 +6,10 @@ import { roundQuantity } from '../units/roundQuantity.js';
 export const SHORTAGE_TOLERANCE = 0.02;
 
 /**
- * Covers amount of ingredient from stock, earliest expiry first. usedQtyByBatch holds what the recipe's other
+ * Covers amount of ingredient from batches, in their order. usedQtyByBatch holds what the recipe's other
  * ingredients have taken, and is updated.
  */
-export function matchIngredient({ ingredient, amount }, stockIndex, usedQtyByBatch) {
-  const batches = stockIndex.findBatches(ingredient);
+export function matchIngredient({ ingredient, amount }, batches, usedQtyByBatch) {
   const stockUses = [];
   let missingAmount = amount;
 

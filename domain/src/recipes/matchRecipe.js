@@ -1,4 +1,5 @@
 import { memoize, sumBy } from 'es-toolkit';
+import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
 import { EXPIRING_DAYS, compareByExpiry, getDaysLeft, getUrgency } from '../pantry/expiry.js';
 import { createStockIndex } from '../pantry/stockIndex.js';
 import { analyzeRecipe } from './analyzeRecipe.js';
@@ -13,8 +14,13 @@ export function isRescuable(item, today) {
 
 /** Returns the lookups and caches that matchRecipe uses for one state of the pantry on today. */
 export function createMatchContext({ pantryItems, today, profile }) {
+  const stockIndex = createStockIndex({ pantryItems, today, profile });
+  const sortBatches = (ingredient) =>
+    [...stockIndex.findBatches(ingredient)].sort(createConsumptionComparator(ingredient, today));
+
   return {
-    stockIndex: createStockIndex({ pantryItems, today, profile }),
+    stockIndex,
+    listBatches: memoize(sortBatches, { getCacheKey: (ingredient) => ingredient.foodKey }),
     getItemUrgency: memoize((item) => getUrgency(item, today)),
     isItemRescuable: memoize((item) => isRescuable(item, today)),
     matchByRecipe: new WeakMap(),
@@ -30,34 +36,35 @@ export function matchRecipe(recipe, context, servings = recipe.servings) {
     return calculateMatch(recipe, context, servings / recipe.servings);
   }
   if (!context.matchByRecipe.has(recipe)) {
-    context.matchByRecipe.set(recipe, calculateMatch(recipe, context, 1));
+    context.matchByRecipe.set(recipe, calculateMatch(recipe, context));
   }
   return context.matchByRecipe.get(recipe);
 }
 
-function calculateMatch(recipe, { stockIndex, getItemUrgency, isItemRescuable }, scale) {
-  const ingredients = matchIngredients(analyzeRecipe(recipe).ingredients, stockIndex, scale);
+/** Returns the result of matchRecipe for amounts multiplied by scale, without caching it. */
+export function calculateMatch(recipe, context, scale = 1) {
+  const ingredients = matchIngredients(analyzeRecipe(recipe).ingredients, context, scale);
   const requiredEntries = ingredients.filter((entry) => !entry.ingredient.optional && !entry.isAssumed);
   const shortages = requiredEntries.filter((entry) => entry.status !== 'have');
   const matchRatio = requiredEntries.length === 0 ? 1 : 1 - shortages.length / requiredEntries.length;
-  const matchedItems = listEarliestBatches(requiredEntries, stockIndex);
+  const matchedItems = listFirstBatches(requiredEntries, context);
 
   return {
     ingredients,
     shortages,
     matchRatio,
     matchedItems,
-    rescuedItems: matchedItems.filter(isItemRescuable).sort(compareByExpiry),
-    useItUpScore: sumBy(matchedItems, getItemUrgency) + MATCH_RATIO_WEIGHT * matchRatio,
+    rescuedItems: matchedItems.filter(context.isItemRescuable).sort(compareByExpiry),
+    useItUpScore: sumBy(matchedItems, context.getItemUrgency) + MATCH_RATIO_WEIGHT * matchRatio,
   };
 }
 
-function matchIngredients(ingredients, stockIndex, scale) {
+function matchIngredients(ingredients, { stockIndex, listBatches }, scale) {
   const usedQtyByBatch = new Map();
 
   function createEntry(ingredient) {
     const amount = ingredient.amount ? ingredient.amount * scale : null;
-    const entry = matchIngredient({ ingredient, amount }, stockIndex, usedQtyByBatch);
+    const entry = matchIngredient({ ingredient, amount }, listBatches(ingredient), usedQtyByBatch);
     const isAssumed = stockIndex.isOnHandByDefault(ingredient);
     return isAssumed ? { ...entry, status: 'have', missingAmount: 0, isAssumed } : entry;
   }
@@ -67,8 +74,8 @@ function matchIngredients(ingredients, stockIndex, scale) {
   return requiredEntries.map((entry, index) => entry ?? createEntry(ingredients[index]));
 }
 
-/** Returns the earliest usable batch of each food that entries require, once. */
-function listEarliestBatches(entries, stockIndex) {
+/** Returns the batch that is consumed first for each food that entries require, once. */
+function listFirstBatches(entries, { listBatches }) {
   const stockedEntries = entries.filter((entry) => entry.status !== 'missing');
-  return [...new Set(stockedEntries.map((entry) => stockIndex.findBatches(entry.ingredient)[0]))];
+  return [...new Set(stockedEntries.map((entry) => listBatches(entry.ingredient)[0]))];
 }

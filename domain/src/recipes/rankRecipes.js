@@ -1,4 +1,4 @@
-import { matchRecipe } from './matchRecipe.js';
+import { calculateMatch } from './matchRecipe.js';
 
 const COMPARATOR_BY_ORDER = {
   useItUp: (first, second) => second.useItUpScore - first.useItUpScore || first.shortageCount - second.shortageCount,
@@ -11,7 +11,8 @@ const COMPARATOR_BY_ORDER = {
 /** Returns recipes best first. order is 'useItUp' (by use-it-up score) or 'match' (by match ratio). */
 export function rankRecipes(recipes, matchContext, order = 'useItUp') {
   const entries = recipes.map((recipe) => {
-    const { useItUpScore, matchRatio, shortages } = matchRecipe(recipe, matchContext);
+    // Caching every match would make garbage collection time grow faster than the recipe count.
+    const { useItUpScore, matchRatio, shortages } = calculateMatch(recipe, matchContext);
     return { recipe, useItUpScore, matchRatio, shortageCount: shortages.length };
   });
   return entries.sort(COMPARATOR_BY_ORDER[order]).map((entry) => entry.recipe);

@@ -41,6 +41,12 @@ describe('ingredient status', () => {
     ]);
   });
 
+  test('takes the named food before an earlier substitute that is not expiring', () => {
+    const [brownRice, rice] = [createItem('brown rice', 500, 'g', 30), createItem('rice', 500, 'g', 300)];
+
+    expect(matchLines(['100 g rice'], [brownRice, rice]).ingredients[0].stockUses).toEqual([{ item: rice, qty: 100 }]);
+  });
+
   test('gives stock to a required ingredient before an optional one', () => {
     const match = matchLines(['1 egg (optional)', '2 eggs'], [createItem('egg', 2, 'item')]);
 

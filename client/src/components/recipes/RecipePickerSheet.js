@@ -11,8 +11,8 @@ import { PantryMatchRing } from './PantryMatchRing';
 import { RecipeRow } from './RecipeRow';
 import { RecipeSearchField } from './RecipeSearchField';
 
-/** Chooses a suggestible recipe and closes. Those that fit meal come first. header is shown while the query is empty. */
-export function RecipePickerSheet({ title, subtitle, meal, header, onSelect, onClose }) {
+/** Chooses a suggestible recipe and closes. Those that fit meal come first. */
+export function RecipePickerSheet({ title, subtitle, meal, onSelect, onClose }) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const listRef = useRef(null);
@@ -57,7 +57,6 @@ export function RecipePickerSheet({ title, subtitle, meal, header, onSelect, onC
         data={results}
         keyExtractor={(recipe) => recipe.id}
         renderItem={renderRecipe}
-        ListHeaderComponent={deferredQuery === '' ? header : null}
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
