@@ -1,19 +1,21 @@
 import { parseReminderId } from '@thyme-left/domain/reminders';
 import { openTab } from './openTab';
 
-const PANTRY_PARAMS_BY_KIND = { expiry: { view: 'soon' }, lowStock: { view: 'low' }, thaw: { location: 'freezer' } };
-
 /** Opens the screen that the kind and the target of reminderId select. */
 export function openReminder(navigation, reminderId) {
   const { kind, key, targetId } = parseReminderId(reminderId);
 
+  function openItemOrPantry(filters) {
+    return targetId ? navigation.navigate('PantryItem', { itemId: targetId }) : openTab(navigation, 'Pantry', filters);
+  }
+
   switch (kind) {
     case 'expiry':
+      return openItemOrPantry({ view: 'soon' });
     case 'lowStock':
+      return openItemOrPantry({ view: 'low' });
     case 'thaw':
-      return targetId
-        ? navigation.navigate('PantryItem', { itemId: targetId })
-        : openTab(navigation, 'Pantry', PANTRY_PARAMS_BY_KIND[kind]);
+      return openItemOrPantry({ location: 'freezer' });
     case 'streak':
       return openTab(navigation, 'Today');
     case 'recap':
@@ -21,7 +23,7 @@ export function openReminder(navigation, reminderId) {
     case 'trial':
       return navigation.navigate('Subscription');
     case 'cookingTimer':
-      return navigation.navigate('Cooking', { recipeId: targetId }, { pop: true, merge: true });
+      return navigation.navigate('Cooking', { recipeId: targetId }, { pop: true });
     case 'restTimer':
       return navigation.navigate('WorkoutSession', undefined, { pop: true });
   }

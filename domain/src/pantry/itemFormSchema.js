@@ -46,6 +46,6 @@ export function createItemFormSchema({ decimalSeparator } = {}) {
     expiresOn: z.iso.date().nullish(),
     isUndated: z.boolean().optional(),
     purchasedOn: z.iso.date().optional(),
-    lowThreshold: createThresholdTextSchema({ decimalSeparator }).optional(),
+    lowThreshold: thresholdSchema.nullish(),
   });
 }

@@ -1,4 +1,4 @@
-import { createItemFormSchema } from '../../src/pantry/index.js';
+import { createItemFormSchema, createThresholdTextSchema } from '../../src/pantry/index.js';
 
 const schema = createItemFormSchema();
 
@@ -14,7 +14,6 @@ test.each([
   [{ qty: 'abc' }, 'quantityInvalid'],
   [{ qty: '' }, 'quantityInvalid'],
   [{ qty: '99999999' }, 'quantityTooLarge'],
-  [{ lowThreshold: 'few' }, 'thresholdInvalid'],
 ])('rejects %j with %s', (values, errorName) => {
   const { error } = schema.safeParse({ name: 'Milk', ...values });
 
@@ -22,5 +21,11 @@ test.each([
 });
 
 test('turns the low-stock alert off for an empty threshold', () => {
-  expect(schema.parse({ name: 'Milk', lowThreshold: ' ' }).lowThreshold).toBeNull();
+  expect(createThresholdTextSchema({}).parse(' ')).toBeNull();
+});
+
+test.each(['few', '-1'])('rejects the threshold "%s"', (text) => {
+  const { error } = createThresholdTextSchema({}).safeParse(text);
+
+  expect(error.issues).toMatchObject([{ message: 'pantry.errors.thresholdInvalid' }]);
 });

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { createSlot } from '@thyme-left/domain/planner';
+import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
+import { listItems, listRemovalEvents, renderPantry } from '../support/pantryFixtures';
+import { press, runInAct } from '../support/renderApp';
+import { saveRows, TODAY } from '../support/testRuntime';
+
+function openItem(draft, otherDrafts = []) {
+  return renderPantry([draft, ...otherDrafts], { route: 'PantryItem', params: { itemId: draft.name } });
+}
+
+describe("an item's page", () => {
+  test('lists the opened pack as a batch of its own', async () => {
+    await openItem({ name: 'Black beans', qty: 3 });
+
+    await press('Mark opened');
+
+    expect(screen.getByRole('radio', { name: '1 can' })).toHaveTextContent(/Fridge · Opened/);
+    expect(screen.getByRole('radio', { name: '2 cans' })).toHaveTextContent(/Cupboard/);
+  });
+
+  test('offers to thaw an item once it is frozen', async () => {
+    const app = await openItem({ name: 'Salmon' });
+
+    await press('Freeze');
+    await press('Thaw');
+
+    expect(listItems(app)).toMatchObject([{ location: 'fridge', thawedOn: TODAY }]);
+  });
+
+  test('shows the next batch when one is used up', async () => {
+    await openItem({ name: 'Milk', daysLeft: 1 }, [{ id: 'second', name: 'Milk', daysLeft: 9 }]);
+
+    await press('Use');
+    await press('All of it');
+
+    expect(screen.getByText('9 days left')).toBeOnTheScreen();
+  });
+
+  test('records an item that was thrown away and closes', async () => {
+    const app = await openItem({ name: 'Salmon' });
+
+    await press('Threw it away');
+
+    expect(await listRemovalEvents(app)).toMatchObject([{ name: 'Salmon', type: 'discarded' }]);
+    expect(app.navigation.getCurrentRoute().name).toBe('Today');
+  });
+
+  test.each([
+    [0, 1],
+    [-1, 0],
+  ])('for fish with %i days left has %i recipe sections', async (daysLeft, expectedCount) => {
+    await openItem({ name: 'Salmon', daysLeft });
+
+    expect(screen.queryAllByRole('heading', { name: 'Cook with it' })).toHaveLength(expectedCount);
+  });
+
+  test('warns about a planned meal that needs the item after its date', async () => {
+    const recipe = BUILT_IN_RECIPES.find(({ ingredients }) => ingredients[0].foodId === 'salmon');
+    const slot = createSlot({ date: '2027-01-15', meal: 'dinner', servings: 2, recipeId: recipe.id });
+    const app = await openItem({ name: 'Salmon', daysLeft: 1 });
+
+    await runInAct(() => saveRows(app, { planSlots: [slot] }));
+
+    expect(screen.getByRole('button', { name: 'Fri, Jan 15 · Dinner' })).toHaveTextContent(/After its date/);
+  });
+
+  test('says so when the item no longer exists', async () => {
+    await renderPantry([], { route: 'PantryItem', params: { itemId: 'removed' } });
+
+    expect(screen.getByText("That one's gone")).toBeOnTheScreen();
+  });
+});
+
+describe('the review of expired items', () => {
+  const EXPIRED_DRAFTS = ['Carrots', 'Kale', 'Salmon'].map((name) => ({ name, daysLeft: -10 }));
+
+  async function openReview() {
+    const app = await renderPantry(EXPIRED_DRAFTS, { route: 'Today' });
+    await press('3 to check');
+    return app;
+  }
+
+  test('clears each item in one tap', async () => {
+    const app = await openReview();
+
+    await press('Still good, Carrots');
+    await press('Used it, Kale');
+    await press('Threw it away, Salmon');
+
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+    expect(listItems(app)).toMatchObject([{ name: 'Carrots', expiresOn: '2027-01-14' }]);
+  });
+
+  test('offers to correct the date of high-risk food instead of keeping it', async () => {
+    const app = await openReview();
+    expect(screen.queryByRole('button', { name: 'Still good, Salmon' })).toBeNull();
+
+    await press('Correct the date, Salmon');
+    await press('20');
+
+    expect(listItems(app).at(-1)).toMatchObject({ name: 'Salmon', expiresOn: '2027-01-20' });
+  });
+
+  test('throws everything away at once', async () => {
+    const app = await openReview();
+
+    await press('Throw away all 3');
+
+    expect(await listRemovalEvents(app)).toHaveLength(3);
+  });
+});
