@@ -22,7 +22,7 @@ test('finds an online recipe despite a typo and saves it to My Recipes', async (
 
 test('requests the next page at the end of the list', async ({ page }) => {
   await openOnlineTab(page);
-  await getVisibleText(page, /^Searching/).hover();
+  await getVisibleText(page, /recipes online$/).hover();
 
   const [response] = await Promise.all([page.waitForResponse(/cursor=/), page.mouse.wheel(0, 10_000)]);
 

@@ -12,7 +12,7 @@ const LONG_NAME = 'Slow-roasted heritage tomato and smoked garlic passata with b
 const goOffline = (page) => page.evaluate(() => window.previewControls.getServices().networkMonitor.setOnline(false));
 const waitForText = (page, text) => getVisibleText(page, text).waitFor();
 
-async function openOnlineTab(page, expectedText = /^Searching/) {
+async function openOnlineTab(page, expectedText = /recipes online$/) {
   await signIn(page);
   await navigate(page, ONLINE_TAB.route, ONLINE_TAB.params);
   await waitForText(page, expectedText);

@@ -2,10 +2,8 @@ import { getFoodById, tokenizeFoodText } from '@thyme-left/domain/foods';
 import { uniq } from 'es-toolkit';
 
 const MAX_WORD_LENGTH = 40;
-const WORD = /^\p{L}[\p{L}\p{M}\d]*$/u;
+const WORD = /^[^\p{C}'\\:]+$/u;
 const STOP_WORDS = new Set('a an and as for in of on or recipe the to with'.split(' '));
-/** Diets that people type as search words. */
-const SEARCHABLE_DIETS = ['vegan', 'vegetarian', 'pescatarian'];
 /** A word is indexed as it is. Every other term has a prefix, so one GIN index intersects words and filters. */
 const TERM_PREFIXES = { word: '', title: 't:', diet: 'd:', cuisine: 'c:', meal: 'm:' };
 
@@ -24,9 +22,8 @@ export function listSearchWords(text) {
 export function listRecipeTerms({ title, ingredients, cuisine, meals, diets }) {
   const cuisines = cuisine ? [cuisine] : [];
   const ingredientNames = ingredients.flatMap(({ name, foodId }) => [name, getFoodById(foodId)?.name]);
-  const dietNames = SEARCHABLE_DIETS.filter((diet) => diets.includes(diet));
   return [
-    ...listSearchWords([title, ...ingredientNames, ...cuisines, ...meals, ...dietNames].join(' ')),
+    ...listSearchWords([title, ...ingredientNames, ...cuisines, ...meals].join(' ')),
     ...toTerms('title', listSearchWords(title)),
     ...toTerms('diet', diets),
     ...toTerms('cuisine', cuisines),
@@ -43,12 +40,23 @@ function matchAll(clauses) {
   return clauses.filter(Boolean).join(' & ');
 }
 
+/** Also matches a title that names the diet, so that a search for a recipe's exact title finds it. */
+function matchTypedDiet(dietId) {
+  const titleQuery = matchAll(listSearchWords(dietId).map((word) => matchAny('title', [word])));
+  return `(${matchAny('diet', [dietId])} | ${titleQuery})`;
+}
+
 /**
  * Returns one tsquery for each tier of results: recipes with every word in the title, then the other recipes with
- * every word. wordGroups has the alternatives of each query word.
+ * every word. wordGroups has the alternatives of each query word, and typedDiets the diets in the query text.
  */
-export function buildTierQueries({ wordGroups, diet, cuisine, meal }) {
-  const filters = [...diet.map((id) => matchAny('diet', [id])), matchAny('cuisine', cuisine), matchAny('meal', meal)];
+export function buildTierQueries({ wordGroups, typedDiets = [], diet, cuisine, meal }) {
+  const filters = [
+    ...diet.map((id) => matchAny('diet', [id])),
+    ...typedDiets.map(matchTypedDiet),
+    matchAny('cuisine', cuisine),
+    matchAny('meal', meal),
+  ];
   if (wordGroups.length === 0) {
     return [matchAll(filters)];
   }

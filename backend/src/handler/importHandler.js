@@ -1,5 +1,4 @@
 import { ApiError } from '../ApiError.js';
-import { extractRecipe } from '../importer/extractRecipe.js';
 import { RecipeImportError } from '../importer/RecipeImportError.js';
 
 /** Responds to every failed fetch alike, because the cause would reveal which private hosts exist. */
@@ -12,10 +11,10 @@ async function fetchPublicPage(fetchPage, url) {
 }
 
 /** Returns the Recipe draft of the page at url. Nothing is stored. */
-export async function importRecipe({ fetchPage }, { url }) {
+export async function importRecipe({ fetchPage, extractor }, { url }) {
   try {
     const page = await fetchPublicPage(fetchPage, url);
-    return extractRecipe(page.html, page.url);
+    return await extractor.extractPageRecipe(page);
   } catch (error) {
     if (error instanceof RecipeImportError) {
       throw new ApiError(422, 'import_failed', error.message, { cause: error });

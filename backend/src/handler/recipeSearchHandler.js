@@ -1,9 +1,9 @@
-import { buildTierQueries, listSearchWords } from '../catalog/searchTerms.js';
+import { parseQueryText } from '../catalog/parseQueryText.js';
+import { buildTierQueries } from '../catalog/searchTerms.js';
 import { findCatalogRecipes } from '../repository/catalogRecipeRepository.js';
 import { countSearchableRecipes, findMatches } from '../repository/recipeSearchRepository.js';
 import { expandQueryWord } from './queryWordHandler.js';
 
-const MAX_WORD_COUNT = 8;
 const FIRST_CURSOR = '0-0';
 
 /** Returns up to limit matches after cursor, tier by tier. A cursor is "<tier>-<rank>". */
@@ -30,9 +30,13 @@ function formatCorrectedQuery(words, expansions) {
 /** Returns one page of { recipes, nextCursor, correctedQuery, catalogSize } for a query of recipeSearchSchema. */
 export async function searchRecipes(services, { q, cursor = FIRST_CURSOR, limit, ...filters }) {
   const { pool } = services;
-  const words = listSearchWords(q).slice(0, MAX_WORD_COUNT);
+  const { words, typedDiets } = parseQueryText(q);
   const expansions = await Promise.all(words.map((word) => expandQueryWord(services, word)));
-  const tierQueries = buildTierQueries({ ...filters, wordGroups: expansions.map(({ alternatives }) => alternatives) });
+  const tierQueries = buildTierQueries({
+    ...filters,
+    typedDiets,
+    wordGroups: expansions.map(({ alternatives }) => alternatives),
+  });
   // One match beyond the page shows whether another page exists.
   const matches = await collectMatches(pool, { tierQueries, filters, cursor, limit: limit + 1 });
   const recipeIds = matches.slice(0, limit).map((match) => match.recipeId);

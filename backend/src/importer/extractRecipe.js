@@ -37,3 +37,8 @@ export function extractRecipe(html, url) {
   const headedRecipe = isComplete ? {} : readHeadedRecipe(page);
   return mapSchemaRecipe({ ...readPageMetadata(page), ...headedRecipe, ...markedUpRecipe, url });
 }
+
+/** The task of a worker thread in createRecipeExtractor. */
+export function extractPageRecipe({ html, url }) {
+  return extractRecipe(html, url);
+}

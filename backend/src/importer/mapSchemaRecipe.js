@@ -1,18 +1,22 @@
 import { parseIngredientLines, parseStepLines } from '@thyme-left/domain/online';
+import {
+  MAX_CALORIES,
+  MAX_INGREDIENT_COUNT,
+  MAX_INGREDIENT_LENGTH,
+  MAX_MACRO_GRAMS,
+  MAX_MINUTES,
+  MAX_SERVINGS,
+  MAX_STEP_COUNT,
+  MAX_STEP_LENGTH,
+  MAX_TITLE_LENGTH,
+  MAX_TOTAL_STEP_LENGTH,
+} from '@thyme-left/domain/recipes';
 import { sumBy } from 'es-toolkit';
 import { classifyCuisine, classifyMeals } from './classifyRecipe.js';
 import { RecipeImportError } from './RecipeImportError.js';
 import { readLines, readMinutes, readNumber, readText, readUrl, toArray } from './schemaValues.js';
 
-const MAX_TITLE_LENGTH = 200;
 const MAX_CREDIT_LENGTH = 200;
-const MAX_INGREDIENT_COUNT = 100;
-const MAX_INGREDIENT_LINE_LENGTH = 500;
-const MAX_STEP_COUNT = 100;
-const MAX_STEP_LENGTH = 5000;
-const MAX_SERVINGS = 100;
-const MAX_MINUTES = 30 * 24 * 60;
-const MAX_NUTRIENT_VALUE = 10_000;
 const KILOJOULES_PER_KCAL = 4.184;
 /** Matches a yield whose first number is a size, not a count: "500 g", "2 cups", "a 9-inch pie". */
 const MEASURED_YIELD =
@@ -29,6 +33,9 @@ function readBoundedLines(recipe, property, { maxCount, maxLength }) {
   }
   if (lines.some((line) => line.length > maxLength)) {
     throw new RecipeImportError(`${property} has a line longer than maxLength=${maxLength}`);
+  }
+  if (sumBy(lines, (line) => line.length) > MAX_TOTAL_STEP_LENGTH) {
+    throw new RecipeImportError(`${property} is longer than maxTotalLength=${MAX_TOTAL_STEP_LENGTH}`);
   }
   return lines;
 }
@@ -48,15 +55,15 @@ function readTotalMinutes({ totalTime, prepTime, cookTime }) {
 /** Returns the stated nutrition of a serving, or null unless the energy and all three macronutrients are stated. */
 function readNutrition(nutrition) {
   const [{ calories, proteinContent, carbohydrateContent, fatContent } = {}] = toArray(nutrition);
-  const values = [calories, proteinContent, carbohydrateContent, fatContent].map((value) =>
-    keepUpTo(readNumber(value), MAX_NUTRIENT_VALUE),
-  );
-  if (values.includes(null) || values[0] === 0) {
-    return null;
-  }
-  const [energy, protein, carbs, fat] = values;
-  const isKilojoules = /^[\d., ]+kj/i.test(readText(calories));
-  return { kcal: Math.round(isKilojoules ? energy / KILOJOULES_PER_KCAL : energy), protein, carbs, fat };
+  const energyPerKcal = /^[\d., ]+kj/i.test(readText(calories)) ? KILOJOULES_PER_KCAL : 1;
+  const readGrams = (content) => keepUpTo(readNumber(content), MAX_MACRO_GRAMS);
+  const values = {
+    kcal: keepUpTo(Math.round(readNumber(calories) / energyPerKcal) || null, MAX_CALORIES),
+    protein: readGrams(proteinContent),
+    carbs: readGrams(carbohydrateContent),
+    fat: readGrams(fatContent),
+  };
+  return Object.values(values).includes(null) ? null : values;
 }
 
 function readSource(recipe) {
@@ -77,7 +84,7 @@ export function mapSchemaRecipe(recipe) {
   const ingredients = parseIngredientLines(
     readBoundedLines(recipe, 'recipeIngredient', {
       maxCount: MAX_INGREDIENT_COUNT,
-      maxLength: MAX_INGREDIENT_LINE_LENGTH,
+      maxLength: MAX_INGREDIENT_LENGTH,
     }),
   );
   if (!title || ingredients.length === 0) {

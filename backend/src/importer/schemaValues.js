@@ -4,6 +4,7 @@ import { parse as parseIsoDuration } from 'tinyduration';
 import { splitPlainLines } from './textLines.js';
 
 const MAX_LIST_DEPTH = 5;
+const MAX_DURATION_LENGTH = 60;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 1440;
 const SECONDS_PER_MINUTE = 60;
@@ -48,7 +49,7 @@ export function readNumber(value) {
 
 /** Returns the minutes of an ISO 8601 duration, a number of minutes or text such as "1 hour", or null. */
 export function readMinutes(value) {
-  const text = readText(value) ?? '';
+  const text = readText(value)?.slice(0, MAX_DURATION_LENGTH) ?? '';
   const [, duration] = text.startsWith('P') ? attempt(() => parseIsoDuration(text)) : [];
   if (!duration) {
     return parseDurationText(/^\d+$/.test(text) ? `${text} min` : text);

@@ -13,6 +13,7 @@ const BLOCK_TAGS = new Set(
   ),
 );
 const LIST_ITEM_TAGS = new Set(['li', 'tr']);
+const LINE_BREAKS_OUTSIDE_TAG = /\n+(?![^<>]{0,500}>)/g;
 const HTML_TAG = /<\/?[a-z][^<>]*>/i;
 
 /** Collapses white space and removes the characters that PostgreSQL cannot store: NUL and lone surrogates. */
@@ -69,7 +70,7 @@ export function listTextLines(node) {
 export function splitPlainLines(markup) {
   const text = decodeHTML(decodeHTML(markup));
   if (HTML_TAG.test(text)) {
-    return listTextLines(parseHtml(text.replaceAll(/\n(?![^<>]{0,500}>)/g, '<br>')).root).map((line) => line.text);
+    return listTextLines(parseHtml(text.replaceAll(LINE_BREAKS_OUTSIDE_TAG, '<br>')).root).map((line) => line.text);
   }
   return text.split('\n').map(normalizeWhitespace).filter(Boolean);
 }

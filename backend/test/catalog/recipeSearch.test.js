@@ -52,6 +52,8 @@ test.each([
   ['transposed letters', 'porirdge', ['Peanut porridge']],
   ['a word without its accent', 'sauteed', ['Sautéed aubergine']],
   ['another name of a food', 'eggplant', ['Sautéed aubergine']],
+  ['a diet', 'gluten-free chicken', ['Chicken curry']],
+  ['nothing for a number', '12345', []],
   ['a cuisine', 'indian', ['Chicken curry']],
   ['a food without its completions', 'pea', ['Pea soup']],
   ['text with tsquery operators and NUL', "curry' & !(\\:*\0", ['Chicken curry']],

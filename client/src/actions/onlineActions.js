@@ -1,5 +1,8 @@
 import { createBarcodeActions } from './barcodeActions';
 
+/** Longer than the backend's own limits for fetching and parsing a page. */
+const IMPORT_TIMEOUT_MS = 20_000;
+
 export function createOnlineActions(context) {
   const { services } = context;
 
@@ -12,6 +15,6 @@ export function createOnlineActions(context) {
   return {
     ...createBarcodeActions(context),
     searchRecipes,
-    importRecipe: (url) => services.apiClient.post('/import', { url }),
+    importRecipe: (url) => services.apiClient.post('/import', { url }, { timeout: IMPORT_TIMEOUT_MS }),
   };
 }

@@ -1,7 +1,6 @@
 import { listBagDrafts } from '@thyme-left/domain/barcodes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FocusTheme } from '../components/common/FocusTheme';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
@@ -30,7 +29,7 @@ export function BarcodeScannerScreen() {
   const torchButton = permission === 'granted' && (
     <IconButton
       icon={isTorchOn ? 'flash' : 'flash-outline'}
-      variant={isTorchOn ? 'round' : 'plain'}
+      color={isTorchOn ? 'primary' : 'text'}
       label={t(isTorchOn ? 'online.scanner.torchOff' : 'online.scanner.torchOn')}
       onPress={() => setIsTorchOn(!isTorchOn)}
     />
@@ -40,30 +39,28 @@ export function BarcodeScannerScreen() {
   );
 
   return (
-    <FocusTheme>
-      <Screen hasTransparentBars title={t('online.scanner.title')} trailing={torchButton} footer={footer}>
-        <SegmentedControl
-          label={t('online.scanner.mode')}
-          options={MODES.map((value) => ({ value, label: t(`online.scanner.modes.${value}`) }))}
-          value={mode}
-          onChange={setMode}
+    <Screen title={t('online.scanner.title')} trailing={torchButton} footer={footer}>
+      <SegmentedControl
+        label={t('online.scanner.mode')}
+        options={MODES.map((value) => ({ value, label: t(`online.scanner.modes.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {permission === 'denied' ? (
+        <CameraDeniedState />
+      ) : (
+        <CameraViewport
+          hint={t(`online.scanner.hints.${mode}`)}
+          isEnabled={permission === 'granted' && !isTyping}
+          isTorchOn={isTorchOn}
+          isLookingUp={isLookingUp}
+          isCompact={isBagMode}
+          onDetect={handleDetection}
         />
-        {permission === 'denied' ? (
-          <CameraDeniedState />
-        ) : (
-          <CameraViewport
-            hint={t(`online.scanner.hints.${mode}`)}
-            isEnabled={permission === 'granted' && !isTyping}
-            isTorchOn={isTorchOn}
-            isLookingUp={isLookingUp}
-            isCompact={isBagMode}
-            onDetect={handleDetection}
-          />
-        )}
-        <ScanAllowance />
-        {isBagMode && <ScannedBag bag={bag} />}
-        {isTyping && <BarcodeEntrySheet onSubmit={submitBarcode} onClose={() => setIsTyping(false)} />}
-      </Screen>
-    </FocusTheme>
+      )}
+      <ScanAllowance />
+      {isBagMode && <ScannedBag bag={bag} />}
+      {isTyping && <BarcodeEntrySheet onSubmit={submitBarcode} onClose={() => setIsTyping(false)} />}
+    </Screen>
   );
 }

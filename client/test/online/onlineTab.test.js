@@ -22,14 +22,32 @@ function openOnlineTab(searchRecipes, options) {
   });
 }
 
-test('lists results with their pantry match, their credit and the size of the catalog', async () => {
+test('lists results with their pantry match and the size of the catalog', async () => {
   const seed = ({ actions }) => actions.pantry.addItems([{ name: 'Rice', qty: 500, unit: 'g' }]);
 
   await openOnlineTab(() => createResultPage([PILAF]), { seed });
 
-  expect(await screen.findByText('Searching 4,004 recipes')).toBeOnTheScreen();
+  expect(await screen.findByText('4,004 recipes online')).toBeOnTheScreen();
   expect(await screen.findByText('100%')).toBeOnTheScreen();
-  expect(screen.getByText('Example Kitchen')).toBeOnTheScreen();
+});
+
+test('shows the credit and license on the page of a result', async () => {
+  await openOnlineTab(() => createResultPage([{ ...PILAF, license: 'CC BY-SA 4.0' }]));
+
+  await press(/^Pilaf/);
+
+  expect(await screen.findByText(/Example Kitchen/)).toBeOnTheScreen();
+  expect(screen.getByText('CC BY-SA 4.0')).toBeOnTheScreen();
+});
+
+test('leads to the built-in recipes when offline', async () => {
+  const app = await renderOnlineApp({ route: 'Recipes', params: { tab: 'builtin' } });
+  await setOnline(app, false);
+  await press('Online', 'radio');
+
+  await press('Browse built-in recipes');
+
+  expect(screen.getByRole('radio', { name: 'Built-in' })).toBeChecked();
 });
 
 test('sends the typed query and shows its correction', async () => {

@@ -45,7 +45,7 @@ describe('one item', () => {
   test('warns about traces of an allergen in the profile', async () => {
     await scanBarcode(await openScanner({ profile: { allergies: ['tree_nuts'] } }), PEANUT_BUTTER.barcode);
 
-    expect(screen.getByText('Check the label: tree nuts')).toBeOnTheScreen();
+    expect(screen.getByText('Contains or may contain tree nuts')).toBeOnTheScreen();
   });
 
   test('remembers what the user entered for an unknown barcode', async () => {

@@ -4,8 +4,8 @@ import { useIsOnline } from '../../hooks/useStoreValue';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
-import { OfflineState } from '../common/OfflineState';
 import { NoRecipeResults } from '../recipes/NoRecipeResults';
+import { SearchOfflineState } from './SearchOfflineState';
 
 /** The state of a search that has no recipe to show. */
 export function NoOnlineResults({ request, onClear }) {
@@ -14,7 +14,7 @@ export function NoOnlineResults({ request, onClear }) {
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return <OfflineState />;
+    return <SearchOfflineState />;
   }
   if (request.isPending || request.isPlaceholderData) {
     return <LoadingState rowCount={4} />;

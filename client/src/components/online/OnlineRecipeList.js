@@ -4,8 +4,8 @@ import { useHasFeature, useIsSignedIn } from '../../hooks/useAccount';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsOnline } from '../../hooks/useStoreValue';
 import { FeatureGate } from '../account/FeatureGate';
-import { OfflineState } from '../common/OfflineState';
 import { OnlineResults } from './OnlineResults';
+import { SearchOfflineState } from './SearchOfflineState';
 
 /** The content of the Online tab. onClear resets query and filters. */
 export function OnlineRecipeList({ query, filters, onClear }) {
@@ -19,7 +19,7 @@ export function OnlineRecipeList({ query, filters, onClear }) {
   }
   return (
     <ScrollView contentContainerStyle={contentStyle}>
-      {isOnline ? <FeatureGate feature="onlineRecipes" /> : <OfflineState />}
+      {isOnline ? <FeatureGate feature="onlineRecipes" /> : <SearchOfflineState />}
     </ScrollView>
   );
 }

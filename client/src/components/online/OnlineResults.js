@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useOnlineRecipeSearch } from '../../hooks/useOnlineRecipeSearch';
 import { useMatchContext } from '../../hooks/useRecipes';
 import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
@@ -37,6 +39,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
       ListHeaderComponent={recipes.length > 0 ? header : null}
       ListEmptyComponent={<NoOnlineResults request={request} onClear={onClear} />}
       ListFooterComponent={<OnlineResultsFooter request={request} canLoadMore={canLoadMore} />}
+      ListFooterComponentStyle={styles.footer}
       onEndReached={() => canLoadMore && request.fetchNextPage()}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -46,3 +49,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACE.md },
+});

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useStoreValue';
 import { AppText } from '../common/AppText';
@@ -20,7 +19,7 @@ export function OnlineResultsHeader({
   const isOnline = useIsOnline();
 
   return (
-    <Column gap="sm" style={styles.header}>
+    <Column gap="sm">
       {!isOnline && (
         <Notice icon="cloud-offline" title={t('common.offline.title')} message={t('online.search.offline')} />
       )}
@@ -42,6 +41,5 @@ export function OnlineResultsHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACE.md },
   chip: { alignSelf: 'flex-start' },
 });

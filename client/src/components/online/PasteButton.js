@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 
 export function PasteButton({ onPaste }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
+  const { isLargeText } = useLayout();
   const showToast = useToast();
 
   async function pasteText() {
@@ -17,5 +20,11 @@ export function PasteButton({ onPaste }) {
     }
   }
 
-  return <Button variant="secondary" icon="clipboard-outline" label={t('online.import.paste')} onPress={pasteText} />;
+  const buttonProps = { icon: 'clipboard-outline', label: t('online.import.paste'), onPress: pasteText };
+
+  return isLargeText ? (
+    <IconButton variant="outlined" {...buttonProps} />
+  ) : (
+    <Button variant="secondary" {...buttonProps} />
+  );
 }

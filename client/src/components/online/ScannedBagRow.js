@@ -38,12 +38,13 @@ export function ScannedBagRow({ draft, count }) {
         subtitle={`${formatExactQuantity(qty, unit)} · ${t(`foods.locations.${location}`)}`}
         trailing={!isStacked && stepper}
       />
-      {isStacked && <View style={styles.extra}>{stepper}</View>}
-      {warning && <Notice tone="danger" message={warning} style={styles.extra} />}
+      {isStacked && <View style={[styles.belowRow, styles.stackedStepper]}>{stepper}</View>}
+      {warning && <Notice tone="danger" message={warning} style={styles.belowRow} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  extra: { marginHorizontal: SPACE.lg, marginBottom: SPACE.md },
+  stackedStepper: { alignSelf: 'flex-end' },
+  belowRow: { marginHorizontal: SPACE.lg, marginBottom: SPACE.md },
 });
