@@ -4,7 +4,7 @@ import { playSuccessHaptic } from '../utils/haptics';
 import { useRunAction } from './useRunAction';
 import { useToast } from './useToast';
 
-/** Returns Cook, "Made it" and eating leftovers, with their toasts and navigation. Each resolves to false on failure. */
+/** Returns the cooking commands, with their toasts and navigation. Each resolves to false on failure. */
 export function useCookCommands() {
   const { t } = useTranslation();
   const navigation = useNavigation();

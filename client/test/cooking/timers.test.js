@@ -2,14 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 import { press, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices, startTestRuntime } from '../support/testRuntime';
+import { waitForReminders } from '../support/waitForReminders';
 import { renderCooking } from './cookingSupport';
 
 const listTimerBodies = (notifications) =>
   notifications.filter(({ id }) => id.startsWith('cookingTimer')).map(({ body }) => body);
 
 async function advanceMinutes({ services }, minutes) {
-  // Reminders are reconciled one task after a change.
-  await runInAct(() => {});
+  await runInAct(() => waitForReminders({ services }));
   await runInAct(() => services.clock.advance({ minutes }));
 }
 

@@ -3,7 +3,7 @@ import { compareByExpiry } from '../pantry/expiry.js';
 import { hasKnownConflict } from '../planner/recipeExclusion.js';
 import { isRescuable } from '../recipes/matchRecipe.js';
 
-/** Returns { item, recipe } for the usable leftovers near their date that profile allows, earliest first. recipe may be null. */
+/** Returns { item, recipe (or null) } for the usable leftovers near their date that profile allows, by expiry. */
 export function listLeftoverOffers({ pantryItems, recipes, today, profile }) {
   return pantryItems
     .filter((item) => item.category === 'leftovers' && isRescuable(item, today))

@@ -3,7 +3,7 @@ import { getFoodById, isAssumedOnHand } from '../foods/catalog.js';
 
 const MIN_MAIN_WEIGHT_RATIO = 0.15;
 
-/** Returns the ingredients that a dish cannot do without: meat and fish, heavy ones, and a first one of unknown weight. */
+/** Returns the required ingredients that are meat or fish, heavy, or listed first with an unknown weight. */
 const listMainIngredients = memoize(
   (recipe) => {
     const ingredients = recipe.ingredients.filter(

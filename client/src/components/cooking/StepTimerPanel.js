@@ -7,7 +7,7 @@ import { TimerControls } from '../timers/TimerControls';
 import { TimerRing } from '../timers/TimerRing';
 import { StartTimerButtons } from './StartTimerButtons';
 
-/** The ring of the step's timer, or of its first duration before one is started. timers is the result of useStepTimers. */
+/** The ring of the step's timer, or else of its first duration. timers is the result of useStepTimers. */
 export function StepTimerPanel({ timers }) {
   const { t } = useTranslation();
   const { stepTimer, idleDurations, getTimerLabel } = timers;

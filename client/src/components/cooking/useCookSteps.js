@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useRunAction } from '../../hooks/useRunAction';
 import { playSelectionHaptic } from '../../utils/haptics';
 
-/** Returns { step, stepIndex, stepCount, moveStep(offset) }. A recipe without steps gets one that has every ingredient. */
+/** Returns { step, stepIndex, stepCount, moveStep(offset) }. A recipe without steps gets one with every ingredient. */
 export function useCookSteps(recipe, session) {
   const { t } = useTranslation();
   const runAction = useRunAction();
