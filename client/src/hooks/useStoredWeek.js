@@ -13,11 +13,12 @@ export function useStoredWeek(weekStart) {
   const startDate = storeInput.plan.weekStart;
   const isArchived = useStoreValue('planner', (state) => startDate < state.historyStart);
   const query = useDatabaseQuery({
-    key: ['archivedPlanSlots', isArchived ? startDate : null],
-    tableNames: isArchived ? ['planSlots'] : [],
-    read: ({ planSlots }) => (isArchived ? planSlots.listBetween(startDate, getWeekEnd(startDate)) : null),
+    key: ['archivedPlanSlots', startDate],
+    tableNames: ['planSlots'],
+    read: ({ planSlots }) => planSlots.listBetween(startDate, getWeekEnd(startDate)),
+    isEnabled: isArchived,
   });
-  const archivedSlots = isArchived ? query.data : null;
+  const archivedSlots = query.data;
   const archivedInput = useMemo(
     () => (archivedSlots ? { ...storeInput, plan: { ...storeInput.plan, slots: archivedSlots } } : null),
     [storeInput, archivedSlots],

@@ -16,7 +16,7 @@ export {
 export { summarizePlan } from './summarizePlan.js';
 export { listThawNeeds, requiresThawing } from './thawNeeds.js';
 export { isRatableSlot, listRatableSlots, listUnconfirmedSlots } from './mealHistory.js';
-export { listElapsedMeals, planRemainingWeek } from './planRemainingWeek.js';
+export { planRemainingWeek } from './planRemainingWeek.js';
 export { createExclusionLookup, hasKnownConflict } from './recipeExclusion.js';
 export { PLANNER_RECORD_SCHEMAS } from './recordSchemas.js';
 export { listMissingRotationSlots } from './rotationSlots.js';

@@ -8,7 +8,7 @@ import { createSlot } from './slots.js';
 const MEAL_GRACE_PERIOD_MS = 2 * 60 * 60 * 1000;
 
 /** Returns the meals of the date of now whose time in mealTimes is more than 2 hours ago. */
-export function listElapsedMeals(now, mealTimes) {
+function listElapsedMeals(now, mealTimes) {
   return MEALS.filter((meal) => now - toLocalInstant(toCalendarDate(now), mealTimes[meal]) > MEAL_GRACE_PERIOD_MS);
 }
 
