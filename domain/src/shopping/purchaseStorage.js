@@ -1,6 +1,7 @@
 import { partition, sumBy, uniq } from 'es-toolkit';
 import { addDays, DAYS_PER_WEEK } from '../dates/calendarDate.js';
 import { resolveFood } from '../foods/resolveFood.js';
+import { canOpenBatch, openBatch } from '../pantry/batchTransitions.js';
 import { isExpired } from '../pantry/expiry.js';
 import { resolveItemDefaults } from '../pantry/itemDefaults.js';
 import { createAllocator } from '../planner/allocateStock.js';
@@ -42,8 +43,12 @@ export function listSlotIds(uses) {
   return uniq(uses.map(({ slot }) => slot.id));
 }
 
+/** The first meal opens a pack, which can shorten its date. The share of every meal after that date is frozen. */
 function planFreezing(batch, uses) {
-  const [frozenUses, freshUses] = partition(uses, ({ slot }) => isExpired(batch, slot.date));
+  const [firstDate] = uses.map(({ slot }) => slot.date).sort();
+  const [freshPack] =
+    firstDate && canOpenBatch(batch) ? openBatch({ ...batch, qty: 1 }, { today: firstDate }) : [batch];
+  const [frozenUses, freshUses] = partition(uses, ({ slot }) => isExpired(freshPack, slot.date));
   const packs = roundQuantity(batch.qty - sumBy(freshUses, (use) => use.amount ?? batch.qty));
   const minPacks = frozenUses.length > 0 ? 0 : MIN_FROZEN_SURPLUS_PACKS;
   return packs > minPacks ? { packs, slotIds: listSlotIds(frozenUses) } : null;

@@ -29,8 +29,8 @@ export function calculateFoodCost(ledger) {
 }
 
 /** Returns the probability that food of pack is wasted if the week does not use it and it keeps until lastDay. */
-export function estimateWasteRisk({ isFrozen }, lastDay) {
-  const risk = lastDay > LAST_DAY ? WASTE_MODEL.dailyUnusedProbability ** (lastDay - LAST_DAY) : 1;
+export function estimateWasteRisk({ isFrozen }, lastDay, reuseRate) {
+  const risk = lastDay > LAST_DAY ? Math.exp(-reuseRate * (lastDay - LAST_DAY)) : 1;
   return isFrozen ? Math.max(risk, WASTE_MODEL.frozenUnusedProbability) : risk;
 }
 
@@ -90,8 +90,8 @@ function getTimingCost({ pack, expiryDay }, day) {
 }
 
 /** Returns the expected wasted grams of the opened pack and of the stock packs that the week does not open. */
-function estimateSurplusWaste({ pack, grams, lastDay, stockIndex }, { stockPacks }) {
-  let wastedGrams = pack ? grams * estimateWasteRisk(pack, lastDay) : 0;
+function estimateSurplusWaste({ pack, grams, lastDay, stockIndex }, { stockPacks, reuseRate }) {
+  let wastedGrams = pack ? grams * estimateWasteRisk(pack, lastDay, reuseRate) : 0;
   for (let index = stockIndex; index < stockPacks.length; index += 1) {
     wastedGrams += stockPacks[index].grams * stockPacks[index].wasteRisk;
   }

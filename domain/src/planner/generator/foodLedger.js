@@ -4,28 +4,25 @@ import { listSatisfiedFoodKeys } from '../../pantry/stockIndex.js';
 import { roundQuantity } from '../../units/roundQuantity.js';
 import { createPlanAllocator } from '../allocateStock.js';
 import { groupToMap } from '../groupToMap.js';
-import { calculateFoodCost } from './foodCost.js';
+import { calculateFoodCost, estimateWasteRisk } from './foodCost.js';
 import { createPurchasePack, createStockPacks } from './projectedPacks.js';
-import { HOUSEHOLD_EXPONENTS, WEIGHTS } from './weights.js';
+import { HOUSEHOLD_EXPONENTS, WASTE_MODEL, WEIGHTS } from './weights.js';
 
 /**
  * Returns a Map from food key to a ledger for each food of recipes that is not assumed to be on hand. A ledger holds
  * the food's supply, the grams that the week requires on each day, and cached costs.
  */
 export function createFoodLedgers(recipes, context) {
-  const ingredientsByFoodKey = new Map();
-  for (const { ingredients } of recipes) {
-    ingredients.forEach((ingredient) => ingredientsByFoodKey.set(ingredient.foodKey, ingredient));
-  }
+  const usageByFoodKey = measureFoodUsage(recipes);
   // A batch supplies only the most specific food that it satisfies, so that no stock is counted twice.
   const batchesByFoodKey = groupToMap(listUnallocatedBatches(context), (batch) =>
-    listSatisfiedFoodKeys(batch, context.profile).find((foodKey) => ingredientsByFoodKey.has(foodKey)),
+    listSatisfiedFoodKeys(batch, context.profile).find((foodKey) => usageByFoodKey.has(foodKey)),
   );
 
   const ledgers = new Map();
-  for (const [foodKey, ingredient] of ingredientsByFoodKey) {
-    if (!context.stockIndex.isOnHandByDefault(ingredient)) {
-      ledgers.set(foodKey, createLedger(ingredient, batchesByFoodKey.get(foodKey) ?? [], context));
+  for (const [foodKey, usage] of usageByFoodKey) {
+    if (!context.stockIndex.isOnHandByDefault(usage.ingredient)) {
+      ledgers.set(foodKey, createLedger(usage, batchesByFoodKey.get(foodKey) ?? [], context));
     }
   }
   return ledgers;
@@ -68,6 +65,19 @@ function clearCachedCosts(ledger) {
   ledger.marginalCostsByDay.fill(null);
 }
 
+/** Returns a Map from food key to { ingredient, meanServingGrams }. The mean includes the recipes without the food. */
+function measureFoodUsage(recipes) {
+  const usageByFoodKey = new Map();
+  for (const { ingredients, servings } of recipes) {
+    ingredients.forEach((ingredient) => {
+      const usage = usageByFoodKey.get(ingredient.foodKey) ?? { ingredient, meanServingGrams: 0 };
+      usage.meanServingGrams += ingredient.optional ? 0 : (ingredient.grams ?? 0) / servings / recipes.length;
+      usageByFoodKey.set(ingredient.foodKey, usage);
+    });
+  }
+  return usageByFoodKey;
+}
+
 function listUnallocatedBatches(context) {
   return context.pantryItems
     .flatMap(createPlanAllocator(context).listRemainders)
@@ -75,14 +85,18 @@ function listUnallocatedBatches(context) {
     .sort(compareByExpiry);
 }
 
-function createLedger(ingredient, batches, context) {
+function createLedger({ ingredient, meanServingGrams }, batches, context) {
   const { householdSize } = context.profile;
   const purchasePack = createPurchasePack(ingredient, context);
+  const packsPerMeal = (meanServingGrams * householdSize) / purchasePack.grams;
+  const reuseRate = WASTE_MODEL.baseReuseRate + WASTE_MODEL.reuseRatePerPack * packsPerMeal;
+  const addWasteRisk = (pack) => ({ ...pack, wasteRisk: estimateWasteRisk(pack, pack.lastDay, reuseRate) });
   const pricePerGram = purchasePack.price / purchasePack.grams;
   const wasteCost = WEIGHTS.wastedGram + WEIGHTS.wastedPrice * pricePerGram;
   return {
-    stockPacks: batches.flatMap((batch) => createStockPacks(batch, context.weekStart)),
-    purchasePack,
+    stockPacks: batches.flatMap((batch) => createStockPacks(batch, context.weekStart)).map(addWasteRisk),
+    purchasePack: addWasteRisk(purchasePack),
+    reuseRate,
     pricePerGram,
     costPerWastedGram: wasteCost / householdSize ** HOUSEHOLD_EXPONENTS.waste,
     costPerPack: (WEIGHTS.spentPrice * purchasePack.price) / householdSize ** HOUSEHOLD_EXPONENTS.spend,

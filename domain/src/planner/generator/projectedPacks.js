@@ -6,7 +6,6 @@ import { getLastUsableDate } from '../../pantry/expiry.js';
 import { getPack, PACK_SIZE_TOLERANCE } from '../../shopping/packs.js';
 import { createPurchasedBatch, shouldFreezePurchase } from '../../shopping/purchaseStorage.js';
 import { convertToGrams } from '../../units/convertAmount.js';
-import { estimateWasteRisk } from './foodCost.js';
 import { ASSUMED } from './weights.js';
 
 /*
@@ -44,22 +43,19 @@ export function createPurchasePack(ingredient, context) {
 }
 
 function createPack({ batch, openedBatch, grams }, weekStart) {
-  const isFrozen = batch.location === 'freezer';
   const expiryDay = toDay(batch.expiresOn, weekStart);
   const graceDays = getGraceDays(openedBatch.expiresOn ? openedBatch : batch);
-  const lastDay = expiryDay + graceDays;
   return {
     grams: grams * (1 + PACK_SIZE_TOLERANCE),
     price: 0,
-    isFrozen,
+    isFrozen: batch.location === 'freezer',
     firstDay: 0,
     isFrozenOnArrival: false,
     lastUnfrozenDay: Infinity,
     expiryDay,
     graceDays,
-    lastDay,
+    lastDay: expiryDay + graceDays,
     openedExpiryDays: toDay(openedBatch.expiresOn, weekStart),
-    wasteRisk: estimateWasteRisk({ isFrozen }, lastDay),
   };
 }
 

@@ -1,31 +1,31 @@
 /** The generator minimizes a sum of costs. These weights convert each quantity to that common unit. */
 export const WEIGHTS = {
   // Each gram or currency unit of food. spentPrice is for whole packs, consumedPrice for what one serving uses.
-  wastedGram: 0.065,
-  wastedPrice: 0.7,
-  spentPrice: 1.2,
-  consumedPrice: 2.2,
+  wastedGram: 0.09,
+  wastedPrice: 1,
+  spentPrice: 2.4,
+  consumedPrice: 2.6,
 
   // Each day on which a food is used.
-  unavailableFood: 150,
-  pastExpiryFood: 1.5,
+  unavailableFood: 250,
+  pastExpiryFood: 2.5,
   thawedFood: 0.4,
 
   // Each meal. appeal is a reward, which the weight learned from likes and ratings multiplies.
-  appeal: 12,
-  ownRecipeAppeal: 16,
-  noise: 2,
-  earlierUse: 2.3,
-  replacedRecipe: 6,
-  minute: 0.06,
-  minuteOverQuickLimit: 0.5,
-  missingProteinGram: 0.23,
-  missingProduceGram: 0.018,
+  appeal: 18,
+  ownRecipeAppeal: 25,
+  noise: 3,
+  earlierUse: 4.5,
+  replacedRecipe: 10,
+  minute: 0.1,
+  minuteOverQuickLimit: 0.8,
+  missingProteinGram: 0.3,
+  missingProduceGram: 0.023,
   missingKcal: 0.003,
   // A diet removes sources of protein and produce, so it multiplies the three costs above by this factor.
-  dietNutritionFactor: 2.5,
-  surplusServing: 8,
-  poorLeftovers: 100,
+  dietNutritionFactor: 3,
+  surplusServing: 30,
+  poorLeftovers: 200,
 
   // Each pair of similar meals. The factors apply to a pair within a day of each other, and to a lunch and a dinner.
   sameCuisine: 1.4,
@@ -46,14 +46,15 @@ export const WEIGHTS = {
 };
 
 /** Costs are divided by the household size to these powers: spending grows almost with it, and waste hardly. */
-export const HOUSEHOLD_EXPONENTS = { spend: 0.8, waste: 0.35 };
+export const HOUSEHOLD_EXPONENTS = { spend: 0.8, waste: 0.25 };
 
 /** The estimates behind the projected waste. */
 export const WASTE_MODEL = {
   /** The probability that a planned meal is not cooked. */
   skipProbability: 0.2,
-  /** The probability that a surplus stays unused through one more day after the week. */
-  dailyUnusedProbability: 0.92,
+  /** The daily rate at which later weeks use a surplus: a base, plus a rate for each pack that a mean meal uses. */
+  baseReuseRate: 0.02,
+  reuseRatePerPack: 3,
   /** The probability that frozen food is never used. */
   frozenUnusedProbability: 0.2,
 };
@@ -67,7 +68,7 @@ export const LIMITS = {
   kcalTolerance: 0.12,
   /** Protein and fresh produce in one serving lower the cost up to these amounts. */
   proteinGrams: { breakfast: 30, lunch: 40, dinner: 45 },
-  produceGrams: { breakfast: 200, lunch: 300, dinner: 300 },
+  produceGrams: { breakfast: 250, lunch: 400, dinner: 400 },
 };
 
 /** Values for what a user's recipe or food leaves unknown. They affect only the ranking, never an amount or a price. */
