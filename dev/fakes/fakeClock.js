@@ -19,5 +19,5 @@ export function createFakeClock({ readBaseTime = Date.now, storage } = {}) {
     setNow(instant.getTime() + ((hours * 60 + minutes) * 60 + seconds) * 1000);
   }
 
-  return { now, subscribe: store.subscribe, setNow, advance, store };
+  return { now, isInForeground: () => true, subscribe: store.subscribe, setNow, advance, store };
 }

@@ -11,5 +11,5 @@ export function createClock() {
     return () => subscription.remove();
   }
 
-  return { now: () => new Date(), subscribe };
+  return { now: () => new Date(), isInForeground: () => AppState.currentState !== 'background', subscribe };
 }

@@ -13,3 +13,15 @@ test.each([
 
   expect(listener).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+test.each([
+  { appState: 'active', isExpectedInForeground: true },
+  { appState: 'background', isExpectedInForeground: false },
+])(
+  'reports isInForeground as $isExpectedInForeground in the $appState state',
+  ({ appState, isExpectedInForeground }) => {
+    AppState.currentState = appState;
+
+    expect(createClock().isInForeground()).toBe(isExpectedInForeground);
+  },
+);

@@ -4,6 +4,7 @@ import { PANTRY_RECORD_SCHEMAS } from '../pantry/recordSchemas.js';
 import { PLANNER_RECORD_SCHEMAS } from '../planner/recordSchemas.js';
 import { PROFILE_RECORD_SCHEMAS } from '../profile/recordSchemas.js';
 import { settingSchema } from '../profile/settingSchema.js';
+import { PROGRESS_RECORD_SCHEMAS } from '../progress/recordSchemas.js';
 import { RECIPE_RECORD_SCHEMAS } from '../recipes/recordSchemas.js';
 import { SHOPPING_RECORD_SCHEMAS } from '../shopping/recordSchemas.js';
 
@@ -17,6 +18,7 @@ export const BACKUP_RECORD_SCHEMAS = {
   ...PLANNER_RECORD_SCHEMAS,
   ...SHOPPING_RECORD_SCHEMAS,
   ...COOKING_RECORD_SCHEMAS,
+  ...PROGRESS_RECORD_SCHEMAS,
 };
 
 export const BACKUP_TABLES = Object.keys(BACKUP_RECORD_SCHEMAS);

@@ -1,3 +1,14 @@
+export { ACHIEVEMENTS, listAchievements, rankNextAchievements } from './achievements.js';
+export { XP_RULES } from './activities.js';
+export { getMonthStart, listMonthWeeks } from './calendarMonth.js';
+export { CHALLENGES, findCurrentChallenge, listWeekChallenges } from './challenges.js';
+export { evaluateWeek, PROGRESS_SOURCE_TABLES } from './evaluateWeek.js';
+export { getLevelStatus, LEVELS } from './levels.js';
+export { getMetricValue, updateTotals } from './metrics.js';
+export { findNewMilestones } from './milestones.js';
+export { getLatestRecapWeekEnd, getProgressWeekEnd, getProgressWeekStart, RECAP_TIME } from './progressWeeks.js';
+export { buildRecap, getRecapRangeStart, resolveRecapWeekEnd, summarizeWeek } from './recap.js';
+export { PROGRESS_RECORD_SCHEMAS, STREAK_ID, TOTALS_ID } from './recordSchemas.js';
 export {
   advanceStreak,
   DAYS_PER_FREEZE,

@@ -1,0 +1,72 @@
+import { groupBy, orderBy, range } from 'es-toolkit';
+import { z } from 'zod';
+import { addDays, DAYS_PER_WEEK, toCalendarDate } from '../dates/calendarDate.js';
+import { sumPrices } from '../money/cents.js';
+import { EXPIRING_DAYS } from '../pantry/expiry.js';
+import { isUsedBeforeExpiry } from './activities.js';
+import { getLatestRecapWeekEnd, getProgressWeekEnd, getProgressWeekStart } from './progressWeeks.js';
+
+const TREND_WEEK_COUNT = 6;
+
+/**
+ * Returns the Sunday of the recap to show for requestedDate, which comes from a link and may be absent or invalid.
+ * The default is the latest recap. The result is between the weeks of firstDate, the first recorded date, and now.
+ */
+export function resolveRecapWeekEnd(requestedDate, { firstDate, now }) {
+  const date = z.iso.date().catch(getLatestRecapWeekEnd(now)).parse(requestedDate);
+  const [, clampedDate] = [firstDate, date, toCalendarDate(now)].sort();
+  return getProgressWeekEnd(clampedDate);
+}
+
+/** Returns the first date whose events buildRecap needs for the recap of weekEnd. */
+export function getRecapRangeStart(weekEnd) {
+  return getProgressWeekStart(listTrendWeekEnds(weekEnd)[0]);
+}
+
+/**
+ * Returns the summary of the week that ends on weekEnd. trend holds the summaries of the weeks up to it, oldest first,
+ * from the first that has an event.
+ */
+export function buildRecap({ weekEnd, ...events }) {
+  const weeks = listTrendWeekEnds(weekEnd).map((trendWeekEnd) => summarizeWeek({ weekEnd: trendWeekEnd, ...events }));
+  const firstIndex = weeks.findIndex((week) => !week.isEmpty);
+  return { ...weeks.at(-1), trend: firstIndex === -1 ? [] : weeks.slice(firstIndex) };
+}
+
+/** Returns what was used before its expiry, thrown away and cooked from Monday to weekEnd, a Sunday. */
+export function summarizeWeek({ weekEnd, pantryEvents, cookEvents }) {
+  const weekStart = getProgressWeekStart(weekEnd);
+  const isInWeek = ({ date }) => date >= weekStart && date <= weekEnd;
+  const weekEvents = pantryEvents.filter(isInWeek);
+  const usedFoods = groupByFood(weekEvents.filter(isUsedBeforeExpiry));
+  const discardedFoods = groupByFood(weekEvents.filter((event) => event.type === 'discarded'));
+  const meals = cookEvents.filter(isInWeek);
+
+  return {
+    weekStart,
+    weekEnd,
+    usedFoods,
+    discardedFoods,
+    meals,
+    usedValue: sumValues(usedFoods),
+    discardedValue: sumValues(discardedFoods),
+    mealCount: meals.length,
+    isEmpty: usedFoods.length + discardedFoods.length + meals.length === 0,
+  };
+}
+
+/** Returns one entry for each food of events, highest value first. */
+function groupByFood(events) {
+  const foods = Object.entries(groupBy(events, (event) => event.foodKey)).map(([foodKey, foodEvents]) => ({
+    foodKey,
+    name: foodEvents[0].name,
+    category: foodEvents[0].category,
+    value: sumValues(foodEvents),
+    wasExpiring: foodEvents.some((event) => event.daysLeft <= EXPIRING_DAYS),
+  }));
+  return orderBy(foods, ['value'], ['desc']);
+}
+
+function sumValues(records) {
+  return sumPrices(records.map((record) => record.value ?? 0));
+}
