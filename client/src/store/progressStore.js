@@ -1,5 +1,13 @@
+import { omit } from 'es-toolkit';
+import { createDerivedStore } from './createDerivedStore';
 import { createMirrorStore } from './createMirrorStore';
 
-export function createProgressStore({ database }) {
-  return createMirrorStore(database, []);
+/** streak is null before the first active day. totals holds the counts of all time by metric, xp among them. */
+export async function createProgressStore({ database }) {
+  const tableStore = await createMirrorStore(database, ['streaks', 'progressTotals']);
+
+  return createDerivedStore(tableStore, ({ streaks: [streakRow], progressTotals: [totalsRow] }) => ({
+    streak: streakRow ? omit(streakRow, ['id', 'updatedAt']) : null,
+    totals: totalsRow?.counts ?? {},
+  }));
 }
