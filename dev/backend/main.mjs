@@ -12,7 +12,9 @@ const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 // A phone on the LAN must reach the API, so it listens on all interfaces.
 const DEFAULT_ENVIRONMENT = { HOST: '0.0.0.0', LOG_LEVEL: 'warn', MAIL_FROM: 'hello@example.com' };
 
-const { DATABASE_NAME = 'thyme_left_dev', TEMPORARY_DATABASE, SMTP_PORT = '0' } = process.env;
+const DATABASE_NAME = process.env.DATABASE_NAME ?? 'thyme_left_dev';
+const IS_DATABASE_TEMPORARY = process.env.TEMPORARY_DATABASE === '1';
+const SMTP_PORT = Number(process.env.SMTP_PORT ?? 0);
 
 async function prepareTemporaryDatabase() {
   const { databaseUrl, drop } = await createTemporaryDatabase();
@@ -21,9 +23,9 @@ async function prepareTemporaryDatabase() {
 }
 
 await runCommand(async () => {
-  const databaseUrl = await (TEMPORARY_DATABASE === '1' ? prepareTemporaryDatabase() : prepareDatabase(DATABASE_NAME));
+  const databaseUrl = await (IS_DATABASE_TEMPORARY ? prepareTemporaryDatabase() : prepareDatabase(DATABASE_NAME));
   const inbox = await startSmtpInbox({
-    port: Number(SMTP_PORT),
+    port: SMTP_PORT,
     onMessage: ({ to, code }) => console.log(`Code for ${to}: ${code}`),
   });
   const config = readServerConfig({

@@ -11,6 +11,7 @@ import {
   syncPhones,
 } from '../support/householdPhones';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { saveRows } from '../support/testRuntime';
 
 const backend = setUpTestBackend();
 
@@ -89,6 +90,19 @@ test('Settings shows that sync is offline, and how many changes wait', async () 
   await press(/You're offline/);
 
   expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
+});
+
+test("an open shopping list shows another member's tick", async () => {
+  const owner = await startOwnerPhone(backend);
+  await saveRows(owner, { listItems: [{ id: 'milk', listId: 'main', name: 'Milk' }] });
+  await syncPhones(owner);
+  await openApp(await startMemberPhone(backend, owner), 'Shopping');
+  await screen.findByRole('checkbox', { name: /milk/i, checked: false });
+
+  await saveRows(owner, { listItems: [{ id: 'milk', checked: true }] });
+  await runInAct(() => syncPhones(owner));
+
+  expect(await screen.findByRole('checkbox', { name: /milk/i, checked: true })).toBeOnTheScreen();
 });
 
 test('a pulled item gets its expiry reminder', async () => {

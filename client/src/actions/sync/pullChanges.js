@@ -18,7 +18,7 @@ export async function pullChanges({ database, services }, link) {
   const hasMore = await runWhileLinked(database, link, async (repositories) => {
     await applyRecords(repositories, compact(page.records.map(parseSyncRecord)));
     await restampFutureEntries(repositories, serverTime);
-    await updateLink(repositories, { ...progress, isPlusRequired: false });
+    await updateLink(repositories, progress);
     return page.hasMore;
   });
   if (hasMore) {

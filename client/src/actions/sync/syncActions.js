@@ -26,10 +26,17 @@ export function createSyncActions(context) {
   async function recordRefusal(link, error) {
     if (error.code === 'not_a_member') {
       await runWhileLinked(database, link, recordRemoval);
-    } else if (error.code === 'plus_required' && !link.isPlusRequired) {
+    } else if (error.code === 'plus_required') {
+      await setPlusRequired(link, true);
+    }
+  }
+
+  /** Prompts with the paywall once for each lapse of Plus, and withdraws the prompt when Plus is back. */
+  async function setPlusRequired(link, isPlusRequired) {
+    if (link.isPlusRequired !== isPlusRequired) {
       await runWhileLinked(database, link, async (repositories) => {
-        await updateLink(repositories, { isPlusRequired: true });
-        await saveDeviceValue(repositories, 'accountPrompt', 'paywall');
+        await updateLink(repositories, { isPlusRequired });
+        await saveDeviceValue(repositories, 'accountPrompt', isPlusRequired ? 'paywall' : null);
       });
     }
   }
@@ -43,6 +50,7 @@ export function createSyncActions(context) {
       }
       try {
         await exchangeChanges();
+        await setPlusRequired(deviceState.syncLink, false);
         stores.account.setState({ syncError: null, lastSyncedAt: services.clock.now() });
       } catch (error) {
         stores.account.setState({ syncError: error });

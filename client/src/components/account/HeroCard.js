@@ -16,7 +16,7 @@ export function HeroCard({ emojis: [emoji, ...sideEmojis], title, message, child
         emoji={emoji}
         sideEmojis={sideEmojis}
         height={116}
-        style={{ backgroundColor: colors.successFill }}
+        style={{ backgroundColor: colors.artworkTints[0] }}
       />
       <Column gap="lg" style={styles.body}>
         <Column gap="xs">
