@@ -39,8 +39,8 @@ function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freez
   ]);
   const sentences = compact([
     !fitsTitle && formatGroup('names', urgentNames),
-    isDue && upcomingNames.length > 0 && formatGroup('alsoUpcoming', upcomingNames),
     advice.join(' ') || t('reminders.kinds.expiry.check'),
+    isDue && upcomingNames.length > 0 && formatGroup('alsoUpcoming', upcomingNames),
   ]);
   return { title: formatGroup(fitsTitle ? groupKey : `${groupKey}Count`, urgentNames), body: sentences.join(' ') };
 }

@@ -62,7 +62,7 @@ describe("an item's page", () => {
 
     await runInAct(() => saveRows(app, { planSlots: [slot] }));
 
-    expect(screen.getByRole('button', { name: 'Fri, Jan 15 · Dinner' })).toHaveTextContent(/After its date/);
+    expect(screen.getByText('Fri, Jan 15 · Dinner · After its date')).toBeOnTheScreen();
   });
 
   test('says so when the item no longer exists', async () => {

@@ -29,7 +29,7 @@ export function ExpiringStrip() {
     <>
       <SectionHeader
         title={t('pantry.strip.title')}
-        actionLabel={t('pantry.strip.seeAll', { count: itemCount })}
+        actionLabel={t('pantry.seeAll', { count: itemCount })}
         onAction={() => openTab(navigation, 'Pantry', { view: 'soon' })}
       />
       <HorizontalScroller>

@@ -73,7 +73,7 @@ export function ItemDetails({ item, onRemove }) {
       <ExpiredNotice item={item} />
       {item.qty > 0 && <ItemActions item={item} onRemove={onRemove} />}
       <BatchList batches={batches} selectedId={item.id} onSelect={(itemId) => navigation.setParams({ itemId })} />
-      <ItemPlannedMeals item={item} />
+      <ItemPlannedMeals item={item} batches={batches} />
       <ItemRecipes item={item} />
       <SectionHeader title={t('reminders.title')} />
       <RowGroup>
