@@ -55,3 +55,6 @@ export const SAMPLE_PRODUCTS = [
     traces: 'en:eggs',
   },
 ];
+
+/** A valid code that no sample product has. */
+export const UNKNOWN_BARCODE = '2999999999991';

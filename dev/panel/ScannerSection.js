@@ -1,8 +1,6 @@
 import { useStore } from 'zustand';
-import { SAMPLE_PRODUCTS } from '../backend/sampleProducts.mjs';
+import { SAMPLE_PRODUCTS, UNKNOWN_BARCODE } from '../backend/sampleProducts.mjs';
 import { PanelButton, PanelRow, PanelSection, PanelText } from './PanelParts';
-
-const UNKNOWN_BARCODE = '2999999999991';
 
 export function ScannerSection({ services: { barcodeScanner } }) {
   const isCameraOn = useStore(barcodeScanner.store, (state) => state.camera !== null);

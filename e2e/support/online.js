@@ -1,6 +1,4 @@
-import { SAMPLE_PRODUCTS } from '../../dev/backend/sampleProducts.mjs';
-
-const UNKNOWN_BARCODE = '2999999999991';
+import { SAMPLE_PRODUCTS, UNKNOWN_BARCODE } from '../../dev/backend/sampleProducts.mjs';
 
 /** Shows the fake camera a product of the development catalog or, without productName, an unknown one. */
 export async function scanProduct(page, productName) {

@@ -21,6 +21,8 @@ const CUISINE_PATTERNS = Object.entries({
   american: /american|cajun|southern/,
 });
 
+/** The part of a title that does not say what the dish is: "chicken with mushroom sauce" is not a sauce. */
+const ACCOMPANIMENT = / (?:with|in) .*/;
 const BREAKFAST = /\b(?:breakfast|brunch|pancakes?|waffles?|omelet(?:te)?s?|porridge|oatmeal|granola|french toast)\b/;
 const NOT_A_MEAL =
   /\b(?:dessert|beverage|drink|cocktail|sauce|dressing|condiment|dip|jam|spice mix|frosting|icing|cookie|cake|confection|candy|snack|side|side dish|appetizer)(?:e?s)?\b/;
@@ -48,5 +50,5 @@ function findMeals(text) {
 
 /** Returns the meals that a recipe fits, by its publisher's category or else by its title. */
 export function classifyMeals({ category, title }) {
-  return findMeals(category.toLowerCase()) ?? findMeals(title.toLowerCase()) ?? [];
+  return findMeals(category.toLowerCase()) ?? findMeals(title.toLowerCase().replace(ACCOMPANIMENT, '')) ?? [];
 }

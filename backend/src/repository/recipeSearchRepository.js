@@ -20,7 +20,7 @@ const INDEX_QUERY = `
 
 /**
  * Returns the first limit matches after afterRank as { rank, recipeId }. A common query fills the page from the next
- * SCAN_ROW_COUNT rows. Any other query has few matches, so reading all of them through the indexes is fast.
+ * SCAN_ROW_COUNT rows. Any other query usually has few matches, so reading all of them through the indexes is fast.
  */
 export async function findMatches(database, { tsquery, maxMinutes, maxCalories, minProtein, afterRank, limit }) {
   const values = [tsquery || null, maxMinutes, maxCalories, minProtein, afterRank];

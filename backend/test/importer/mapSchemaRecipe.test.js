@@ -87,6 +87,7 @@ test.each([
 
 test.each([
   [{ recipeCategory: 'Main course' }, ['lunch', 'dinner']],
+  [{ name: 'Chicken with mushroom sauce' }, ['lunch', 'dinner']],
   [{ name: 'Oat pancakes' }, ['breakfast']],
   [{ name: 'Rice pudding', recipeCategory: 'Desserts' }, []],
 ])('classifies %j as %j', (overrides, expectedMeals) => {

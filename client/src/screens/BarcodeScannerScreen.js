@@ -35,7 +35,11 @@ export function BarcodeScannerScreen() {
     />
   );
   const footer = (
-    <ScannerActions packCount={isBagMode ? listBagDrafts(bag).length : 0} onTypeBarcode={() => setIsTyping(true)} />
+    <ScannerActions
+      packCount={isBagMode ? listBagDrafts(bag).length : 0}
+      isLookingUp={isLookingUp}
+      onTypeBarcode={() => setIsTyping(true)}
+    />
   );
 
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACE } from '../../constants/theme';
 import { useServices } from '../../hooks/useRuntime';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -22,6 +22,6 @@ export function ProductCredit() {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACE.sm },
   text: { textDecorationLine: 'underline' },
 });

@@ -20,7 +20,12 @@ export function ScannedBagRow({ draft, count }) {
   const { isLargeText, isNarrow } = useLayout();
   const runAction = useRunAction();
   const warning = useScanWarning(draft);
-  const { qty, unit, location } = resolveItemDefaults(draft, useFoodDefaults());
+  const { qty, unit, location, shelfDays } = resolveItemDefaults(draft, useFoodDefaults());
+  const facts = [
+    formatExactQuantity(qty, unit),
+    t(`foods.locations.${location}`),
+    shelfDays === null && t('online.scanner.bag.undated'),
+  ];
   const isStacked = isLargeText || isNarrow;
 
   function changeCount(newCount) {
@@ -35,7 +40,7 @@ export function ScannedBagRow({ draft, count }) {
       <ListRow
         emoji={getFoodPicture(draft)}
         title={draft.name}
-        subtitle={`${formatExactQuantity(qty, unit)} · ${t(`foods.locations.${location}`)}`}
+        subtitle={facts.filter(Boolean).join(' · ')}
         trailing={!isStacked && stepper}
       />
       {isStacked && <View style={[styles.belowRow, styles.stackedStepper]}>{stepper}</View>}

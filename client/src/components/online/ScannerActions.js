@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 
 /** The scanner's bottom buttons. packCount is the number of packs in the bag. */
-export function ScannerActions({ packCount, onTypeBarcode }) {
+export function ScannerActions({ packCount, isLookingUp, onTypeBarcode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useRunAction();
@@ -20,12 +20,17 @@ export function ScannerActions({ packCount, onTypeBarcode }) {
   }
 
   if (packCount === 0) {
-    return <Button grows variant="secondary" {...typeButtonProps} />;
+    return <Button grows isLoading={isLookingUp} variant="secondary" {...typeButtonProps} />;
   }
   return (
     <>
       <IconButton variant="outlined" {...typeButtonProps} />
-      <Button grows label={t('online.scanner.bag.putAway', { count: packCount })} onPress={addBagToPantry} />
+      <Button
+        grows
+        isLoading={isLookingUp}
+        label={t('online.scanner.bag.putAway', { count: packCount })}
+        onPress={addBagToPantry}
+      />
     </>
   );
 }
