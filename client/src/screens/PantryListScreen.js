@@ -1,4 +1,4 @@
-import { buildPantryList } from '@thyme-left/domain/pantry';
+import { buildPantryList, searchSections } from '@thyme-left/domain/pantry';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyPantry } from '../components/pantry/list/EmptyPantry';
@@ -21,10 +21,11 @@ export function PantryListScreen({ navigation, route }) {
   const commands = usePantryCommands();
   const [filters, changeFilters] = usePantryFilters(route.params);
   const { view, location, query } = filters;
-  const { sections, lowItemKeys, counts } = useMemo(
-    () => buildPantryList({ pantryItems, today, view, location, query }),
-    [pantryItems, today, view, location, query],
+  const list = useMemo(
+    () => buildPantryList({ pantryItems, today, view, location }),
+    [pantryItems, today, view, location],
   );
+  const sections = useMemo(() => searchSections(list.sections, query), [list, query]);
   const visibleItems = sections.flatMap((section) => section.items);
   const { selectedIds, toggleItem, startSelecting, barProps } = useItemSelection(visibleItems);
   const { startConsuming, startDeleting, itemSheet } = useItemSheets();
@@ -51,11 +52,16 @@ export function PantryListScreen({ navigation, route }) {
     <TabScreen isScrollable={false} title={t('common.navigation.Pantry')} {...barProps}>
       <PantrySectionList
         sections={sections}
-        lowItemKeys={lowItemKeys}
+        lowItemKeys={list.lowItemKeys}
         selectedIds={selectedIds}
         handlers={rowHandlers}
         header={
-          <PantryFilters filters={filters} counts={counts} onChange={changeFilters} onStartSelecting={startSelecting} />
+          <PantryFilters
+            filters={filters}
+            counts={list.counts}
+            onChange={changeFilters}
+            onStartSelecting={startSelecting}
+          />
         }
         footer={
           !selectedIds && (

@@ -1,7 +1,7 @@
 import { addDays, toCalendarDate, toLocalInstant } from '@thyme-left/domain/dates';
 import { buildReminderSchedule } from '@thyme-left/domain/reminders';
 import { range, uniq } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { UndoConflictError } from '../../src/database/revertChanges';
 import { startTestRuntime } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';

@@ -6,7 +6,6 @@ export {
   extendExpiry,
   getThawLocation,
   isCountedInPacks,
-  isWorthFreezing,
   moveBatch,
   openBatch,
   toOpenedBatch,
@@ -28,7 +27,7 @@ export { createItemFormSchema, createQuantityTextSchema, createThresholdTextSche
 export { findRecipesUsingItem, listMealsNeedingItem } from './itemRecipes.js';
 export { listQuickAddItems, suggestItems } from './itemSuggestions.js';
 export { findCorrections, findEditCorrections, learnFoodDefaults } from './learnDefaults.js';
-export { copyLowThreshold, findLowStockBatches, listLowStockUpdates, sumUsableQuantity } from './lowStock.js';
+export { copyLowThreshold, findLowStockBatches, listLowStockUpdates } from './lowStock.js';
 export { createPantryEvent } from './pantryEvent.js';
 export {
   buildExpiringStrip,
@@ -36,9 +35,9 @@ export {
   findCurrentBatch,
   listExpiredItems,
   listExpiringItems,
-  listVisibleItems,
+  searchSections,
 } from './pantryViews.js';
 export { MAX_LIST_ROWS, parseItemList } from './parseItemList.js';
 export { PANTRY_RECORD_SCHEMAS } from './recordSchemas.js';
-export { createStockIndex, listSatisfiedFoodKeys } from './stockIndex.js';
+export { createStockIndex } from './stockIndex.js';
 export { updatePantryItem } from './updateItem.js';

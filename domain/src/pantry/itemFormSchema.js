@@ -3,7 +3,7 @@ import { CATEGORIES, LOCATIONS } from '../foods/index.js';
 import { parseAmount, UNITS } from '../units/index.js';
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_QUANTITY = 1_000_000;
+const MAX_QUANTITY = 1_000_000;
 
 export const itemNameSchema = z
   .string()

@@ -23,7 +23,7 @@ export function copyLowThreshold(batch, source) {
 }
 
 /** Returns the usable quantity of batches in unit, or null if a batch does not convert to it. */
-export function sumUsableQuantity(batches, unit, today) {
+function sumUsableQuantity(batches, unit, today) {
   const totalQty = sumBy(
     batches.filter((batch) => isUsableOn(batch, today)),
     (batch) => convertAmount(batch.qty, batch.unit, unit, resolveItemFood(batch)) ?? NaN,

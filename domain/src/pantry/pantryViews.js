@@ -1,6 +1,6 @@
 import { countBy, groupBy, partition } from 'es-toolkit';
 import { addDays } from '../dates/calendarDate.js';
-import { CATEGORIES, normalizeFoodName } from '../foods/index.js';
+import { CATEGORIES, normalizeFoodName, tokenizeFoodText } from '../foods/index.js';
 import { compareForDisplay, EXPIRING_DAYS, getDaysLeft, getExpiryStatus, isExpired } from './expiry.js';
 import { getItemKey, groupBatchesByKey, listBatches, resolveItemFood } from './itemFood.js';
 import { findLowStockBatches } from './lowStock.js';
@@ -9,7 +9,7 @@ import { findLowStockBatches } from './lowStock.js';
 const MAX_EXPIRED_TILES = 2;
 
 /** Returns the batches that hold stock, and one empty batch for each food that is out. */
-export function listVisibleItems(pantryItems) {
+function listVisibleItems(pantryItems) {
   return [...groupBatchesByKey(pantryItems).values()].flatMap((batches) => {
     const stockedBatches = batches.filter((batch) => batch.qty > 0);
     return stockedBatches.length > 0 ? stockedBatches : batches.slice(0, 1);
@@ -46,9 +46,9 @@ export function buildExpiringStrip(pantryItems, today) {
 
 /**
  * Returns the pantry list: sections ([{ category, items }], sorted by expiry), the keys of the low foods, and counts by
- * expiry status, 'low' and 'all'. view is 'all', 'soon' or 'low'. The counts follow location, but not view or query.
+ * expiry status, 'low' and 'all'. view is 'all', 'soon' or 'low'. The counts follow location, but not view.
  */
-export function buildPantryList({ pantryItems, today, location = 'all', view = 'all', query = '' }) {
+export function buildPantryList({ pantryItems, today, location = 'all', view = 'all' }) {
   const lowItemKeys = new Set(findLowStockBatches(pantryItems, today).keys());
   const items = listVisibleItems(pantryItems).filter((item) => location === 'all' || item.location === location);
   const [stockedItems, emptyItems] = partition(items, (item) => item.qty > 0);
@@ -61,7 +61,7 @@ export function buildPantryList({ pantryItems, today, location = 'all', view = '
   const statusCounts = countBy(stockedItems, (item) => getExpiryStatus(getDaysLeft(item.expiresOn, today)));
 
   return {
-    sections: groupByCategory(searchItems(itemsByView[view], query)),
+    sections: groupByCategory(itemsByView[view]),
     lowItemKeys,
     counts: {
       expired: 0,
@@ -85,9 +85,12 @@ function groupByCategory(items) {
 }
 
 /** Each word of query must occur in the item's name, its catalog name or its general food: "cheese" finds cheddar. */
-function searchItems(items, query) {
-  const words = normalizeFoodName(query).split(' ').filter(Boolean);
-  return words.length === 0 ? items : items.filter((item) => words.every((word) => getSearchText(item).includes(word)));
+export function searchSections(sections, query) {
+  const words = tokenizeFoodText(query);
+  const matchesQuery = (item) => words.every((word) => getSearchText(item).includes(word));
+  return sections
+    .map(({ category, items }) => ({ category, items: items.filter(matchesQuery) }))
+    .filter(({ items }) => items.length > 0);
 }
 
 const searchTextByItem = new WeakMap();

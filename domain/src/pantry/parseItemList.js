@@ -4,7 +4,7 @@ import { parseAmount, parseIngredientLine } from '../units/index.js';
 import { itemNameSchema, quantitySchema } from './itemFormSchema.js';
 
 export const MAX_LIST_ROWS = 200;
-export const MAX_LIST_LENGTH = 20_000;
+const MAX_LIST_LENGTH = 20_000;
 
 /** A comma separates entries unless it is between digits ("1,5 l") or inside parentheses. */
 const ENTRY_SEPARATOR = /[\r\n;|•·▪◦、，]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,80}\))|(?<=[a-z]{4})(?<!tbsp)\. /i;

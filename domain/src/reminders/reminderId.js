@@ -6,7 +6,7 @@ const SEPARATOR = ':';
  * Returns '<kind>:<key>' or '<kind>:<key>:<targetId>'. kind selects the channel and the screen that a tap opens,
  * key is unique within the kind, and targetId is the record that the screen shows.
  */
-export function createReminderId({ kind, key, targetId = null }) {
+function createReminderId({ kind, key, targetId = null }) {
   return [kind, key, targetId]
     .filter((part) => part !== null)
     .map(encodeURIComponent)

@@ -8,7 +8,7 @@ import {
 import { buildLowStockReminders, buildThawReminders } from './stockReminders.js';
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_PENDING_REMINDERS = 60;
+const MAX_PENDING_REMINDERS = 60;
 
 const NO_RECIPES = [];
 

@@ -1,4 +1,4 @@
-import { buildExpiringStrip, buildPantryList } from '../../src/pantry/index.js';
+import { buildExpiringStrip, buildPantryList, searchSections } from '../../src/pantry/index.js';
 import { buildItem, TODAY } from './pantryFixtures.js';
 
 const PANTRY_ITEMS = [
@@ -9,9 +9,9 @@ const PANTRY_ITEMS = [
   buildItem('Frozen peas'),
 ];
 
-function listNames(options) {
+function listNames({ query = '', ...options } = {}) {
   const { sections } = buildPantryList({ pantryItems: PANTRY_ITEMS, today: TODAY, ...options });
-  return sections.map(({ items }) => items.map((item) => item.name));
+  return searchSections(sections, query).map(({ items }) => items.map((item) => item.name));
 }
 
 describe('buildPantryList', () => {
