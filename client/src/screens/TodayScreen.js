@@ -5,6 +5,10 @@ import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
 import { ExpiringStrip } from '../components/pantry/ExpiringStrip';
 import { RateWeekCard } from '../components/planner/RateWeekCard';
 import { TodayMealsCard } from '../components/planner/TodayMealsCard';
+import { CurrentChallengeCard } from '../components/progress/challenges/CurrentChallengeCard';
+import { MilestoneCard } from '../components/progress/MilestoneCard';
+import { UnseenRecapCard } from '../components/progress/recap/UnseenRecapCard';
+import { StreakNotice } from '../components/progress/streak/StreakNotice';
 import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { TabScreen } from '../components/shell/TabScreen';
 import { GroceryRunCard } from '../components/shopping/GroceryRunCard';
@@ -23,6 +27,8 @@ export function TodayScreen({ navigation }) {
       <TodayHeader isFirstUse={isPantryEmpty} />
       <ResumeCookCards />
       <GroceryRunCard />
+      <StreakNotice />
+      <MilestoneCard />
       <NotificationPermissionNotice />
       <ExpiringStrip />
       {isPantryEmpty && (
@@ -41,6 +47,8 @@ export function TodayScreen({ navigation }) {
       {!isPantryEmpty && <DailyIdeaCard />}
       <SurpriseButton variant={isPantryEmpty ? 'secondary' : 'primary'} />
       <TodayMealsCard />
+      <CurrentChallengeCard />
+      <UnseenRecapCard />
       <RateWeekCard />
     </TabScreen>
   );

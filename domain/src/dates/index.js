@@ -11,3 +11,4 @@ export {
   toDayNumber,
   toLocalInstant,
 } from './calendarDate.js';
+export { getMonthStart, listMonthWeeks } from './calendarMonth.js';

@@ -1,5 +1,7 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, partition } from 'es-toolkit';
 import { measureGoal } from './metrics.js';
+
+const FEATURED_COUNT = 6;
 
 const ACHIEVEMENTS_BY_GROUP = {
   saving: [
@@ -34,6 +36,9 @@ const ACHIEVEMENTS_BY_GROUP = {
     { id: 'planned21', goal: 'plannedMeals', target: 21, picture: '🗓️' },
     { id: 'shopping10', goal: 'shoppingDays', target: 10, picture: '🛒' },
     { id: 'logged30', goal: 'loggedDays', target: 30, picture: '📒' },
+    { id: 'workouts1', goal: 'workoutDays', target: 1, picture: '👟' },
+    { id: 'workouts25', goal: 'workoutDays', target: 25, picture: '💪' },
+    { id: 'active365', goal: 'activeDays', target: 365, picture: '🌻' },
   ],
 };
 
@@ -47,11 +52,13 @@ export function listAchievements({ totals, streak }) {
   return ACHIEVEMENTS.map((achievement) => measureGoal(achievement, counts));
 }
 
-/** Orders achievements so that the incomplete ones nearest to their targets come first. */
-export function rankNextAchievements(achievements) {
-  return orderBy(
-    achievements,
-    ['isComplete', ({ progress, target }) => progress / target, 'target'],
-    ['asc', 'desc', 'asc'],
-  );
+/** Returns the complete achievements with the highest targets, then the incomplete ones nearest to theirs. */
+export function selectFeaturedAchievements(achievements) {
+  const [complete, incomplete] = partition(achievements, (achievement) => achievement.isComplete);
+  const completeCount = Math.max(FEATURED_COUNT / 2, FEATURED_COUNT - incomplete.length);
+
+  return [
+    ...orderBy(complete, ['target'], ['desc']).slice(0, completeCount),
+    ...orderBy(incomplete, ['ratio', 'target'], ['desc', 'asc']),
+  ].slice(0, FEATURED_COUNT);
 }

@@ -41,5 +41,5 @@ export function listWeekChallenges(weekStart, counts) {
 /** Returns the incomplete challenge that is nearest to its target, or null when all are complete. */
 export function findCurrentChallenge(challenges) {
   const incompleteChallenges = challenges.filter((challenge) => !challenge.isComplete);
-  return maxBy(incompleteChallenges, ({ progress, target }) => progress / target) ?? null;
+  return maxBy(incompleteChallenges, (challenge) => challenge.ratio) ?? null;
 }

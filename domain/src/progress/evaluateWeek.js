@@ -5,7 +5,7 @@ import { listWeekChallenges } from './challenges.js';
 import { countWeekMetrics, omitZeroCounts } from './metrics.js';
 
 /** The tables whose rows evaluateWeek reads. Each has a date column. */
-export const PROGRESS_SOURCE_TABLES = ['cookEvents', 'pantryEvents', 'foodLogs', 'purchases', 'streakDays'];
+export const PROGRESS_SOURCE_TABLES = ['cookEvents', 'pantryEvents', 'foodLogs', 'purchases', 'workouts', 'streakDays'];
 
 /**
  * Returns the { counts, xpEvents } of the week of weekStart. records holds its rows by table name.

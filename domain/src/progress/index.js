@@ -1,6 +1,5 @@
-export { ACHIEVEMENTS, listAchievements, rankNextAchievements } from './achievements.js';
+export { ACHIEVEMENTS, listAchievements, selectFeaturedAchievements } from './achievements.js';
 export { XP_RULES } from './activities.js';
-export { getMonthStart, listMonthWeeks } from './calendarMonth.js';
 export { CHALLENGES, findCurrentChallenge, listWeekChallenges } from './challenges.js';
 export { evaluateWeek, PROGRESS_SOURCE_TABLES } from './evaluateWeek.js';
 export { getLevelStatus, LEVELS } from './levels.js';

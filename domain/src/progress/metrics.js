@@ -44,10 +44,10 @@ export function updateTotals(totals, { previousCounts, counts }) {
   return omitZeroCounts(Object.fromEntries(entries));
 }
 
-/** Returns definition, { goal, target }, with the progress and isComplete that counts give it. goal is a metric. */
+/** Returns definition, { goal, target }, with its progress, ratio (0 to 1) and isComplete in counts. goal is a metric. */
 export function measureGoal(definition, counts) {
   const progress = Math.min(getMetricValue(counts, definition.goal), definition.target);
-  return { ...definition, progress, isComplete: progress === definition.target };
+  return { ...definition, progress, ratio: progress / definition.target, isComplete: progress === definition.target };
 }
 
 export function omitZeroCounts(counts) {
@@ -72,7 +72,7 @@ function countCookingMetrics(cookEvents) {
 }
 
 /** Only active dates count, so rows entered for other dates, or pulled from a household's past, advance nothing. */
-function countHabitMetrics({ streakDays, foodLogs, purchases }) {
+function countHabitMetrics({ streakDays, foodLogs, purchases, workouts }) {
   const activeDates = new Set(streakDays.filter((day) => day.status === 'active').map((day) => day.date));
   const countActiveDates = (rows) => uniqBy(rows, (row) => row.date).filter((row) => activeDates.has(row.date)).length;
 
@@ -80,5 +80,6 @@ function countHabitMetrics({ streakDays, foodLogs, purchases }) {
     activeDays: activeDates.size,
     loggedDays: countActiveDates(foodLogs),
     shoppingDays: countActiveDates(purchases),
+    workoutDays: countActiveDates(workouts),
   };
 }

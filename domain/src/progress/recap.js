@@ -1,20 +1,20 @@
-import { groupBy, orderBy, range } from 'es-toolkit';
+import { dropWhile, groupBy, orderBy, rangeRight } from 'es-toolkit';
 import { z } from 'zod';
-import { addDays, DAYS_PER_WEEK, toCalendarDate } from '../dates/calendarDate.js';
+import { addDays, DAYS_PER_WEEK } from '../dates/calendarDate.js';
 import { sumPrices } from '../money/cents.js';
 import { EXPIRING_DAYS } from '../pantry/expiry.js';
 import { isUsedBeforeExpiry } from './activities.js';
-import { getLatestRecapWeekEnd, getProgressWeekEnd, getProgressWeekStart } from './progressWeeks.js';
+import { getProgressWeekEnd, getProgressWeekStart } from './progressWeeks.js';
 
 const TREND_WEEK_COUNT = 6;
 
 /**
  * Returns the Sunday of the recap to show for requestedDate, which comes from a link and may be absent or invalid.
- * The default is the latest recap. The result is between the weeks of firstDate, the first recorded date, and now.
+ * The default is latestWeekEnd. The result is between the weeks of firstDate, the first recorded date, and today.
  */
-export function resolveRecapWeekEnd(requestedDate, { firstDate, now }) {
-  const date = z.iso.date().catch(getLatestRecapWeekEnd(now)).parse(requestedDate);
-  const [, clampedDate] = [firstDate, date, toCalendarDate(now)].sort();
+export function resolveRecapWeekEnd(requestedDate, { firstDate, latestWeekEnd, today }) {
+  const date = z.iso.date().catch(latestWeekEnd).parse(requestedDate);
+  const [, clampedDate] = [firstDate, date, today].sort();
   return getProgressWeekEnd(clampedDate);
 }
 
@@ -25,12 +25,13 @@ export function getRecapRangeStart(weekEnd) {
 
 /**
  * Returns the summary of the week that ends on weekEnd. trend holds the summaries of the weeks up to it, oldest first,
- * from the first that has an event.
+ * from the first that has an event. usedValueChange is null when the week before has no events.
  */
 export function buildRecap({ weekEnd, ...events }) {
   const weeks = listTrendWeekEnds(weekEnd).map((trendWeekEnd) => summarizeWeek({ weekEnd: trendWeekEnd, ...events }));
-  const firstIndex = weeks.findIndex((week) => !week.isEmpty);
-  return { ...weeks.at(-1), trend: firstIndex === -1 ? [] : weeks.slice(firstIndex) };
+  const [previousWeek, week] = weeks.slice(-2);
+  const usedValueChange = previousWeek.isEmpty ? null : sumPrices([week.usedValue, -previousWeek.usedValue]);
+  return { ...week, usedValueChange, trend: dropWhile(weeks, (summary) => summary.isEmpty) };
 }
 
 /** Returns what was used before its expiry, thrown away and cooked from Monday to weekEnd, a Sunday. */
@@ -53,6 +54,10 @@ export function summarizeWeek({ weekEnd, pantryEvents, cookEvents }) {
     mealCount: meals.length,
     isEmpty: usedFoods.length + discardedFoods.length + meals.length === 0,
   };
+}
+
+function listTrendWeekEnds(weekEnd) {
+  return rangeRight(TREND_WEEK_COUNT).map((weeksAgo) => addDays(weekEnd, -weeksAgo * DAYS_PER_WEEK));
 }
 
 /** Returns one entry for each food of events, highest value first. */

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
+import { LevelCard } from '../progress/levels/LevelCard';
 
 const MENU_ENTRIES = [
   { routeName: 'Shopping', emoji: '🛒' },
@@ -42,6 +43,7 @@ export function DrawerPanel({ navigation, isOpen }) {
             </AppText>
           </Column>
         </Row>
+        <LevelCard isCompact onPress={() => openRoute('Progress')} />
       </Column>
       {MENU_ENTRIES.map(({ routeName, emoji }) => (
         <ListRow

@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useStoreValue';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
 import { Row } from '../common/Row';
+import { StreakPills } from '../progress/streak/StreakPills';
 
 const AFTERNOON_HOUR = 12;
 const EVENING_HOUR = 17;
@@ -26,6 +27,7 @@ export function TodayHeader({ isFirstUse }) {
           {t(`today.greeting.${isFirstUse ? 'welcome' : getPartOfDay(now)}`)}
         </AppText>
       </Column>
+      <StreakPills />
     </Row>
   );
 }

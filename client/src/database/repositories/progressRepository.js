@@ -1,8 +1,14 @@
 import { createTableRepository } from '../createTableRepository';
 
 export function createProgressRepository(session) {
+  const streakDays = createTableRepository(session, 'streakDays');
   const xpEvents = createTableRepository(session, 'xpEvents');
   const progressWeeks = createCountsRepository(session, 'progressWeeks');
+
+  async function hasRowBefore(date) {
+    const days = await streakDays.listWhere('date < ?', [date], { orderBy: 'date', limit: 1 });
+    return days.length > 0;
+  }
 
   /** Resolves to the Monday of the first week that has any count, or to null. */
   async function getFirstWeekStart() {
@@ -17,7 +23,7 @@ export function createProgressRepository(session) {
 
   return {
     streaks: createTableRepository(session, 'streaks'),
-    streakDays: createTableRepository(session, 'streakDays'),
+    streakDays: { ...streakDays, hasRowBefore },
     xpEvents: { ...xpEvents, listLatest },
     progressWeeks: { ...progressWeeks, getFirstWeekStart },
     progressTotals: createCountsRepository(session, 'progressTotals'),

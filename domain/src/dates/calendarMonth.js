@@ -8,7 +8,7 @@ import {
   listWeekDates,
   toCalendarDate,
   toLocalInstant,
-} from '../dates/calendarDate.js';
+} from './calendarDate.js';
 
 /** Returns the first date of the month that is monthOffset months after that of date. */
 export function getMonthStart(date, monthOffset = 0) {

@@ -1,0 +1,48 @@
+import { findNewMilestones } from '@thyme-left/domain/progress';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useProgressState } from '../../hooks/useProgress';
+import { useRunAction } from '../../hooks/useRunAction';
+import { useDeviceValue } from '../../hooks/useStoreValue';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+import { DismissibleNotice } from './DismissibleNotice';
+import { LevelUpCard } from './levels/LevelUpCard';
+
+const MAX_NAMED_ACHIEVEMENTS = 3;
+
+/** Celebrates a new level and new achievements until it is dismissed. It is inline, so it blocks no other control. */
+export function MilestoneCard() {
+  const { t } = useTranslation();
+  const { formatList } = useFormat();
+  const runAction = useRunAction();
+  const progressState = useValueWhileFocused(useProgressState());
+  const milestones = findNewMilestones(progressState, useDeviceValue('seenMilestones'));
+  if (!milestones) {
+    return null;
+  }
+
+  const { level, achievements, nextSeenMilestones } = milestones;
+  const count = achievements.length;
+  const achievementNames = formatList(listNames(achievements, t));
+  const dismiss = () => runAction((actions) => actions.progress.markMilestonesSeen(nextSeenMilestones));
+
+  if (level) {
+    const message = t('progress.milestones.levelMessage', { count, names: achievementNames });
+    return <LevelUpCard key={level.id} level={level} message={message} onDismiss={dismiss} />;
+  }
+  return (
+    <DismissibleNotice
+      tone="warning"
+      emoji={achievements[0].picture}
+      title={t('progress.milestones.achievementTitle', { count })}
+      message={achievementNames}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+function listNames(achievements, t) {
+  const names = achievements.slice(0, MAX_NAMED_ACHIEVEMENTS).map(({ id }) => t(`progress.achievements.names.${id}`));
+  const omittedCount = achievements.length - names.length;
+  return omittedCount > 0 ? [...names, t('progress.milestones.more', { count: omittedCount })] : names;
+}

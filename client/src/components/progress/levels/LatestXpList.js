@@ -1,0 +1,41 @@
+import { addDays, DAYS_PER_WEEK } from '@thyme-left/domain/dates';
+import { getProgressWeekStart } from '@thyme-left/domain/progress';
+import { useTranslation } from 'react-i18next';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useToday } from '../../../hooks/useStoreValue';
+import { RowGroup } from '../../common/RowGroup';
+import { SectionHeader } from '../../common/SectionHeader';
+import { XpRow } from './XpRow';
+
+const MAX_EVENT_COUNT = 5;
+
+/** What earned XP most recently, this week or last. It is absent when nothing did. */
+export function LatestXpList() {
+  const { t } = useTranslation();
+  const startDate = getProgressWeekStart(addDays(useToday(), -DAYS_PER_WEEK));
+  const { data: events = [] } = useDatabaseQuery({
+    key: ['latestXpEvents', startDate],
+    tableNames: ['xpEvents'],
+    read: ({ xpEvents }) => xpEvents.listLatest({ startDate, limit: MAX_EVENT_COUNT }),
+  });
+  if (events.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('progress.xp.latest')} />
+      <RowGroup>
+        {events.map(({ id, type, subject, points }) => (
+          <XpRow
+            key={id}
+            type={type}
+            points={points}
+            title={type === 'challenge' ? t(`progress.challenges.names.${subject}`) : subject}
+            subtitle={t(`progress.xp.events.${type}`)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

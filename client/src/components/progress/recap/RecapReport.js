@@ -1,0 +1,58 @@
+import { partition } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../common/Card';
+import { HorizontalScroller } from '../../common/HorizontalScroller';
+import { SectionHeader } from '../../common/SectionHeader';
+import { StatGroup } from '../../common/StatGroup';
+import { FoodPillGroup } from '../../planner/FoodPillGroup';
+import { CookedMealTile } from './CookedMealTile';
+import { DiscardedFoodList } from './DiscardedFoodList';
+import { RecapHeadline } from './RecapHeadline';
+import { RecapTrend } from './RecapTrend';
+
+export function RecapReport({ recap }) {
+  const { t } = useTranslation();
+  const { usedFoods, discardedFoods, meals, trend } = recap;
+  const [rescuedFoods, otherFoods] = partition(usedFoods, (food) => food.wasExpiring);
+  const createStat = (key, count, color) => ({
+    value: count,
+    label: t(`progress.recap.stats.${key}`, { count }),
+    color,
+  });
+
+  return (
+    <>
+      <RecapHeadline recap={recap} />
+      <StatGroup
+        stats={[
+          createStat('used', usedFoods.length),
+          createStat('meals', meals.length),
+          createStat('discarded', discardedFoods.length, discardedFoods.length > 0 ? 'warning' : 'success'),
+        ]}
+      />
+      {usedFoods.length > 0 && (
+        <>
+          <SectionHeader title={t('progress.recap.used')} />
+          <Card>
+            <FoodPillGroup tone="success" label={t('progress.recap.rescued')} items={rescuedFoods} />
+            <FoodPillGroup tone="neutral" label={t('progress.recap.usedEarly')} items={otherFoods} />
+          </Card>
+        </>
+      )}
+      {meals.length > 0 && (
+        <>
+          <SectionHeader title={t('progress.recap.meals')} />
+          <Card>
+            <HorizontalScroller key={recap.weekEnd}>
+              {meals.map((cookEvent) => (
+                <CookedMealTile key={cookEvent.id} cookEvent={cookEvent} />
+              ))}
+            </HorizontalScroller>
+          </Card>
+        </>
+      )}
+      <DiscardedFoodList recap={recap} />
+      {trend.length > 1 && <RecapTrend weeks={trend} />}
+    </>
+  );
+}

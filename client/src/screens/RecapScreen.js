@@ -1,0 +1,34 @@
+import { getWeekEnd } from '@thyme-left/domain/dates';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../components/common/ErrorState';
+import { LoadingState } from '../components/common/LoadingState';
+import { Screen } from '../components/common/Screen';
+import { WeekPager } from '../components/common/WeekPager';
+import { RecapContent } from '../components/progress/recap/RecapContent';
+import { useLatestRecapWeekEnd, useRecapQuery } from '../hooks/useRecap';
+import { useToday } from '../hooks/useStoreValue';
+
+export function RecapScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const latestWeekEnd = useLatestRecapWeekEnd();
+  const { data: recap, isPending, isError, refetch } = useRecapQuery(route.params?.weekEnd, latestWeekEnd);
+
+  return (
+    <Screen title={t('progress.recap.title')}>
+      {isPending && <LoadingState />}
+      {isError && <ErrorState onRetry={refetch} />}
+      {recap && (
+        <>
+          <WeekPager
+            weekStart={recap.weekStart}
+            canGoBack={recap.hasEarlierWeeks}
+            canGoForward={recap.weekEnd < today}
+            onChange={(weekStart) => navigation.setParams({ weekEnd: getWeekEnd(weekStart) })}
+          />
+          <RecapContent recap={recap} latestWeekEnd={latestWeekEnd} />
+        </>
+      )}
+    </Screen>
+  );
+}
