@@ -1,5 +1,5 @@
 import { getFoodById, inflectFoodName } from '@thyme-left/domain/foods';
-import { groupNeedsByMeal, listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
+import { groupNeedsByMeal, isManualNeed, listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
 import { convertAmount } from '@thyme-left/domain/units';
 import { compact, round, upperFirst } from 'es-toolkit';
 
@@ -81,9 +81,10 @@ export function formatLineAmounts(line, textContext) {
   const packText = amounts[0].unit === item.pack?.name ? formatPackSize(item.pack, textContext) : null;
   const need = formatNeeds(item, listMealNeeds(item), format);
   const isNeedShown = need !== '' && need !== format.formatQuantity(amounts[0].amount, amounts[0].unit);
+  const hasManualAmount = item.needs.filter(isManualNeed).some(({ amount }) => amount !== null);
   const texts = [
     packText && t('shopping.line.packSize', { size: packText, count: amounts[0].amount }),
-    isNeedShown && t('shopping.line.need', { need }),
+    isNeedShown && t(hasManualAmount ? 'shopping.line.mealNeed' : 'shopping.line.need', { need }),
   ];
   return upperFirst(compact(texts).join(DETAIL_SEPARATOR));
 }

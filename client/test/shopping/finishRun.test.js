@@ -65,6 +65,17 @@ test('freezes the part that the plan cooks after its date', async () => {
   ]);
 });
 
+test('freezes the part that an opened pack would not last for', async () => {
+  const toast = createRecipe('Toast', [[2, 'slice', 'ham']]);
+  await planDinner(runtime, toast);
+  await shopDinner(runtime, createRecipe('Galettes', [[6, 'slice', 'ham']]), { dayIndex: 5 });
+  await buyEverything(runtime);
+
+  await shopping.updateFromPlan();
+
+  expect(readTitles(runtime)).toEqual([]);
+});
+
 test('keeps an item out of the freezer when the user says so', async () => {
   await shopDinner(runtime, ROAST, { dayIndex: 5 });
 

@@ -30,7 +30,7 @@ export {
   replaceRecipeNeeds,
 } from './mealNeeds.js';
 export { mergeAmounts } from './mergeAmounts.js';
-export { groupNeedsByMeal, listMealNeeds } from './needs.js';
+export { groupNeedsByMeal, isManualNeed, listMealNeeds } from './needs.js';
 export { calculatePackCount, getPack } from './packs.js';
 export { applySuggestion, parseEntries } from './parseEntries.js';
 export { addPlanDates, getShoppingDate, listUnshoppedWeeks } from './planDates.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sumBy } from 'es-toolkit';
 import { findFood } from '../../src/foods/index.js';
 import { createPantryItem } from '../../src/pantry/index.js';

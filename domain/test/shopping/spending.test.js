@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPurchases, listPeriodStarts, summarizeSpending, sumPurchases } from '../../src/shopping/index.js';
 
 const WEEK_STARTS = ['2026-12-21', '2026-12-28', '2027-01-04', '2027-01-11'];
