@@ -1,0 +1,90 @@
+import { BACKUP_TABLES } from '@thyme-left/domain/backup';
+import { startTestRuntime } from '../support/testRuntime';
+import { setTimeZone } from '../support/timeZone';
+import { getProgressState, openDaily } from './progressFixtures';
+
+/** Returns to the foreground at instant, and resolves to the streak. */
+async function openAt(runtime, instant) {
+  runtime.services.clock.setNow(instant);
+  return readStreak(runtime);
+}
+
+async function readStreak(runtime) {
+  await runtime.database.waitUntilIdle();
+  return getProgressState(runtime).streak;
+}
+
+test('starts the streak when onboarding ends', async () => {
+  const runtime = await startTestRuntime({ profile: { isOnboarded: false } });
+  expect(await readStreak(runtime)).toBeNull();
+
+  await runtime.actions.settings.completeOnboarding();
+
+  expect(await readStreak(runtime)).toEqual({
+    current: 1,
+    best: 1,
+    freezes: 0,
+    lastActiveDate: '2027-01-11',
+    daysSinceFreeze: 1,
+  });
+});
+
+test('counts a cold start on the next day', async () => {
+  const { services, database, stop } = await startTestRuntime();
+  stop();
+  await database.waitUntilIdle();
+  services.clock.advance({ days: 1 });
+
+  expect(await readStreak(await startTestRuntime({ services }))).toMatchObject({ current: 2 });
+});
+
+test('counts several returns to the foreground on one date once', async () => {
+  expect(await openAt(await startTestRuntime(), '2027-01-11T23:59')).toMatchObject({ current: 1 });
+});
+
+test('does not count a date that begins while the app is in the background', async () => {
+  const runtime = await startTestRuntime();
+  jest.spyOn(runtime.services.clock, 'isInForeground').mockReturnValue(false);
+
+  expect(await openAt(runtime, '2027-01-12T00:00')).toMatchObject({ current: 1 });
+});
+
+test('changes nothing when the clock is set backward and then corrected', async () => {
+  const runtime = await startTestRuntime();
+  await openDaily(runtime, 7);
+  const expectedStreak = await readStreak(runtime);
+
+  expect(await openAt(runtime, '2027-01-02T12:00')).toEqual(expectedStreak);
+  expect(await openAt(runtime, '2027-01-18T13:00')).toEqual(expectedStreak);
+});
+
+test('counts no date twice after travel west across the date line', async () => {
+  setTimeZone('Pacific/Auckland');
+  const runtime = await startTestRuntime({ now: '2027-01-11T09:00' });
+
+  setTimeZone('Pacific/Honolulu');
+
+  expect(await openAt(runtime, '2027-01-10T20:00')).toMatchObject({ current: 1 });
+  expect(await openAt(runtime, '2027-01-11T09:00')).toMatchObject({ current: 1 });
+  expect(await openAt(runtime, '2027-01-12T09:00')).toMatchObject({ current: 2 });
+});
+
+test('counts the local date after travel east', async () => {
+  setTimeZone('America/New_York');
+  const runtime = await startTestRuntime({ now: '2027-01-11T09:00' });
+
+  setTimeZone('Europe/Berlin');
+
+  expect(await openAt(runtime, '2027-01-11T19:00-05:00')).toMatchObject({ current: 2, lastActiveDate: '2027-01-12' });
+});
+
+test('continues the streak of a backup that is restored on the next day', async () => {
+  const source = await startTestRuntime();
+  await openDaily(source, 3);
+  const tables = await source.database.runQuery(({ backup }) => backup.readTables(BACKUP_TABLES));
+  const target = await startTestRuntime({ now: '2027-01-15T12:00' });
+
+  await target.actions.privacy.restoreBackup({ tables });
+
+  expect(await readStreak(target)).toMatchObject({ current: 5 });
+});

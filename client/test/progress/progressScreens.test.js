@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { ACHIEVEMENTS, CHALLENGES, LEVELS } from '@thyme-left/domain/progress';
+import { PICTURES } from '../../src/constants/pictures';
+import { createI18n } from '../../src/locales/createI18n';
+import { press, renderApp, runInAct } from '../support/renderApp';
+import { addExpiringItems, cookRecipe, openDaily } from './progressFixtures';
+
+/** Earns 110 XP: three rescues, their challenge and one meal. */
+async function seedSecondLevel(runtime) {
+  const names = ['Avocado', 'Spinach', 'Milk'];
+  await addExpiringItems(runtime, names);
+  await runtime.actions.pantry.finishItems(names, 'used');
+  await cookRecipe(runtime);
+}
+
+test.each(Object.entries({ levels: LEVELS, achievements: ACHIEVEMENTS, challenges: CHALLENGES }))(
+  'all %s have a name, a picture and the text of their goal',
+  (section, definitions) => {
+    const i18n = createI18n();
+    const hasResources = ({ id, picture, goal, target }) =>
+      picture in PICTURES &&
+      i18n.exists(`progress.${section}.names.${id}`) &&
+      (!goal || i18n.exists(`progress.goals.${goal}`, { count: target }));
+
+    expect(definitions.filter((definition) => !hasResources(definition))).toEqual([]);
+  },
+);
+
+test('advances the challenge on Today after each cook', async () => {
+  const app = await renderApp();
+
+  await runInAct(() => cookRecipe(app, 0));
+  await runInAct(() => cookRecipe(app, 1));
+
+  expect(await screen.findByText('Make 5 meals at home')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 5')).toBeOnTheScreen();
+});
+
+test('shows a new level on Today until it is dismissed', async () => {
+  await renderApp({ seed: seedSecondLevel });
+  expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
+  expect(screen.getByText('You also earned First Rescue, First Sizzle and Bullseye.')).toBeOnTheScreen();
+
+  await press('Yes, chef!');
+
+  expect(screen.queryByText('You reached level 2')).toBeNull();
+});
+
+test('removes the notice of a new achievement when its action is undone', async () => {
+  const app = await renderApp();
+  let outcome;
+  await runInAct(async () => {
+    outcome = await cookRecipe(app);
+  });
+  expect(screen.getByText('New achievement')).toBeOnTheScreen();
+
+  await runInAct(outcome.undo);
+
+  expect(screen.queryByText('New achievement')).toBeNull();
+});
+
+test('lists the latest XP from the level card', async () => {
+  await renderApp({ seed: seedSecondLevel, route: 'Progress' });
+
+  await press(/Level 2 · 110 XP/);
+
+  expect(await screen.findByText('Challenge complete')).toBeOnTheScreen();
+  expect(screen.getAllByText('Rescued')).toHaveLength(3);
+});
+
+test('shows the requirement of an achievement', async () => {
+  await renderApp({ seed: seedSecondLevel, route: 'Achievements' });
+
+  await press('Ripe on Time, 3 of 25');
+
+  expect(screen.getByText('Use 25 foods that are about to expire')).toBeOnTheScreen();
+});
+
+test('marks the active and frozen days of the previous month', async () => {
+  const app = await renderApp({ now: '2027-01-24T12:00', seed: (runtime) => openDaily(runtime, 6), route: 'Streak' });
+  await runInAct(() => app.services.clock.advance({ days: 2 }));
+  await screen.findByLabelText('Monday, February 1, active');
+
+  await press('Previous month');
+
+  expect(await screen.findByLabelText('Sunday, January 31, covered by a freeze')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/January \d+, active$/)).toHaveLength(7);
+  expect(screen.getByLabelText('Previous month')).toBeDisabled();
+});
+
+test('turns on the 7 PM reminder from the streak screen', async () => {
+  const { stores } = await renderApp({ route: 'Streak' });
+
+  await press('Keep my streak', 'switch');
+
+  expect(stores.profile.getState().profile.reminder7pm).toBe(true);
+});
