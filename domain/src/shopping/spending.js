@@ -1,6 +1,6 @@
-import { addMonths } from 'date-fns/addMonths';
 import { groupBy, meanBy, orderBy, range } from 'es-toolkit';
-import { addDays, DAYS_PER_WEEK, getWeekStart, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
+import { addDays, DAYS_PER_WEEK, getWeekStart } from '../dates/calendarDate.js';
+import { getMonthStart } from '../dates/calendarMonth.js';
 import { sumPrices } from '../money/cents.js';
 
 export const SPENDING_PERIODS = ['week', 'month'];
@@ -13,8 +13,7 @@ export function listPeriodStarts(period, { today, weekStartsOn }) {
   if (period === 'week') {
     return offsets.map((offset) => addDays(getWeekStart(today, weekStartsOn), offset * DAYS_PER_WEEK));
   }
-  const monthStart = toLocalInstant(`${today.slice(0, 'YYYY-MM'.length)}-01`);
-  return offsets.map((offset) => toCalendarDate(addMonths(monthStart, offset)));
+  return offsets.map((offset) => getMonthStart(today, offset));
 }
 
 export function sumPurchases(purchases) {
