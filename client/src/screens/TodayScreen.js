@@ -16,6 +16,7 @@ import { DailyIdeaCard } from '../components/suggestions/DailyIdeaCard';
 import { LeftoverOffers } from '../components/suggestions/LeftoverOffers';
 import { SurpriseButton } from '../components/suggestions/SurpriseButton';
 import { TodayHeader } from '../components/today/TodayHeader';
+import { ResumeWorkoutCard } from '../components/workouts/ResumeWorkoutCard';
 import { useStoreValue } from '../hooks/useStoreValue';
 
 export function TodayScreen({ navigation }) {
@@ -27,6 +28,7 @@ export function TodayScreen({ navigation }) {
       <TodayHeader isFirstUse={isPantryEmpty} />
       <ResumeCookCards />
       <GroceryRunCard />
+      <ResumeWorkoutCard />
       <StreakNotice />
       <MilestoneCard />
       <NotificationPermissionNotice />

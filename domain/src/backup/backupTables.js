@@ -7,6 +7,7 @@ import { settingSchema } from '../profile/settingSchema.js';
 import { PROGRESS_RECORD_SCHEMAS } from '../progress/recordSchemas.js';
 import { RECIPE_RECORD_SCHEMAS } from '../recipes/recordSchemas.js';
 import { SHOPPING_RECORD_SCHEMAS } from '../shopping/recordSchemas.js';
+import { WORKOUT_RECORD_SCHEMAS } from '../workouts/recordSchemas.js';
 
 /** The row schema of each table in a backup. Sign-in, sync state and other members' allergies are not backed up. */
 export const BACKUP_RECORD_SCHEMAS = {
@@ -19,6 +20,7 @@ export const BACKUP_RECORD_SCHEMAS = {
   ...SHOPPING_RECORD_SCHEMAS,
   ...COOKING_RECORD_SCHEMAS,
   ...PROGRESS_RECORD_SCHEMAS,
+  ...WORKOUT_RECORD_SCHEMAS,
 };
 
 export const BACKUP_TABLES = Object.keys(BACKUP_RECORD_SCHEMAS);

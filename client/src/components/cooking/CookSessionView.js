@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { AddTimerSheet } from './AddTimerSheet';
@@ -15,9 +15,6 @@ import { StepSwiper } from './StepSwiper';
 import { useCookSteps } from './useCookSteps';
 import { useStepTimers } from './useStepTimers';
 
-// Android rejects the release of a wake lock whose activity is already destroyed.
-const KEEP_AWAKE_OPTIONS = { suppressDeactivateWarnings: true };
-
 export function CookSessionView({ recipe, session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,7 +23,7 @@ export function CookSessionView({ recipe, session }) {
   const timers = useStepTimers({ recipeId: recipe.id, step, stepIndex });
   const [sheetName, setSheetName] = useState(null);
   const { recipeId, servings, slotId } = session;
-  useKeepAwake(undefined, KEEP_AWAKE_OPTIONS);
+  useScreenWakeLock();
 
   const closeSheet = () => setSheetName(null);
   const openFinishScreen = () => navigation.navigate('FinishCooking', { recipeId, servings, slotId, isSession: true });

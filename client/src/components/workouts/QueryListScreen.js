@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { Column } from '../common/Column';
+import { Screen } from '../common/Screen';
+import { QueryContent } from './QueryContent';
+
+/** A screen that lists the rows of query as cards. The other props go to FlashList. */
+export function QueryListScreen({ title, query, emptyState, renderItem, ...listProps }) {
+  const bottomInset = useBottomInset();
+  const hasRows = query.isSuccess && query.data.length > 0;
+
+  function renderList(rows) {
+    return (
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={(info) => (
+          <Column gap="md" style={styles.item}>
+            {renderItem(info)}
+          </Column>
+        )}
+        contentContainerStyle={{ padding: SPACE.lg, paddingBottom: bottomInset }}
+        {...listProps}
+      />
+    );
+  }
+
+  return (
+    <Screen isScrollable={!hasRows} title={title}>
+      <QueryContent query={query}>{(rows) => (hasRows ? renderList(rows) : emptyState)}</QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: SPACE.md },
+});

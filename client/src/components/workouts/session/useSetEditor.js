@@ -1,0 +1,67 @@
+import { toSetFormValues } from '@thyme-left/domain/workouts';
+import { mapValues, omit, pick } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { useToast } from '../../../hooks/useToast';
+import { playErrorHaptic, playSelectionHaptic, playSuccessHaptic } from '../../../utils/haptics';
+
+/**
+ * Holds what is typed into one set of the active workout. A valid field is stored when it loses the focus, and all of
+ * them when the set is logged. An invalid text stays on screen, and errors maps its field name to a translation key.
+ */
+export function useSetEditor({ exerciseId, set, schema, formOptions }) {
+  const { t } = useTranslation();
+  const runAction = useRunAction();
+  const showToast = useToast();
+  const [typedTexts, setTypedTexts] = useState({});
+  const [errors, setErrors] = useState({});
+  const texts = { ...toSetFormValues(set, formOptions), ...typedTexts };
+  const setKey = { exerciseId, setId: set.id };
+
+  function parseField(name, text) {
+    const { data, error } = schema.shape[name].safeParse(text);
+    setErrors((current) => ({ ...current, [name]: error?.issues[0].message }));
+    return data;
+  }
+
+  /** Passes the numbers of fieldTexts to saveInput(workoutActions, input) when all of them are valid. */
+  async function submitTexts(fieldTexts, saveInput) {
+    const input = mapValues(fieldTexts, (text, name) => parseField(name, text));
+    if (Object.values(input).includes(undefined)) {
+      playErrorHaptic();
+    } else if (await runAction(({ workouts }) => saveInput(workouts, input))) {
+      setTypedTexts((current) => omit(current, Object.keys(fieldTexts)));
+    }
+  }
+
+  function changeText(name, text) {
+    setTypedTexts((current) => ({ ...current, [name]: text }));
+    setErrors((current) => omit(current, [name]));
+  }
+
+  function saveField(name) {
+    if (name in typedTexts) {
+      submitTexts(pick(texts, [name]), (workouts, input) => workouts.editSet({ ...setKey, input }));
+    }
+  }
+
+  function logSet(overridingTexts) {
+    return submitTexts({ ...texts, ...overridingTexts }, async (workouts, input) => {
+      const { result } = await workouts.logSet({ ...setKey, input });
+      Keyboard.dismiss();
+      playSuccessHaptic();
+      if (result.isRecord) {
+        showToast({ message: t('workouts.toasts.newRecord') });
+      }
+    });
+  }
+
+  function unlogSet() {
+    playSelectionHaptic();
+    return runAction(({ workouts }) => workouts.unlogSet(setKey));
+  }
+
+  return { texts, errors, changeText, saveField, logSet, unlogSet };
+}

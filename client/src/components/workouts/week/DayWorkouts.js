@@ -1,0 +1,28 @@
+import { useHasActiveWorkout } from '../../../hooks/useActiveWorkout';
+import { useProfile, useToday } from '../../../hooks/useStoreValue';
+import { useProgram } from '../../../hooks/useWorkoutQueries';
+import { WorkoutSummaryCard } from '../history/WorkoutSummaryCard';
+import { QueryContent } from '../QueryContent';
+import { RestDayCard } from './RestDayCard';
+import { StartWorkoutSection } from './StartWorkoutSection';
+
+/** The finished workouts of date, and the way to start or log one. */
+export function DayWorkouts({ date, workouts }) {
+  const isToday = date === useToday();
+  const hasActiveWorkout = useHasActiveWorkout();
+  const programQuery = useProgram(useProfile((profile) => profile.workoutProgramId));
+
+  return (
+    <QueryContent query={programQuery} loadingRowCount={2}>
+      {(program) => (
+        <>
+          {workouts.map((workout) => (
+            <WorkoutSummaryCard key={workout.id} workout={workout} />
+          ))}
+          {isToday && !hasActiveWorkout && <StartWorkoutSection program={program} />}
+          {!isToday && workouts.length === 0 && <RestDayCard date={date} program={program} />}
+        </>
+      )}
+    </QueryContent>
+  );
+}
