@@ -3,6 +3,7 @@ import { generateEmail, getLatestCode, setUpTestBackend } from '../support/testB
 import { ApiRequestError } from '../../src/services/apiClient';
 import { startSignedInPhone } from '../support/householdPhones';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { renderSignedInApp } from '../support/renderSignedInApp';
 import { createTestServices, startTestRuntime } from '../support/testRuntime';
 
 const backend = setUpTestBackend();
@@ -83,7 +84,7 @@ test.each([
 ])('"%s" erases the token and revokes it', async (label, confirmLabel) => {
   const { services } = await startSignedInPhone(backend);
   const headers = { Authorization: `Bearer ${await services.tokenStore.getToken()}` };
-  await renderApp({ services, route: 'Account' });
+  await renderSignedInApp({ services }, 'Account');
 
   await press(label);
   await press(confirmLabel);
@@ -106,7 +107,7 @@ test('prompts for a sign-in on a phone that was restored without its keychain', 
   const { services } = await startSignedInPhone(backend);
   await services.tokenStore.clearToken();
 
-  await renderApp({ services });
+  await renderSignedInApp({ services });
 
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
 });

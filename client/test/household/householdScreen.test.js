@@ -10,17 +10,13 @@ import {
   startSignedInPhone,
   syncPhones,
 } from '../support/householdPhones';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
-import { saveRows } from '../support/testRuntime';
+import { press, runInAct, typeText } from '../support/renderApp';
+import { renderSignedInApp } from '../support/renderSignedInApp';
 
 const backend = setUpTestBackend();
 
-function openApp({ services }, route) {
-  return renderApp({ services, route });
-}
-
 test('turning on sync passes through the paywall and asks before uploading', async () => {
-  await openApp(await startSignedInPhone(backend), 'Household');
+  await renderSignedInApp(await startSignedInPhone(backend), 'Household');
 
   await press('Turn on sync');
   await press('Start 7-day free trial');
@@ -30,7 +26,7 @@ test('turning on sync passes through the paywall and asks before uploading', asy
 });
 
 test('inviting shares a code and offers to share allergies', async () => {
-  const app = await openApp(await startOwnerPhone(backend), 'Household');
+  const app = await renderSignedInApp(await startOwnerPhone(backend), 'Household');
 
   await press('Invite someone');
   await press('Send invite');
@@ -44,7 +40,7 @@ test("joining asks about allergies and brings the household's items and Plus", a
   await saveItem(owner, 'milk');
   await syncPhones(owner);
   const { code } = await owner.actions.household.createInvite();
-  const app = await openApp(await startSignedInPhone(backend), 'Household');
+  const app = await renderSignedInApp(await startSignedInPhone(backend), 'Household');
 
   await press('Join with an invite');
   await typeText('Invite code', code.toLowerCase());
@@ -60,7 +56,7 @@ test("joining asks about allergies and brings the household's items and Plus", a
 test('an unknown invite shows an error and removes nothing from the phone', async () => {
   const guest = await startSignedInPhone(backend);
   await saveItem(guest, 'rice');
-  const app = await openApp(guest, 'JoinHousehold');
+  const app = await renderSignedInApp(guest, 'JoinHousehold');
 
   await typeText('Invite code', 'AAAA-AAAA');
   await press(/Use only the household's/, 'radio');
@@ -73,7 +69,7 @@ test('an unknown invite shows an error and removes nothing from the phone', asyn
 test('the owner removes a member after confirming', async () => {
   const owner = await startOwnerPhone(backend);
   const { email } = getUser(await startMemberPhone(backend, owner));
-  await openApp(owner, 'Household');
+  await renderSignedInApp(owner, 'Household');
 
   await press(`Remove ${email}`);
   await press('Remove');
@@ -85,7 +81,7 @@ test('Settings shows that sync is offline, and how many changes wait', async () 
   const owner = await startOwnerPhone(backend);
   owner.services.networkMonitor.setOnline(false);
   await saveItem(owner, 'milk');
-  await openApp(owner, 'Settings');
+  await renderSignedInApp(owner, 'Settings');
 
   await press(/You're offline/);
 
@@ -94,12 +90,12 @@ test('Settings shows that sync is offline, and how many changes wait', async () 
 
 test("an open shopping list shows another member's tick", async () => {
   const owner = await startOwnerPhone(backend);
-  await saveRows(owner, { listItems: [{ id: 'milk', listId: 'main', name: 'Milk' }] });
+  await owner.actions.shopping.addFoods([{ name: 'Milk' }]);
   await syncPhones(owner);
-  await openApp(await startMemberPhone(backend, owner), 'Shopping');
+  await renderSignedInApp(await startMemberPhone(backend, owner), 'Shopping');
   await screen.findByRole('checkbox', { name: /milk/i, checked: false });
 
-  await saveRows(owner, { listItems: [{ id: 'milk', checked: true }] });
+  await owner.actions.shopping.setChecked(owner.stores.shopping.getState().listItems[0].id, true);
   await runInAct(() => syncPhones(owner));
 
   expect(await screen.findByRole('checkbox', { name: /milk/i, checked: true })).toBeOnTheScreen();
@@ -111,7 +107,7 @@ test('a pulled item gets its expiry reminder', async () => {
   await saveItem(owner, 'milk');
   await syncPhones(owner);
 
-  const app = await openApp(member);
+  const app = await renderSignedInApp(member);
 
   await waitFor(() => expect(JSON.stringify(app.services.notifier.listPending())).toMatch(/milk/i));
 });
@@ -121,7 +117,7 @@ describe('when the server refuses a sync', () => {
     const owner = await startOwnerPhone(backend);
     await saveItem(owner, 'milk');
     await owner.services.apiClient.delete('/auth/session');
-    const app = await openApp(owner);
+    const app = await renderSignedInApp(owner);
 
     await press('Sign in');
 
@@ -134,7 +130,7 @@ describe('when the server refuses a sync', () => {
     const member = await startMemberPhone(backend, owner);
     owner.services.billing.expireSubscription();
     await owner.actions.account.refreshEntitlement();
-    const app = await openApp(member);
+    const app = await renderSignedInApp(member);
     await screen.findByText('How your trial works');
 
     await press('Close');
@@ -149,7 +145,7 @@ describe('when the server refuses a sync', () => {
     await saveItem(member, 'rice');
     await owner.actions.household.removeMember(getUser(member).id);
 
-    const app = await openApp(member);
+    const app = await renderSignedInApp(member);
 
     expect(await screen.findByText("You're no longer in the household")).toBeOnTheScreen();
     expect(getQuantities(app)).toEqual({ rice: 1 });
