@@ -9,9 +9,18 @@ const PERMISSION_CALLS = {
 
 /** name is 'camera' or 'notifications'. A status is 'granted', 'denied' or 'undetermined'. */
 export function createPermissions() {
-  return {
-    getStatus: async (name) => (await PERMISSION_CALLS[name].get()).status,
-    request: async (name) => (await PERMISSION_CALLS[name].request()).status,
-    openSettings: () => Linking.openSettings(),
-  };
+  const requestedNames = new Set();
+
+  /** Android 13 and later report notifications as denied, with canAskAgain, before the first request. */
+  async function getStatus(name) {
+    const { status, canAskAgain } = await PERMISSION_CALLS[name].get();
+    return status === 'denied' && canAskAgain && !requestedNames.has(name) ? 'undetermined' : status;
+  }
+
+  async function request(name) {
+    requestedNames.add(name);
+    return (await PERMISSION_CALLS[name].request()).status;
+  }
+
+  return { getStatus, request, openSettings: () => Linking.openSettings() };
 }
