@@ -1,11 +1,10 @@
 import { registerApp } from '@thyme-left/client/src/registerApp';
 import { createPhoneServices } from '@thyme-left/client/src/services';
-import Constants from 'expo-constants';
 import { createFakeBilling } from './fakes/fakeBilling';
 import { getDevApiUrl } from './getDevApiUrl';
 
-const [metroHostname] = (Constants.expoConfig.hostUri ?? 'localhost').split(':');
-const apiUrl = getDevApiUrl(metroHostname);
-const services = createPhoneServices({ apiUrl });
+// Expo sets import.meta.url to the URL from which Metro served the bundle.
+const metroHostname = new URL(import.meta.url).hostname;
+const services = createPhoneServices({ apiUrl: getDevApiUrl(metroHostname) });
 
-registerApp({ ...services, billing: createFakeBilling({ ...services, apiUrl }) });
+registerApp({ ...services, billing: createFakeBilling(services) });

@@ -1,3 +1,8 @@
+import { createFakeStore } from './createFakeStore';
+
+/** Records the latest timeline. */
 export function createFakeWidget() {
-  return {};
+  const store = createFakeStore('widget', { timeline: [] });
+
+  return { setTimeline: async (timeline) => store.setState({ timeline }), store };
 }

@@ -1,4 +1,4 @@
-// Renders the app icon, the in-app logo and the splash and adaptive icon mark from client/assets/mark.svg.
+// Renders the app and notification icons, the in-app logo and the splash mark from client/assets/mark.svg.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
@@ -11,6 +11,7 @@ const IMAGES = [
   { fileName: 'logo.png', size: 288, background: '#2E7D32', padding: 0 },
   // Android masks an adaptive icon to its central two thirds.
   { fileName: 'mark.png', size: 1024, background: 'transparent', padding: 160 },
+  { fileName: 'notification-icon.png', size: 96, background: 'transparent', padding: 0 },
 ];
 
 const markSvg = readFileSync(join(ASSET_DIRECTORY, 'mark.svg'), 'utf8');

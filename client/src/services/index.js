@@ -18,17 +18,18 @@ import { createWidget } from './widget';
 
 /** Returns the real adapters for the phone and for the backend at apiUrl. */
 export function createPhoneServices({ apiUrl }) {
+  const clock = createClock();
   const tokenStore = createTokenStore();
   return {
     apiClient: createApiClient({ apiUrl, tokenStore }),
     barcodeScanner: createBarcodeScanner(),
     billing: createBilling(),
-    clock: createClock(),
+    clock,
     createId: randomUUID,
     database: createDatabaseService(),
     errorMonitor: createErrorMonitor(),
     fileSystem: createFileSystem(),
-    liveDisplay: createLiveDisplay(),
+    liveDisplay: createLiveDisplay({ clock }),
     locale: readDeviceLocale(),
     networkMonitor: createNetworkMonitor(),
     notifier: createNotifier(),
@@ -36,6 +37,6 @@ export function createPhoneServices({ apiUrl }) {
     photoPicker: createPhotoPicker(),
     sharing: createSharing(),
     tokenStore,
-    widget: createWidget(),
+    widget: createWidget({ clock }),
   };
 }

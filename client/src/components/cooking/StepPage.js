@@ -6,6 +6,7 @@ import { SPACE } from '../../constants/theme';
 import { Column } from '../common/Column';
 import { Picture } from '../common/Picture';
 import { Row } from '../common/Row';
+import { ExactAlarmNotice } from '../timers/ExactAlarmNotice';
 import { MutedTimerNotice } from '../timers/MutedTimerNotice';
 import { StepIngredientPill } from './StepIngredientPill';
 import { StepText } from './StepText';
@@ -43,6 +44,7 @@ export function StepPage({ recipe, servings, step, timers }) {
             ))}
           </Row>
           {timers.stepTimer && <MutedTimerNotice />}
+          {timers.stepTimer && <ExactAlarmNotice />}
         </Column>
         <Column align="center" style={styles.center}>
           {hasTimerPanel && <StepTimerPanel timers={timers} />}

@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and later. Anything that is not included, such as the session token, is excluded. -->
+<data-extraction-rules>
+  <cloud-backup>
+    <include domain="file" path="SQLite" />
+  </cloud-backup>
+  <device-transfer>
+    <include domain="file" path="SQLite" />
+  </device-transfer>
+</data-extraction-rules>
