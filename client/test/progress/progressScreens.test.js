@@ -46,17 +46,29 @@ test('shows a new level on Today until it is dismissed', async () => {
   expect(screen.queryByText('You reached level 2')).toBeNull();
 });
 
+test('shows an achievement that is earned on Today only after Today regains the focus', async () => {
+  const app = await renderApp();
+  await runInAct(() => cookRecipe(app));
+  expect(screen.queryByText('You earned First Sizzle')).toBeNull();
+
+  await app.navigate('Streak');
+  await press('Back');
+
+  expect(screen.getByText('You earned First Sizzle')).toBeOnTheScreen();
+});
+
 test('removes the notice of a new achievement when its action is undone', async () => {
   const app = await renderApp();
   let outcome;
   await runInAct(async () => {
     outcome = await cookRecipe(app);
   });
-  expect(screen.getByText('New achievement')).toBeOnTheScreen();
+  await app.navigate('Progress');
+  expect(screen.getByText('You earned First Sizzle')).toBeOnTheScreen();
 
   await runInAct(outcome.undo);
 
-  expect(screen.queryByText('New achievement')).toBeNull();
+  expect(screen.queryByText('You earned First Sizzle')).toBeNull();
 });
 
 test('lists the latest XP from the level card', async () => {

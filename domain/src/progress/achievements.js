@@ -59,6 +59,11 @@ export function selectFeaturedAchievements(achievements) {
 
   return [
     ...orderBy(complete, ['target'], ['desc']).slice(0, completeCount),
-    ...orderBy(incomplete, ['ratio', 'target'], ['desc', 'asc']),
+    ...orderBy(incomplete, [getRatioAfterNextStep], ['desc']),
   ].slice(0, FEATURED_COUNT);
+}
+
+/** Ranks 0 of 1 above 1 of 100. */
+function getRatioAfterNextStep({ progress, target }) {
+  return (progress + 1) / target;
 }

@@ -64,14 +64,11 @@ describe('achievements', () => {
     expect(listIds(achievements.filter(({ isComplete }) => isComplete))).toEqual(['streak7']);
   });
 
-  test('features the complete ones, then the nearest incomplete ones', () => {
-    const achievements = listAchievements({ totals: { meals: 20, breakfasts: 9 }, streak: null });
+  test('features the complete ones, then those that one more action completes', () => {
+    const achievements = listAchievements({ totals: { meals: 9, breakfasts: 9 }, streak: null });
+    const expectedIds = ['meals1', 'rescue1', 'leftovers1', 'wasteFree1', 'breakfasts10', 'challenges1'];
 
-    expect(listIds(selectFeaturedAchievements(achievements)).slice(0, 3)).toEqual([
-      'meals1',
-      'breakfasts10',
-      'meals25',
-    ]);
+    expect(listIds(selectFeaturedAchievements(achievements))).toEqual(expectedIds);
   });
 });
 

@@ -1,12 +1,10 @@
-import { findNewMilestones } from '@thyme-left/domain/progress';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useProgressState } from '../../hooks/useProgress';
 import { useRunAction } from '../../hooks/useRunAction';
-import { useDeviceValue } from '../../hooks/useStoreValue';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+import { describeAchievement } from './achievements/describeAchievement';
 import { DismissibleNotice } from './DismissibleNotice';
 import { LevelUpCard } from './levels/LevelUpCard';
+import { useNewMilestones } from './useNewMilestones';
 
 const MAX_NAMED_ACHIEVEMENTS = 3;
 
@@ -15,27 +13,27 @@ export function MilestoneCard() {
   const { t } = useTranslation();
   const { formatList } = useFormat();
   const runAction = useRunAction();
-  const progressState = useValueWhileFocused(useProgressState());
-  const milestones = findNewMilestones(progressState, useDeviceValue('seenMilestones'));
+  const milestones = useNewMilestones();
   if (!milestones) {
     return null;
   }
 
   const { level, achievements, nextSeenMilestones } = milestones;
   const count = achievements.length;
-  const achievementNames = formatList(listNames(achievements, t));
+  const names = formatList(listNames(achievements, t));
   const dismiss = () => runAction((actions) => actions.progress.markMilestonesSeen(nextSeenMilestones));
 
   if (level) {
-    const message = t('progress.milestones.levelMessage', { count, names: achievementNames });
+    const message = t('progress.milestones.levelMessage', { count, names });
     return <LevelUpCard key={level.id} level={level} message={message} onDismiss={dismiss} />;
   }
+  const textValues = { ...describeAchievement(achievements[0], t), count, names };
   return (
     <DismissibleNotice
       tone="warning"
       emoji={achievements[0].picture}
-      title={t('progress.milestones.achievementTitle', { count })}
-      message={achievementNames}
+      title={t('progress.milestones.achievementTitle', textValues)}
+      message={t('progress.milestones.achievementMessage', textValues)}
       onDismiss={dismiss}
     />
   );

@@ -33,5 +33,5 @@ export function AchievementMedal({ achievement, size }) {
 
 const styles = StyleSheet.create({
   disc: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-  dimmed: { opacity: 0.4 },
+  dimmed: { opacity: 0.5 },
 });

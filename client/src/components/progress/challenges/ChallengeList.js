@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useChallengesQuery } from '../../../hooks/useProgress';
+import { AppText } from '../../common/AppText';
 import { ErrorState } from '../../common/ErrorState';
 import { LoadingState } from '../../common/LoadingState';
 import { RowGroup } from '../../common/RowGroup';
@@ -22,6 +23,9 @@ export function ChallengeList() {
           ))}
         </RowGroup>
       )}
+      <AppText variant="caption" color="secondaryText" align="center">
+        {t('progress.xp.note')}
+      </AppText>
     </>
   );
 }

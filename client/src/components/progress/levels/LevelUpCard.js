@@ -14,7 +14,9 @@ import { GradientCard } from '../GradientCard';
 export function LevelUpCard({ level, message, onDismiss }) {
   const { t } = useTranslation();
 
-  useEffect(playSuccessHaptic, []);
+  useEffect(() => {
+    playSuccessHaptic();
+  }, []);
 
   return (
     <GradientCard>

@@ -16,8 +16,9 @@ const MAX_PICTURE_COUNT = 5;
 export function RecapHeadline({ recap }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { headline, emojis } = describeWeek(recap, t);
+  const { headline, summary, emojis } = describeWeek(recap, t);
   const { usedValue, usedValueChange } = recap;
+  const hasValue = usedValue > 0;
   const direction = usedValueChange > 0 ? 'up' : 'down';
 
   return (
@@ -31,14 +32,16 @@ export function RecapHeadline({ recap }) {
         <AppText role="heading" variant="section" color="success" align="center">
           {headline}
         </AppText>
-        <AppText variant="display" align="center">
-          {formatMoney(usedValue)}
-        </AppText>
+        {hasValue && (
+          <AppText variant="display" align="center">
+            {formatMoney(usedValue)}
+          </AppText>
+        )}
         <AppText color="secondaryText" align="center">
-          {t('progress.recap.usedValue')}
+          {hasValue ? t('progress.recap.usedValue') : summary}
         </AppText>
       </Column>
-      {Boolean(usedValueChange) && (
+      {hasValue && Boolean(usedValueChange) && (
         <Badge
           icon={`trending-${direction}`}
           label={t(`progress.recap.change.${direction}`, { value: formatMoney(Math.abs(usedValueChange)) })}

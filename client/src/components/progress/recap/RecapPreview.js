@@ -24,7 +24,7 @@ export function RecapPreview({ weekSummary }) {
       <ArtworkScene emoji="💌" sideEmojis={emojis} height={112} />
       <Row style={styles.body}>
         <Column fills>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxScale={1.6}>
             {t('progress.recap.dated', { dates: formatDateRange(weekStart, weekEnd) })}
           </AppText>
           <AppText variant="section">{headline}</AppText>

@@ -14,22 +14,20 @@ export function RecapReport({ recap }) {
   const { t } = useTranslation();
   const { usedFoods, discardedFoods, meals, trend } = recap;
   const [rescuedFoods, otherFoods] = partition(usedFoods, (food) => food.wasExpiring);
-  const createStat = (key, count, color) => ({
-    value: count,
-    label: t(`progress.recap.stats.${key}`, { count }),
-    color,
-  });
+  const stats = [
+    { value: usedFoods.length, label: t('progress.recap.stats.used') },
+    { value: meals.length, label: t('progress.recap.stats.meals') },
+    {
+      value: discardedFoods.length,
+      label: t('progress.recap.stats.discarded'),
+      color: discardedFoods.length > 0 ? 'warning' : 'success',
+    },
+  ];
 
   return (
     <>
       <RecapHeadline recap={recap} />
-      <StatGroup
-        stats={[
-          createStat('used', usedFoods.length),
-          createStat('meals', meals.length),
-          createStat('discarded', discardedFoods.length, discardedFoods.length > 0 ? 'warning' : 'success'),
-        ]}
-      />
+      <StatGroup stats={stats} />
       {usedFoods.length > 0 && (
         <>
           <SectionHeader title={t('progress.recap.used')} />
