@@ -51,12 +51,6 @@ export function createAccountActions(context) {
     await database.runTransaction(clearAccount);
   }
 
-  /** Signs out and discards the queue, so that no later change reaches the household. */
-  async function disconnectPhone() {
-    await database.runTransaction(unlinkPhone);
-    await signOut();
-  }
-
   async function deleteAccount() {
     await apiClient.delete('/account');
     await tokenStore.clearToken();
@@ -77,7 +71,6 @@ export function createAccountActions(context) {
     startSession,
     expireSession,
     signOut,
-    disconnectPhone,
     deleteAccount,
     dismissPrompt,
   };

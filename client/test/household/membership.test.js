@@ -127,7 +127,6 @@ test("a user's second phone uploads nothing after the first moved to another hou
 test.each([
   ['leaving', (actions) => actions.household.leaveHousehold()],
   ['deleting the account', (actions) => actions.account.deleteAccount()],
-  ['disconnecting the phone', (actions) => actions.account.disconnectPhone()],
 ])("%s keeps the phone's items and stops syncing them", async (description, endSync) => {
   const member = await startMemberPhone(backend, owner);
 
