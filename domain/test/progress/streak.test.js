@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '../../src/dates/index.js';
 import {
   advanceStreak,

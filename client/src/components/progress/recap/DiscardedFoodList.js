@@ -1,7 +1,6 @@
 import { getFoodPicture } from '@thyme-left/domain/foods';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
-import { formatEstimate } from '../../../utils/shoppingText';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
 import { SectionHeader } from '../../common/SectionHeader';
