@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -15,6 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The preset reports version 1000, which makes libraries take the paths for old releases.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// By default a query reports its result in a timeout, which can run after the act() that started it has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
