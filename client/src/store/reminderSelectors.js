@@ -34,7 +34,7 @@ export function subscribeToReminderInputs(stores, listener) {
 }
 
 function readInputs(stores) {
-  const { entitlement, timers } = stores.device.getState();
+  const { entitlement, groceryRun, timers } = stores.device.getState();
   return {
     refreshedAt: stores.clock.getState().refreshedAt,
     pantryItems: stores.pantry.getState().pantryItems,
@@ -43,6 +43,7 @@ function readInputs(stores) {
     streak: stores.progress.getState().streak,
     recipeState: stores.recipes.getState(),
     entitlement,
+    groceryRun,
     timers,
   };
 }

@@ -5,6 +5,7 @@ import { debounce } from 'es-toolkit';
 import { updateLowStockMarks } from '../actions/commitHooks/markLowStock';
 import { readReminderSchedule, subscribeToReminderInputs } from '../store/reminderSelectors';
 import { createFormat } from '../utils/createFormat';
+import { getExactAlarmQuery } from '../utils/exactAlarmPermission';
 import { getPermissionQuery, requestNotificationPermission } from '../utils/notificationPermission';
 import { formatReminder } from '../utils/reminderText';
 import { createNotificationReconciler } from './createNotificationReconciler';
@@ -16,6 +17,7 @@ export function startReminderSubscriber(runtime) {
   const reconciler = createNotificationReconciler(services);
   const mutex = new Mutex();
   let lastPermissionStatus = null;
+  let couldScheduleExactAlarms = null;
   let hasRequestedPermission = false;
   let isStopped = false;
 
@@ -28,10 +30,11 @@ export function startReminderSubscriber(runtime) {
     return services.notifier.configure(Object.fromEntries(channelNames));
   }
 
-  /** The recap is on by default, so it alone is no reason to ask. */
+  /** The recap is on by default, so it alone is no reason to ask. Android shows a grocery run as a notification. */
   function needsPermission(reminders) {
     return (
       reminders.some(({ kind }) => kind !== 'recap') ||
+      Boolean(stores.device.getState().groceryRun) ||
       stores.pantry.getState().pantryItems.some((item) => item.expiresOn)
     );
   }
@@ -42,11 +45,13 @@ export function startReminderSubscriber(runtime) {
       hasRequestedPermission = true;
       status = await requestNotificationPermission(runtime);
     }
-    // The system may have dropped what was scheduled without permission.
-    if (status !== lastPermissionStatus) {
+    const canScheduleExactAlarms = await queryClient.fetchQuery(getExactAlarmQuery(services));
+    // What was scheduled without a permission may have been dropped, or stays inexact.
+    if (status !== lastPermissionStatus || canScheduleExactAlarms !== couldScheduleExactAlarms) {
       reconciler.reset();
     }
     lastPermissionStatus = status;
+    couldScheduleExactAlarms = canScheduleExactAlarms;
   }
 
   async function reconcileReminders() {

@@ -6,6 +6,7 @@ const MONTHS_PER_YEAR = 12;
 const MAX_DAYS_SHOWN = 59;
 const MAX_MONTHS_SHOWN = 23;
 const INPUT_DECIMAL_COUNT = 3;
+const TONE_BY_STATUS = { expired: 'danger', today: 'danger', soon: 'warning', fresh: 'success', undated: 'neutral' };
 
 /** Returns "7 days", "9 months" or "2 years". */
 export function formatShelfLife(dayCount, t) {
@@ -22,6 +23,10 @@ export function formatShelfLife(dayCount, t) {
 export function formatDaysLeft(daysLeft, t) {
   const count = Math.abs(daysLeft);
   return t(`pantry.expiry.${getExpiryStatus(daysLeft)}`, { count, duration: formatShelfLife(count, t) });
+}
+
+export function getExpiryTone(daysLeft) {
+  return TONE_BY_STATUS[getExpiryStatus(daysLeft)];
 }
 
 /** Returns qty of item in its own unit: "2 cans", "180 g" or, for leftovers, "2 servings". */

@@ -53,6 +53,7 @@ async function runStep(session, step) {
     runtime.services.clock.advance({ hours: step.hourCount });
   } else if (step.type === 'restart') {
     runtime.stop();
+    await runtime.database.waitUntilIdle();
     runtime.services.clock.advance({ hours: Math.abs(step.hourCount) });
     session.runtime = await startTestRuntime({ services: runtime.services, profile: PROFILE });
     session.undo = null;

@@ -1,36 +1,31 @@
-import { range } from 'es-toolkit';
-import { addDays, DAYS_PER_WEEK, getWeekStart, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
+import { addDays, DAYS_PER_WEEK, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
+import { getLatestRecapWeekEnd, RECAP_TIME } from '../progress/progressWeeks.js';
+import { listContinuationDates, MIN_ESTABLISHED_STREAK } from '../progress/streak.js';
 import { createReminder } from './reminderId.js';
 
 export const STREAK_ALERT_TIME = '19:00';
-export const RECAP_ALERT_TIME = '18:00';
 
-const MIN_REMINDED_STREAK = 3;
-const SUNDAY = 0;
 const TRIAL_WARNING_MS = 2 * 24 * 60 * 60 * 1000;
 
 /** Returns a reminder for each day after the last active one on which opening the app would keep the streak. */
 export function buildStreakReminders({ streak }) {
-  if (!streak || streak.current < MIN_REMINDED_STREAK) {
+  if (!streak || streak.current < MIN_ESTABLISHED_STREAK) {
     return [];
   }
-  return range(streak.freezes + 1).map((missedDayCount) => {
-    const date = addDays(streak.lastActiveDate, missedDayCount + 1);
-    return createReminder({
+  return listContinuationDates(streak).map((date) =>
+    createReminder({
       kind: 'streak',
       key: date,
       date: toLocalInstant(date, STREAK_ALERT_TIME),
       dayCount: streak.current,
-    });
-  });
+    }),
+  );
 }
 
 /** Returns the next Sunday recap. Later ones would be empty unless the app is opened, which schedules them. */
 export function buildRecapReminders({ now }) {
-  const lastSunday = getWeekStart(toCalendarDate(now), SUNDAY);
-  const isLastRecapPending = toLocalInstant(lastSunday, RECAP_ALERT_TIME) > now;
-  const weekEnd = isLastRecapPending ? lastSunday : addDays(lastSunday, DAYS_PER_WEEK);
-  return [createReminder({ kind: 'recap', key: weekEnd, date: toLocalInstant(weekEnd, RECAP_ALERT_TIME) })];
+  const weekEnd = addDays(getLatestRecapWeekEnd(now), DAYS_PER_WEEK);
+  return [createReminder({ kind: 'recap', key: weekEnd, date: toLocalInstant(weekEnd, RECAP_TIME) })];
 }
 
 export function buildTrialReminders({ entitlement }) {

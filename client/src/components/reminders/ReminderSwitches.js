@@ -1,4 +1,5 @@
-import { EXPIRY_ALERT_TIME, RECAP_ALERT_TIME, STREAK_ALERT_TIME, THAW_ALERT_TIME } from '@thyme-left/domain/reminders';
+import { RECAP_TIME } from '@thyme-left/domain/progress';
+import { EXPIRY_ALERT_TIME, REMINDER_KINDS, STREAK_ALERT_TIME, THAW_ALERT_TIME } from '@thyme-left/domain/reminders';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
@@ -12,10 +13,10 @@ const SWITCHES = [
   { kind: 'lowStock', profileField: 'reminderLowStock' },
   { kind: 'thaw', profileField: 'reminderThaw', time: THAW_ALERT_TIME },
   { kind: 'streak', profileField: 'reminder7pm', time: STREAK_ALERT_TIME },
-  { kind: 'recap', profileField: 'reminderRecap', time: RECAP_ALERT_TIME },
+  { kind: 'recap', profileField: 'reminderRecap', time: RECAP_TIME },
 ];
 
-export function ReminderSwitches() {
+export function ReminderSwitches({ kinds = REMINDER_KINDS }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { isLargeText } = useLayout();
@@ -23,7 +24,7 @@ export function ReminderSwitches() {
 
   return (
     <RowGroup>
-      {SWITCHES.map(({ kind, profileField, time }) => (
+      {SWITCHES.filter(({ kind }) => kinds.includes(kind)).map(({ kind, profileField, time }) => (
         <ToggleRow
           key={kind}
           emoji={isLargeText ? null : EMOJI_BY_REMINDER_KIND[kind]}
