@@ -9,11 +9,12 @@ import { CLOSE_UP_BY_MUSCLE } from './bodyPaths';
 
 /** A decorative close-up of the muscles that an exercise works. */
 export const MuscleThumbnail = memo(function MuscleThumbnail({ exerciseId, size = 52 }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { muscle, secondaryMuscles } = getExerciseById(exerciseId);
+  const backgroundColor = isDark ? colors.successFill : getArtworkTint(colors, muscle);
 
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: getArtworkTint(colors, muscle) }]}>
+    <View aria-hidden style={[styles.tile, { backgroundColor }]}>
       <BodyFigure
         {...CLOSE_UP_BY_MUSCLE[muscle]}
         muscles={[muscle]}

@@ -43,7 +43,12 @@ export function ProgressChart({ seriesList }) {
         {description}
       </AppText>
       {points.length >= MIN_POINT_COUNT ? (
-        <TrendChart label={description} points={chartPoints} formatValue={(value) => formatNumber(value, 1)} />
+        <TrendChart
+          includesZero={false}
+          label={description}
+          points={chartPoints}
+          formatValue={(value) => formatNumber(value, 1)}
+        />
       ) : (
         <Notice
           tone="neutral"

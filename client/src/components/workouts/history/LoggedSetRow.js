@@ -34,6 +34,6 @@ export function LoggedSetRow({ set, number, isRecord, onPress }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-  number: { width: 52 },
+  number: { minWidth: SPACE.xl },
   result: { flex: 1 },
 });

@@ -15,8 +15,10 @@ import { SetCountButtons } from './SetCountButtons';
 import { SetRow } from './SetRow';
 import { SetTableHeader } from './SetTableHeader';
 
-// Each commit decodes the active workout anew, so props are compared by value.
-/** One exercise of the active workout with its sets. record is its current personal record, if it has one. */
+/**
+ * One exercise of the active workout with its sets. record is its current personal record, if it has one.
+ * Each commit decodes the active workout again, so props are compared by value.
+ */
 export const EntryCard = memo(function EntryCard({ entry, record, isFirst, isLast }) {
   const { exerciseId, sets, previousSets } = entry;
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { getExerciseById, getWorkedMuscles } from '@thyme-left/domain/workouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/useFormat';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
@@ -13,7 +12,6 @@ import { getProgramPicture } from '../programs/programPicture';
 /** The next day of program, with chips that choose another. onStart receives the fields of startWorkout. */
 export function NextWorkoutCard({ program, onStart }) {
   const { t } = useTranslation();
-  const { formatList } = useFormat();
   const [dayIndex, setDayIndex] = useState(program.nextDayIndex);
   const day = program.days[dayIndex];
   const caption =
@@ -26,7 +24,7 @@ export function NextWorkoutCard({ program, onStart }) {
       title={day.name}
     >
       <AppText color="secondaryText">
-        {formatList(day.targets.map((target) => getExerciseById(target.exerciseId).name))}
+        {day.targets.map((target) => getExerciseById(target.exerciseId).name).join(' · ')}
       </AppText>
       {program.days.length > 1 && (
         <Row wraps>

@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { getActiveWorkout, listTimers, saveWorkouts } from './workoutFixtures';
+
+const FIRST_SET = 'Bench press, set 1';
+const WEIGHT_FIELD = `${FIRST_SET}, Weight (lb)`;
+
+function renderSession({ exerciseId = 'bench_press', route = 'WorkoutSession' } = {}) {
+  async function seed(runtime) {
+    await saveWorkouts(runtime, { '2027-01-08': [{ weight: 135 }] });
+    await runtime.actions.workouts.startWorkout({
+      name: 'Push',
+      targets: [{ exerciseId, setCount: 2, targetCount: 20 }],
+    });
+  }
+  return renderApp({ route, seed });
+}
+
+const listSets = (app) => getActiveWorkout(app).entries[0].sets;
+
+test('logs the previous weight and reps with one press and starts the rest timer', async () => {
+  const app = await renderSession();
+  await press(FIRST_SET, 'checkbox');
+
+  expect(listSets(app)[0]).toMatchObject({ weight: 135, reps: 5, isLogged: true });
+  expect(await screen.findByText('1:30')).toBeOnTheScreen();
+});
+
+test('extends and skips the rest timer', async () => {
+  const app = await renderSession();
+  await press(FIRST_SET, 'checkbox');
+  await press('+15 s');
+  expect(await screen.findByText('1:45')).toBeOnTheScreen();
+
+  await press('Skip rest');
+  expect(listTimers(app)).toEqual([]);
+});
+
+test('shows a message for a negative weight and for absurd reps, and logs nothing', async () => {
+  const app = await renderSession();
+  await typeText(WEIGHT_FIELD, '-5');
+  await typeText(`${FIRST_SET}, Reps`, '9999');
+  await press(FIRST_SET, 'checkbox');
+
+  expect(screen.getByText("A weight can't be negative.")).toBeOnTheScreen();
+  expect(screen.getByText("That's too many. The most is 500 reps.")).toBeOnTheScreen();
+  expect(listSets(app)[0]).toMatchObject({ weight: 135, isLogged: false });
+});
+
+test('stores a typed weight when its field loses the focus', async () => {
+  const app = await renderSession();
+  await typeText(WEIGHT_FIELD, '137,5');
+  await runInAct(() => fireEvent(screen.getByLabelText(WEIGHT_FIELD), 'blur'));
+
+  expect(listSets(app)[0]).toMatchObject({ weight: 137.5, isLogged: false });
+});
+
+test('logs the exact previous weight after a switch to kilograms', async () => {
+  const app = await renderSession();
+  await press('More options');
+  await press('Units and rest');
+  await press('Kilograms', 'radio');
+  await press('Done');
+  await press(FIRST_SET, 'checkbox');
+
+  expect(screen.getByLabelText(`${FIRST_SET}, Weight (kg)`)).toHaveDisplayValue('61.2');
+  expect(listSets(app)[0]).toMatchObject({ weight: 135, weightUnit: 'lb', isLogged: true });
+});
+
+test('logs a timed set from the stopwatch without its start delay', async () => {
+  const app = await renderSession({ exerciseId: 'plank' });
+  await press('Time Plank, set 1');
+  await runInAct(() => app.services.clock.advance({ seconds: 48 }));
+  await screen.findByText('0:45');
+  await press('Stop and log');
+
+  expect(listSets(app)[0]).toMatchObject({ weight: 0, reps: null, seconds: 45, isLogged: true });
+});
+
+test('adds and removes a set', async () => {
+  const app = await renderSession();
+  await press('Add set to Bench press');
+  expect(listSets(app)).toHaveLength(3);
+
+  await press('Remove set from Bench press');
+  expect(listSets(app)).toHaveLength(2);
+});
+
+test('adds and removes an exercise', async () => {
+  const app = await renderSession();
+  await press('Add exercises');
+  await typeText('Exercise or muscle', 'chinups');
+  await press(/^Chin-up/, 'checkbox');
+  await press('Add 1 exercise');
+  await press('Options for Bench press');
+  await press('Remove exercise');
+
+  expect(getActiveWorkout(app).entries).toMatchObject([{ exerciseId: 'chin_up' }]);
+});
+
+test('announces a record when it is logged and in the summary', async () => {
+  await renderSession();
+  await typeText(WEIGHT_FIELD, '140');
+  await press(FIRST_SET, 'checkbox');
+  expect(await screen.findByText('New personal record!')).toBeOnTheScreen();
+
+  await press('Bench press, set 2', 'checkbox');
+  await press('Finish workout');
+  await press('Finish');
+  expect(await screen.findByText('You set a personal record.')).toBeOnTheScreen();
+});
+
+test('resumes from Today after a restart', async () => {
+  await renderSession({ route: 'Today' });
+  await press(/Resume your workout/);
+
+  expect(await screen.findByLabelText(WEIGHT_FIELD)).toHaveDisplayValue('135');
+});
+
+test('says when no workout is in progress', async () => {
+  await renderApp({ route: 'WorkoutSession' });
+
+  expect(await screen.findByText('No workout in progress')).toBeOnTheScreen();
+});

@@ -1,0 +1,106 @@
+import { captureState } from '../support/captureState.js';
+import { press, typeText } from '../support/preview.js';
+
+const LONG_NAME = 'Early morning strength and conditioning circuit for the garage gym before school';
+const LONG_PROGRAM = {
+  id: 'long',
+  name: LONG_NAME,
+  days: [
+    {
+      name: LONG_NAME,
+      targets: [
+        { exerciseId: 'plank', setCount: 2, targetCount: 45 },
+        { exerciseId: 'pull_up', setCount: 2, targetCount: 6 },
+        { exerciseId: 'single_leg_romanian_deadlift', setCount: 3, targetCount: 10 },
+      ],
+    },
+  ],
+};
+const WORKOUTS = { route: 'Workouts' };
+const NO_HISTORY = { scenario: 'empty', route: 'Workouts' };
+const LATEST_LOG = { route: 'WorkoutLog', params: { workoutId: 'workout-2027-01-09' } };
+
+async function logFirstSet(page, weightText = '137.5') {
+  await press(page, 'Start workout');
+  await typeText(page, 'Bench press, set 1, Weight (lb)', weightText);
+  await press(page, 'Bench press, set 1', 'checkbox');
+}
+
+async function openFinishSheet(page) {
+  await logFirstSet(page);
+  await press(page, 'Skip rest');
+  await press(page, 'Finish workout');
+}
+
+function followLongProgram(page) {
+  return page.evaluate(async (program) => {
+    const { actions } = window.previewControls.getRuntime();
+    await actions.workouts.saveProgram(program);
+    await actions.settings.updateProfile({ workoutProgramId: program.id });
+  }, LONG_PROGRAM);
+}
+
+async function startLongProgram(page) {
+  await followLongProgram(page);
+  await press(page, 'Start workout');
+}
+
+captureState('week-first-use', NO_HISTORY);
+captureState('week-next-workout', { ...WORKOUTS, height: 1100 });
+captureState('week-long-name', NO_HISTORY, followLongProgram);
+captureState('week-past', WORKOUTS, (page) => press(page, 'Previous week'));
+captureState('week-rest-day', NO_HISTORY, (page) => press(page, 'Previous week'));
+captureState('week-resume', NO_HISTORY, async (page) => {
+  await startLongProgram(page);
+  await press(page, 'Plank, set 1', 'checkbox');
+  await press(page, 'Close');
+});
+captureState('settings', NO_HISTORY, (page) => press(page, 'Units and rest'));
+
+captureState('session-resting', WORKOUTS, logFirstSet);
+captureState('session-invalid-weight', WORKOUTS, (page) => logFirstSet(page, '9000'));
+captureState('session-timed', NO_HISTORY, startLongProgram);
+captureState('session-stopwatch', NO_HISTORY, async (page) => {
+  await startLongProgram(page);
+  await press(page, 'Time Plank, set 1');
+});
+captureState('session-empty', NO_HISTORY, (page) => press(page, 'Empty workout'));
+captureState('session-add-exercises', NO_HISTORY, async (page) => {
+  await press(page, 'Empty workout');
+  await press(page, 'Add exercises');
+  await press(page, /^Arnold press/, 'checkbox');
+});
+captureState('session-finish', WORKOUTS, openFinishSheet);
+captureState('session-none', { ...NO_HISTORY, route: 'WorkoutSession' });
+
+captureState('log-summary', WORKOUTS, async (page) => {
+  await openFinishSheet(page);
+  await press(page, 'Finish');
+});
+captureState('log-past', { ...LATEST_LOG, height: 1100 });
+captureState('log-correction', LATEST_LOG, async (page) => {
+  await press(page, /^Correct Back squat, set 1/);
+  await typeText(page, 'Reps', '-8');
+  await press(page, 'Save');
+});
+captureState('history', { route: 'PastWorkouts' });
+captureState('history-empty', { ...NO_HISTORY, route: 'PastWorkouts' });
+captureState('records', { route: 'PersonalRecords' });
+captureState('records-empty', { ...NO_HISTORY, route: 'PersonalRecords' });
+
+captureState('library', { ...NO_HISTORY, route: 'ExerciseList', height: 1300 });
+captureState('library-no-results', { ...NO_HISTORY, route: 'ExerciseList' }, (page) =>
+  typeText(page, 'Exercise or muscle', 'zzz'),
+);
+captureState('exercise-instructions', { ...NO_HISTORY, route: 'ExerciseView', params: { exerciseId: 'deadlift' } });
+captureState('exercise-progress', { route: 'ExerciseView', params: { exerciseId: 'back_squat', tab: 'progress' } });
+
+captureState('program-list', { ...NO_HISTORY, route: 'ProgramList' }, followLongProgram);
+captureState('program-view', { ...NO_HISTORY, route: 'ProgramView', params: { programId: 'bodyweight' } });
+captureState('program-editor', { ...NO_HISTORY, route: 'ProgramEditor', params: { draft: LONG_PROGRAM } });
+captureState('program-editor-errors', { ...NO_HISTORY, route: 'ProgramEditor' }, (page) => press(page, 'Save program'));
+captureState(
+  'program-editor-target',
+  { ...NO_HISTORY, route: 'ProgramEditor', params: { draft: LONG_PROGRAM } },
+  (page) => press(page, /^Plank/),
+);
