@@ -4,6 +4,7 @@ import { KitchenWidget } from '../widgets/ios/KitchenWidget';
 import { WIDGET_COLORS_BY_SCHEME } from '../widgets/ios/layoutColors';
 import { WIDGET_NAME } from '../widgets/widgetTimeline';
 
+/** The iOS adapter. On Android, widget.android.js replaces this file. */
 export function createWidget() {
   const widget = Widgets.createWidget(WIDGET_NAME, KitchenWidget);
 

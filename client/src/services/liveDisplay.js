@@ -7,7 +7,10 @@ import { MAX_ACTIVITY_TIMER_COUNT } from '../widgets/liveContent';
 
 const DISABLED_ERROR_CODE = 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
 
-/** Shows the grocery run and the cooking timers as one Live Activity each. A content of null ends it. */
+/**
+ * Shows the grocery run and the cooking timers as one iOS Live Activity each. A content of null ends it.
+ * On Android, liveDisplay.android.js replaces this file.
+ */
 export function createLiveDisplay() {
   const runFactory = createLiveActivity('GroceryRunActivity', GroceryRunActivity);
   const timerFactory = createLiveActivity('CookingTimerActivity', CookingTimerActivity);
