@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
 import { ResumeCookCards } from '../components/cooking/ResumeCookCards';
+import { TodayRingsCard } from '../components/nutrition/TodayRingsCard';
 import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
 import { ExpiringStrip } from '../components/pantry/ExpiringStrip';
 import { RateWeekCard } from '../components/planner/RateWeekCard';
@@ -48,6 +49,7 @@ export function TodayScreen({ navigation }) {
       <LeftoverOffers />
       {!isPantryEmpty && <DailyIdeaCard />}
       <SurpriseButton variant={isPantryEmpty ? 'secondary' : 'primary'} />
+      <TodayRingsCard />
       <TodayMealsCard />
       <CurrentChallengeCard />
       <UnseenRecapCard />

@@ -1,5 +1,6 @@
 import { BARCODE_RECORD_SCHEMAS } from '../barcodes/recordSchemas.js';
 import { COOKING_RECORD_SCHEMAS } from '../cooking/recordSchemas.js';
+import { NUTRITION_RECORD_SCHEMAS } from '../nutrition/recordSchemas.js';
 import { PANTRY_RECORD_SCHEMAS } from '../pantry/recordSchemas.js';
 import { PLANNER_RECORD_SCHEMAS } from '../planner/recordSchemas.js';
 import { PROFILE_RECORD_SCHEMAS } from '../profile/recordSchemas.js';
@@ -19,6 +20,7 @@ export const BACKUP_RECORD_SCHEMAS = {
   ...PLANNER_RECORD_SCHEMAS,
   ...SHOPPING_RECORD_SCHEMAS,
   ...COOKING_RECORD_SCHEMAS,
+  ...NUTRITION_RECORD_SCHEMAS,
   ...PROGRESS_RECORD_SCHEMAS,
   ...WORKOUT_RECORD_SCHEMAS,
 };

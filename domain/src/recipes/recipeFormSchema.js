@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { parseDurationText } from '../online/recipeFacts.js';
+import { createNumberTextSchema, createNutrientTextSchema, createRangeSchema } from '../units/numberTextSchema.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { UNITS } from '../units/units.js';
 import { analyzeRecipe } from './analyzeRecipe.js';
@@ -21,19 +22,6 @@ import { toIngredient } from './ingredientRows.js';
 import { photoDataUriSchema } from './recordSchemas.js';
 
 const MAX_AMOUNT = 100_000;
-
-/** Parses trimmed text with parseText and validates the number with schema. Empty text is null. */
-function createNumberTextSchema(parseText, schema) {
-  return z
-    .string()
-    .trim()
-    .transform((text) => (text === '' ? null : (parseText(text) ?? NaN)))
-    .pipe(schema);
-}
-
-function createRangeSchema(baseSchema, { min, max, message }) {
-  return baseSchema(message).min(min, message).max(max, message);
-}
 
 function createServingsTextSchema(locale) {
   const schema = createRangeSchema(z.int, { min: 1, max: MAX_SERVINGS, message: 'recipes.errors.servingsInvalid' });
@@ -80,17 +68,16 @@ const stepRowsSchema = z
 
 /** Yields null unless the user overrides the estimate. A macro that is left empty stays unknown. */
 function createNutritionSchema(locale) {
-  const parseFigure = (text) => parseAmount(text.replace(/\s*(?:g|k?cal)$/i, ''), locale);
   const caloriesRange = { min: 0, max: MAX_CALORIES, message: 'recipes.errors.caloriesInvalid' };
   const macroRange = { min: 0, max: MAX_MACRO_GRAMS, message: 'recipes.errors.macroInvalid' };
-  const macroSchema = createNumberTextSchema(parseFigure, createRangeSchema(z.number, macroRange).nullable());
+  const macroSchema = createNutrientTextSchema(createRangeSchema(z.number, macroRange).nullable(), locale);
 
   return z
     .discriminatedUnion('isOverridden', [
       z.object({ isOverridden: z.literal(false) }),
       z.object({
         isOverridden: z.literal(true),
-        kcal: createNumberTextSchema(parseFigure, createRangeSchema(z.number, caloriesRange)),
+        kcal: createNutrientTextSchema(createRangeSchema(z.number, caloriesRange), locale),
         protein: macroSchema,
         carbs: macroSchema,
         fat: macroSchema,

@@ -31,7 +31,7 @@ function isNegligible({ food, amount }) {
   return isSeasoning || (amount === null && food.category === 'condiments');
 }
 
-function getNutrientAmount({ food, grams }, nutrient) {
+export function getNutrientAmount({ food, grams }, nutrient) {
   return ((food.nutrition[nutrient] ?? 0) * (grams ?? 0)) / REFERENCE_GRAMS;
 }
 

@@ -1,4 +1,5 @@
 import { addCookToFeedback, createCookEvent, createLeftoverDraft, createServingLog } from '@thyme-left/domain/cooking';
+import { logPlannedServing } from '../nutritionWrites';
 import { addPantryBatches, consumePantryBatches } from '../pantryWrites';
 
 /** Writes every effect of a cook. uses is [{ itemId, qty }], and leftovers is { servings, location? }. */
@@ -23,16 +24,14 @@ export async function saveLeftoverMeal(repositories, { uses, ...serving }, { ser
   await saveServing(repositories, createServingLog({ id: services.createId(), ...serving }));
 }
 
-/** Confirms the slot of log, if it has one. A slot that has a log of the same recipe already gets no second one. */
-async function saveServing({ foodLogs, planSlots }, log) {
+/** Saves log, and confirms its slot if it has one. */
+async function saveServing(repositories, log) {
   if (log.slotId) {
-    await planSlots.save({ id: log.slotId, status: 'cooked' });
-    const dayLogs = await foodLogs.listBetween(log.date, log.date);
-    if (dayLogs.some(({ slotId, recipeId }) => slotId === log.slotId && recipeId === log.recipeId)) {
-      return;
-    }
+    await repositories.planSlots.save({ id: log.slotId, status: 'cooked' });
+    await logPlannedServing(repositories, log);
+  } else {
+    await repositories.foodLogs.save(log);
   }
-  await foodLogs.save(log);
 }
 
 /** Makes the pantry date its events, opened packs and leftovers from instant, which is earlier for a past meal. */

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { mapNutrients } from '@thyme-left/domain/nutrition';
+import { MACROS } from '@thyme-left/domain/recipes';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useGoals, useNutritionDay } from '../../hooks/useNutrition';
+import { useToday } from '../../hooks/useStoreValue';
+import { Card } from '../common/Card';
+import { Row } from '../common/Row';
+import { GramRing } from './GramRing';
+import { KcalBalance } from './KcalBalance';
+import { KcalRing } from './KcalRing';
+
+// The card keeps its size while the day is read, and its rings then animate from empty.
+const PENDING_TOTALS = mapNutrients(() => ({ amount: null, unknownCount: 0 }));
+
+export function TodayRingsCard() {
+  const navigation = useNavigation();
+  const goals = useGoals();
+  const totals = useNutritionDay(useToday())?.totals ?? PENDING_TOTALS;
+
+  return (
+    <Card onPress={() => navigation.navigate('Nutrition')} style={styles.card}>
+      <Row style={styles.calories}>
+        <KcalRing isCompact total={totals.kcal} goal={goals.kcal} />
+        <KcalBalance variant="row" total={totals.kcal} goal={goals.kcal} />
+      </Row>
+      <Row justify="space-around" style={styles.macros}>
+        {MACROS.map((macro) => (
+          <GramRing key={macro} isCompact macro={macro} total={totals[macro]} goal={goals[macro]} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, paddingHorizontal: 14 },
+  calories: { flexGrow: 1, gap: 10 },
+  macros: { flexGrow: 1, gap: 6 },
+});

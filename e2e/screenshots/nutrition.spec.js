@@ -1,0 +1,57 @@
+import { captureState } from '../support/captureState.js';
+import { getVisibleText, press, typeText } from '../support/preview.js';
+
+const TODAY = '2027-01-11';
+const LONG_NAME = 'Aunt Wilhelmina’s twice-baked sourdough bread pudding with salted butter caramel';
+const DAY_LOG = { route: 'Nutrition', hasPlus: true };
+const SEARCH = { route: 'LogFood', params: { date: TODAY, meal: 'breakfast' }, hasPlus: true };
+const EMPTY_SEARCH = { ...SEARCH, scenario: 'empty' };
+const TRENDS = { route: 'NutritionTrends', hasPlus: true, height: 1000 };
+const GOALS = { route: 'NutritionGoals', scenario: 'empty', hasPlus: true };
+
+function saveSnacks(page, entries) {
+  return page.evaluate(
+    (snacks) => Promise.all(snacks.map(window.previewControls.getRuntime().actions.nutrition.saveEntry)).then(() => {}),
+    entries.map((entry) => ({ date: TODAY, meal: 'snack', servings: 1, ...entry })),
+  );
+}
+
+const scrollToRings = (page) => getVisibleText(page, 'Carbs').scrollIntoViewIfNeeded();
+
+captureState('today-rings', { hasPlus: true }, scrollToRings);
+captureState('today-rings-free', {}, scrollToRings);
+
+captureState('day', { ...DAY_LOG, height: 1400 });
+captureState('day-first-use', { route: 'Nutrition', scenario: 'empty', height: 1100 });
+captureState('day-over-goal', { ...DAY_LOG, height: 1800 }, async (page) => {
+  await saveSnacks(page, [{ name: LONG_NAME, kcal: 1900 }, { name: 'Leftover stew' }]);
+  await press(page, /Planned · /);
+  await press(page, 'Not eating this');
+});
+captureState('entry-planned', DAY_LOG, (page) => press(page, /Planned · /));
+
+captureState('search', SEARCH);
+captureState('search-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'rice'));
+captureState('search-no-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'Kouign-amann'));
+captureState('search-no-recents', EMPTY_SEARCH, (page) => press(page, 'Recent', 'radio'));
+captureState('entry-food', EMPTY_SEARCH, (page) => press(page, /^Banana ?1 banana/));
+captureState('entry-plain-errors', EMPTY_SEARCH, async (page) => {
+  await press(page, 'Just calories');
+  await typeText(page, 'Calories', '-200');
+  await typeText(page, 'Fat', '5000');
+  await press(page, 'Add');
+});
+
+captureState('trends-week', TRENDS);
+captureState('trends-quarter', TRENDS, async (page) => {
+  await press(page, '3 months', 'radio');
+  await press(page, 'Protein', 'radio');
+});
+captureState('trends-first-use', { ...TRENDS, scenario: 'empty' });
+captureState('trends-locked', { route: 'NutritionTrends', scenario: 'empty' });
+
+captureState('goals', GOALS);
+captureState('goals-errors', GOALS, async (page) => {
+  await typeText(page, 'Calories a day', '50');
+  await press(page, 'Save goals');
+});
