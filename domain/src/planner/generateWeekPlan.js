@@ -1,7 +1,7 @@
 import { fitBudget } from './generator/fitBudget.js';
 import { listSearchNotices } from './generator/notices.js';
 import { createRecipeHistory } from './generator/recipeHistory.js';
-import { fillCells, improveCells } from './generator/search.js';
+import { fillCells, improveCells, prepareCellOptions } from './generator/search.js';
 import { linkSurplusLeftovers } from './generator/surplusLeftovers.js';
 import { createWeekLayout } from './generator/weekLayout.js';
 import { createWeekModel, listPlannedSlots } from './generator/weekModel.js';
@@ -19,6 +19,7 @@ export function generateWeekPlan({ plan, weekStart = plan.weekStart, seed = 0, .
   const replacedRecipeIds = new Set(context.slots.map((slot) => slot.recipeId));
   const week = createWeekModel(replaceContextSlots(context, layout.slots), { history, replacedRecipeIds, seed });
 
+  prepareCellOptions(week);
   fillCells(week);
   for (let passIndex = 0; passIndex < SEARCH.improvementPassCount; passIndex += 1) {
     improveCells(week);

@@ -2,8 +2,7 @@ import { maxBy } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { getFoodById } from '../../foods/catalog.js';
-import { LIKED_WEIGHT } from '../preferences.js';
-import { ASSUMED, WEIGHTS } from './weights.js';
+import { ASSUMED, getDietFactors, WEIGHTS } from './weights.js';
 
 /** Returns a candidate for each recipe: the figures of one serving that the cost functions read. */
 export function createCandidates(recipes, { ledgers, history, profile, replacedRecipeIds, seed }) {
@@ -17,7 +16,7 @@ export function createCandidates(recipes, { ledgers, history, profile, replacedR
       price,
       produceGrams,
       proteinKey: profile.diets.includes('vegan') ? findMainProteinFoodId(recipe) : recipe.mainProtein,
-      preferenceCost: getHistoryCost(recipe, history) + replacementCost + WEIGHTS.noise * getNoise(),
+      preferenceCost: getHistoryCost(recipe, history, profile) + replacementCost + WEIGHTS.noise * getNoise(),
       isRecent: history.getRecency(recipe) > 0,
     };
   });
@@ -55,9 +54,14 @@ function findMainProteinFoodId({ ingredients }) {
   return maxBy(ingredients, ({ foodId, grams }) => grams * (getFoodById(foodId)?.nutrition.protein ?? 0))?.foodId;
 }
 
-function getHistoryCost(recipe, history) {
-  const weight = history.getWeight(recipe);
+function getHistoryCost(recipe, history, profile) {
   const appeal = history.isOwnChoice(recipe) ? WEIGHTS.ownRecipeAppeal : WEIGHTS.appeal;
-  const earlierUseCost = weight === LIKED_WEIGHT ? 0 : WEIGHTS.earlierUse * Math.sqrt(history.getUseCount(recipe));
-  return WEIGHTS.recentRepeat * history.getRecency(recipe) + earlierUseCost - appeal * weight;
+  const repeatCost = WEIGHTS.recentRepeat * history.getRecency(recipe);
+  return repeatCost + getEarlierUseCost(recipe, history, profile) - appeal * history.getWeight(recipe);
+}
+
+/** Keeps the cheapest recipes from returning every third week, unless they are liked. */
+function getEarlierUseCost(recipe, history, profile) {
+  const cost = history.isLiked(recipe) ? 0 : WEIGHTS.earlierUse * Math.sqrt(history.getUseCount(recipe));
+  return cost * getDietFactors(profile).earlierUse;
 }

@@ -2,7 +2,8 @@ import { buildListItems, sumEstimatedPrices } from '../../shopping/buildShopping
 import { allocatePlan } from '../allocateStock.js';
 import { replaceContextSlots } from '../planContext.js';
 import { scaleSpendWeight } from './foodLedger.js';
-import { improveCells } from './search.js';
+import { fillCells, improveCells } from './search.js';
+import { linkSurplusLeftovers } from './surplusLeftovers.js';
 import { listPlannedSlots } from './weekModel.js';
 import { SEARCH } from './weights.js';
 
@@ -18,7 +19,9 @@ export function fitBudget(week, context) {
   let cost = estimateCost(week, context);
   for (let passIndex = 0; passIndex < SEARCH.maxBudgetPassCount && cost > budget; passIndex += 1) {
     week.ledgers.forEach((ledger) => scaleSpendWeight(ledger, SEARCH.budgetSpendFactor));
+    fillCells(week);
     improveCells(week);
+    linkSurplusLeftovers(week);
     cost = estimateCost(week, context);
   }
   return cost > budget ? [{ type: 'overBudget', cost, budget }] : [];

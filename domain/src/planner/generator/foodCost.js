@@ -14,6 +14,7 @@ export function calculateFoodCost(ledger) {
     expiryDay: 0,
     lastDay: 0,
     stockIndex: 0,
+    isStockUsed: false,
     purchaseCount: 0,
     wastedGrams: 0,
     timingCost: 0,
@@ -25,7 +26,12 @@ export function calculateFoodCost(ledger) {
     }
   }
   const wastedGrams = projection.wastedGrams + estimateSurplusWaste(projection, ledger);
-  return wastedGrams * ledger.costPerWastedGram + projection.purchaseCount * ledger.costPerPack + projection.timingCost;
+  return (
+    wastedGrams * ledger.costPerWastedGram +
+    projection.purchaseCount * ledger.costPerPack +
+    projection.timingCost +
+    (projection.isStockUsed ? 0 : ledger.unusedStockCost)
+  );
 }
 
 /** Returns the probability that food of pack is wasted if the week does not use it and it keeps until lastDay. */
@@ -61,6 +67,7 @@ function openNextPack(projection, { stockPacks, purchasePack }, day, requiredGra
   if (projection.stockIndex < stockPacks.length) {
     openPacks(projection, stockPacks[projection.stockIndex], 1, day);
     projection.stockIndex += 1;
+    projection.isStockUsed = true;
     return;
   }
   const packCount = Math.ceil(requiredGrams / purchasePack.grams);
@@ -83,7 +90,7 @@ function getTimingCost({ pack, expiryDay }, day) {
   if (day < pack.firstDay || day > pack.lastDay) {
     return WEIGHTS.unavailableFood;
   }
-  if (day > expiryDay) {
+  if (day > expiryDay && pack.graceDays < Infinity) {
     return WEIGHTS.pastExpiryFood;
   }
   return pack.isFrozenOnArrival && day > pack.lastUnfrozenDay ? WEIGHTS.thawedFood : 0;

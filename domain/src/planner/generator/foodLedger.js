@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '../../dates/calendarDate.js';
-import { compareByExpiry } from '../../pantry/expiry.js';
+import { compareByExpiry, isUsableOn } from '../../pantry/expiry.js';
 import { listSatisfiedFoodKeys } from '../../pantry/stockIndex.js';
 import { roundQuantity } from '../../units/roundQuantity.js';
 import { createPlanAllocator } from '../allocateStock.js';
@@ -81,7 +81,7 @@ function measureFoodUsage(recipes) {
 function listUnallocatedBatches(context) {
   return context.pantryItems
     .flatMap(createPlanAllocator(context).listRemainders)
-    .filter((batch) => batch.qty > 0)
+    .filter((batch) => isUsableOn(batch, context.today))
     .sort(compareByExpiry);
 }
 
@@ -93,13 +93,15 @@ function createLedger({ ingredient, meanServingGrams }, batches, context) {
   const addWasteRisk = (pack) => ({ ...pack, wasteRisk: estimateWasteRisk(pack, pack.lastDay, reuseRate) });
   const pricePerGram = purchasePack.price / purchasePack.grams;
   const wasteCost = WEIGHTS.wastedGram + WEIGHTS.wastedPrice * pricePerGram;
+  const stockPacks = batches.flatMap((batch) => createStockPacks(batch, context.weekStart)).map(addWasteRisk);
   return {
-    stockPacks: batches.flatMap((batch) => createStockPacks(batch, context.weekStart)).map(addWasteRisk),
+    stockPacks,
     purchasePack: addWasteRisk(purchasePack),
     reuseRate,
     pricePerGram,
     costPerWastedGram: wasteCost / householdSize ** HOUSEHOLD_EXPONENTS.waste,
     costPerPack: (WEIGHTS.spentPrice * purchasePack.price) / householdSize ** HOUSEHOLD_EXPONENTS.spend,
+    unusedStockCost: WEIGHTS.unrescuedFood * (stockPacks[0]?.wasteRisk ?? 0),
     gramsByDay: Array(DAYS_PER_WEEK).fill(0),
     cost: null,
     marginalCostsByDay: Array(DAYS_PER_WEEK).fill(null),

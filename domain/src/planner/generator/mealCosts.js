@@ -2,12 +2,12 @@ import { applyMinimumServings, keepsWell } from '../slots.js';
 import { ASSUMED, LIMITS, WEIGHTS } from './weights.js';
 
 /** Returns the costs of candidate in cell that do not depend on the rest of the week. */
-export function getMealCost(candidate, cell, profile) {
+export function getMealCost(candidate, cell, { profile, dietFactors }) {
   return (
     candidate.preferenceCost +
-    WEIGHTS.consumedPrice * candidate.price +
+    WEIGHTS.consumedPrice * dietFactors.price * candidate.price +
     getTimeCost(candidate, cell, profile) +
-    getNutritionCost(candidate, cell, profile) +
+    getNutritionCost(candidate, cell, dietFactors) +
     getLeftoversCost(candidate, cell)
   );
 }
@@ -26,15 +26,13 @@ function getTimeCost(candidate, cell, profile) {
   );
 }
 
-/** Keeps the week from reducing waste and spending through smaller meals with less protein and produce. */
-function getNutritionCost({ recipe, produceGrams }, { meal }, { kcalGoal, diets }) {
-  const protein = recipe.nutritionPerServing?.protein ?? ASSUMED.proteinGrams;
-  const kcal = recipe.nutritionPerServing?.kcal ?? ASSUMED.kcal;
-  const cost =
-    WEIGHTS.missingProteinGram * Math.max(0, LIMITS.proteinGrams[meal] - protein) +
-    WEIGHTS.missingProduceGram * Math.max(0, LIMITS.produceGrams[meal] - produceGrams) +
-    WEIGHTS.missingKcal * Math.max(0, LIMITS.kcalShare[meal] * kcalGoal - kcal);
-  return diets.length > 0 ? cost * WEIGHTS.dietNutritionFactor : cost;
+/** Keeps the week from reducing waste and spending through meals with less protein and produce. */
+function getNutritionCost({ recipe, produceGrams }, { meal }, dietFactors) {
+  const proteinGrams = recipe.nutritionPerServing?.protein ?? ASSUMED.proteinGrams;
+  return (
+    WEIGHTS.missingProteinGram * dietFactors.protein * Math.max(0, LIMITS.proteinGrams[meal] - proteinGrams) +
+    WEIGHTS.missingProduceGram * dietFactors.produce * Math.max(0, LIMITS.produceGrams[meal] - produceGrams)
+  );
 }
 
 function getLeftoversCost({ recipe }, { servings, hasLeftovers }) {

@@ -19,6 +19,7 @@ export function createRecipeHistory({ plans, weekStart, recipeFeedback, profile 
     getWeight,
     /** Returns false for a recipe that conflicts with the profile or was passed. This rule is never relaxed. */
     isPermitted: (recipe) => getWeight(recipe) > 0 && isRecipeAllowed(recipe, profile),
+    isLiked: (recipe) => preferences.get(recipe.id)?.feedback === 'like',
     isHidden: (recipe) => Boolean(feedbackById.get(recipe.id)?.isHidden),
     /** Returns true for a recipe of My Recipes or a favorite. */
     isOwnChoice: (recipe) => recipe.source !== 'builtin' || Boolean(feedbackById.get(recipe.id)?.isFavorite),

@@ -9,24 +9,30 @@ import { SEARCH } from './weights.js';
 /** Dinners open the most packs, so the smaller meals of each day are chosen to finish them. */
 const FILL_ORDER = ['dinner', 'lunch', 'breakfast'];
 
-/** Gives each open cell its options, and fills it with the one that adds the least cost to the week. */
-export function fillCells(week) {
-  const openCells = week.cells.filter((cell) => cell.isOpen);
+/** Gives each open cell its options: the candidates for its meal, with the costs that never change. */
+export function prepareCellOptions(week) {
+  const openCells = listOpenCells(week);
   for (const cells of groupToMap(openCells, (cell) => cell.meal).values()) {
     const candidates = selectCandidates(cells[0], week);
     for (const cell of cells) {
       cell.options = candidates.map((candidate) => ({
         candidate,
-        mealCost: getMealCost(candidate, cell, week.profile),
+        mealCost: getMealCost(candidate, cell, week),
       }));
     }
   }
+}
+
+/** Empties the open cells, and fills each in turn with the option that adds the least cost to the week. */
+export function fillCells(week) {
+  const openCells = listOpenCells(week);
+  openCells.forEach((cell) => assignCandidate(cell, null));
   sortBy(openCells, ['day', (cell) => FILL_ORDER.indexOf(cell.meal)]).forEach((cell) => assignBestOption(cell, week));
 }
 
 /** Runs one pass of local search: chooses each cell again given all others, then exchanges the days of meals. */
 export function improveCells(week) {
-  const openCells = week.cells.filter((cell) => cell.isOpen);
+  const openCells = listOpenCells(week);
   openCells.forEach((cell) => assignBestOption(cell, week));
   openCells.forEach((cell, index) => {
     for (const laterCell of openCells.slice(index + 1)) {
@@ -35,6 +41,10 @@ export function improveCells(week) {
       }
     }
   });
+}
+
+function listOpenCells(week) {
+  return week.cells.filter((cell) => cell.isOpen);
 }
 
 /** Limits the search to the most promising candidates. Recent recipes join only if the others could run out. */

@@ -8,6 +8,7 @@ import { addDemand, createFoodLedgers, getMarginalCost } from './foodLedger.js';
 import { getMealCost } from './mealCosts.js';
 import { getWeekCost } from './weekCosts.js';
 import { isOpenSlot } from './weekLayout.js';
+import { getDietFactors } from './weights.js';
 
 const WEEKEND_DAYS = [0, 6];
 
@@ -32,6 +33,7 @@ export function createWeekModel(context, { history, replacedRecipeIds = new Set(
   }
   return {
     profile: context.profile,
+    dietFactors: getDietFactors(context.profile),
     ledgers,
     candidates: candidates.slice(0, suggestedRecipes.length),
     cells,
@@ -58,12 +60,13 @@ export function assignCandidate(cell, candidate) {
 
 /** Returns the cost that candidate adds to the week in cell, which must be empty. */
 export function getCandidateCost(candidate, cell, week) {
-  return getMealCost(candidate, cell, week.profile) + getFoodCost(candidate, cell) + getWeekCost(candidate, cell, week);
+  return getMealCost(candidate, cell, week) + getFoodCost(candidate, cell) + getWeekCost(candidate, cell, week);
 }
 
 export function getFoodCost({ recipe, portions }, { day, servings }) {
   const cookedServings = applyMinimumServings(servings, recipe);
   let cost = 0;
+  // This is the hottest loop, and an interpreter runs an indexed loop faster than an iterator.
   for (let index = 0; index < portions.length; index += 1) {
     const { ledger, grams } = portions[index];
     cost += getMarginalCost(ledger, day, grams * cookedServings);

@@ -1,42 +1,42 @@
 /** The generator minimizes a sum of costs. These weights convert each quantity to that common unit. */
 export const WEIGHTS = {
   // Each gram or currency unit of food. spentPrice is for whole packs, consumedPrice for what one serving uses.
-  wastedGram: 0.09,
-  wastedPrice: 1,
-  spentPrice: 2.4,
-  consumedPrice: 2.6,
+  wastedGram: 0.11,
+  wastedPrice: 2,
+  spentPrice: 3.4,
+  consumedPrice: 3.2,
+
+  // Each expiring food of the pantry that no meal uses, however little it weighs.
+  unrescuedFood: 14,
 
   // Each day on which a food is used.
-  unavailableFood: 250,
-  pastExpiryFood: 2.5,
+  unavailableFood: 2000,
+  pastExpiryFood: 10,
   thawedFood: 0.4,
 
   // Each meal. appeal is a reward, which the weight learned from likes and ratings multiplies.
-  appeal: 18,
-  ownRecipeAppeal: 25,
-  noise: 3,
-  earlierUse: 4.5,
-  replacedRecipe: 10,
-  minute: 0.1,
-  minuteOverQuickLimit: 0.8,
-  missingProteinGram: 0.3,
-  missingProduceGram: 0.023,
-  missingKcal: 0.003,
-  // A diet removes sources of protein and produce, so it multiplies the three costs above by this factor.
-  dietNutritionFactor: 3,
+  appeal: 26,
+  ownRecipeAppeal: 36,
+  noise: 5,
+  earlierUse: 7.5,
+  replacedRecipe: 16,
+  minute: 0.11,
+  minuteOverQuickLimit: 1.4,
+  missingProteinGram: 0.43,
+  missingProduceGram: 0.028,
   surplusServing: 30,
-  poorLeftovers: 200,
+  poorLeftovers: 1000,
 
   // Each pair of similar meals. The factors apply to a pair within a day of each other, and to a lunch and a dinner.
-  sameCuisine: 1.4,
-  sameDishType: 1.8,
-  sameProtein: 0.8,
+  sameCuisine: 1.8,
+  sameDishType: 2.2,
+  sameProtein: 1.2,
   adjacentDayFactor: 3,
   lunchAndDinnerFactor: 0.5,
-  closeRepeat: 300,
+  closeRepeat: 1000,
 
   // Each day.
-  kcalOutsideRange: 0.02,
+  kcalOutsideRange: 0.04,
 
   // Rules, in ascending priority. Each outweighs the costs above it, so it is broken only when nothing else fits.
   dinnerProteinOverLimit: 1e5,
@@ -45,8 +45,23 @@ export const WEIGHTS = {
   sameWeekRepeat: 1e9,
 };
 
-/** Costs are divided by the household size to these powers: spending grows almost with it, and waste hardly. */
-export const HOUSEHOLD_EXPONENTS = { spend: 0.8, waste: 0.25 };
+/**
+ * Factors on consumedPrice, missingProteinGram, missingProduceGram and earlierUse for the diets that exclude most
+ * recipes. Vegan recipes differ little in price and protein, the cheapest gluten-free ones are short of protein, and
+ * for both the repeat rule alone cycles through most of what remains.
+ */
+const DIET_FACTORS = [
+  { diet: 'vegan', price: 1.8, protein: 0.7, produce: 3.6, earlierUse: 0.1 },
+  { diet: 'gluten_free', price: 1, protein: 4.2, produce: 3, earlierUse: 0.3 },
+];
+const DEFAULT_FACTORS = { price: 1, protein: 1, produce: 1, earlierUse: 1 };
+
+export function getDietFactors({ diets }) {
+  return DIET_FACTORS.find(({ diet }) => diets.includes(diet)) ?? DEFAULT_FACTORS;
+}
+
+/** Costs are divided by the household size to these powers: spending grows with it, and waste hardly does. */
+export const HOUSEHOLD_EXPONENTS = { spend: 0.6, waste: 0.12 };
 
 /** The estimates behind the projected waste. */
 export const WASTE_MODEL = {
@@ -67,7 +82,7 @@ export const LIMITS = {
   /** The fraction of the daily calorie goal by which a day may differ at no cost. */
   kcalTolerance: 0.12,
   /** Protein and fresh produce in one serving lower the cost up to these amounts. */
-  proteinGrams: { breakfast: 30, lunch: 40, dinner: 45 },
+  proteinGrams: { breakfast: 14, lunch: 28, dinner: 50 },
   produceGrams: { breakfast: 250, lunch: 400, dinner: 400 },
 };
 
@@ -86,5 +101,5 @@ export const SEARCH = {
   maxCandidatesPerMeal: 150,
   /** While the week exceeds the budget, each further pass multiplies the weight of spending by this factor. */
   budgetSpendFactor: 3,
-  maxBudgetPassCount: 4,
+  maxBudgetPassCount: 2,
 };
