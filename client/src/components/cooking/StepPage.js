@@ -38,13 +38,13 @@ export function StepPage({ recipe, servings, step, timers }) {
       <ScrollView style={styles.page} contentContainerStyle={styles.content}>
         <Column gap="lg" onLayout={({ nativeEvent }) => setInstructionHeight(nativeEvent.layout.height)}>
           <StepText step={step} />
+          {timers.stepTimer && <MutedTimerNotice />}
+          {timers.stepTimer && <ExactAlarmNotice />}
           <Row wraps>
             {step.ingredients.map((mention, index) => (
               <StepIngredientPill key={index} mention={mention} recipe={recipe} servings={servings} />
             ))}
           </Row>
-          {timers.stepTimer && <MutedTimerNotice />}
-          {timers.stepTimer && <ExactAlarmNotice />}
         </Column>
         <Column align="center" style={styles.center}>
           {hasTimerPanel && <StepTimerPanel timers={timers} />}
