@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, press, typeText } from '../support/preview.js';
+import { press, typeText } from '../support/preview.js';
 
 const TODAY = '2027-01-11';
 const LONG_NAME = 'Aunt Wilhelmina’s twice-baked sourdough bread pudding with salted butter caramel';
@@ -16,10 +16,10 @@ function saveSnacks(page, entries) {
   );
 }
 
-const scrollToRings = (page) => getVisibleText(page, 'Carbs').scrollIntoViewIfNeeded();
-
-captureState('today-rings', { hasPlus: true }, scrollToRings);
-captureState('today-rings-free', {}, scrollToRings);
+captureState('today-rings', { hasPlus: true, height: 1600 });
+captureState('today-rings-free', { scenario: 'empty', height: 1700 }, (page) =>
+  saveSnacks(page, [{ name: 'Bagel', kcal: 640 }]),
+);
 
 captureState('day', { ...DAY_LOG, height: 1400 });
 captureState('day-first-use', { route: 'Nutrition', scenario: 'empty', height: 1100 });

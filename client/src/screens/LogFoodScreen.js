@@ -2,6 +2,7 @@ import { prepareFoodSuggestions } from '@thyme-left/domain/foods';
 import { createPlainDraft } from '@thyme-left/domain/nutrition';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { EntrySheet } from '../components/nutrition/entry/EntrySheet';
@@ -16,6 +17,8 @@ export function LogFoodScreen({ navigation, route }) {
   const { saveEntry } = useEntryCommands();
   const [query, setQuery] = useState('');
   const [openEntry, setOpenEntry] = useState(null);
+  // On a small phone, a footer above the keyboard would cover the results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(prepareFoodSuggestions, []);
 
@@ -34,7 +37,7 @@ export function LogFoodScreen({ navigation, route }) {
   );
 
   return (
-    <Screen isScrollable={false} title={t(`nutrition.addTo.${meal}`)} footer={footer}>
+    <Screen isScrollable={false} title={t(`nutrition.addTo.${meal}`)} footer={!isKeyboardVisible && footer}>
       <DraftSearch
         header={header}
         query={query}

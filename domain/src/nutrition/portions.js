@@ -69,7 +69,7 @@ function listVolumePortions(food, measurementSystem) {
   const wholeCup = createPortion(1, 'cup');
   const cup = getPortionKcal(wholeCup, food) > MAX_MEASURE_KCAL ? createPortion(0.5, 'cup') : wholeCup;
   if (food.pack.unit !== 'ml') {
-    return [cup, createPortion(1, 'tbsp')];
+    return food.pieceGrams ? [cup] : [cup, createPortion(1, 'tbsp')];
   }
   return measurementSystem === 'us' ? [cup, createPortion(1, 'fl_oz')] : [createPortion(100, 'ml'), cup];
 }

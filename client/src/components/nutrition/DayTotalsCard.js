@@ -3,8 +3,6 @@ import { MACROS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/useLayout';
 import { useGoals, useHasFullNutrition } from '../../hooks/useNutrition';
-import { useNutritionText } from '../../hooks/useNutritionText';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
@@ -13,11 +11,11 @@ import { Row } from '../common/Row';
 import { GramRing } from './GramRing';
 import { KcalBalance } from './KcalBalance';
 import { KcalRing } from './KcalRing';
+import { PlannedKcalNote } from './PlannedKcalNote';
 import { UnknownNutrientNotice } from './UnknownNutrientNotice';
 
 export function DayTotalsCard({ day }) {
   const { t } = useTranslation();
-  const { formatNutrient } = useNutritionText();
   const { isLargeText, isNarrow } = useLayout();
   const navigation = useNavigation();
   const goals = useGoals();
@@ -30,11 +28,7 @@ export function DayTotalsCard({ day }) {
         <KcalRing total={totals.kcal} goal={goals.kcal} />
         <Column fills gap="sm">
           <KcalBalance variant={isNarrow || isLargeText ? 'section' : 'title'} total={totals.kcal} goal={goals.kcal} />
-          {plannedKcal > 0 && (
-            <AppText variant="badge" color="info" maxScale={1.6}>
-              {t('nutrition.day.includesPlanned', { amount: formatNutrient('kcal', plannedKcal) })}
-            </AppText>
-          )}
+          <PlannedKcalNote plannedKcal={plannedKcal} />
         </Column>
       </Row>
       <Divider />

@@ -6,7 +6,8 @@ import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { EntryPicture } from './EntryPicture';
 
-const SEPARATOR = ' · ';
+// The no-break space keeps a wrapped line from starting with the dot.
+const SEPARATOR = '\u00a0· ';
 
 /** A ListRow for an entry or a draft, with its portion and calories. */
 export function EntryRow({ entry, ...rowProps }) {

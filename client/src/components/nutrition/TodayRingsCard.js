@@ -10,14 +10,15 @@ import { Row } from '../common/Row';
 import { GramRing } from './GramRing';
 import { KcalBalance } from './KcalBalance';
 import { KcalRing } from './KcalRing';
+import { PlannedKcalNote } from './PlannedKcalNote';
 
 // The card keeps its size while the day is read, and its rings then animate from empty.
-const PENDING_TOTALS = mapNutrients(() => ({ amount: null, unknownCount: 0 }));
+const PENDING_DAY = { totals: mapNutrients(() => ({ amount: null, unknownCount: 0 })), plannedKcal: 0 };
 
 export function TodayRingsCard() {
   const navigation = useNavigation();
   const goals = useGoals();
-  const totals = useNutritionDay(useToday())?.totals ?? PENDING_TOTALS;
+  const { totals, plannedKcal } = useNutritionDay(useToday()) ?? PENDING_DAY;
 
   return (
     <Card onPress={() => navigation.navigate('Nutrition')} style={styles.card}>
@@ -30,6 +31,7 @@ export function TodayRingsCard() {
           <GramRing key={macro} isCompact macro={macro} total={totals[macro]} goal={goals[macro]} />
         ))}
       </Row>
+      <PlannedKcalNote plannedKcal={plannedKcal} align="center" style={styles.note} />
     </Card>
   );
 }
@@ -38,4 +40,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, paddingHorizontal: 14 },
   calories: { flexGrow: 1, gap: 10 },
   macros: { flexGrow: 1, gap: 6 },
+  note: { width: '100%' },
 });

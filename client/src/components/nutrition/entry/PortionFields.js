@@ -9,7 +9,7 @@ import { useProfile } from '../../../hooks/useStoreValue';
 import { formatAmountInput } from '../../../utils/pantryText';
 import { Chip } from '../../common/Chip';
 import { FieldFrame } from '../../common/FieldFrame';
-import { HorizontalScroller } from '../../common/HorizontalScroller';
+import { Row } from '../../common/Row';
 import { QuantityField } from '../../pantry/QuantityField';
 
 const PLURAL_COUNT = 2;
@@ -38,7 +38,7 @@ export function PortionFields({ control, foodId }) {
   return (
     <>
       <FieldFrame label={t('nutrition.entry.portion')}>
-        <HorizontalScroller>
+        <Row wraps role="radiogroup" aria-label={t('nutrition.entry.portion')}>
           {portions.map((portion) => (
             <Chip
               key={`${portion.servings} ${portion.servingUnit}`}
@@ -48,7 +48,7 @@ export function PortionFields({ control, foodId }) {
               onPress={() => selectPortion(portion)}
             />
           ))}
-        </HorizontalScroller>
+        </Row>
       </FieldFrame>
       <QuantityField
         label={t('nutrition.entry.amount', { unit: unitText })}

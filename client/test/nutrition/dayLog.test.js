@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { createSlot } from '@thyme-left/domain/planner';
+import { RICE_RECIPE, listRows } from '../cooking/cookingSupport';
+import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { TODAY, saveRows } from '../support/testRuntime';
+
+const LATTE = { id: 'latte', date: TODAY, meal: 'breakfast', name: 'Latte', servings: 1, kcal: 150 };
+const PLANNED_DINNER = {
+  recipes: [RICE_RECIPE],
+  planSlots: [createSlot({ date: TODAY, meal: 'dinner', recipeId: RICE_RECIPE.id, servings: 4 })],
+};
+
+function openDayLog(rows = {}) {
+  return renderApp({ route: 'Nutrition', seed: (runtime) => saveRows(runtime, rows) });
+}
+
+function openSearch(rows = {}) {
+  const params = { date: TODAY, meal: 'lunch' };
+  return renderApp({ route: 'LogFood', params, seed: (runtime) => saveRows(runtime, rows) });
+}
+
+const findRing = (name) => screen.findByRole('img', { name });
+
+test('adds a catalog portion to the day and meal being viewed', async () => {
+  const app = await openDayLog();
+  await press('Wednesday, January 13', 'radio');
+  await press('Add to snacks');
+  await press(/^Banana.*105 kcal/);
+  await press('100 g', 'radio');
+  await typeText('Amount (g)', '200');
+
+  await press('Add');
+  await press('Done');
+
+  expect(await findRing('Calories: 178 of 2,000 kcal')).toBeOnTheScreen();
+  expect(await listRows(app, 'foodLogs')).toMatchObject([{ date: '2027-01-13', meal: 'snack', foodId: 'banana' }]);
+});
+
+test('adds one serving of a recipe that a search finds', async () => {
+  const app = await openSearch({ recipes: [RICE_RECIPE] });
+  await press('Recipes', 'radio');
+  await typeText('Food or recipe', 'rice bowl');
+
+  await press('Add Rice bowl');
+
+  expect(await listRows(app, 'foodLogs')).toMatchObject([{ recipeId: RICE_RECIPE.id, servings: 1, kcal: 360 }]);
+});
+
+test('adds a recent entry again in one tap', async () => {
+  const app = await openSearch({ foodLogs: [LATTE] });
+
+  await press('Add Latte');
+
+  expect(await listRows(app, 'foodLogs')).toMatchObject([LATTE, { name: 'Latte', meal: 'lunch', kcal: 150 }]);
+});
+
+test('shows a message at the field for negative calories, and saves the correction', async () => {
+  const app = await openSearch();
+  await press('Just calories');
+  await typeText('Calories', '-200');
+  await press('Add');
+  expect(await screen.findByText('Enter calories from 0 to 10,000.')).toBeOnTheScreen();
+
+  await typeText('Calories', '200');
+  await press('Add');
+
+  expect(await listRows(app, 'foodLogs')).toMatchObject([{ name: 'Quick calories', kcal: 200, protein: null }]);
+});
+
+test('edits the calories and the meal of an entry', async () => {
+  const app = await openDayLog({ foodLogs: [LATTE] });
+  await press(/^Latte/);
+  await typeText('Calories', '2100');
+  await press('Snacks', 'radio');
+
+  await press('Save');
+
+  expect(await screen.findByText('100 over')).toBeOnTheScreen();
+  expect(await listRows(app, 'foodLogs')).toMatchObject([{ id: 'latte', meal: 'snack', kcal: 2100 }]);
+});
+
+test('deletes an entry and restores it with Undo', async () => {
+  await openDayLog({ foodLogs: [LATTE] });
+  await press(/^Latte/);
+  await press('Delete');
+  expect(await screen.findByText('2,000 left')).toBeOnTheScreen();
+
+  await press('Undo');
+
+  expect(await screen.findByText('1,850 left')).toBeOnTheScreen();
+});
+
+test('excludes a planned meal and restores it', async () => {
+  await openDayLog(PLANNED_DINNER);
+  await press(/^Rice bowl.*Planned/);
+  await press('Not eating this');
+  expect(await screen.findByText('2,000 left')).toBeOnTheScreen();
+
+  await press('Put Rice bowl back');
+
+  expect(await screen.findByText('Includes 360 kcal planned')).toBeOnTheScreen();
+});
+
+test('Today and the day log show the same total', async () => {
+  const app = await renderApp({ seed: (runtime) => saveRows(runtime, { ...PLANNED_DINNER, foodLogs: [LATTE] }) });
+
+  await press(/Calories: 510 of 2,000 kcal/);
+
+  expect(app.navigation.getCurrentRoute().name).toBe('Nutrition');
+  expect(await findRing('Calories: 510 of 2,000 kcal')).toBeOnTheScreen();
+});
+
+test('shows unknown calories as unknown, not as 0', async () => {
+  await openDayLog({ foodLogs: [{ ...LATTE, kcal: null }] });
+
+  expect(await findRing('Calories unknown')).toBeOnTheScreen();
+  expect(screen.queryByText(/^0( kcal)?$/)).toBeNull();
+});
+
+test('moves to the new day at midnight', async () => {
+  const app = await openDayLog();
+
+  await runInAct(() => app.services.clock.advance({ days: 1 }));
+
+  expect(await screen.findByRole('radio', { name: 'Tuesday, January 12' })).toBeChecked();
+});
