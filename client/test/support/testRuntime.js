@@ -16,8 +16,8 @@ afterEach(() => {
   startedRuntimes.splice(0).forEach((runtime) => runtime.stop());
 });
 
-/** now is a local date and time, such as '2027-01-11T12:00'. */
-export function createTestServices({ now = `${TODAY}T12:00`, apiUrl = 'http://127.0.0.1:9' } = {}) {
+/** now is a local date and time, such as '2027-01-11T12:00'. Without apiUrl, no request leaves the process. */
+export function createTestServices({ now = `${TODAY}T12:00`, apiUrl } = {}) {
   const clock = createFakeClock({ readBaseTime: () => new Date(now).getTime() });
   return {
     ...createFakeServices({ clock, apiUrl }),
