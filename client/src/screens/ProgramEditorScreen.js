@@ -12,6 +12,7 @@ import { useEditableRows } from '../components/recipes/editor/useEditableRows';
 import { ProgramDayFields } from '../components/workouts/programs/ProgramDayFields';
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../hooks/useRuntime';
+import { useToast } from '../hooks/useToast';
 
 const EMPTY_DAY = { name: '', targets: [] };
 const EMPTY_PROGRAM = { name: '', days: [EMPTY_DAY] };
@@ -22,6 +23,7 @@ export function ProgramEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const runAction = useRunAction();
+  const showToast = useToast();
   const isSavedRef = useRef(false);
   const { control, getValues, handleSubmit, formState } = useForm({
     resolver: zodResolver(programFormSchema),
@@ -48,12 +50,21 @@ export function ProgramEditorScreen({ navigation, route }) {
     }
   }
 
+  // An invalid day can be outside the viewport.
+  const reportInvalidForm = () => showToast({ tone: 'danger', message: t('workouts.errors.programIncomplete') });
+
   return (
     <Screen
       hasInputs
       title={t(programId ? 'workouts.editor.editTitle' : 'workouts.editor.newTitle')}
       leading={<BackButton isClose />}
-      footer={<Button grows label={t('workouts.editor.save')} onPress={() => handleSubmit(saveProgram)()} />}
+      footer={
+        <Button
+          grows
+          label={t('workouts.editor.save')}
+          onPress={() => handleSubmit(saveProgram, reportInvalidForm)()}
+        />
+      }
     >
       <FormTextField control={control} name="name" label={t('workouts.editor.name')} />
       {days.map((day, index) => (

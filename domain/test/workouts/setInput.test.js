@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applySetInput, createSetFormSchema, getDisplayWeight, toSetFormValues } from '../../src/workouts/index.js';
 
 const OPTIONS = { exerciseId: 'bench_press', weightUnit: 'kg', decimalSeparator: '.' };

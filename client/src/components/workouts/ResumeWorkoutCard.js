@@ -27,7 +27,7 @@ export function ResumeWorkoutCard() {
           emoji="🏋️"
           title={workout.name}
           subtitle={t('workouts.resume', { count: listLoggedSets(workout).length })}
-          onPress={() => navigation.navigate('WorkoutSession')}
+          onPress={() => navigation.navigate('WorkoutSession', undefined, { pop: true })}
           style={styles.row}
         />
         {timers.length > 0 && (
