@@ -16,19 +16,20 @@ const NUTRIENTS = [
   'calcium',
 ];
 const REFERENCE_GRAMS = 100;
+const TRACE_UNITS = ['pinch', 'dash'];
 const PROTEIN_SOURCES = ['beef', 'pork', 'lamb', 'game', 'poultry', 'fish', 'shellfish', 'egg', 'legume', 'dairy'];
 const MIN_MAIN_PROTEIN_GRAMS = 5;
 
 function listPortions(ingredients) {
   return ingredients
     .filter((ingredient) => !ingredient.optional)
-    .map(({ foodId, amount, grams }) => ({ food: getFoodById(foodId), amount, grams }));
+    .map(({ foodId, amount, unit, grams }) => ({ food: getFoodById(foodId), amount, unit, grams }));
 }
 
 /** Returns true for a seasoning, whose missing weight does not invalidate the totals: "salt to taste", "oil for the pan". */
-function isNegligible({ food, amount }) {
+function isNegligible({ food, amount, unit }) {
   const isSeasoning = food.category === 'spices' || food.attributes.includes('herb') || isAssumedOnHand(food);
-  return isSeasoning || (amount === null && food.category === 'condiments');
+  return isSeasoning || TRACE_UNITS.includes(unit) || (amount === null && food.category === 'condiments');
 }
 
 export function getNutrientAmount({ food, grams }, nutrient) {

@@ -28,18 +28,18 @@ const SPELLINGS_BY_UNIT = {
   leaf: ['leaves'],
 };
 
-const listSpellings = (unit) => [unit, ...(SPELLINGS_BY_UNIT[unit] ?? [])];
+const listUnitSpellings = (unit) => [unit, ...(SPELLINGS_BY_UNIT[unit] ?? [])];
 
 const UNMODELED_UNITS = `drop knob splash glug drizzle dollop shot strip wedge square scoop cube part recipe batch mg
   dessertspoon spoonful teacup glass mug ladle jigger measure portion serving quantity pair nest stem slab chunk pat
-  squeeze sprinkle dusting twist grind`.split(/\s+/);
+  squeeze sprinkle dusting twist grind spoon blade strand thread ladleful bundle sliver gill dab squirt`.split(/\s+/);
 
 /** A regular expression source that matches the measures that have no unit id. They are not counts of items. */
 export const UNMODELED_UNIT_PATTERN = `(?:${UNMODELED_UNITS.join('|')})(?:e?s)?`;
 
 const UNIT_BY_WORD = new Map(
   UNITS.flatMap((unit) =>
-    listSpellings(unit).flatMap((word) => [
+    listUnitSpellings(unit).flatMap((word) => [
       [word, unit],
       [`${word}s`, unit],
     ]),
@@ -53,6 +53,6 @@ export function findUnit(word) {
 
 /** Returns a regular expression source that matches every spelling of the units of the given kinds. */
 export function createUnitPattern(...kinds) {
-  const words = UNITS.filter((unit) => kinds.includes(getUnitKind(unit))).flatMap(listSpellings);
+  const words = UNITS.filter((unit) => kinds.includes(getUnitKind(unit))).flatMap(listUnitSpellings);
   return `(?:${words.join('|')})s?(?![a-zà-ÿ'’-])\\.?`;
 }

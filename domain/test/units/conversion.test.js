@@ -44,6 +44,11 @@ describe('toDisplayQuantity', () => {
     [907, 'g', 'us', 2, 'lb', null],
     [6, 'tsp', 'us', 2, 'tbsp', null],
     [0.125, 'cup', 'us', 2, 'tbsp', null],
+    [60, 'g', 'us', 2, 'oz', null],
+    [2.1, 'oz', 'us', 2, 'oz', null],
+    [0.375, 'lb', 'us', 6, 'oz', null],
+    [6, 'tbsp', 'us', 6, 'tbsp', null],
+    [4, 'tsp', 'us', 4, 'tsp', null],
     [0.5, 'lb', 'us', 0.5, 'lb', null],
     [2, 'can', 'metric', 2, 'can', null],
   ])('shows %d %s in %s as %d %s', (amount, unit, measurementSystem, expectedAmount, expectedUnit, food) => {
