@@ -41,6 +41,8 @@ test.each([
   [2, 'cup', 'cabbage', '2 cups cabbage'],
   [1, 'lb', 'potato', '1 lb potatoes'],
   [2, 'clove', 'garlic', '2 cloves garlic'],
+  [1, 'item', 'ginger', '1 ginger root'],
+  [2, 'item', 'fennel', '2 fennel bulbs'],
   [2, 'item', 'zorblax', '2 zorblax'],
   [null, null, 'salt', 'salt'],
 ])('formats %s %s of %s as "%s"', (amount, unit, name, expected) => {

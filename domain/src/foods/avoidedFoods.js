@@ -1,13 +1,14 @@
 import { memoize } from 'es-toolkit';
 import { listFoodNames, listSatisfiedFoodIds } from './catalog.js';
+import { RED_MEAT } from './exclusionDiets.js';
 import { findFood } from './findFood.js';
 import { memoizeBounded } from './memoizeBounded.js';
 import { normalizeFoodName } from './normalizeFoodName.js';
 
 /** Group names that users type, other than those that equal an attribute ("pork", "shellfish", "mushroom"). */
 const ATTRIBUTES_BY_GROUP_NAME = new Map([
-  ['meat', ['beef', 'pork', 'lamb', 'game', 'poultry']],
-  ['red meat', ['beef', 'pork', 'lamb', 'game']],
+  ['meat', [...RED_MEAT, 'poultry']],
+  ['red meat', RED_MEAT],
   ['seafood', ['fish', 'shellfish']],
   ['spicy food', ['spicy']],
 ]);
@@ -20,7 +21,7 @@ const UNRELATED_FOOD_IDS = new Map([
 const containsPhrase = (text, phrase) => ` ${normalizeFoodName(text)} `.includes(` ${phrase} `);
 
 /** Returns true when food only shares a word with avoidedFood: peanut butter has none of the milk in butter. */
-function isNamesake(food, avoidedFood, phrase) {
+function isUnrelatedFood(food, avoidedFood, phrase) {
   if (UNRELATED_FOOD_IDS.get(phrase)?.includes(food.id)) {
     return true;
   }
@@ -41,7 +42,7 @@ const getAvoidedFoodMatcher = memoizeBounded((avoidedName) => {
   const matchesFood = (food) =>
     listSatisfiedFoodIds(food).includes(avoidedFood?.id) ||
     attributes.some((attribute) => food.attributes.includes(attribute)) ||
-    (listFoodNames(food).some(matchesText) && !isNamesake(food, avoidedFood, phrase));
+    (listFoodNames(food).some(matchesText) && !isUnrelatedFood(food, avoidedFood, phrase));
   return { isKnownFood: avoidedFood !== null, matchesText, matchesFood: memoize(matchesFood) };
 });
 

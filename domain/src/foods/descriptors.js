@@ -22,7 +22,7 @@ const QUALITIES = `aged assorted baby best big boneless chunky classic coarse cr
   unripe neutral iodized iodised smoky pureed petite plump juicy meaty slender slim leafy loose giant bulk individual
   heaped heaping level scant generous rich reduced fatty decent fluffy farmed local sustainable traditional authentic
   artisan artisanal farmhouse packaged purchased readymade premade storebought precooked unsulphured unsulfured unfiltered
-  unpasteurized unblanched unshelled unsliced sweetened pale clear barista style type variety grade`;
+  unpasteurized unblanched unshelled unsliced sweetened pale clear iced live average huge barista style type variety grade`;
 const FORMS =
   'canned tinned jarred dried dry dehydrated frozen ground powder powdered smoked hot sweet bittersweet semisweet';
 export const COLORS = 'black brown golden green orange pink purple red white yellow';
@@ -34,7 +34,7 @@ const PARTS = `ball block bulb bunch chunk clove cube dash dollop drizzle drop f
   steak stem stick strip wedge zest yolk shaving recipe batch part portion serving quantity glass teacup dessertspoon
   meat slab strand measure spoon spoonful blade link cutlet inch cm tbsp tsp tablespoon teaspoon mug ladle jigger pat
   squeeze twist wheel sliver matchstick baton length thumb top tip frond flesh pulp nest pair dusting grind crumbles
-  bag box carton jar tub pack packet package bottle gallon dozen`;
+  bag box carton jar tub pack packet package bottle gallon dozen ladleful bundle gill dab squirt branch twig`;
 const BRANDS = `aldi alpro anchor arla asda barilla bertolli birdseye cabot campbells chobani colmans daisy dannon danone
   dole fage goya heinz hellmanns hersheys horizon hunts jif kelloggs kerrygold kikkoman kirkland knorr kraft kroger
   lidl lurpak mccormick morrisons morton mutti nestle oikos perdue pillsbury planters progresso quaker sainsburys sargento
@@ -43,7 +43,7 @@ const BRANDS = `aldi alpro anchor arla asda barilla bertolli birdseye cabot camp
 
 const DESCRIPTOR_PHRASES = [
   '(?:low|lower|reduced|full|half|non|no|no added) (?:fat|sodium|salt|sugar)(?: added)?',
-  '(?:fat|sugar|cage) free',
+  '(?:fat|sugar|cage) free|non stick|non iodi[sz]ed|dutch process(?:ed)?',
   '(?:good|high|best|top) quality',
   '(?:small|medium|large|bite|thumb) sized?',
   '(?:fine|coarse) grained|(?:firm|white) fleshed|vine ripened|(?:medium|dark|light) roast|home made|shell on',

@@ -1,4 +1,4 @@
-const RED_MEAT = ['beef', 'pork', 'lamb', 'game'];
+export const RED_MEAT = ['beef', 'pork', 'lamb', 'game'];
 const MEAT = [...RED_MEAT, 'poultry', 'processed_meat', 'gelatin'];
 const SHELLFISH = ['shellfish', 'crustaceans', 'molluscs'];
 const NON_VEGETARIAN = [...MEAT, 'fish', ...SHELLFISH, 'animal_rennet'];

@@ -3,6 +3,7 @@ import { FOODS } from './data/index.js';
 import { matchAlternatives } from './matchAlternatives.js';
 import { matchFoodName } from './matchFoodName.js';
 import { memoizeBounded } from './memoizeBounded.js';
+import { isNonFoodName } from './nonFoodNames.js';
 
 const MAX_NAME_LENGTH = 300;
 const QUALIFIER_SEPARATOR = /[,;()[\]]| - /;
@@ -11,17 +12,18 @@ const TRAILING_CLAUSE_STARTS = [
   '(?:or )?(?:more )?(?:to (?!eat)|as (?:needed|required|desired))|of (?:your )?choice|on the (?:vine|bone)',
   '(?:cut|torn|broken|sliced|chopped|dissolved|soaked|separated|tied|dredged) (?:\\w+wise )?in(?:to)?',
   '(?:mixed|beaten|whisked|blended|tossed|thinned|combined|seasoned) with',
-  '(?:packed )?in (?:\\w+ )?(?:oil|water|brine|syrup|juice|shells?)',
+  '(?:packed )?in (?:\\w+ )?(?:oil|water|brine|shells?)',
   'with(?:out)? (?:their |its |the )?(?:juices?|liquid|skins?|leaves|tops?|bones?|seeds|stems?)',
-  '\\d+ ?(?:ml|g|oz|lb|kg|l)',
+  '(?:or )?[\\d/]+ ?(?:ml|g|oz|lb|kg|l)',
 ];
 const TRAILING_CLAUSE = new RegExp(` (?:${TRAILING_CLAUSE_STARTS.join('|')})\\b.*`);
 /** A brand that is marked as one: "Market Pantry™ pepper". */
 const MARKED_BRAND = /^.*[®™] /;
 /** A brand or a person, but not an animal: "Rao's marinara" is marinara, and "sheep's milk" is not milk. */
-const POSSESSIVE_PREFIX = /^(?!.*\b(?:sheep|ewe|goat|buffalo|lamb|pig|calf|cow|bird|hen|cat|dog)['’])[^,(]*['’]s /;
+const POSSESSIVE_PREFIX = /^(?!.*\b(?:sheep|ewe|goat|buffalo|lamb|pig|calf|cow|bird|hen)['’])[^,(]*['’]s /;
 /** Only canned fruit and vegetables come in a liquid: "peaches in syrup". */
 const PACKED_IN_LIQUID = /^(.+?) (?:packed )?(?:in|with) (?:\w+ ){0,2}(?:syrup|juices?|puree|liquid)$/;
+const ABBREVIATED_WITH = / w\/ ?(?!o\b)/;
 const LEADING_CAN = /^(?:can|tin)s? of /;
 const LEFTOVER_MARKER = /\bleft[ -]?overs?\b/;
 const CUT_OF_MEAT = /^(.+) of (beef|veal|pork|lamb|chicken|turkey|duck)$/;
@@ -40,7 +42,7 @@ function matchSeasoningPair(text) {
   return foods.every((food) => isAssumedOnHand(food) || food?.id === 'white_pepper') ? foods[0] : null;
 }
 
-const matchText = memoizeBounded((text) => {
+function matchText(text) {
   const [head, qualifier] = text.split(QUALIFIER_SEPARATOR);
   if (qualifier && ESSENTIAL_QUALIFIER.test(qualifier)) {
     return matchFoodName(`${qualifier} ${head}`);
@@ -57,6 +59,17 @@ const matchText = memoizeBounded((text) => {
     matchAlternatives(subject) ??
     matchSeasoningPair(subject)
   );
+}
+
+const matchInexactName = memoizeBounded((text) => {
+  if (isNonFoodName(text)) {
+    return null;
+  }
+  return (
+    matchText(text.replace(ABBREVIATED_WITH, ' with ')) ??
+    matchText(text.replace(MARKED_BRAND, '').replace(POSSESSIVE_PREFIX, '')) ??
+    (LEFTOVER_MARKER.test(text) ? getFoodById('leftovers') : null)
+  );
 });
 
 /**
@@ -68,10 +81,5 @@ export function findFood(name) {
     return null;
   }
   const text = name.trim().toLowerCase().replace(LEADING_CAN, 'canned ');
-  return (
-    FOOD_BY_EXACT_NAME.get(text) ??
-    matchText(text) ??
-    matchText(text.replace(MARKED_BRAND, '').replace(POSSESSIVE_PREFIX, '')) ??
-    (LEFTOVER_MARKER.test(text) ? getFoodById('leftovers') : null)
-  );
+  return FOOD_BY_EXACT_NAME.get(text) ?? matchInexactName(text);
 }

@@ -1,7 +1,5 @@
 import { once, union } from 'es-toolkit';
-import { ALLERGEN_FREE_TERMS, TERMS_BY_ALLERGENS } from './allergenTerms.js';
-import { listFoodNames } from './catalog.js';
-import { FOODS } from './data/index.js';
+import { listFoodTerms } from './listFoodTerms.js';
 import { memoizeBounded } from './memoizeBounded.js';
 import { tokenizeFoodText } from './normalizeFoodName.js';
 
@@ -17,11 +15,12 @@ const ALLERGENS_BY_FREE_FROM_WORD = new Map([
   ['peanut', ['peanuts']],
   ['soy', ['soy']],
 ]);
+/** "Eggs free range" and "walnuts free of shell" do not mean egg-free and walnut-free. */
+const NON_NEGATING_WORDS_AFTER_FREE = ['range', 'run', 'of', 'from'];
 
 const createNode = () => ({ children: null, term: null });
 
-function addTerm(trie, name, { food = null, allergens }) {
-  const words = tokenizeFoodText(name);
+function addTerm(trie, { words, food, allergens }) {
   let node = trie;
   for (const word of words) {
     node.children ??= new Map();
@@ -40,13 +39,7 @@ function addTerm(trie, name, { food = null, allergens }) {
 
 const getTermTrie = once(() => {
   const trie = createNode();
-  for (const food of FOODS) {
-    listFoodNames(food).forEach((name) => addTerm(trie, name, { food, allergens: food.allergens }));
-  }
-  for (const [allergenIds, terms] of Object.entries(TERMS_BY_ALLERGENS)) {
-    terms.split(',').forEach((name) => addTerm(trie, name, { allergens: allergenIds.split(' ') }));
-  }
-  ALLERGEN_FREE_TERMS.split(',').forEach((name) => addTerm(trie, name, { allergens: [] }));
+  listFoodTerms().forEach((term) => addTerm(trie, term));
   return trie;
 });
 
@@ -99,7 +92,7 @@ function findClauseMentions(words) {
     }
 
     endIndex = index + term.words.length;
-    if (words[endIndex] === 'free' && words[endIndex + 1] !== 'range') {
+    if (words[endIndex] === 'free' && !NON_NEGATING_WORDS_AFTER_FREE.includes(words[endIndex + 1])) {
       continue;
     }
 

@@ -1,6 +1,7 @@
 import { findAvoidedFoods } from './avoidedFoods.js';
 import { violatesDiet } from './exclusionDiets.js';
 import { findNameMentions } from './findFoodMentions.js';
+import { findMisspelledMentions } from './findMisspelledMentions.js';
 import { getFoodContents } from './getFoodContents.js';
 import { resolveFood } from './resolveFood.js';
 
@@ -25,9 +26,11 @@ export function hasConflicts(conflicts) {
 export function getFoodConflicts(record, profile) {
   const food = resolveFood(record);
   const name = record.name ?? '';
-  const nameMentions = name.toLowerCase() === food?.name.toLowerCase() ? [] : findNameMentions(name);
+  const isCatalogName = name.toLowerCase() === food?.name.toLowerCase();
+  const nameMentions = isCatalogName ? [] : [...findNameMentions(name), ...findMisspelledMentions(name)];
   const label = { allergens: record.labelAllergens ?? [] };
-  return findProfileConflicts(getFoodContents(food ? [food] : [], [...nameMentions, label]), [name], profile);
+  const contents = getFoodContents(food ? [food] : [], [...nameMentions, label]);
+  return findProfileConflicts(contents, [name], profile);
 }
 
 export function isFoodAllowed(record, profile) {

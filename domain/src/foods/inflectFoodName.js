@@ -6,6 +6,14 @@ import { resolveFood } from './resolveFood.js';
 
 const MAX_PIECE_GRAMS_BY_VOLUME = 130;
 const MAX_PIECE_GRAMS_BY_WEIGHT = 300;
+/** The noun for one piece of a food whose name cannot be counted: "1 ginger root", not "1 ginger". */
+const PIECE_NOUN_BY_FOOD_ID = {
+  ginger: 'root',
+  galangal: 'root',
+  cassava: 'root',
+  taro: 'root',
+  fennel: 'bulb',
+};
 
 const getLastWord = (text) => tokenizeFoodText(text).at(-1);
 
@@ -31,6 +39,10 @@ function holdsSeveralPieces(unit, food) {
 export function inflectFoodName(record, { isPluralCount }) {
   const food = resolveFood(record);
   const name = record.name ?? food.name;
+  const pieceNoun = PIECE_NOUN_BY_FOOD_ID[food?.id];
+  if (pieceNoun && record.unit === 'item' && name.toLowerCase() === food.name) {
+    return `${name} ${isPluralCount ? pluralize.plural(pieceNoun) : pieceNoun}`;
+  }
   if (!food || isInvariant(name, record.unit, food)) {
     return name;
   }

@@ -1,8 +1,9 @@
 import { maxBy, memoize, once, uniq } from 'es-toolkit';
 import { getFoodById, listFoodNames, listSatisfiedFoodIds } from './catalog.js';
 import { FOODS } from './data/index.js';
-import { isExcludedByDescriptor } from './descriptorExclusions.js';
+import { isExcludedByDescriptor, isUncuredMeat } from './descriptorExclusions.js';
 import { separateDescriptors } from './descriptors.js';
+import { RED_MEAT } from './exclusionDiets.js';
 
 /** Foods for which unknown words before the name are a variety or brand: "Jonagold apple", "Sabra hummus". */
 const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mango potato tomato onion lettuce mushroom
@@ -15,17 +16,15 @@ const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mang
 const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
   croutons cracker bagel muffin cookie granola breakfast_cereal cake cheesecake doughnut scone frosting cream_cheese
   pizza sandwich curry stew casserole quiche smoothie vinaigrette salad_dressing bitters flavored_gelatin
-  potato_chips tortellini ravioli almond_milk soy_milk oat_milk coffee_creamer protein_powder sparkling_water`.split(
-  /\s+/,
-);
+  tortellini ravioli almond_milk soy_milk oat_milk coffee_creamer protein_powder sparkling_water`.split(/\s+/);
 /** Foods that name what a product is made of, not its flavor: "almond milk yogurt", "crab cake". */
 const SUBSTITUTE_BASE_WORDS = 'milk soy oat cashew rice tofu veggie cauliflower potato crab salmon yeast'.split(' ');
 const COOKED_DESCRIPTORS = ['cooked', 'leftover', 'steamed', 'grilled', 'baked', 'poached'];
 const MAX_PREFIX_WORD_COUNT = 3;
-/** Connectives, and words that mark a substitute or a product that is not food. */
+/** Connectives, and words that mark a substitute or a different food: "winter melon". */
 const NON_VARIETY_WORDS =
-  `and or with in on no not non without free for sea prickly vegan vegetarian meatless nondairy plant
-  keto nonalcoholic diet quorn tofutti fake mock imitation epsom bath body dishwasher dog cat pet`.split(/\s+/);
+  `and or with in on from no not non without free for sea prickly african winter durum curing vegan vegetarian meatless nondairy plant
+  keto nonalcoholic diet quorn tofutti fake mock imitation`.split(/\s+/);
 /** A participle names a process, not a variety: "pickled onions". */
 const PARTICIPLE = /[^e]ed$/;
 
@@ -85,8 +84,10 @@ function findWithVarietyPrefix(prefixWords, trailingWords, descriptors) {
   // A name of several words is specific enough for any food: "Silk almond milk".
   const hasVarieties =
     trailingWords.length > 1 || listSatisfiedFoodIds(food).some((foodId) => FOOD_IDS_WITH_VARIETIES.includes(foodId));
+  // A named salad has more than leaves: "Waldorf salad".
+  const isDishName = trailingWords.join(' ') === 'salad';
   const isVariety = hasVarieties && [...prefixWords, prefixWords.join('')].every(isVarietyWord);
-  return isFlavor || isVariety ? food : null;
+  return isFlavor || (isVariety && !isDishName) ? food : null;
 }
 
 function findAtAnySplit({ coreWords, descriptors }, findFromParts) {
@@ -99,8 +100,15 @@ function findAtAnySplit({ coreWords, descriptors }, findFromParts) {
   return null;
 }
 
+function isRawRedMeat(food) {
+  return isUncuredMeat(food) && food.attributes.some((attribute) => RED_MEAT.includes(attribute));
+}
+
 /** Returns the cooked form of food or of a more general food, if the catalog has one: penne gives cooked pasta. */
 function findCookedForm(food) {
+  if (isRawRedMeat(food)) {
+    return getFoodById('cooked_meat');
+  }
   return listSatisfiedFoodIds(food)
     .map((foodId) => getFoodById(`cooked_${foodId}`))
     .find(Boolean);
@@ -115,5 +123,5 @@ export function matchFoodName(name) {
     findAtAnySplit(words, findWithSynonymSuffix) ??
     findAtAnySplit(words, findWithVarietyPrefix);
   const isCooked = words.descriptors.some((word) => COOKED_DESCRIPTORS.includes(word));
-  return isCooked ? (findCookedForm(food) ?? food) : food;
+  return food && isCooked ? (findCookedForm(food) ?? food) : food;
 }

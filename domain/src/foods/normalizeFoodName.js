@@ -9,6 +9,7 @@ const INVARIANT_PLURALS = new Set(['greens', 'grounds', 'bitters', 'sweets', 'cr
 const CANONICAL_SPELLINGS = new Map([
   ...['chile', 'chilli', 'chily', 'chilly'].map((spelling) => [spelling, 'chili']),
   ['yoghurt', 'yogurt'],
+  ['dhal', 'dal'],
   ['filet', 'fillet'],
   ['whisky', 'whiskey'],
   ['soya', 'soy'],

@@ -10,7 +10,10 @@ const FORM_BY_UNIT = new Map([
 /** Names with two meanings, often one US and one UK, that the unit distinguishes. */
 const AMBIGUOUS_NAMES = [
   { name: 'coffee', units: ['ml', 'l', 'fl_oz', 'cup'], foodId: 'brewed_coffee' },
-  { name: 'coriander', units: ['tsp'], foodId: 'ground_coriander' },
+  { name: 'coriander', units: ['tsp', 'pinch'], foodId: 'ground_coriander' },
+  { name: 'red pepper', units: ['tsp', 'pinch', 'dash'], foodId: 'cayenne' },
+  { name: 'fennel', units: ['tsp', 'pinch'], foodId: 'fennel_seeds' },
+  { name: 'soda', units: ['tsp', 'pinch'], foodId: 'baking_soda' },
   { name: 'tomato puree', units: ['tsp', 'tbsp', 'tube'], foodId: 'tomato_paste' },
   { name: 'cider', units: ['ml', 'l', 'pint', 'can'], foodId: 'hard_cider' },
 ];

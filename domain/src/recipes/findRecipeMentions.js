@@ -1,4 +1,5 @@
 import { findFoodMentions, findNameMentions } from '../foods/findFoodMentions.js';
+import { findMisspelledMentions } from '../foods/findMisspelledMentions.js';
 
 /** Terms that are usually a verb or something that the recipe makes: "toast the seeds", "pour the batter". */
 const AMBIGUOUS_TERMS = new Set(
@@ -55,6 +56,7 @@ export function findRecipeMentions({ title, steps }, ingredients) {
 
   return [
     ...ingredientMentions,
+    ...ingredients.flatMap(({ name }) => findMisspelledMentions(name)),
     ...findTitleMentions(title ?? '', isListed),
     ...findStepMentions(steps ?? [], isListed),
   ];

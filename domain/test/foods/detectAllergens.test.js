@@ -1,4 +1,5 @@
 import { detectAllergens } from '../../src/foods/index.js';
+import { ALLERGEN_LINES, MISLEADING_LINES } from './allergenLines.js';
 
 // Model-labelled from the usual contents of each food, independently of the catalog.
 const HARD_LINES = [
@@ -104,7 +105,19 @@ test.each(HARD_LINES)('"%s" contains %j', (line, expectedAllergens) => {
   expect(detectAllergens(line)).toEqual(expect.arrayContaining(expectedAllergens));
 });
 
-test.each(MISLEADING_NAMES)('"%s" does not contain %s', (name, allergen) => {
+test.each(ALLERGEN_LINES)('"%s" contains %s', (line, allergen) => {
+  expect(detectAllergens(line)).toContain(allergen);
+});
+
+test('does not read "free of" as a free-from claim about the preceding food', () => {
+  expect(detectAllergens('1 cup walnuts free of shell')).toContain('tree_nuts');
+});
+
+test('does not read an inflected word as a misspelled allergen', () => {
+  expect(detectAllergens('cured lemons')).toEqual([]);
+});
+
+test.each([...MISLEADING_NAMES, ...MISLEADING_LINES])('"%s" does not contain %s', (name, allergen) => {
   expect(detectAllergens(name)).not.toContain(allergen);
 });
 

@@ -42,6 +42,12 @@ describe('findFood', () => {
     ['leftover penne', 'cooked_pasta'],
     ['left over rice', 'cooked_rice'],
     ['Thanksgiving leftovers', 'leftovers'],
+    ['leftover steak', 'cooked_meat'],
+    ['ketchup or 3 tbsp tomato sauce', 'ketchup'],
+    ['mayonnaise or 200 ml olive oil', 'mayonnaise'],
+    ['corn tortilla chips', 'tortilla_chips'],
+    ['jumbo hot dogs', 'hot_dog'],
+    ['dry angel hair pasta', 'spaghetti'],
   ])('matches "%s" to %s', (name, expectedId) => {
     expect(findFood(name)?.id).toBe(expectedId);
   });
@@ -71,6 +77,18 @@ describe('findFood', () => {
     ['meatless chicken nuggets', 'chicken_nugget'],
     ['orange or red icing', 'orange'],
     ['crisp potatoes', 'potato_chips'],
+    ['plantain crisps', 'potato_chips'],
+    ['cassava leaves', 'cassava'],
+    ['smoked pork ribs', 'pork_ribs'],
+    ['salted fish', 'fish'],
+    ['fish stock cube', 'fish_stock'],
+    ['black cardamom', 'cardamom'],
+    ['winter melon', 'melon'],
+    ['curing salt', 'salt'],
+    ['Waldorf salad', 'salad_greens'],
+    ['sweet potatoes in syrup', 'sweet_potato'],
+    ['vanilla powder', 'vanilla_extract'],
+    ['herring', 'pickled_herring'],
   ])('does not match "%s" to %s', (name, wrongId) => {
     expect(findFood(name)?.id).not.toBe(wrongId);
   });
@@ -81,6 +99,25 @@ describe('findFood', () => {
       expect(findFood(name)).toBeNull();
     },
   );
+
+  test.each([
+    'paper towels',
+    'dish soap',
+    'coffee filters',
+    'cat food',
+    'hand cream',
+    'plastic wrap',
+    'sandwich bags',
+    'tea lights',
+    'shaving cream',
+    'cleaning vinegar',
+    'softener salt',
+    'cookie sheet',
+    'wine glasses',
+    'tuna for the cat',
+  ])('returns null for the non-food purchase "%s"', (name) => {
+    expect(findFood(name)).toBeNull();
+  });
 
   test('matches every catalog name and alias to its own food', () => {
     const mismatches = FOODS.flatMap((food) =>
@@ -112,6 +149,8 @@ describe('food identity', () => {
     ['coffee', 'bag', 'coffee'],
     ['coriander', 'tsp', 'ground_coriander'],
     ['coriander', 'bunch', 'cilantro'],
+    ['red pepper', 'pinch', 'cayenne'],
+    ['soda', 'tsp', 'baking_soda'],
   ])('resolves %s by the %s to %s', (name, unit, expectedId) => {
     expect(resolveFood({ name, unit }).id).toBe(expectedId);
   });

@@ -112,3 +112,13 @@ describe('diets', () => {
     expect(analyzeLines(['200 g rice', '1 zorblax'], { diets: ['vegan'] }).diets).toEqual([]);
   });
 });
+
+test('reports a misspelled allergen in a recognized ingredient', () => {
+  expect(analyzeRecipe({ ingredients: ['1 cup hazlenut yogurt'] }).allergens).toContain('tree_nuts');
+});
+
+test('calculates nutrition when a pinch has no amount', () => {
+  const recipe = analyzeRecipe({ servings: 1, ingredients: ['100 g rice', 'a pinch of sugar'] });
+
+  expect(recipe.nutritionPerServing).not.toBeNull();
+});

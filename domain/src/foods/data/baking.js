@@ -13,7 +13,7 @@ export const BAKING = [
   },
   {
     id: 'almond_extract', name: 'almond extract', pluralName: 'almond extract',
-    aliases: [],
+    aliases: ['almond essence'],
     category: 'baking', aisle: 'baking', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 360 },
     pack: { name: 'bottle', size: 59, unit: 'ml', price: 4 }, density: 0.88,
@@ -68,7 +68,7 @@ export const BAKING = [
   },
   {
     id: 'breadcrumbs', name: 'breadcrumbs', pluralName: 'breadcrumbs', picture: '🍞',
-    aliases: ['bread crumbs', 'dried breadcrumbs'],
+    aliases: ['bread crumbs', 'dried breadcrumbs', 'seasoned breadcrumbs'],
     category: 'baking', aisle: 'baking', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180 },
     pack: { name: 'tub', size: 425, unit: 'g', price: 2 }, density: 0.46,
@@ -145,7 +145,7 @@ export const BAKING = [
   },
   {
     id: 'cocoa_powder', name: 'cocoa powder', pluralName: 'cocoa powder', picture: '🍫',
-    aliases: ['cocoa', 'cacao powder', 'Dutch-process cocoa', 'cacao'],
+    aliases: ['cocoa', 'cacao powder', 'Dutch-process cocoa', 'cacao', 'baking cocoa'],
     category: 'baking', aisle: 'baking', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'tub', size: 227, unit: 'g', price: 4.5 }, density: 0.36,
@@ -391,7 +391,7 @@ export const BAKING = [
   },
   {
     id: 'sprinkles', name: 'sprinkles', pluralName: 'sprinkles',
-    aliases: ['hundreds and thousands', 'nonpareils', 'sanding sugar'],
+    aliases: ['hundreds and thousands', 'nonpareils', 'sanding sugar', 'chocolate sprinkles'],
     category: 'baking', aisle: 'baking', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'jar', size: 85, unit: 'g', price: 2.3 }, density: 0.8,

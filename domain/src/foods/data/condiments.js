@@ -105,10 +105,8 @@ export const CONDIMENTS = [
   },
   {
     id: 'hot_sauce', name: 'hot sauce', pluralName: 'hot sauce', picture: '🌶️',
-    aliases: [
-      'Tabasco', 'Tabasco sauce', 'hot pepper sauce', 'pepper sauce', 'buffalo sauce', 'Cholula', "Frank's RedHot",
-      'peri peri sauce', 'red pepper sauce',
-    ],
+    aliases: ['Tabasco', 'Tabasco sauce', 'hot pepper sauce', 'pepper sauce', 'buffalo sauce', 'Cholula',
+      "Frank's RedHot", 'peri peri sauce', 'red pepper sauce', 'chipotle hot sauce'],
     category: 'condiments', aisle: 'sauces', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 180, fridge: 365, openedFridge: 365 },
     pack: { name: 'bottle', size: 148, unit: 'ml', price: 2 }, density: 0.95,

@@ -24,7 +24,7 @@ export const DRIED_HERBS = [
   },
   {
     id: 'dried_dill', name: 'dried dill', pluralName: 'dried dill', picture: '🌿',
-    aliases: ['dried dill weed', 'dill seed'],
+    aliases: ['dried dill weed'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 20, unit: 'g', price: 2 }, density: 0.21,

@@ -46,7 +46,7 @@ export const EGGS = [
   },
   {
     id: 'hard_boiled_egg', name: 'hard-boiled egg', pluralName: 'hard-boiled eggs', picture: '🥚',
-    aliases: ['boiled egg', 'hard-cooked egg', 'deviled egg'],
+    aliases: ['boiled egg', 'hard-cooked egg'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'item', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 7 },
     pack: { name: 'pack', size: 6, unit: 'item', price: 3.5 }, density: 0.57, pieceGrams: 50,

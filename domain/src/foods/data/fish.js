@@ -124,7 +124,7 @@ export const FISH = [
   },
   {
     id: 'pickled_herring', name: 'pickled herring', pluralName: 'pickled herring', picture: '🐟',
-    aliases: ['herring', 'rollmop'],
+    aliases: ['rollmop'],
     category: 'meat', aisle: 'deli', unit: 'jar', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 60, openedFridge: 7, thawed: 1 },
     pack: { name: 'jar', size: 340, unit: 'g', price: 5.5 }, density: 0.6, pieceGrams: 20, unitGrams: { fillet: 40 },

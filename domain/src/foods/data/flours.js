@@ -79,7 +79,7 @@ export const FLOURS = [
   },
   {
     id: 'cornmeal', name: 'cornmeal', pluralName: 'cornmeal', picture: '🌽',
-    aliases: ['polenta', 'yellow cornmeal', 'corn meal', 'maize meal', 'quick polenta'],
+    aliases: ['polenta', 'yellow cornmeal', 'corn meal', 'maize meal', 'quick polenta', 'maize flour'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 180 },
     pack: { name: 'bag', size: 680, unit: 'g', price: 2.3 }, density: 0.66,
@@ -255,7 +255,7 @@ export const FLOURS = [
   },
   {
     id: 'tapioca_starch', name: 'tapioca starch', pluralName: 'tapioca starch',
-    aliases: ['tapioca flour'],
+    aliases: ['tapioca flour', 'cassava starch'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 360 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 3.5 }, density: 0.52,

@@ -245,7 +245,7 @@ export const FRESH_HERBS = [
   },
   {
     id: 'thai_basil', name: 'Thai basil', pluralName: 'Thai basil', parentId: 'basil', picture: '🌿',
-    aliases: ['holy basil'],
+    aliases: ['holy basil', 'Thai basil leaves'],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 2, fridge: 5 },
     pack: { name: 'pack', size: 21, unit: 'g', price: 2 }, density: 0.1,

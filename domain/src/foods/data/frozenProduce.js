@@ -26,7 +26,7 @@ export const FROZEN_PRODUCE = [
   },
   {
     id: 'edamame', name: 'edamame', pluralName: 'edamame', picture: '🫛',
-    aliases: ['edamame beans', 'soybeans', 'soya beans'],
+    aliases: ['edamame beans'],
     category: 'frozen', aisle: 'frozen', unit: 'bag', location: 'freezer', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 365, thawed: 3 },
     pack: { name: 'bag', size: 340, unit: 'g', price: 2.7 }, density: 0.66, unitGrams: { handful: 50 },

@@ -83,7 +83,8 @@ export const HOT_DRINKS = [
   },
   {
     id: 'instant_coffee', name: 'instant coffee', pluralName: 'instant coffee', picture: '☕',
-    aliases: ['espresso powder', 'instant espresso', 'instant espresso powder', 'coffee granules'],
+    aliases: ['espresso powder', 'instant espresso', 'instant espresso powder', 'coffee granules',
+      'instant coffee powder'],
     category: 'drinks', aisle: 'drinks', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 75 },
     pack: { name: 'jar', size: 113, unit: 'g', price: 5.5 }, density: 0.25,

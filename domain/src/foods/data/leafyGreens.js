@@ -262,10 +262,8 @@ export const LEAFY_GREENS = [
   },
   {
     id: 'salad_greens', name: 'salad greens', pluralName: 'salad greens', parentId: 'lettuce', picture: '🥗',
-    aliases: [
-      'mixed greens', 'spring mix', 'salad leaves', 'mesclun', 'salad mix', 'bagged salad', 'baby greens',
-      'mixed leaves', 'salad', "lamb's lettuce", 'mâche', 'salad kit', 'Caesar salad', 'garden salad', 'green salad',
-    ],
+    aliases: ['mixed greens', 'spring mix', 'salad leaves', 'mesclun', 'salad mix', 'bagged salad', 'baby greens',
+      'mixed leaves', 'salad', "lamb's lettuce", 'mâche', 'salad kit', 'garden salad', 'green salad'],
     category: 'produce', aisle: 'produce', unit: 'bag', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 5, openedFridge: 3 },
     pack: { name: 'bag', size: 142, unit: 'g', price: 3.3 }, density: 0.15, unitGrams: { handful: 30 },

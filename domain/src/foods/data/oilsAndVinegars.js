@@ -226,7 +226,7 @@ export const OILS_AND_VINEGARS = [
   },
   {
     id: 'mustard_oil', name: 'mustard oil', pluralName: 'mustard oil',
-    aliases: [],
+    aliases: ['mustard seed oil'],
     category: 'condiments', aisle: 'world_foods', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 150 },
     pack: { name: 'bottle', size: 500, unit: 'ml', price: 6 }, density: 0.92,

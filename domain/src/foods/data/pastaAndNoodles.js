@@ -272,7 +272,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'spaghetti', name: 'spaghetti', pluralName: 'spaghetti', parentId: 'pasta', picture: '🍝',
-    aliases: ['angel hair', 'capellini', 'spaghettini', 'angel hair pasta', 'vermicelli'],
+    aliases: ['angel hair', 'capellini', 'spaghettini', 'angel hair pasta', 'vermicelli', 'spaghetti noodles'],
     category: 'grains', aisle: 'pasta_grains', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'box', size: 454, unit: 'g', price: 1.4 }, density: 0.42,
@@ -299,8 +299,9 @@ export const PASTA_AND_NOODLES = [
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'pack', size: 269, unit: 'g', price: 3 }, density: 0.42,
     allergens: ['gluten'], attributes: ['grain'],
+    // Sodium is what remains after boiling, which removes most of the salt in the dry noodles.
     nutrition: { kcal: 356, protein: 11.3, carbs: 74.1, fat: 0.8, fiber: 4.3, sugar: 0, saturatedFat: 0.1,
-      sodium: 1840, cholesterol: 0, potassium: 164, iron: 1.3, calcium: 23 },
+      sodium: 440, cholesterol: 0, potassium: 164, iron: 1.3, calcium: 23 },
     sources: { usdaId: '20116', foodKeeperId: 335, estimated: ['nutrition', 'density', 'pack'] },
   },
   {

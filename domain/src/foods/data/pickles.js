@@ -80,7 +80,7 @@ export const PICKLES = [
   },
   {
     id: 'pickled_ginger', name: 'pickled ginger', pluralName: 'pickled ginger', picture: '🫙',
-    aliases: ['sushi ginger', 'gari'],
+    aliases: ['sushi ginger'],
     category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
     pack: { name: 'jar', size: 170, unit: 'g', price: 3.5 }, density: 0.6,

@@ -186,7 +186,7 @@ export const PORK = [
   },
   {
     id: 'salt_pork', name: 'salt pork', pluralName: 'salt pork', picture: '🥓',
-    aliases: ['fatback'],
+    aliases: ['fatback', 'salted pork'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 30, openedFridge: 7, freezer: 30, thawed: 2 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 5 }, density: 0.95, unitGrams: { slice: 28 },

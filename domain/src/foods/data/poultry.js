@@ -97,7 +97,7 @@ export const POULTRY = [
   },
   {
     id: 'chicken_wing', name: 'chicken wing', pluralName: 'chicken wings', picture: '🍗',
-    aliases: ['wings', 'drumette'],
+    aliases: ['wings', 'drumette', 'chicken wingette'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 270, thawed: 2 },
     pack: { name: 'pack', size: 680, unit: 'g', price: 6.5 }, density: 0.95, pieceGrams: 90,

@@ -160,7 +160,7 @@ export const PULSES = [
   },
   {
     id: 'green_lentils', name: 'green lentils', pluralName: 'green lentils', parentId: 'lentils', picture: '🫘',
-    aliases: ['Puy lentils', 'French lentils'],
+    aliases: ['Puy lentils', 'French lentils', 'dried green lentils'],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 365 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 1.8 }, density: 0.81,
@@ -215,7 +215,7 @@ export const PULSES = [
   },
   {
     id: 'red_lentils', name: 'red lentils', pluralName: 'red lentils', parentId: 'lentils', picture: '🫘',
-    aliases: ['split red lentils', 'masoor dal'],
+    aliases: ['split red lentils', 'masoor dal', 'dried red lentils'],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 365 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 2.4 }, density: 0.81,

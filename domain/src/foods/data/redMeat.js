@@ -25,10 +25,8 @@ export const RED_MEAT = [
   },
   {
     id: 'beef_chuck', name: 'beef chuck', pluralName: 'beef chuck', parentId: 'beef', picture: '🥩',
-    aliases: [
-      'chuck roast', 'chuck', 'stewing beef', 'stew meat', 'braising steak', 'stewing steak', 'chuck steak',
-      'beef stew meat', 'pot roast',
-    ],
+    aliases: ['chuck roast', 'chuck', 'stewing beef', 'stew meat', 'braising steak', 'stewing steak', 'chuck steak',
+      'beef stew meat', 'pot roast', 'stew beef'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 680, unit: 'g', price: 11 }, density: 0.95, pieceGrams: 1200,
@@ -95,7 +93,7 @@ export const RED_MEAT = [
   },
   {
     id: 'flank_steak', name: 'flank steak', pluralName: 'flank steaks', parentId: 'steak', picture: '🥩',
-    aliases: ['bavette'],
+    aliases: ['bavette', 'beef flank', 'beef flank steak'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 567, unit: 'g', price: 14 }, density: 0.95, pieceGrams: 680,
@@ -288,7 +286,7 @@ export const RED_MEAT = [
   },
   {
     id: 'ribeye_steak', name: 'ribeye steak', pluralName: 'ribeye steaks', parentId: 'steak', picture: '🥩',
-    aliases: ['ribeye', 'rib eye', 'rib-eye steak', 'rib steak'],
+    aliases: ['ribeye', 'rib eye', 'rib-eye steak', 'rib steak', 'beef ribeye steak'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 4, freezer: 240, thawed: 2 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 14 }, density: 0.95, pieceGrams: 340,

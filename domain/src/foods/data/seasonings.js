@@ -24,7 +24,7 @@ export const SEASONINGS = [
   },
   {
     id: 'berbere', name: 'berbere', pluralName: 'berbere',
-    aliases: [],
+    aliases: ['berbere spice', 'berbere spice blend'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 5 }, density: 0.54,
@@ -244,7 +244,7 @@ export const SEASONINGS = [
   },
   {
     id: 'seasoned_salt', name: 'seasoned salt', pluralName: 'seasoned salt', picture: '🧂',
-    aliases: ['seasoning salt', 'adobo seasoning', 'all-purpose seasoning', 'sazón', 'Tajín'],
+    aliases: ['seasoning salt', 'adobo seasoning', 'all-purpose seasoning', 'sazón', 'Tajín', 'season salt'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 227, unit: 'g', price: 2.8 }, density: 1,

@@ -210,7 +210,7 @@ export const SNACKS = [
   },
   {
     id: 'tortilla_chips', name: 'tortilla chips', pluralName: 'tortilla chips',
-    aliases: ['corn chips', 'nachos', 'Tostitos', 'Fritos'],
+    aliases: ['corn chips', 'nachos', 'Tostitos', 'Fritos', 'corn tortilla chips'],
     category: 'snacks', aisle: 'snacks', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 60, openedCupboard: 11 },
     pack: { name: 'bag', size: 312, unit: 'g', price: 3.3 }, density: 0.13, pieceGrams: 2.5, unitGrams: { handful: 25 },

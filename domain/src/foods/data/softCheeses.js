@@ -192,7 +192,7 @@ export const SOFT_CHEESES = [
   },
   {
     id: 'quark', name: 'quark', pluralName: 'quark', picture: '🧀',
-    aliases: [],
+    aliases: ['curd cheese'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'tub', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 14, openedFridge: 4, thawed: 3 },
     pack: { name: 'tub', size: 227, unit: 'g', price: 4 }, density: 0.96,

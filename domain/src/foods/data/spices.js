@@ -47,7 +47,7 @@ export const SPICES = [
   },
   {
     id: 'annatto', name: 'annatto', pluralName: 'annatto',
-    aliases: ['achiote', 'achiote paste'],
+    aliases: ['achiote', 'achiote paste', 'annatto seeds'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 2.5 }, density: 0.46,
@@ -408,7 +408,7 @@ export const SPICES = [
   },
   {
     id: 'smoked_paprika', name: 'smoked paprika', pluralName: 'smoked paprika', parentId: 'paprika',
-    aliases: ['pimentón', 'Spanish paprika'],
+    aliases: ['pimentón', 'Spanish paprika', 'sweet smoked paprika', 'hot smoked paprika'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 3.3 }, density: 0.46,

@@ -139,7 +139,7 @@ export const SPREADS = [
   },
   {
     id: 'peanut_butter', name: 'peanut butter', pluralName: 'peanut butter', picture: '🥜',
-    aliases: ['PB', 'crunchy peanut butter', 'smooth peanut butter', 'Jif', 'Skippy'],
+    aliases: ['PB', 'crunchy peanut butter', 'smooth peanut butter', 'Jif', 'Skippy', 'groundnut paste'],
     category: 'condiments', aisle: 'breakfast', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 225, openedCupboard: 75, fridge: 360, openedFridge: 105 },
     pack: { name: 'jar', size: 454, unit: 'g', price: 2.7 }, density: 1.09,

@@ -25,9 +25,8 @@ export const STOCKS_AND_SOUPS = [
   },
   {
     id: 'bouillon_cube', name: 'bouillon cube', pluralName: 'bouillon cubes',
-    aliases: [
-      'stock cube', 'bouillon', 'bouillon powder', 'vegetable bouillon', 'vegetable stock cube', 'stock pot', 'Oxo',
-    ],
+    aliases: ['stock cube', 'bouillon', 'bouillon powder', 'vegetable bouillon', 'vegetable stock cube', 'stock pot',
+      'Oxo', 'seasoning cube'],
     category: 'canned', aisle: 'cans_oils', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 365 },
     pack: { name: 'box', size: 48, unit: 'g', price: 1.5 }, density: 0.9, pieceGrams: 4,
@@ -38,7 +37,7 @@ export const STOCKS_AND_SOUPS = [
   },
   {
     id: 'canned_chili', name: 'canned chili', pluralName: 'canned chili', picture: '🥫',
-    aliases: ['chili with beans', 'chili beans'],
+    aliases: ['chili with beans'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 730, openedFridge: 4 },
     pack: { name: 'can', size: 425, unit: 'g', price: 2.5 }, density: 1.05,
@@ -61,7 +60,8 @@ export const STOCKS_AND_SOUPS = [
   },
   {
     id: 'chicken_bouillon', name: 'chicken bouillon', pluralName: 'chicken bouillon',
-    aliases: ['chicken bouillon cube', 'chicken stock cube', 'chicken base', 'chicken bouillon granules'],
+    aliases: ['chicken bouillon cube', 'chicken stock cube', 'chicken base', 'chicken bouillon granules',
+      'chicken broth cube', 'chicken stock powder'],
     category: 'canned', aisle: 'cans_oils', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 365 },
     pack: { name: 'box', size: 48, unit: 'g', price: 1.5 }, density: 0.9, pieceGrams: 4,
@@ -210,7 +210,7 @@ export const STOCKS_AND_SOUPS = [
   },
   {
     id: 'onion_soup_mix', name: 'onion soup mix', pluralName: 'onion soup mix',
-    aliases: ['soup mix', 'dry onion soup mix'],
+    aliases: ['dry onion soup mix'],
     category: 'canned', aisle: 'cans_oils', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 365 },
     pack: { name: 'pack', size: 28, unit: 'g', price: 1 }, density: 0.5, pieceGrams: 28,

@@ -273,7 +273,7 @@ export const VEGETABLES = [
   },
   {
     id: 'okra', name: 'okra', pluralName: 'okra',
-    aliases: ["lady's fingers", 'bhindi'],
+    aliases: ["lady's fingers", 'bhindi', 'okra pod'],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 1, fridge: 3, freezer: 330 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 3.3 }, density: 0.42, pieceGrams: 12,
