@@ -114,7 +114,7 @@ export const AMERICAN_MAINS = [
     servings: 4,
     minimumServings: 2,
     tags: ['comfort', 'keeps_well'],
-    picture: '🌶️',
+    picture: '🍲',
     ingredients: [
       [1, 'can', 'kidney beans', 'drained'],
       [1, 'can', 'black beans', 'drained'],
@@ -213,7 +213,7 @@ export const AMERICAN_MAINS = [
     servings: 4,
     minimumServings: 4,
     tags: ['comfort', 'keeps_well'],
-    picture: '🍖',
+    picture: '🥘',
     ingredients: [
       [1, 'lb', 'ground turkey'],
       [1.5, 'lb', 'potato', 'cubed'],
@@ -343,7 +343,7 @@ export const AMERICAN_MAINS = [
     cuisine: 'american',
     dishType: 'rice',
     meals: ['dinner'],
-    minutes: 50,
+    minutes: 55,
     servings: 4,
     minimumServings: 2,
     tags: ['comfort', 'keeps_well'],

@@ -177,7 +177,7 @@ export const CARIBBEAN_AND_LATIN_MAINS = [
     cuisine: 'latin_american',
     dishType: 'stew',
     meals: ['dinner'],
-    minutes: 45,
+    minutes: 55,
     servings: 4,
     minimumServings: 2,
     tags: ['comfort', 'keeps_well'],

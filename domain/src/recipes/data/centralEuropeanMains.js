@@ -108,7 +108,7 @@ export const CENTRAL_EUROPEAN_MAINS = [
     servings: 2,
     minimumServings: 2,
     tags: ['comfort'],
-    picture: '🍖',
+    picture: '🥩',
     ingredients: [
       [12, 'oz', 'pork chop', 'boneless'],
       [1, 'item', 'cucumber', 'thinly sliced'],

@@ -141,11 +141,11 @@ export const MEXICAN_MAINS = [
     cuisine: 'mexican',
     dishType: 'bake',
     meals: ['dinner'],
-    minutes: 50,
+    minutes: 60,
     servings: 4,
     minimumServings: 2,
     tags: ['comfort', 'keeps_well'],
-    picture: '🫔',
+    picture: '🌯',
     ingredients: [
       [1, 'lb', 'sweet potato', 'peeled and diced'],
       [2, 'can', 'black beans', 'drained'],

@@ -316,7 +316,7 @@ export const MIDDLE_EASTERN_MAINS = [
     cuisine: 'middle_eastern',
     dishType: 'pizza',
     meals: ['dinner'],
-    minutes: 40,
+    minutes: 50,
     servings: 4,
     minimumServings: 2,
     tags: [],

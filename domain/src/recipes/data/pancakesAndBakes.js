@@ -308,7 +308,7 @@ export const PANCAKES_AND_BAKES = [
     cuisine: 'american',
     dishType: 'baked_goods',
     meals: ['breakfast'],
-    minutes: 35,
+    minutes: 40,
     servings: 4,
     minimumServings: 4,
     tags: ['comfort', 'keeps_well'],
@@ -326,7 +326,7 @@ export const PANCAKES_AND_BAKES = [
     ],
     optionalIngredients: [],
     steps: [
-      'Heat the oven to 375°F (190°C) and line a muffin pan, allowing two large muffins a serving.',
+      'Heat the oven to 375°F (190°C) and line a muffin pan, allowing two muffins a serving.',
       'Whisk the egg, sugar, butter, sour cream and milk until smooth.',
       'Toss the blueberries with the flour, baking powder and salt. Fold into the wet mixture, just until no dry flour shows.',
       'Divide among the cups and bake for 22–25 minutes, until golden and a toothpick comes out clean.',

@@ -292,7 +292,7 @@ export const SAVORY_VEGAN_BREAKFASTS = [
     cuisine: 'indian',
     dishType: 'porridge',
     meals: ['breakfast', 'lunch'],
-    minutes: 30,
+    minutes: 35,
     servings: 2,
     minimumServings: 1,
     tags: ['comfort', 'keeps_well'],

@@ -165,7 +165,7 @@ export const WRAPS = [
     cuisine: 'indian',
     dishType: 'wrap',
     meals: ['breakfast', 'lunch'],
-    minutes: 15,
+    minutes: 22,
     servings: 2,
     minimumServings: 1,
     tags: [],
