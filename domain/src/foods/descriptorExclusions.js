@@ -4,6 +4,14 @@ import { COLORS } from './descriptors.js';
 const FOOD_IDS_WITH_DISTINCT_LEAVES =
   'carrot beet turnip radish cassava taro pumpkin sweet_potato chili_pepper mustard millet rose'.split(' ');
 
+/** Preserved foods whose name does not say so. */
+const PRESERVED_FOOD_IDS =
+  'anchovy beans chickpeas currants cayenne fenugreek ham roasted_red_pepper water_chestnuts'.split(' ');
+
+const hasId = (foodIds) => (food) => foodIds.includes(food.id);
+const hasCategory = (categories) => (food) => categories.includes(food.category);
+const isPreserved = (food) => /^(?:dried|canned) /.test(food.name) || PRESERVED_FOOD_IDS.includes(food.id);
+
 export const isUncuredMeat = (food) => food.aisle === 'meat_seafood' && !food.attributes.includes('processed_meat');
 
 /** Each rule names descriptors that turn the foods selected by `excludes` into a different product. */
@@ -15,42 +23,44 @@ const EXCLUSION_RULES = [
     words: 'dry',
     excludes: (food) => ['produce', 'canned', 'condiments'].includes(food.category) || food.id === 'milk',
   },
-  { words: 'ground', excludes: (food) => ['produce', 'meat', 'grains', 'condiments'].includes(food.category) },
-  { words: 'canned tinned jarred', excludes: (food) => ['produce', 'meat', 'frozen'].includes(food.category) },
-  { words: 'fresh', excludes: (food) => /^(?:dried|canned) /.test(food.name) },
+  { words: 'ground', excludes: hasCategory(['produce', 'meat', 'grains', 'condiments']) },
+  { words: 'canned tinned jarred', excludes: hasCategory(['produce', 'meat', 'frozen']) },
+  { words: 'canned tinned', excludes: hasId(['milk', 'cream']) },
+  { words: 'fresh', excludes: isPreserved },
+  { words: 'greek italian thai chopped', excludes: hasId(['salad_greens']) },
   { words: 'smoked', excludes: (food) => food.attributes.includes('fish') || isUncuredMeat(food) },
-  { words: 'salted dry', excludes: (food) => ['beef', 'pork', 'fish', 'cucumber'].includes(food.id) },
+  { words: 'salted dry', excludes: hasId(['beef', 'pork', 'fish', 'cucumber']) },
   { words: 'cube', excludes: (food) => food.id.endsWith('stock') },
-  { words: 'head', excludes: (food) => ['pork', 'lamb', 'fish', 'salmon'].includes(food.id) },
-  { words: 'steak', excludes: (food) => food.id === 'ground_bison' },
-  { words: 'whole', excludes: (food) => food.id === 'chicken_tender' },
-  { words: 'leafy', excludes: (food) => food.id === 'mixed_vegetables' },
-  { words: 'precooked yellow white coarse', excludes: (food) => food.id === 'cornstarch' },
-  { words: 'black', excludes: (food) => ['salt', 'cumin', 'cardamom', 'bread', 'garlic', 'lime'].includes(food.id) },
-  { words: 'black green', excludes: (food) => food.id === 'chickpea_flour' },
-  { words: 'green wild', excludes: (food) => food.id === 'garlic' },
-  { words: 'chinese', excludes: (food) => ['sausage', 'black_beans', 'date'].includes(food.id) },
+  { words: 'head', excludes: hasId(['pork', 'lamb', 'fish', 'salmon']) },
+  { words: 'steak', excludes: hasId(['ground_bison']) },
+  { words: 'whole', excludes: hasId(['chicken_tender']) },
+  { words: 'leafy', excludes: hasId(['mixed_vegetables']) },
+  { words: 'precooked yellow white coarse', excludes: hasId(['cornstarch']) },
+  { words: 'black', excludes: hasId(['salt', 'cumin', 'cardamom', 'bread', 'garlic', 'lime']) },
+  { words: 'black green', excludes: hasId(['chickpea_flour']) },
+  { words: 'green wild', excludes: hasId(['garlic', 'almond', 'coffee']) },
+  { words: 'chinese', excludes: hasId(['sausage', 'black_beans', 'date']) },
   { words: 'orange', excludes: (food) => food.category !== 'produce' },
-  { words: 'baked', excludes: (food) => ['canned', 'grains'].includes(food.category) },
-  { words: 'head grilled ball', excludes: (food) => food.id === 'cheese' },
-  { words: 'baby dry pack red', excludes: (food) => ['oil', 'ice'].includes(food.id) },
+  { words: 'baked', excludes: hasCategory(['canned', 'grains']) },
+  { words: 'head grilled ball', excludes: hasId(['cheese']) },
+  { words: 'baby dry pack red', excludes: hasId(['oil', 'ice']) },
   { words: 'iced', excludes: (food) => food.category === 'drinks' && food.id !== 'water' },
-  { words: 'jamaican', excludes: (food) => ['black_pepper', 'sorrel'].includes(food.id) },
+  { words: 'jamaican', excludes: hasId(['black_pepper', 'sorrel']) },
   { words: 'vietnamese', excludes: (food) => food.attributes.includes('herb') },
   { words: 'condensed', excludes: (food) => food.category !== 'canned' },
   { words: 'top leaf', excludes: (food) => FOOD_IDS_WITH_DISTINCT_LEAVES.includes(food.id) },
-  { words: 'french sweet', excludes: (food) => food.id === 'bread' },
+  { words: 'french sweet', excludes: hasId(['bread']) },
   { words: 'steak meat', excludes: (food) => !['meat', 'leftovers'].includes(food.category) },
   { words: 'leaf', excludes: (food) => food.attributes.includes('fruit') },
-  { words: 'stick ball ring', excludes: (food) => ['meat', 'bakery', 'grains'].includes(food.category) },
-  { words: 'stick', excludes: (food) => ['spices', 'condiments', 'baking'].includes(food.category) },
+  { words: 'stick ball ring', excludes: hasCategory(['meat', 'bakery', 'grains']) },
+  { words: 'stick', excludes: hasCategory(['spices', 'condiments', 'baking']) },
   { words: 'peel rind zest twist', excludes: (food) => !food.attributes.includes('citrus') },
   { words: 'hot', excludes: (food) => /bell_pepper|chocolate|chipotle/.test(food.id) },
-  { words: 'sweet wild black red brown', excludes: (food) => ['rice', 'flour'].includes(food.id) },
-  { words: COLORS, excludes: (food) => ['black_pepper', 'chocolate', 'baking_chocolate', 'beans'].includes(food.id) },
+  { words: 'sweet wild black red brown', excludes: hasId(['rice', 'flour']) },
+  { words: COLORS, excludes: hasId(['black_pepper', 'chocolate', 'baking_chocolate', 'beans']) },
   {
-    words: 'hot sweet large medium small baby mini chopped diced sliced roasted thai italian long',
-    excludes: (food) => food.id === 'black_pepper',
+    words: 'hot sweet large medium small baby mini chopped diced sliced roasted thai italian japanese chinese long',
+    excludes: hasId(['black_pepper']),
   },
 ].map(({ words, excludes }) => ({ words: new Set(words.split(' ')), excludes }));
 

@@ -22,9 +22,9 @@ const SUBSTITUTE_BASE_WORDS = 'milk soy oat cashew rice tofu veggie cauliflower 
 const COOKED_DESCRIPTORS = ['cooked', 'leftover', 'steamed', 'grilled', 'baked', 'poached'];
 const MAX_PREFIX_WORD_COUNT = 3;
 /** Connectives, and words that mark a substitute or a different food: "winter melon". */
-const NON_VARIETY_WORDS =
-  `and or with in on from no not non without free for sea prickly african winter durum curing vegan vegetarian meatless nondairy plant
-  keto nonalcoholic diet quorn tofutti fake mock imitation`.split(/\s+/);
+const NON_VARIETY_WORDS = `and or with in on from no not non without free for
+  vegan vegetarian meatless nondairy plant keto nonalcoholic diet quorn tofutti fake mock imitation
+  sea prickly african winter durum curing tree husk palm birch monkey duchess dauphinoise seed bubble`.split(/\s+/);
 /** A participle names a process, not a variety: "pickled onions". */
 const PARTICIPLE = /[^e]ed$/;
 

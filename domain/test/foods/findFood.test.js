@@ -89,6 +89,9 @@ describe('findFood', () => {
     ['sweet potatoes in syrup', 'sweet_potato'],
     ['vanilla powder', 'vanilla_extract'],
     ['herring', 'pickled_herring'],
+    ['fresh anchovies', 'anchovy'],
+    ['canned milk', 'milk'],
+    ['Greek salad', 'salad_greens'],
   ])('does not match "%s" to %s', (name, wrongId) => {
     expect(findFood(name)?.id).not.toBe(wrongId);
   });

@@ -193,7 +193,7 @@ export const DELI_MEATS = [
   },
   {
     id: 'salami', name: 'salami', pluralName: 'salami',
-    aliases: ['soppressata', 'Genoa salami', 'saucisson'],
+    aliases: ['soppressata', 'Genoa salami', 'saucisson', 'summer sausage'],
     category: 'meat', aisle: 'deli', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 21, openedFridge: 7, freezer: 45, thawed: 3 },
     pack: { name: 'pack', size: 170, unit: 'g', price: 4.5 }, density: 0.6, unitGrams: { slice: 10 },

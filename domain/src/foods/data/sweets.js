@@ -100,7 +100,7 @@ export const SWEETS = [
   },
   {
     id: 'cookie', name: 'cookie', pluralName: 'cookies', picture: '🍪',
-    aliases: ['chocolate chip cookie', 'oatmeal cookie', 'sugar cookie', 'Biscoff'],
+    aliases: ['chocolate chip cookie', 'oatmeal cookie', 'sugar cookie', 'Biscoff', 'rich tea'],
     category: 'snacks', aisle: 'snacks', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 120, openedCupboard: 21, freezer: 180 },
     pack: { name: 'pack', size: 368, unit: 'g', price: 3.8 }, density: 0.45, pieceGrams: 16,
