@@ -37,7 +37,14 @@ captureState('today-grid', { scenario: 'empty', height: 1000 }, async (page) => 
   await press(page, 'Milk', 'checkbox');
   await press(page, 'Bread', 'checkbox');
 });
-captureState('today-strip', {}, async (page) => {
+captureState('today-few-foods', { scenario: 'empty', height: 1000 }, (page) => addItems(page, [{ name: 'Spinach' }]));
+captureState('today-plan-without-stock', { height: 1200 }, (page) =>
+  page.evaluate(async () => {
+    const { actions, stores } = window.previewControls.getRuntime();
+    await actions.pantry.deleteItems(stores.pantry.getState().pantryItems.map((item) => item.id));
+  }),
+);
+captureState('today-strip', { height: 1200 }, async (page) => {
   await addItems(page, EXPIRED_DRAFTS);
   await denyNotifications(page);
 });

@@ -1,21 +1,35 @@
 import {
   copyLowThreshold,
-  createPantryEvent,
   extendExpiry,
+  findCorrections,
   getItemKey,
   learnFoodDefaults,
   moveBatch,
   openBatch,
   updatePantryItem,
 } from '@thyme-left/domain/pantry';
-import { partition } from 'es-toolkit';
-import { addPantryBatches, consumePantryBatches, createDomainContext, readFoodDefaults } from './pantryWrites';
+import { compact, partition, uniqBy } from 'es-toolkit';
+import {
+  addPantryBatches,
+  consumePantryBatches,
+  createDomainContext,
+  readFoodDefaults,
+  recordPantryEvents,
+} from './pantryWrites';
 
 export function createPantryActions(context) {
   const { runTransaction } = context.database;
 
+  /** Remembers each food outside the catalog as the user entered it. */
   function addItems(drafts) {
-    return runTransaction((repositories) => addPantryBatches(repositories, drafts, context));
+    return runTransaction(async (repositories) => {
+      const items = await addPantryBatches(repositories, drafts, context);
+      const foodDefaults = await readFoodDefaults(repositories);
+      const ownFoods = uniqBy(items, getItemKey).filter((item) => item.foodId === null);
+      const rows = ownFoods.map((item) => learnFoodDefaults(item, findCorrections(item, foodDefaults), foodDefaults));
+      await repositories.foodDefaults.saveAll(compact(rows));
+      return items;
+    });
   }
 
   /** corrections are the fields to remember as the food's defaults. */
@@ -49,16 +63,13 @@ export function createPantryActions(context) {
   /** Records items as 'used' or 'discarded' and removes them. A staple stays as "Out", which keeps its threshold. */
   function finishItems(itemIds, eventType) {
     return runTransaction(async (repositories) => {
-      const domainContext = createDomainContext(context);
       const items = await repositories.pantryItems.listByIds(itemIds);
-      const stockedItems = items.filter((item) => item.qty > 0);
+      const removals = items.filter((item) => item.qty > 0).map((item) => ({ type: eventType, item }));
       const [staples, otherItems] = partition(items, (item) => item.lowThreshold !== null);
 
       await repositories.pantryItems.saveAll(staples.map((item) => ({ ...item, qty: 0 })));
       await repositories.pantryItems.removeAll(otherItems.map((item) => item.id));
-      await repositories.pantryEvents.saveAll(
-        stockedItems.map((item) => createPantryEvent({ type: eventType, item }, domainContext)),
-      );
+      await recordPantryEvents(repositories, removals, context);
     });
   }
 

@@ -13,6 +13,14 @@ export async function readFoodDefaults(repositories) {
   return keyBy(await repositories.foodDefaults.listAll(), (row) => row.id);
 }
 
+/** Saves an event for each entry, { type, item, qty? }, and returns the events. */
+export async function recordPantryEvents(repositories, entries, context) {
+  const eventContext = { ...createDomainContext(context), packSizes: await repositories.packSizes.listAll() };
+  const events = entries.map((entry) => createPantryEvent(entry, eventContext));
+  await repositories.pantryEvents.saveAll(events);
+  return events;
+}
+
 /** Adds one batch and one event for each draft, removes the "Out" rows of their foods, and returns the new items. */
 export async function addPantryBatches(repositories, drafts, context) {
   const domainContext = { ...createDomainContext(context), foodDefaults: await readFoodDefaults(repositories) };
@@ -21,8 +29,10 @@ export async function addPantryBatches(repositories, drafts, context) {
 
   await repositories.pantryItems.removeAll(replacedItems.map((item) => item.id));
   await repositories.pantryItems.saveAll(addedItems);
-  await repositories.pantryEvents.saveAll(
-    addedItems.map((item) => createPantryEvent({ type: 'added', item }, domainContext)),
+  await recordPantryEvents(
+    repositories,
+    addedItems.map((item) => ({ type: 'added', item })),
+    context,
   );
   await rememberScannedProducts(repositories, addedItems);
   return addedItems;
@@ -40,11 +50,9 @@ export async function consumePantryBatches(repositories, uses, context) {
   }
   const items = await repositories.pantryItems.listByIds([...qtyByItemId.keys()]);
   const deductions = items
-    .map((item) => ({ item, qty: Math.min(item.qty, qtyByItemId.get(item.id)) }))
+    .map((item) => ({ type: 'used', item, qty: Math.min(item.qty, qtyByItemId.get(item.id)) }))
     .filter(({ qty }) => qty !== 0);
-  const events = deductions.map((deduction) => createPantryEvent({ type: 'used', ...deduction }, domainContext));
 
   await repositories.pantryItems.saveAll(deductions.flatMap(({ item, qty }) => consumeBatch(item, qty, domainContext)));
-  await repositories.pantryEvents.saveAll(events);
-  return events;
+  return recordPantryEvents(repositories, deductions, context);
 }

@@ -86,5 +86,4 @@ export function AddSeveralScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { padding: SPACE.lg },
-  input: { maxHeight: 180 },
 });

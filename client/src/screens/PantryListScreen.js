@@ -52,6 +52,7 @@ export function PantryListScreen({ navigation, route }) {
     <TabScreen isScrollable={false} title={t('common.navigation.Pantry')} {...barProps}>
       <PantrySectionList
         sections={sections}
+        view={view}
         lowItemKeys={list.lowItemKeys}
         selectedIds={selectedIds}
         handlers={rowHandlers}

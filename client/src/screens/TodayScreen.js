@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/common/EmptyState';
 import { ResumeCookCards } from '../components/cooking/ResumeCookCards';
 import { TodayRingsCard } from '../components/nutrition/TodayRingsCard';
 import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
@@ -16,44 +15,57 @@ import { GroceryRunCard } from '../components/shopping/GroceryRunCard';
 import { DailyIdeaCard } from '../components/suggestions/DailyIdeaCard';
 import { LeftoverOffers } from '../components/suggestions/LeftoverOffers';
 import { SurpriseButton } from '../components/suggestions/SurpriseButton';
+import { EmptyKitchen } from '../components/today/EmptyKitchen';
 import { TodayHeader } from '../components/today/TodayHeader';
+import { UnshoppedPlanRow } from '../components/today/UnshoppedPlanRow';
 import { ResumeWorkoutCard } from '../components/workouts/ResumeWorkoutCard';
-import { useStoreValue } from '../hooks/useStoreValue';
+import { useProfile, useStoreValue } from '../hooks/useStoreValue';
 
-export function TodayScreen({ navigation }) {
+/** The grid of common foods stays on Today until this many batches are in stock. */
+const MIN_STOCKED_COUNT = 6;
+
+/** What is in progress and what to cook come first. Cards that stay until they are answered follow them. */
+export function TodayScreen() {
   const { t } = useTranslation();
-  const isPantryEmpty = useStoreValue('pantry', (state) => state.pantryItems.length === 0);
+  const hasStock = useStoreValue('pantry', (state) => countStockedItems(state) > 0);
+  const needsMoreFoods = useStoreValue('pantry', (state) => countStockedItems(state) < MIN_STOCKED_COUNT);
+  const hasExpiryAlerts = useProfile((profile) => profile.reminderExpiry);
 
   return (
     <TabScreen title={t('common.navigation.Today')}>
-      <TodayHeader isFirstUse={isPantryEmpty} />
+      <TodayHeader hasStock={hasStock} />
       <ResumeCookCards />
       <GroceryRunCard />
       <ResumeWorkoutCard />
       <StreakNotice />
-      <MilestoneCard />
-      <NotificationPermissionNotice />
-      <ExpiringStrip />
-      {isPantryEmpty && (
-        <EmptyState
-          emoji="🧺"
-          sideEmojis={['🥦', '🍎', '🥚', '🥕']}
-          title={t('today.empty.title')}
-          message={t('today.empty.message')}
-          actionLabel={t('today.empty.action')}
-          actionIcon="add"
-          onAction={() => navigation.navigate('ItemForm')}
-        />
+      {hasStock ? (
+        <>
+          <ExpiringStrip />
+          <LeftoverOffers />
+          <DailyIdeaCard />
+          <SurpriseButton variant="primary" />
+          {needsMoreFoods && <CommonFoodGrid />}
+        </>
+      ) : (
+        <>
+          <UnshoppedPlanRow />
+          <TodayMealsCard />
+          <EmptyKitchen />
+          <CommonFoodGrid />
+          <SurpriseButton variant="secondary" />
+        </>
       )}
-      {isPantryEmpty && <CommonFoodGrid />}
-      <LeftoverOffers />
-      {!isPantryEmpty && <DailyIdeaCard />}
-      <SurpriseButton variant={isPantryEmpty ? 'secondary' : 'primary'} />
+      {hasExpiryAlerts && <NotificationPermissionNotice />}
+      <MilestoneCard />
       <TodayRingsCard />
-      <TodayMealsCard />
+      {hasStock && <TodayMealsCard />}
       <CurrentChallengeCard />
       <UnseenRecapCard />
       <RateWeekCard />
     </TabScreen>
   );
+}
+
+function countStockedItems({ pantryItems }) {
+  return pantryItems.filter((item) => item.qty > 0).length;
 }

@@ -33,16 +33,15 @@ function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freez
   const [groupKey, urgentNames] = isDue ? ['due', dueNames] : ['upcoming', upcomingNames];
   const fitsTitle = urgentNames.length <= MAX_NAMES_IN_TITLE;
 
-  const advice = compact([
-    recipeSuggestion && t('reminders.kinds.expiry.recipe', recipeSuggestion),
-    freezableName && t('reminders.kinds.expiry.freeze', { name: freezableName }),
-  ]);
+  const recipeKey = recipeSuggestion?.isPlanned ? 'plannedRecipe' : 'recipe';
   const sentences = compact([
     !fitsTitle && formatGroup('names', urgentNames),
-    advice.join(' ') || t('reminders.kinds.expiry.check'),
     isDue && upcomingNames.length > 0 && formatGroup('alsoUpcoming', upcomingNames),
+    recipeSuggestion && t(`reminders.kinds.expiry.${recipeKey}`, recipeSuggestion),
+    freezableName && t('reminders.kinds.expiry.freeze', { name: freezableName }),
   ]);
-  return { title: formatGroup(fitsTitle ? groupKey : `${groupKey}Count`, urgentNames), body: sentences.join(' ') };
+  const body = sentences.join(' ') || t('reminders.kinds.expiry.check');
+  return { title: formatGroup(fitsTitle ? groupKey : `${groupKey}Count`, urgentNames), body };
 }
 
 function formatNames(names, { t, format }) {

@@ -87,3 +87,21 @@ test.each(['???', '🥑', "'); DROP TABLE pantryItems; --", '닭'.repeat(80)])(
     }
   },
 );
+
+test('remembers a food outside the catalog that is added in a list', async () => {
+  const { pantry, getState } = await startPantry([]);
+
+  await pantry.addItems([{ name: 'Milk' }, { name: 'Zorblax', location: 'cupboard' }]);
+
+  expect(getState().foodDefaults).toMatchObject([{ name: 'Zorblax', location: 'cupboard' }]);
+});
+
+test('values used food at the price that the user corrected', async () => {
+  const { pantry, database } = await startPantry([{ id: 'milk', name: 'Milk' }]);
+  const packSize = { id: 'milk', name: 'carton', size: 1000, unit: 'ml', price: 9 };
+  await database.runTransaction((repositories) => repositories.packSizes.save(packSize));
+
+  const { result: events } = await pantry.consumeItems([{ itemId: 'milk' }]);
+
+  expect(events).toMatchObject([{ value: 9 }]);
+});

@@ -37,6 +37,28 @@ describe('a notification tap', () => {
     expect(app.navigation.getCurrentRoute().name).toBe(expectedRouteName);
   });
 
+  test.each([
+    ['one food', [{ name: 'Strawberries', daysLeft: 1 }, { name: 'Feta' }]],
+    ['several foods', [MILK, { name: 'Salmon', daysLeft: 1 }]],
+  ])('on an alert for %s shows the recipe that it names', async (_, drafts) => {
+    const app = await renderPantry(drafts, { route: null });
+    const [{ id, body }] = app.services.notifier.listPending();
+
+    await runInAct(() => app.services.notifier.tap(id));
+
+    expect(screen.getByText(body.match(/“(.+)”/)[1])).toBeOnTheScreen();
+  });
+
+  test('filters the pantry only until another tab is opened', async () => {
+    const app = await renderPantry([MILK]);
+    await runInAct(() => app.services.notifier.tap('expiry:2027-01-12'));
+
+    await press('Today', 'tab');
+    await press('Pantry', 'tab');
+
+    expect(screen.getByRole('checkbox', { name: 'Use soon' })).not.toBeChecked();
+  });
+
   test('replaces the filters that the user had chosen, each time', async () => {
     const app = await renderPantry([MILK]);
     await runInAct(() => app.services.notifier.tap('expiry:2027-01-12'));

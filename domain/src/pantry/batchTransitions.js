@@ -1,6 +1,7 @@
 import { addDays } from '../dates/calendarDate.js';
-import { getUnitKind, roundQuantity } from '../units/index.js';
+import { convertAmount, getUnitKind, roundQuantity } from '../units/index.js';
 import { getDaysLeft, getItemRisk, isExpired } from './expiry.js';
+import { resolveItemFood } from './itemFood.js';
 import {
   estimateShelfDays,
   estimateThawedDays,
@@ -25,7 +26,7 @@ export function consumeBatch(item, qty, { today, createId }) {
   }
   const remainder = { ...item, qty: Math.max(0, roundQuantity(item.qty - qty)) };
   const sealedQty = isCountedInPacks(item) ? Math.floor(remainder.qty) : 0;
-  if (qty === 0 || sealedQty === remainder.qty || !canOpenBatch(item)) {
+  if (qty === 0 || sealedQty === remainder.qty || !canOpenBatch(item) || hasUncountedPieces(remainder)) {
     return [remainder];
   }
   return splitOpenedBatch(remainder, sealedQty, { today, createId });
@@ -99,6 +100,16 @@ export function extendExpiry(item, today) {
 /** A batch in grams, cups or slices counts as one pack, since the size of its packs is unknown. */
 export function isCountedInPacks(item) {
   return ['count', 'pack'].includes(getUnitKind(item.unit));
+}
+
+/** Loose food stored by weight or by the bag has no pack to open: the other onions of a kilogram stay whole. */
+function hasUncountedPieces(item) {
+  const food = resolveItemFood(item);
+  if (food?.pack.name !== 'item') {
+    return false;
+  }
+  const piecesPerUnit = convertAmount(1, item.unit, 'item', food) ?? Infinity;
+  return piecesPerUnit !== 1 && item.qty * piecesPerUnit >= 1;
 }
 
 function splitOpenedBatch(item, sealedQty, { today, createId }) {

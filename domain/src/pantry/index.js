@@ -37,7 +37,7 @@ export {
   listExpiringItems,
   searchSections,
 } from './pantryViews.js';
-export { MAX_LIST_ROWS, parseItemList } from './parseItemList.js';
+export { assignPackUnit, MAX_LIST_ROWS, parseItemList } from './parseItemList.js';
 export { PANTRY_RECORD_SCHEMAS } from './recordSchemas.js';
 export { createStockIndex } from './stockIndex.js';
 export { updatePantryItem } from './updateItem.js';

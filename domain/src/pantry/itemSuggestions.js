@@ -1,8 +1,17 @@
-import { uniqBy, upperFirst } from 'es-toolkit';
-import { getFoodById, listCommonFoods, normalizeFoodName, suggestFoods } from '../foods/index.js';
+import { partition, sortBy, uniqBy, upperFirst } from 'es-toolkit';
+import { getPopularityRank } from '../foods/commonFoods.js';
+import {
+  findFood,
+  getFoodById,
+  listCommonFoods,
+  listSatisfiedFoodIds,
+  normalizeFoodName,
+  suggestFoods,
+} from '../foods/index.js';
 import { getItemKey } from './itemFood.js';
 
 const MAX_SUGGESTIONS = 6;
+const CANDIDATE_COUNT = 60;
 
 /** A food bought fewer times than this is not yet a habit of the household. */
 const MIN_PURCHASE_COUNT = 2;
@@ -18,9 +27,23 @@ export function suggestItems(text, foodDefaults = {}) {
     .map(({ name }) => ({ name, foodId: null }));
   const typedName = text.trim().toLowerCase();
 
-  return [...ownFoods, ...suggestFoods(text).map(toDraft)]
+  return [...ownFoods, ...suggestCatalogFoods(text).map(toDraft)]
     .filter(({ name }) => name.toLowerCase() !== typedName)
     .slice(0, MAX_SUGGESTIONS);
+}
+
+/** Once text names a food, its varieties come first: "milk" suggests oat milk before milk chocolate. */
+function suggestCatalogFoods(text) {
+  const foods = suggestFoods(text, { limit: CANDIDATE_COUNT });
+  const typedFood = findFood(text);
+  if (!typedFood) {
+    return foods;
+  }
+  const isVariety = (food) =>
+    listSatisfiedFoodIds(food).includes(typedFood.id) ||
+    (food.category === typedFood.category && food.name.split(' ').includes(typedFood.name));
+  const [varieties, otherFoods] = partition(foods, isVariety);
+  return [...sortBy(varieties, [getPopularityRank]), ...otherFoods];
 }
 
 /**

@@ -8,6 +8,10 @@ import { findLowStockBatches } from './lowStock.js';
 /** With more expired items than this, the expiring strip shows one tile for all of them. */
 const MAX_EXPIRED_TILES = 2;
 
+/** Expired items come last, so that they cannot hide what can still be cooked. */
+const EXPIRING_STATUSES = ['today', 'soon', 'expired'];
+const EMPTY_STATUS_COUNTS = { expired: 0, today: 0, soon: 0, fresh: 0, undated: 0 };
+
 /** Returns the batches that hold stock, and one empty batch for each food that is out. */
 function listVisibleItems(pantryItems) {
   return [...groupBatchesByKey(pantryItems).values()].flatMap((batches) => {
@@ -45,43 +49,34 @@ export function buildExpiringStrip(pantryItems, today) {
 }
 
 /**
- * Returns the pantry list: sections ([{ category, items }], sorted by expiry), the keys of the low foods, and counts by
- * expiry status, 'low' and 'all'. view is 'all', 'soon' or 'low'. The counts follow location, but not view.
+ * Returns the pantry list: sections ([{ key, items }], sorted by expiry with Out items last), the keys of the low foods,
+ * and counts by expiry status and 'all'. view is 'all', 'low' or 'soon'. A section's key is a category, or an expiry
+ * status in the 'soon' view. The counts follow location, but not view.
  */
 export function buildPantryList({ pantryItems, today, location = 'all', view = 'all' }) {
   const lowItemKeys = new Set(findLowStockBatches(pantryItems, today).keys());
   const items = listVisibleItems(pantryItems).filter((item) => location === 'all' || item.location === location);
-  const [stockedItems, emptyItems] = partition(items, (item) => item.qty > 0);
-  const sortedItems = [...stockedItems.sort(compareForDisplay), ...emptyItems.sort(compareForDisplay)];
-  const itemsByView = {
-    all: sortedItems,
-    soon: listExpiringItems(sortedItems, today),
-    low: sortedItems.filter((item) => item.qty === 0 || lowItemKeys.has(getItemKey(item))),
-  };
-  const statusCounts = countBy(stockedItems, (item) => getExpiryStatus(getDaysLeft(item.expiresOn, today)));
+  const stockedItems = items.filter((item) => item.qty > 0);
+  const getStatus = (item) => getExpiryStatus(getDaysLeft(item.expiresOn, today));
+  const isInView = (item) => view === 'all' || item.qty === 0 || lowItemKeys.has(getItemKey(item));
 
   return {
-    sections: groupByCategory(itemsByView[view]),
+    sections:
+      view === 'soon'
+        ? groupIntoSections(stockedItems, EXPIRING_STATUSES, getStatus)
+        : groupIntoSections(items.filter(isInView), CATEGORIES, (item) => item.category),
     lowItemKeys,
-    counts: {
-      expired: 0,
-      today: 0,
-      soon: 0,
-      fresh: 0,
-      undated: 0,
-      ...statusCounts,
-      low: itemsByView.low.length,
-      all: items.length,
-    },
+    counts: { ...EMPTY_STATUS_COUNTS, ...countBy(stockedItems, getStatus), all: items.length },
   };
 }
 
-function groupByCategory(items) {
-  const itemsByCategory = groupBy(items, (item) => item.category);
-  return CATEGORIES.filter((category) => itemsByCategory[category]).map((category) => ({
-    category,
-    items: itemsByCategory[category],
-  }));
+function groupIntoSections(items, keys, getKey) {
+  const itemsByKey = groupBy(items, getKey);
+  return keys.filter((key) => itemsByKey[key]).map((key) => ({ key, items: sortSection(itemsByKey[key]) }));
+}
+
+function sortSection(items) {
+  return partition(items, (item) => item.qty > 0).flatMap((group) => group.sort(compareForDisplay));
 }
 
 /** Each word of query must occur in the item's name, its catalog name or its general food: "cheese" finds cheddar. */
@@ -89,7 +84,7 @@ export function searchSections(sections, query) {
   const words = tokenizeFoodText(query);
   const matchesQuery = (item) => words.every((word) => getSearchText(item).includes(word));
   return sections
-    .map(({ category, items }) => ({ category, items: items.filter(matchesQuery) }))
+    .map(({ key, items }) => ({ key, items: items.filter(matchesQuery) }))
     .filter(({ items }) => items.length > 0);
 }
 

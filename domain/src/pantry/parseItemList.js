@@ -1,17 +1,22 @@
 import { upperFirst } from 'es-toolkit';
-import { findFood, normalizeFoodName } from '../foods/index.js';
+import { findFood } from '../foods/index.js';
 import { parseAmount, parseIngredientLine } from '../units/index.js';
 import { itemNameSchema, quantitySchema } from './itemFormSchema.js';
+import { splitDictation } from './splitDictation.js';
 
 export const MAX_LIST_ROWS = 200;
 const MAX_LIST_LENGTH = 20_000;
 
 /** A comma separates entries unless it is between digits ("1,5 l") or inside parentheses. */
 const ENTRY_SEPARATOR = /[\r\n;|•·▪◦、，]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,80}\))|(?<=[a-z]{4})(?<!tbsp)\. /i;
-const LIST_MARKER = /^(?:[-–—*+>☐☑✓✔]|\d+[.)](?!\d)|\[[ x]?\]|and |some |\s)+/i;
+/** Bullets, numbers, checkboxes, and an emoji before a name. */
+const LIST_MARKER = /^(?:[-–—*+>☐☑✓✔✅]|\d+[.)](?!\d)|\[[ x]?\]|[\ud800-\udfff]+(?= ?\w)|\s)+/i;
+const SPOKEN_PREFIX = /^(?:(?:and|some|a few|(?:i|we) (?:bought|got|have|need)) )+/i;
+const TRAILING_PRICE = / (?:- )?[$£€] ?\d+(?:[.,]\d\d)?\s*$/;
 const HEADING_OR_PUNCTUATION = /:$|^[\s.,!?_=#-]*$/;
-const CONJUNCTION = / (?:and|&|plus) |(?<!\d)\//i;
-const SPACE_BEFORE_AMOUNT = /(?<=[a-z]) (?=\d|(?:an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve) )/i;
+/** "6 pack" is one pack of 6, whereas "6 packs" and "2 pack" count packs. "2 6-packs" is 12. */
+const MULTIPACK = /\b(?:an? )?([3-9]|\d\d|four|six|eight|twelve)[ -]?(?:pack|pk)\b(?: of)?/gi;
+const COUNTED_MULTIPACKS = /\b(\d+)(?: ?[x×] ?| )(\d+)[ -]?(?:pack|pk)s?\b(?: of)?/gi;
 
 /**
  * Parses a typed, pasted or dictated list into { rows, error }. A row is { text, draft, error }, where draft omits
@@ -23,10 +28,10 @@ export function parseItemList(text, { decimalSeparator } = {}) {
   }
   const entries = text
     .split(ENTRY_SEPARATOR)
-    .map((entry) => entry.replace(LIST_MARKER, '').trim())
+    .map(normalizeEntry)
     .filter((entry) => !HEADING_OR_PUNCTUATION.test(entry))
     .slice(0, MAX_LIST_ROWS + 1)
-    .flatMap(splitDictatedEntry);
+    .flatMap(splitDictation);
 
   if (entries.length > MAX_LIST_ROWS) {
     return { rows: [], error: 'pantry.errors.listTooLong' };
@@ -34,20 +39,20 @@ export function parseItemList(text, { decimalSeparator } = {}) {
   return { rows: entries.map((entry) => parseEntry(entry, decimalSeparator)), error: null };
 }
 
-/** Splits "milk and 6 eggs two lemons", but not "mac and cheese": each part must be the exact name of a food. */
-function splitDictatedEntry(entry) {
-  const clauses = entry.split(CONJUNCTION);
-  if (clauses.length === 1 && !SPACE_BEFORE_AMOUNT.test(entry)) {
-    return [entry];
-  }
-  const parts = clauses.flatMap((clause) => (namesFoodExactly(clause) ? [clause] : clause.split(SPACE_BEFORE_AMOUNT)));
-  return !namesFoodExactly(entry) && parts.every(namesFoodExactly) ? parts : [entry];
+/** Returns draft with the unit of its bare count, so that "2 rice" is 2 bags even if the remembered unit is grams. */
+export function assignPackUnit(draft) {
+  const food = findFood(draft.name);
+  return food && draft.qty && !draft.unit ? { ...draft, unit: food.pack.name } : draft;
 }
 
-function namesFoodExactly(entry) {
-  const { name } = parseIngredientLine(entry);
-  const food = findFood(name);
-  return food !== null && [food.name, ...food.aliases].map(normalizeFoodName).includes(normalizeFoodName(name));
+function normalizeEntry(entry) {
+  return entry
+    .replace(LIST_MARKER, '')
+    .replace(SPOKEN_PREFIX, '')
+    .replace(TRAILING_PRICE, '')
+    .replace(COUNTED_MULTIPACKS, (_, packCount, packSize) => packCount * packSize)
+    .replace(MULTIPACK, '$1')
+    .trim();
 }
 
 function parseEntry(text, decimalSeparator) {
@@ -62,8 +67,8 @@ function toDraft({ amount, unit, name }) {
     return { name: upperFirst(name) };
   }
   const food = findFood(name);
-  // "2 milk" counts the usual packs, since milk has no pieces.
-  if (unit === 'item' && food && !food.pieceGrams) {
+  // "2 milk" and "6 beers" count the usual packs, since neither has pieces.
+  if (unit === 'item' && food && (!food.pieceGrams || food.category === 'drinks')) {
     return { name: upperFirst(name), qty: amount ?? 1 };
   }
   // "2 cans tomatoes" must not get the date of fresh ones.

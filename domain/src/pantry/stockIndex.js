@@ -10,8 +10,9 @@ const NO_BATCHES = Object.freeze([]);
  * Without a profile, no batch is treated as conflicting with an allergy or diet.
  */
 export function createStockIndex({ pantryItems, today, profile = null }) {
-  const usableBatches = pantryItems.filter((item) => isUsableOn(item, today)).sort(compareByExpiry);
+  const usableBatches = pantryItems.filter((item) => isUsableOn(item, today));
   const batchesByFoodKey = indexByKeys(usableBatches, (batch) => listSatisfiedFoodKeys(batch, profile));
+  batchesByFoodKey.forEach((batches) => batches.sort(compareByExpiry));
   const emptyFoodKeys = new Set(pantryItems.filter((item) => item.qty === 0).map(getItemKey));
 
   return {

@@ -3,11 +3,16 @@ import { addDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate.j
 import { isWorthFreezing } from '../pantry/batchTransitions.js';
 import { compareForDisplay } from '../pantry/expiry.js';
 import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
-import { findRecipesUsingItem } from '../pantry/itemRecipes.js';
+import { findRecipesUsingItem, listMealsNeedingItem } from '../pantry/itemRecipes.js';
+import { createStockIndex } from '../pantry/stockIndex.js';
+import { isRecipeAllowed } from '../recipes/recipeConflicts.js';
 import { createReminder } from './reminderId.js';
 
 export const EXPIRY_ALERT_TIME = '09:00';
 export const EXPIRY_WARNING_DAYS = 2;
+
+/** The recipe of a later alert ignores the stock, so that one pantry change does not rewrite every notification. */
+const STOCK_FORECAST_DAYS = 7;
 
 /** Returns the dates of the alerts still to come for an item that expires on expiresOn. */
 export function listExpiryAlertDates(expiresOn, now) {
@@ -18,7 +23,7 @@ export function listExpiryAlertDates(expiresOn, now) {
 }
 
 /** Returns the earliest maxCount expiry reminders. One reminder covers every item that has an alert on its date. */
-export function buildExpiryReminders({ pantryItems, recipes, profile, now, maxCount }) {
+export function buildExpiryReminders({ pantryItems, recipes, slots, profile, now, maxCount }) {
   const today = toCalendarDate(now);
   const datedItems = pantryItems.filter((item) => item.qty > 0 && item.expiresOn >= today);
   const itemsByExpiry = groupBy(datedItems, (item) => item.expiresOn);
@@ -27,6 +32,13 @@ export function buildExpiryReminders({ pantryItems, recipes, profile, now, maxCo
     .sort()
     .slice(0, maxCount + 1 + EXPIRY_WARNING_DAYS);
   const alertDates = uniq(expiryDates.flatMap((expiresOn) => listExpiryAlertDates(expiresOn, now))).sort();
+  const suggestionContext = {
+    recipes,
+    profile,
+    today,
+    slots: slots.filter((slot) => slot.date >= today),
+    stockIndex: createStockIndex({ pantryItems, today, profile }),
+  };
 
   return alertDates.slice(0, maxCount).map((date) => {
     const dueItems = listDistinctFoods(itemsByExpiry[date]);
@@ -40,7 +52,7 @@ export function buildExpiryReminders({ pantryItems, recipes, profile, now, maxCo
       date: toLocalInstant(date, EXPIRY_ALERT_TIME),
       dueNames: dueItems.map((item) => item.name),
       upcomingNames: upcomingItems.map((item) => item.name),
-      recipeSuggestion: suggestRecipe(items, { recipes, profile }),
+      recipeSuggestion: suggestRecipe(items, date, suggestionContext),
       freezableName: freezableItem ? getMidSentenceName(freezableItem) : null,
     });
   });
@@ -50,12 +62,18 @@ function listDistinctFoods(items = []) {
   return uniqBy([...items].sort(compareForDisplay), getItemKey);
 }
 
-/** Returns { itemName, title } for the first of items that an allowed recipe uses, or null. */
-function suggestRecipe(items, { recipes, profile }) {
+/** Returns { itemName, title, isPlanned } for the first of items that a planned meal or another recipe uses, or null. */
+function suggestRecipe(items, date, { recipes, slots, profile, stockIndex, today }) {
+  const candidateCount = date > addDays(today, STOCK_FORECAST_DAYS) ? 1 : undefined;
   for (const item of items) {
-    const [recipe] = findRecipesUsingItem(item, { recipes, profile, limit: 1 });
+    const timelySlots = slots.filter((slot) => slot.date <= item.expiresOn);
+    const meal = listMealsNeedingItem(item, { slots: timelySlots, recipes, profile, today: date }).find(({ recipe }) =>
+      isRecipeAllowed(recipe, profile),
+    );
+    const recipe =
+      meal?.recipe ?? findRecipesUsingItem(item, { recipes, profile, stockIndex, date, candidateCount })[0];
     if (recipe) {
-      return { itemName: getMidSentenceName(item), title: recipe.title };
+      return { itemName: getMidSentenceName(item), title: recipe.title, isPlanned: Boolean(meal) };
     }
   }
   return null;

@@ -21,6 +21,7 @@ export function buildReminderSchedule({
   profile,
   pantryItems = [],
   recipes = NO_RECIPES,
+  slots = [],
   thawNeeds = [],
   streak = null,
   entitlement = null,
@@ -38,7 +39,7 @@ export function buildReminderSchedule({
   const maxCount = MAX_PENDING_REMINDERS - reservedReminders.length;
   const pantryReminders = takeUpcoming(
     [
-      ...(profile.reminderExpiry ? buildExpiryReminders({ pantryItems, recipes, profile, now, maxCount }) : []),
+      ...(profile.reminderExpiry ? buildExpiryReminders({ pantryItems, recipes, slots, profile, now, maxCount }) : []),
       ...(profile.reminderLowStock ? buildLowStockReminders({ pantryItems, now }) : []),
       ...(profile.reminderThaw ? buildThawReminders({ thawNeeds }) : []),
     ],

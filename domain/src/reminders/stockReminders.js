@@ -7,6 +7,10 @@ export const THAW_ALERT_TIME = '20:00';
 
 /** Returns one reminder for each group of foods that became low together, at their lowStockNotifiedAt. */
 export function buildLowStockReminders({ pantryItems, now }) {
+  const currentInstant = now.toISOString();
+  if (!pantryItems.some((item) => item.lowStockNotifiedAt > currentInstant)) {
+    return [];
+  }
   const lowFoods = [...findLowStockBatches(pantryItems, toCalendarDate(now)).values()].filter(getLowStockAlertInstant);
 
   return Object.entries(groupBy(lowFoods, getLowStockAlertInstant)).map(([instant, foods]) =>

@@ -124,3 +124,15 @@ describe('extendExpiry', () => {
     expect(canExtendExpiry(buildItem('salmon', { daysLeft: -1 }), TODAY)).toBe(false);
   });
 });
+
+describe('loose food stored by weight', () => {
+  const onions = buildItem('Onions', { qty: 1000, unit: 'g' });
+
+  test('keeps its date while whole pieces remain', () => {
+    expect(consumeBatch(onions, 150, CONTEXT)).toEqual([{ ...onions, qty: 850 }]);
+  });
+
+  test('is opened once less than one piece remains', () => {
+    expect(consumeBatch(onions, 950, CONTEXT)).toMatchObject([{ qty: 50, openedOn: TODAY }]);
+  });
+});

@@ -84,6 +84,12 @@ describe('learnFoodDefaults', () => {
     expect(createNextItem(buildItem('Milk', { daysLeft: 1 })).expiresOn).toBe(getDateIn(7));
   });
 
+  test('does not learn the date of vacuum-packed meat', () => {
+    const nextItem = createNextItem(buildItem('Chicken breast', { daysLeft: 30 }));
+
+    expect(nextItem.expiresOn).toBe(buildItem('Chicken breast').expiresOn);
+  });
+
   test('learns that bread is kept in the freezer', () => {
     expect(createNextItem(buildItem('Bread', { location: 'freezer' })).location).toBe('freezer');
   });

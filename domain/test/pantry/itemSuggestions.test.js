@@ -11,6 +11,10 @@ describe('suggestItems', () => {
     );
   });
 
+  test('lists the varieties of a typed food first', () => {
+    expect(suggestItems('Milk')[0].name).toBe('Oat milk');
+  });
+
   test('omits the name that is already typed', () => {
     expect(suggestItems('milk').map(({ name }) => name)).not.toContain('Milk');
   });

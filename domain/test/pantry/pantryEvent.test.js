@@ -22,3 +22,15 @@ test('creates items and events that their record schemas accept unchanged', () =
   expect(PANTRY_RECORD_SCHEMAS.pantryItems.parse(item)).toEqual(item);
   expect(PANTRY_RECORD_SCHEMAS.pantryEvents.parse(event)).toEqual(event);
 });
+
+test.each([
+  ['Milk', { qty: 500, unit: 'ml' }],
+  ['Milk', { qty: 0.5, unit: 'carton' }],
+  ['Zorblax', { qty: 0.5, unit: 'l' }],
+])('values %s %j at the corrected pack price', (name, amount) => {
+  const packSizes = [{ id: name.toLowerCase(), name: 'carton', size: 1000, unit: 'ml', price: 5 }];
+
+  const event = createPantryEvent({ type: 'discarded', item: buildItem(name, amount) }, { ...CONTEXT, packSizes });
+
+  expect(event.value).toBe(2.5);
+});

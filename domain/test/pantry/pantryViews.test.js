@@ -27,6 +27,17 @@ describe('buildPantryList', () => {
     expect(listNames({ view: 'soon' })).toEqual([['Jalapeños'], ['Milk']]);
   });
 
+  test('orders the use-soon view by urgency across categories, with expired items last', () => {
+    const pantryItems = [
+      buildItem('Kale', { daysLeft: -1 }),
+      buildItem('Spinach', { daysLeft: 3 }),
+      buildItem('Milk', { daysLeft: 1 }),
+      buildItem('Salmon', { daysLeft: 0 }),
+    ];
+
+    expect(listNames({ pantryItems, view: 'soon' })).toEqual([['Salmon'], ['Milk', 'Spinach'], ['Kale']]);
+  });
+
   test('shows Out items in the low view', () => {
     expect(listNames({ view: 'low' })).toEqual([['Butter']]);
   });
@@ -47,7 +58,7 @@ describe('buildPantryList', () => {
   test('counts stocked items by expiry status', () => {
     const { counts } = buildPantryList({ pantryItems: PANTRY_ITEMS, today: TODAY });
 
-    expect(counts).toEqual({ expired: 0, today: 1, soon: 1, fresh: 2, undated: 0, low: 1, all: 5 });
+    expect(counts).toEqual({ expired: 0, today: 1, soon: 1, fresh: 2, undated: 0, all: 5 });
   });
 });
 

@@ -1,4 +1,4 @@
-import { parseItemList } from '../../src/pantry/index.js';
+import { assignPackUnit, parseItemList } from '../../src/pantry/index.js';
 
 function parseDrafts(text, options) {
   return parseItemList(text, options).rows.map((row) => row.draft);
@@ -21,17 +21,27 @@ test.each([
   ['semicolons and stray commas', ',milk;eggs,,bread,'],
   ['a sentence', 'Milk, eggs, and bread.'],
   ['dictated sentences', 'Milk. Eggs. Bread.'],
+  ['dictation without separators', 'I bought milk eggs bread'],
+  ['emoji and prices', '🥛 milk $3.49\n🥚eggs - £2\nbread'],
   ['dictation without punctuation', 'milk six eggs and a loaf of bread'],
 ])('splits %s', (_, text) => {
   expect(parseDrafts(text).map((draft) => draft.name)).toEqual(['Milk', 'Eggs', 'Bread']);
 });
 
-test.each(['half and half', 'mac and cheese', 'salt and vinegar chips', 'beans (black, canned)', 'chicken 500g'])(
-  'keeps "%s" as one item',
-  (text) => {
-    expect(parseDrafts(text)).toHaveLength(1);
-  },
-);
+test.each([
+  'half and half',
+  'mac and cheese',
+  'salt and vinegar chips',
+  'beans (black, canned)',
+  'chicken 500g',
+  'lemon pepper chicken',
+  'tomato basil soup',
+  'chicken and mushroom pie',
+  'chicken bacon ranch pizza',
+  'chicken with broccoli carrots and rice',
+])('keeps "%s" as one item', (text) => {
+  expect(parseDrafts(text)).toHaveLength(1);
+});
 
 test('reads a decimal comma', () => {
   expect(parseDrafts('1,5 l milk, 2 lemons')).toMatchObject([{ qty: 1.5, unit: 'l' }, { qty: 2 }]);
@@ -73,4 +83,26 @@ test('leaves the unit to the defaults when a count is not of pieces', () => {
 
 test('reads cans of a fresh food as the canned food', () => {
   expect(parseDrafts('2 tins tomatoes')).toEqual([{ name: 'Canned tomatoes', qty: 2, unit: 'can' }]);
+});
+
+test.each([
+  ['milk eggs bread and peanut butter', ['Milk', 'Eggs', 'Bread', 'Peanut butter']],
+  ['apples bananas', ['Apples', 'Bananas']],
+  ['2 avocados 3 limes cilantro', ['Avocados', 'Limes', 'Cilantro']],
+  ['chicken 500g and rice 1kg', ['Chicken', 'Rice']],
+  ['organic baby spinach and whole milk', ['Organic baby spinach', 'Whole milk']],
+  ['milk eggs zorblax deluxe bread butter', ['Milk', 'Eggs', 'Zorblax deluxe', 'Bread', 'Butter']],
+])('splits the dictation "%s" by food', (text, expectedNames) => {
+  expect(parseDrafts(text).map((draft) => draft.name)).toEqual(expectedNames);
+});
+
+test.each([
+  ['6 pack beer', 6, 'can'],
+  ['a six-pack of beer', 6, 'can'],
+  ['2 6-packs of beer', 12, 'can'],
+  ['eggs 12 pack', 12, 'item'],
+  ['3 packs bacon', 3, 'pack'],
+  ['2 rice', 2, 'bag'],
+])('reads "%s" as %d of the unit %s', (text, qty, unit) => {
+  expect(parseDrafts(text).map(assignPackUnit)).toMatchObject([{ qty, unit }]);
 });

@@ -14,6 +14,13 @@ const SATAY = {
   ],
   steps: [],
 };
+const PILAF = {
+  ...SATAY,
+  id: 'pilaf',
+  title: 'Chicken pilaf',
+  minutes: 40,
+  ingredients: [SATAY.ingredients[0], { name: 'rice', amount: 150, unit: 'g' }],
+};
 
 function buildSchedule({ profile, ...state }) {
   return buildReminderSchedule({
@@ -70,7 +77,28 @@ describe('expiry reminders', () => {
   test('suggest a recipe that uses the food', () => {
     const [reminder] = buildSchedule({ pantryItems: [chicken], recipes: [SATAY] });
 
-    expect(reminder.recipeSuggestion).toEqual({ itemName: 'chicken breasts', title: 'Chicken satay' });
+    expect(reminder.recipeSuggestion).toEqual({
+      itemName: 'chicken breasts',
+      title: 'Chicken satay',
+      isPlanned: false,
+    });
+  });
+
+  test('suggest the recipe whose other ingredients are in stock', () => {
+    const [reminder] = buildSchedule({ pantryItems: [chicken, buildItem('Rice')], recipes: [SATAY, PILAF] });
+
+    expect(reminder.recipeSuggestion.title).toBe('Chicken pilaf');
+  });
+
+  test.each([
+    [1, { title: 'Chicken pilaf', isPlanned: true }],
+    [2, { title: 'Chicken satay', isPlanned: false }],
+  ])('with 1 day left and a meal planned in %i days suggest %j', (dayCount, expectedSuggestion) => {
+    const slots = [{ date: getDateIn(dayCount), meal: 'dinner', kind: 'recipe', status: 'planned', recipeId: 'pilaf' }];
+
+    const [reminder] = buildSchedule({ pantryItems: [chicken], recipes: [SATAY, PILAF], slots });
+
+    expect(reminder.recipeSuggestion).toMatchObject(expectedSuggestion);
   });
 
   test('suggest only the freezer when the recipe conflicts with an allergy', () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { useStreak } from '../../hooks/useProgress';
 import { useToday } from '../../hooks/useStoreValue';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Column';
@@ -11,11 +12,12 @@ import { StreakPills } from '../progress/streak/StreakPills';
 const AFTERNOON_HOUR = 12;
 const EVENING_HOUR = 17;
 
-export function TodayHeader({ isFirstUse }) {
+export function TodayHeader({ hasStock }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
   const now = useNow();
+  const isFirstUse = useStreak().best <= 1 && !hasStock;
 
   return (
     <Row wraps justify="space-between">

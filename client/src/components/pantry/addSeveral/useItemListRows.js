@@ -1,4 +1,4 @@
-import { parseItemList } from '@thyme-left/domain/pantry';
+import { assignPackUnit, parseItemList } from '@thyme-left/domain/pantry';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/useRuntime';
@@ -15,7 +15,7 @@ export function useItemListRows() {
 
   function setText(text) {
     const { rows, error } = parseItemList(text, locale);
-    const keyedRows = assignKeys(rows);
+    const keyedRows = assignKeys(rows.map((row) => ({ ...row, draft: assignPackUnit(row.draft) })));
     setList({ text, rows: keyedRows, error });
     if (!error) {
       const rowKeys = keyedRows.map((row) => row.key);

@@ -10,7 +10,7 @@ import { SectionHeader } from '../../common/SectionHeader';
 import { PantryListRow } from './PantryListRow';
 
 /** The pantry's sections as one recycling list. selectedIds is null outside selection mode. */
-export function PantrySectionList({ sections, lowItemKeys, selectedIds, handlers, header, footer }) {
+export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, handlers, header, footer }) {
   const { t } = useTranslation();
   const today = useToday();
   const bottomInset = useBottomInset();
@@ -20,7 +20,7 @@ export function PantrySectionList({ sections, lowItemKeys, selectedIds, handlers
     if (entry.type === 'heading') {
       return (
         <SectionHeader
-          title={t(`foods.categories.${entry.key}`)}
+          title={t(view === 'soon' ? `pantry.list.statuses.${entry.key}` : `foods.categories.${entry.key}`)}
           caption={t('pantry.itemCount', { count: entry.itemCount })}
           style={styles.heading}
         />
@@ -57,9 +57,9 @@ export function PantrySectionList({ sections, lowItemKeys, selectedIds, handlers
   );
 }
 
-function listEntries({ category, items }) {
+function listEntries({ key, items }) {
   return [
-    { type: 'heading', key: category, itemCount: items.length },
+    { type: 'heading', key, itemCount: items.length },
     ...items.map((item, index) => ({
       type: 'item',
       key: item.id,
