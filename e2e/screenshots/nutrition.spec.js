@@ -30,7 +30,7 @@ captureState('day-over-goal', { ...DAY_LOG, height: 1800 }, async (page) => {
 });
 captureState('entry-planned', DAY_LOG, (page) => press(page, /Planned · /));
 
-captureState('search', SEARCH);
+captureState('search', { ...SEARCH, height: 1700 });
 captureState('search-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'rice'));
 captureState('search-no-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'Kouign-amann'));
 captureState('search-no-recents', EMPTY_SEARCH, (page) => press(page, 'Recent', 'radio'));

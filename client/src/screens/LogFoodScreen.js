@@ -29,7 +29,7 @@ export function LogFoodScreen({ navigation, route }) {
   const footer = (
     <>
       <Button grows variant="secondary" label={t('nutrition.search.enterCalories')} onPress={openPlainDraft} />
-      <Button grows label={t('common.done')} onPress={() => navigation.goBack()} />
+      <Button grows variant="tonal" label={t('common.done')} onPress={() => navigation.goBack()} />
     </>
   );
   const header = (

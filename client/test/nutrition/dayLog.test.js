@@ -25,7 +25,7 @@ test('adds a catalog portion to the day and meal being viewed', async () => {
   const app = await openDayLog();
   await press('Wednesday, January 13', 'radio');
   await press('Add to snacks');
-  await press(/^Banana.*105 kcal/);
+  await press('1 banana · 105 kcal');
   await press('100 g', 'radio');
   await typeText('Amount (g)', '200');
 
@@ -92,7 +92,7 @@ test('deletes an entry and restores it with Undo', async () => {
 
 test('excludes a planned meal and restores it', async () => {
   await openDayLog(PLANNED_DINNER);
-  await press(/^Rice bowl.*Planned/);
+  await press('Planned · 1 serving · 360 kcal');
   await press('Not eating this');
   expect(await screen.findByText('2,000 left')).toBeOnTheScreen();
 

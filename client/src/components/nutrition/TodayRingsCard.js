@@ -22,7 +22,7 @@ export function TodayRingsCard() {
 
   return (
     <Card onPress={() => navigation.navigate('Nutrition')} style={styles.card}>
-      <Row style={styles.calories}>
+      <Row justify="center" style={styles.calories}>
         <KcalRing isCompact total={totals.kcal} goal={goals.kcal} />
         <KcalBalance variant="row" total={totals.kcal} goal={goals.kcal} />
       </Row>
@@ -39,6 +39,6 @@ export function TodayRingsCard() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, paddingHorizontal: 14 },
   calories: { flexGrow: 1, gap: 10 },
-  macros: { flexGrow: 1, gap: 6 },
+  macros: { flexGrow: 4, gap: 6 },
   note: { width: '100%' },
 });
