@@ -91,7 +91,7 @@ async function applyVariant(page, { theme, textScale, width, height }) {
     { theme, textScale },
   );
   await page.waitForTimeout(SETTLE_MS);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
 }
 
 async function listSeriousViolations(page) {
