@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import { toCalendarDate } from '../dates/calendarDate.js';
-import { SHORTAGE_TOLERANCE } from '../recipes/matchIngredient.js';
+import { SHORTAGE_TOLERANCE } from '../pantry/coverAmount.js';
 import { createMatchContext, matchRecipe } from '../recipes/matchRecipe.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 

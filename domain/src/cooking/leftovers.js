@@ -1,3 +1,4 @@
+import { coverAmount } from '../pantry/coverAmount.js';
 import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
 import { MAX_NAME_LENGTH } from '../pantry/itemFormSchema.js';
 
@@ -11,12 +12,6 @@ export function listLeftoverUses(slot, pantryItems) {
   const batches = pantryItems.filter(
     (item) => item.recipeId === slot.recipeId && item.unit === 'item' && isUsableOn(item, slot.date),
   );
-  const uses = [];
-  let missingServings = slot.servings;
-  for (const batch of batches.sort(compareByExpiry)) {
-    const qty = Math.min(batch.qty, missingServings);
-    uses.push({ itemId: batch.id, qty });
-    missingServings -= qty;
-  }
-  return uses.filter(({ qty }) => qty > 0);
+  const { stockUses } = coverAmount({ amount: slot.servings, unit: 'item' }, batches.sort(compareByExpiry));
+  return stockUses.map(({ item, qty }) => ({ itemId: item.id, qty }));
 }

@@ -1,34 +1,24 @@
-import { resolveFood } from '../foods/resolveFood.js';
-import { convertAmount } from '../units/convertAmount.js';
+import { coverAmount } from '../pantry/coverAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 
-/** A shortage below this fraction of an amount is a conversion artifact: 340 g covers 12 oz, which is 340.2 g. */
-export const SHORTAGE_TOLERANCE = 0.02;
+export { SHORTAGE_TOLERANCE } from '../pantry/coverAmount.js';
 
 /**
- * Covers amount of ingredient from batches, in their order. usedQtyByBatch holds what the recipe's other
- * ingredients have taken, and is updated.
+ * Covers amount of ingredient from batches, in their order. remainingQtyByBatch holds what the recipe's other
+ * ingredients have left of the batches that they use, and is updated.
  */
-export function matchIngredient({ ingredient, amount }, batches, usedQtyByBatch) {
-  const stockUses = [];
-  let missingAmount = amount;
-
-  for (const item of batches) {
-    const usedQty = usedQtyByBatch.get(item) ?? 0;
-    const requiredQty = convertAmount(missingAmount, ingredient.unit, item.unit, resolveFood(item));
-    if (requiredQty === null) {
-      // The amounts cannot be compared, so the batch is assumed to suffice and qty null reports the assumption.
-      stockUses.push({ item, qty: null });
-      missingAmount = 0;
-    } else if (usedQty < item.qty) {
-      const qty = Math.min(requiredQty, roundQuantity(item.qty - usedQty));
-      usedQtyByBatch.set(item, roundQuantity(usedQty + qty));
-      stockUses.push({ item, qty });
-      missingAmount = roundQuantity(missingAmount * (1 - qty / requiredQty));
-    }
-    if (missingAmount <= amount * SHORTAGE_TOLERANCE) {
-      return { ingredient, amount, status: 'have', missingAmount: 0, stockUses };
-    }
+export function matchIngredient({ ingredient, amount }, batches, remainingQtyByBatch) {
+  if (batches.length === 0) {
+    return { ingredient, amount, status: 'missing', missingAmount: amount, stockUses: [] };
   }
-  return { ingredient, amount, status: batches.length > 0 ? 'not_enough' : 'missing', missingAmount, stockUses };
+  const getRemainingQty = (batch) => remainingQtyByBatch.get(batch) ?? batch.qty;
+  // An ingredient without an amount, such as oil for the pan, also accepts a batch that the recipe depletes.
+  const availableBatches = amount === null ? batches : batches.filter((batch) => getRemainingQty(batch) > 0);
+  const quantity = { amount, unit: ingredient.unit };
+  const { stockUses, isMissing, missingAmount } = coverAmount(quantity, availableBatches, getRemainingQty);
+
+  for (const { item, qty } of stockUses) {
+    remainingQtyByBatch.set(item, roundQuantity(getRemainingQty(item) - (qty ?? 0)));
+  }
+  return { ingredient, amount, status: isMissing ? 'not_enough' : 'have', missingAmount, stockUses };
 }

@@ -17,10 +17,12 @@ export function createMatchContext({ pantryItems, today, profile }) {
   const stockIndex = createStockIndex({ pantryItems, today, profile });
   const sortBatches = (ingredient) =>
     [...stockIndex.findBatches(ingredient)].sort(createConsumptionComparator(ingredient, today));
+  const getCacheKey = (ingredient) => ingredient.foodKey;
 
   return {
     stockIndex,
-    listBatches: memoize(sortBatches, { getCacheKey: (ingredient) => ingredient.foodKey }),
+    listBatches: memoize(sortBatches, { getCacheKey }),
+    isOnHandByDefault: memoize(stockIndex.isOnHandByDefault, { getCacheKey }),
     getItemUrgency: memoize((item) => getUrgency(item, today)),
     isItemRescuable: memoize((item) => isRescuable(item, today)),
     matchByRecipe: new WeakMap(),
@@ -59,13 +61,13 @@ export function calculateMatch(recipe, context, scale = 1) {
   };
 }
 
-function matchIngredients(ingredients, { stockIndex, listBatches }, scale) {
-  const usedQtyByBatch = new Map();
+function matchIngredients(ingredients, { listBatches, isOnHandByDefault }, scale) {
+  const remainingQtyByBatch = new Map();
 
   function createEntry(ingredient) {
     const amount = ingredient.amount ? ingredient.amount * scale : null;
-    const entry = matchIngredient({ ingredient, amount }, listBatches(ingredient), usedQtyByBatch);
-    const isAssumed = stockIndex.isOnHandByDefault(ingredient);
+    const entry = matchIngredient({ ingredient, amount }, listBatches(ingredient), remainingQtyByBatch);
+    const isAssumed = isOnHandByDefault(ingredient);
     return isAssumed ? { ...entry, status: 'have', missingAmount: 0, isAssumed } : entry;
   }
 
