@@ -13,7 +13,7 @@ test('cooks a Surprise pick and updates the pantry', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: /^Avocado/ })).toBeChecked();
   await press(page, 'Finish and update pantry');
 
-  await expect(getVisibleText(page, 'Meal logged')).toBeVisible();
+  await expect(getVisibleText(page, 'Logged, pantry updated')).toBeVisible();
   await expect(getVisibleText(page, 'Surprise me for lunch')).toBeVisible();
 });
 

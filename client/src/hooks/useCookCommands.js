@@ -12,14 +12,14 @@ export function useCookCommands() {
   const showToast = useToast();
 
   /** finishParams opens the finish screen when the user has to enter an amount first. */
-  function presentOutcome({ result: { status, leftoverServings = 0 }, undo }, finishParams) {
-    if (status === 'needsAmounts') {
+  function presentOutcome({ result, undo }, finishParams) {
+    if (result.status === 'needsAmounts') {
       navigation.navigate('FinishCooking', finishParams);
-    } else if (status === 'duplicate') {
+    } else if (result.status === 'duplicate') {
       showToast({ message: t('cooking.toasts.duplicate') });
     } else {
       playSuccessHaptic();
-      showToast({ message: t('cooking.toasts.recorded', { count: leftoverServings }), undo });
+      showToast({ message: describeRecordedMeal(result, t), undo });
     }
   }
 
@@ -54,4 +54,11 @@ export function useCookCommands() {
   }
 
   return { startCooking, stopCooking, markRecipeMade, markSlotMade, eatLeftovers };
+}
+
+function describeRecordedMeal({ hasDeductions, leftoverServings }, t) {
+  if (leftoverServings > 0) {
+    return t('cooking.toasts.leftovers', { count: leftoverServings });
+  }
+  return t(hasDeductions ? 'cooking.toasts.deducted' : 'cooking.toasts.recorded');
 }

@@ -1,3 +1,5 @@
+import { formatShortList } from './formatShortList';
+
 const MAX_RESCUE_NAME_COUNT = 2;
 
 /** Returns the reason of the daily idea: "Rescues your avocado and spinach". rescues are those of explainSuggestion. */
@@ -6,12 +8,7 @@ export function formatShortReason({ match }, rescues, { t, format }) {
     return t('cooking.reason.usesPantry', { count: match.matchedItems.length });
   }
   const names = rescues.map(({ name }) => name);
-  const omittedCount = names.length - MAX_RESCUE_NAME_COUNT;
-  const texts =
-    omittedCount > 1
-      ? [...names.slice(0, MAX_RESCUE_NAME_COUNT), t('cooking.reason.more', { count: omittedCount })]
-      : names;
-  return t('cooking.reason.rescues', { names: format.formatList(texts) });
+  return t('cooking.reason.rescues', { names: formatShortList(names, MAX_RESCUE_NAME_COUNT, { t, format }) });
 }
 
 /** Returns the reason of a Surprise pick as a sentence, from the strongest fact that holds for it. */

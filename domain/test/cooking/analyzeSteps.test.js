@@ -12,6 +12,11 @@ describe('durations', () => {
     ['1 hr 15 min', 75],
     ['1 hour and 15 minutes', 75],
     ['1h 30mins', 90],
+    ['1h 30m', 90],
+    ['1h30', 90],
+    ['2m30s', 2.5],
+    ['.5 hours', 30],
+    ['between 10 and 15 minutes', 10],
     ['half an hour', 30],
     ['a quarter of an hour', 15],
     ['an hour and a half', 90],
@@ -32,6 +37,7 @@ describe('durations', () => {
   test.each([
     'Heat a second pan.',
     'Add 2 minced cloves and 3 halves.',
+    'Add 20 ml of oil.',
     'Heat the oven to 425°F.',
     'Stir for a few minutes.',
     'Wait 0 minutes.',
@@ -49,6 +55,12 @@ describe('durations', () => {
       { seconds: 240, subject: { name: 'onion' } },
       { seconds: 3600, subject: { name: 'rice' } },
     ]);
+  });
+
+  test('names a duration after the food of its "until" clause', () => {
+    const text = 'Add the stock and simmer for 18 minutes, until the rice is tender.';
+
+    expect(analyzeStep(text, ['2 cups chicken stock', '1 cup rice']).durations[0].subject.name).toBe('rice');
   });
 });
 
@@ -74,6 +86,29 @@ describe('ingredients', () => {
 
   test('does not take a verb for the ingredient that it describes', () => {
     expect(listNames('Brown well, until the sauce is hot.', ['1 tbsp brown sugar', '1 tsp hot sauce'])).toEqual([]);
+  });
+
+  test.each([
+    ['Serve with the vegetables.', '1 tbsp vegetable oil'],
+    ['Save a mugful of the cooking water.', '2 tbsp water'],
+    ['Add twice its volume of boiling water.', '2 tbsp water'],
+  ])('does not resolve "%s" to %s', (text, line) => {
+    expect(listNames(text, [line])).toEqual([]);
+  });
+
+  test.each([
+    ['refers to the step that used all of it', 'Heat the oil.', { isPartial: false, sourceStepIndex: 0 }],
+    ['is partial after a step that used a part', 'Heat half of the oil.', { isPartial: true, sourceStepIndex: null }],
+  ])('a later mention of an ingredient %s', (_, firstStep, expectedMention) => {
+    const recipe = buildRecipe('dish', ['2 tbsp olive oil'], { steps: [firstStep, 'Toss in the oil.'] });
+
+    expect(analyzeSteps(recipe)[1].ingredients).toMatchObject([expectedMention]);
+  });
+
+  test('does not extend a partitive past a preposition', () => {
+    const { ingredients } = analyzeStep('Stir the remaining salt into the tofu.', ['1 tsp salt', '200 g tofu']);
+
+    expect(ingredients.map(({ isPartial }) => isPartial)).toEqual([true, false]);
   });
 
   test('flags an ingredient of which the step uses only a part', () => {

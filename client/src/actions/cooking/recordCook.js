@@ -5,7 +5,8 @@ import { saveCook } from './mealWrites';
 import { readSession, removeSession } from './sessionWrites';
 
 /**
- * Records a cook, { recipe, servings?, slotId?, isSession? }, and resolves to { status, leftoverServings? }.
+ * Records a cook: { recipe, servings?, slotId?, isSession? }.
+ * Resolves to { status, hasDeductions?, leftoverServings? }.
  * adjustments, { uses, leftovers }, replaces the defaults. status is 'recorded', 'duplicate' (recorded earlier) or
  * 'needsAmounts' (nothing is deducted, because a unit cannot be converted and there are no adjustments).
  */
@@ -29,7 +30,7 @@ export async function recordCook(repositories, { isSession = false, adjustments,
   const { uses = toStockUses(draft.deductions), leftovers = { servings: draft.leftoverServings } } = adjustments ?? {};
   await saveCook(repositories, { draft, uses, leftovers }, context);
   await closeSession(repositories, draft);
-  return { status: 'recorded', leftoverServings: leftovers.servings };
+  return { status: 'recorded', hasDeductions: uses.length > 0, leftoverServings: leftovers.servings };
 }
 
 async function readDraftInput({ pantryItems, planSlots }, { services, stores }) {

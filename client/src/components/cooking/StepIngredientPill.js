@@ -8,7 +8,7 @@ import { Picture } from '../common/Picture';
 import { Row } from '../common/Row';
 
 /** mention is one of the ingredients of a step, shown at servings of recipe. */
-export function StepIngredientPill({ mention: { ingredient, isPartial }, recipe, servings }) {
+export function StepIngredientPill({ mention: { ingredient, isPartial, sourceStepIndex }, recipe, servings }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatIngredientParts } = useRecipeFormat();
@@ -16,7 +16,7 @@ export function StepIngredientPill({ mention: { ingredient, isPartial }, recipe,
   const { quantity, name } = formatIngredientParts({ ...ingredient, amount }, recipe);
   const notes = [
     isPartial && amount && t('cooking.inTotal'),
-    ingredient.note,
+    sourceStepIndex === null ? ingredient.note : t('cooking.fromStep', { number: sourceStepIndex + 1 }),
     ingredient.optional && t('recipes.view.optional'),
   ].filter(Boolean);
 

@@ -11,7 +11,11 @@ export function useCookSteps(recipe, session) {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const steps = useMemo(() => {
-    const ingredients = recipe.ingredients.map((ingredient) => ({ ingredient }));
+    const ingredients = recipe.ingredients.map((ingredient) => ({
+      ingredient,
+      isPartial: false,
+      sourceStepIndex: null,
+    }));
     return recipe.steps.length > 0
       ? analyzeSteps(recipe)
       : [{ text: t('cooking.noSteps'), ingredients, durations: [] }];

@@ -48,13 +48,14 @@ function describeDeduction({ item, ingredient, qty, isSelected }, { t, format })
   if (qty === null) {
     return t('cooking.finish.unmeasured');
   }
+  const stockText = format.formatExactQuantity(item.qty, item.unit);
   if (qty >= item.qty) {
-    return t('cooking.finish.usesUp', { used: format.formatExactQuantity(item.qty, item.unit) });
+    return t('cooking.finish.usesUp', { used: stockText });
   }
-  return t('cooking.finish.leaves', {
-    used: formatUsedQuantity({ item, ingredient, qty }, format),
-    left: format.formatExactQuantity(roundQuantity(item.qty - qty), item.unit),
-  });
+  const used = formatUsedQuantity({ item, ingredient, qty }, format);
+  const left = format.formatExactQuantity(roundQuantity(item.qty - qty), item.unit);
+  // A spoonful from 1 jar leaves an amount that is also displayed as "1 jar".
+  return t(left === stockText ? 'cooking.finish.leavesMost' : 'cooking.finish.leaves', { used, left });
 }
 
 /** A part of a pack reads better in the recipe's unit: "2 tbsp", not "⅛ bottle". */
