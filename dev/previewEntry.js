@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createPreviewControls } from './preview/createPreviewControls';
 import { Preview } from './preview/Preview';
+import './preview/preview.css';
 
 const controls = createPreviewControls();
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { DiscardGuard } from '../components/common/DiscardGuard';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
+import { VirtualList } from '../components/common/VirtualList';
 import { DraftRow } from '../components/pantry/addSeveral/DraftRow';
 import { DraftSheet } from '../components/pantry/addSeveral/DraftSheet';
 import { ItemListInput } from '../components/pantry/addSeveral/ItemListInput';
@@ -62,14 +62,11 @@ export function AddSeveralScreen({ navigation }) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={({ item: row }) => <DraftRow row={row} onEdit={setEditedRow} onRemove={removeRow} />}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
       {editedRow && (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { listExpiredItems } from '@thyme-left/domain/pantry';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Button } from '../components/common/Button';
 import { Column } from '../components/common/Column';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { VirtualList } from '../components/common/VirtualList';
 import { CorrectDateSheet } from '../components/pantry/CorrectDateSheet';
 import { ExpiredItemCard } from '../components/pantry/ExpiredItemCard';
 import { SPACE } from '../constants/theme';
@@ -59,12 +59,11 @@ export function ExpiredReviewScreen({ navigation }) {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <ExpiredItemCard item={item} onCorrectDate={setRedatedItem} />}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       {redatedItem && <CorrectDateSheet item={redatedItem} onClose={() => setRedatedItem(null)} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { listLearnedSignals } from '@thyme-left/domain/planner';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
+import { VirtualList } from '../components/common/VirtualList';
 import { LearnedSignalRow } from '../components/planner/LearnedSignalRow';
 import { SPACE } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -66,7 +66,7 @@ export function LearnedTastesScreen({ navigation }) {
 
   return (
     <Screen title={t('planner.learned.title')} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.section ? 'header' : 'signal')}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useOnlineRecipeSearch } from '../../hooks/useOnlineRecipeSearch';
 import { useMatchContext } from '../../hooks/useRecipes';
 import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
+import { VirtualList } from '../common/VirtualList';
 import { NoOnlineResults } from './NoOnlineResults';
 import { OnlineRecipeCard } from './OnlineRecipeCard';
 import { OnlineResultsFooter } from './OnlineResultsFooter';
@@ -31,7 +31,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={showsHidden ? recipes : allowedRecipes}
       keyExtractor={(recipe) => recipe.id}
@@ -42,9 +42,6 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
       ListFooterComponentStyle={styles.footer}
       onEndReached={() => canLoadMore && request.fetchNextPage()}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { fitsMeal, matchRecipe, rankRecipes, searchRecipes } from '@thyme-left/domain/recipes';
 import { partition } from 'es-toolkit';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useMatchContext, useRecipes, useSuggestibleRecipes } from '../../hooks/useRecipes';
 import { Sheet } from '../common/Sheet';
+import { VirtualList } from '../common/VirtualList';
 import { NoRecipeResults } from './NoRecipeResults';
 import { PantryMatchRing } from './PantryMatchRing';
 import { RecipeRow } from './RecipeRow';
@@ -52,14 +52,12 @@ export function RecipePickerSheet({ title, subtitle, meal, onSelect, onClose }) 
   return (
     <Sheet isFlush isScrollable={false} title={title} subtitle={subtitle} onClose={onClose}>
       <RecipeSearchField value={query} onChangeText={setQuery} style={styles.inset} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={results}
         keyExtractor={(recipe) => recipe.id}
         renderItem={renderRecipe}
         ListEmptyComponent={emptyState}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

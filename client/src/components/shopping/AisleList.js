@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { groupLinesByAisle } from '@thyme-left/domain/shopping';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useProfile } from '../../hooks/useStoreValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Divider } from '../common/Divider';
 import { SectionHeader } from '../common/SectionHeader';
+import { VirtualList } from '../common/VirtualList';
 
 // Otherwise FlashList keeps the first visible row in place, which scrolls a new notice out of view.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -32,7 +32,7 @@ export function AisleList({ lines, renderLine, header, footer }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

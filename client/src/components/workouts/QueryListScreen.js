@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Column } from '../common/Column';
 import { Screen } from '../common/Screen';
+import { VirtualList } from '../common/VirtualList';
 import { QueryContent } from './QueryContent';
 
 /** A screen that lists the rows of query as cards. The other props go to FlashList. */
@@ -13,7 +13,7 @@ export function QueryListScreen({ title, query, emptyState, renderItem, ...listP
 
   function renderList(rows) {
     return (
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={(info) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { getDraftKey, searchDrafts } from '@thyme-left/domain/nutrition';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { SPACE } from '../../../constants/theme';
 import { useLibraryRecipes } from '../../../hooks/useRecipes';
 import { useProfile } from '../../../hooks/useStoreValue';
 import { SectionHeader } from '../../common/SectionHeader';
+import { VirtualList } from '../../common/VirtualList';
 import { DraftRow } from './DraftRow';
 
 /** Lists what matches query in source. */
@@ -33,16 +33,13 @@ export function DraftList({ source, query, latestLogs, emptyState, onOpen, onAdd
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
       ListEmptyComponent={emptyState}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

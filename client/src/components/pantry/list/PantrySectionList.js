@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { getItemKey } from '@thyme-left/domain/pantry';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { SPACE } from '../../../constants/theme';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useToday } from '../../../hooks/useStoreValue';
 import { SectionHeader } from '../../common/SectionHeader';
+import { VirtualList } from '../../common/VirtualList';
 import { PantryListRow } from './PantryListRow';
 
 /** The pantry's sections as one recycling list. selectedIds is null outside selection mode. */
@@ -40,7 +40,7 @@ export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, ha
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
@@ -49,9 +49,6 @@ export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, ha
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       // Keeping the first row in place would scroll the filters away when they change the rows.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={{ padding: SPACE.lg, paddingBottom: SPACE.lg + (selectedIds ? 0 : bottomInset) }}
     />
   );

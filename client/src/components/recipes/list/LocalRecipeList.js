@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { matchRecipe } from '@thyme-left/domain/recipes';
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { VirtualList } from '../../common/VirtualList';
 import { RecipeListCard } from '../RecipeListCard';
 import { useRecipeMenu } from '../useRecipeMenu';
 import { AddRecipeButtons } from './AddRecipeButtons';
@@ -50,7 +50,7 @@ export const LocalRecipeList = memo(function LocalRecipeList({ criteria, results
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={recipes}
         keyExtractor={(recipe) => recipe.id}
@@ -58,9 +58,6 @@ export const LocalRecipeList = memo(function LocalRecipeList({ criteria, results
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyRecipeList criteria={criteria} onChange={onChange} onClear={onClear} />}
         contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomInset + SPACE.lg }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {menuSheet}
     </>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { searchExercises } from '@thyme-left/domain/workouts';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Column';
 import { EmptyState } from '../../common/EmptyState';
 import { SearchField } from '../../common/SearchField';
+import { VirtualList } from '../../common/VirtualList';
 import { ExerciseFilters } from './ExerciseFilters';
 
 const EMPTY_CRITERIA = { query: '', muscleGroup: null, equipment: null };
@@ -53,16 +53,13 @@ export function ExerciseBrowser({ renderExercise, bottomPadding = 0 }) {
         onChangeText={changeQuery}
         style={styles.inset}
       />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={exercises}
         keyExtractor={(exercise) => exercise.id}
         renderItem={({ item }) => renderExercise(item.id)}
         ListHeaderComponent={header}
         contentContainerStyle={{ paddingBottom: bottomPadding }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </>
   );
