@@ -4,12 +4,18 @@ import { listBatches } from '../pantry/itemFood.js';
 import { getCookedServings, isPendingSlot } from '../planner/slots.js';
 import { createMatchContext, matchRecipe } from '../recipes/matchRecipe.js';
 import { isRecipeAllowed } from '../recipes/recipeConflicts.js';
-import { hasMainIngredients } from './mainIngredients.js';
+import { countMainShortages, listMainIngredients } from './mainIngredients.js';
 import { listUnreservedItems } from './unreservedStock.js';
 
 const SKIP_EXCLUSION_DAYS = 7;
 const RECENT_COOK_DAYS = 3;
 const NO_FEEDBACK = { cooked: 0, skipped: 0, lastCookedOn: null, lastSkippedOn: null };
+
+/**
+ * How the pantry covers the main ingredients of a recipe: complete (all of them), reserved (all, but a planned meal
+ * needs some), partial (all but one) or low.
+ */
+export const STOCK_LEVELS = { complete: 3, reserved: 2, partial: 1, low: 0 };
 
 /**
  * Returns the facts that suggestions rank by, for each of the analyzed candidateRecipes that input.profile allows.
@@ -47,7 +53,6 @@ function createCandidate(recipe, context) {
   const servings = getSuggestedServings(recipe, todaySlot, context);
   const match = matchRecipe(recipe, context.matchContext, servings);
   const feedback = context.feedbackById.get(recipe.id) ?? NO_FEEDBACK;
-  const isUnreserved = () => hasMainIngredients(recipe, matchRecipe(recipe, context.unreservedContext, servings));
 
   return {
     recipe,
@@ -57,10 +62,23 @@ function createCandidate(recipe, context) {
     todaySlot,
     itemExpiringToday: match.rescuedItems.find((item) => context.batchesOfFoodsExpiringToday.has(item)) ?? null,
     maxUrgency: Math.max(0, ...match.rescuedItems.map(context.matchContext.getItemUrgency)),
-    isCookable: hasMainIngredients(recipe, match) && (todaySlot !== null || isUnreserved()),
+    stockLevel: getStockLevel({ recipe, match, servings, todaySlot }, context),
     isRecentlyCooked: feedback.lastCookedOn > context.cookCutoffDate,
     isRecentlySkipped: feedback.lastSkippedOn > context.skipCutoffDate,
   };
+}
+
+function getStockLevel({ recipe, match, servings, todaySlot }, { unreservedContext }) {
+  const shortageCount = countMainShortages(recipe, match);
+  if (shortageCount > 0) {
+    const lacksOnlyOne = shortageCount === 1 && listMainIngredients(recipe).length > 1;
+    return lacksOnlyOne ? STOCK_LEVELS.partial : STOCK_LEVELS.low;
+  }
+  if (match.matchedItems.length === 0) {
+    return STOCK_LEVELS.low;
+  }
+  const isReserved = !todaySlot && countMainShortages(recipe, matchRecipe(recipe, unreservedContext, servings)) > 0;
+  return isReserved ? STOCK_LEVELS.reserved : STOCK_LEVELS.complete;
 }
 
 function getSuggestedServings(recipe, todaySlot, { pendingSlots, householdSize }) {

@@ -3,10 +3,7 @@ export function compareByExpiryToday(first, second) {
   return Number(second.itemExpiringToday !== null) - Number(first.itemExpiringToday !== null);
 }
 
-/** Orders recently cooked candidates last, and first those whose main ingredients are in stock and unreserved. */
+/** Orders recently cooked candidates last, and the others by the stock of their main ingredients. */
 export function compareByFeasibility(first, second) {
-  return (
-    Number(first.isRecentlyCooked) - Number(second.isRecentlyCooked) ||
-    Number(second.isCookable) - Number(first.isCookable)
-  );
+  return Number(first.isRecentlyCooked) - Number(second.isRecentlyCooked) || second.stockLevel - first.stockLevel;
 }

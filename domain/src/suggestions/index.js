@@ -1,3 +1,4 @@
+export { STOCK_LEVELS } from './candidates.js';
 export { explainSuggestion } from './explainSuggestion.js';
 export { listLeftoverOffers } from './listLeftoverOffers.js';
 export { getAvailableMinutes, getMealAt } from './mealClock.js';

@@ -16,7 +16,7 @@ const [spinach, eggs, tomato] = [
 const pantryItems = [spinach, eggs, tomato, buildItem('Pasta')];
 
 const pickId = (options, previousId) =>
-  pickDailyIdea(RECIPES, buildInput(RECIPES, { pantryItems, ...options }), previousId)?.recipe.id ?? null;
+  pickDailyIdea(RECIPES, buildInput(RECIPES, { pantryItems, ...options }), { previousId })?.recipe.id ?? null;
 
 test('picks the best recipe for the most urgent food', () => {
   expect(pickId()).toBe('spinach eggs');
@@ -46,6 +46,25 @@ test("picks today's planned meal when it uses the most urgent food", () => {
 
 test("ignores today's planned meal when it does not use the most urgent food", () => {
   expect(pickId({ plannedDays: { 'tomato eggs': 0 } })).toBe('spinach eggs');
+});
+
+test('prefers a rescue that can be cooked to a more urgent one that lacks a main ingredient', () => {
+  const pantryItems = [buildItem('Pasta', { daysLeft: 1 }), eggs, tomato];
+
+  expect(pickId({ pantryItems })).toBe('tomato eggs');
+});
+
+describe('in the evening', () => {
+  const recipes = [buildRecipe('omelet', ['2 eggs'], { meals: ['breakfast'] }), ...RECIPES];
+  const input = buildInput(recipes, { pantryItems: [eggs] });
+
+  test('a breakfast recipe is not a new idea', () => {
+    expect(pickDailyIdea(recipes, input, { currentMeal: 'dinner' }).recipe.id).toBe('spinach eggs');
+  });
+
+  test('a breakfast recipe that was picked earlier stays', () => {
+    expect(pickDailyIdea(recipes, input, { currentMeal: 'dinner', previousId: 'omelet' }).recipe.id).toBe('omelet');
+  });
 });
 
 test('has no idea for an empty pantry', () => {

@@ -109,6 +109,25 @@ describe('order', () => {
   });
 
   test.each([
+    ['the title names', 'Lentil rice', '20 g lentil'],
+    ['is a bread', 'Burrito', '20 g flour tortilla'],
+  ])('treats a light ingredient that %s as a main one', (_, title, line) => {
+    const recipes = [buildRecipe('other', ['200 g rice', line], { title }), rice];
+
+    expect(listRankedIds(recipes, { pantryItems: [riceBag], feedback: { other: { cooked: 50 } } })[0]).toBe('rice');
+  });
+
+  test('prefers a recipe that lacks one main ingredient to one that lacks two', () => {
+    const recipes = [
+      buildRecipe('two missing', ['200 g rice', '200 g shrimp', '200 g chorizo']),
+      buildRecipe('one missing', ['200 g rice', '200 g shrimp']),
+    ];
+    const feedback = { 'two missing': { cooked: 50 } };
+
+    expect(listRankedIds(recipes, { pantryItems: [riceBag], feedback })).toEqual(['one missing', 'two missing']);
+  });
+
+  test.each([
     ['tomorrow', 1, 'pasta'],
     ['today', 0, 'rice'],
   ])('with all the rice planned for %s (day %d), starts with %s', (_, dayCount, expectedId) => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { STOCK_LEVELS } from '@thyme-left/domain/suggestions';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../common/ListRow';
@@ -14,7 +15,7 @@ export function SurpriseSheet({ initialMeal, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pick, emptyReason, criteria, changeCriteria, dismissPick } = useSurprise(initialMeal);
-  const usesPantry = pick?.match.matchedItems.length > 0;
+  const isFromPantry = pick?.stockLevel > STOCK_LEVELS.low;
 
   return (
     <Sheet
@@ -23,7 +24,7 @@ export function SurpriseSheet({ initialMeal, onClose }) {
           ? t('cooking.surprise.title', { meal: t(`foods.meals.${criteria.meal}`) })
           : t('cooking.surprise.emptyTitle')
       }
-      subtitle={usesPantry ? t('cooking.surprise.fromPantry') : null}
+      subtitle={isFromPantry ? t('cooking.surprise.fromPantry') : null}
       footer={
         pick && <SurprisePickActions pick={pick} meal={criteria.meal} onDismissPick={dismissPick} onClose={onClose} />
       }

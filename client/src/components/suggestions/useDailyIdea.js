@@ -1,4 +1,4 @@
-import { pickDailyIdea } from '@thyme-left/domain/suggestions';
+import { getMealAt, pickDailyIdea } from '@thyme-left/domain/suggestions';
 import { useEffect, useMemo } from 'react';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useLibraryRecipes } from '../../hooks/useRecipes';
@@ -7,14 +7,14 @@ import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 
 /** Returns today's idea, or null, and stores its recipe id so that the next pick on this date prefers it. */
 export function useDailyIdea() {
-  const { actions, stores } = useRuntime();
+  const { actions, services, stores } = useRuntime();
   const input = usePlanInput();
   const recipes = useValueWhileFocused(useLibraryRecipes());
   // The stored id is read without a subscription, because storing a pick must not rank the recipes again.
-  const idea = useMemo(
-    () => pickDailyIdea(recipes, input, stores.device.getState().dailyIdea?.[input.today]),
-    [recipes, input, stores],
-  );
+  const idea = useMemo(() => {
+    const previousId = stores.device.getState().dailyIdea?.[input.today];
+    return pickDailyIdea(recipes, input, { previousId, currentMeal: getMealAt(services.clock.now()) });
+  }, [recipes, input, services, stores]);
   const recipeId = idea?.recipe.id;
 
   useEffect(() => {
