@@ -7,10 +7,10 @@ import { getSearchTexts, getSearchVocabulary } from './searchIndex.js';
 
 const MAX_QUERY_LENGTH = 100;
 const MAX_QUERY_WORD_COUNT = 8;
-const STOP_WORDS = ['a', 'and', 'for', 'in', 'of', 'on', 'or', 'recipe', 'recipes', 'the', 'with'];
+const STOP_WORDS = ['a', 'and', 'for', 'in', 'n', 'of', 'on', 'or', 'recipe', 'recipes', 'the', 'with'];
 
 /**
- * Returns the recipes whose title, ingredients or cuisine contain every word of query. Whole words rank before
+ * Returns the recipes whose title, ingredients or categories contain every word of query. Whole words rank before
  * prefixes ("egg" before "eggplant") and titles before ingredients; ties keep the order of recipes.
  * corpus is a superset of recipes. A word that occurs in it is never treated as a typo.
  */

@@ -5,8 +5,11 @@ import { createRecipe, listTitles } from './recipeFixtures.js';
 describe('searchRecipes', () => {
   const recipes = [
     createRecipe('Eggplant bake', ['1 eggplant', '2 tomatoes', '1 zucchini']),
-    createRecipe('Fried rice', ['1 cup rice', '2 eggs', '1 cup frozen peas', '2 scallions'], { cuisine: 'chinese' }),
-    createRecipe('Scrambled eggs', ['4 eggs']),
+    createRecipe('Fried rice', ['1 cup rice', '2 eggs', '1 cup frozen peas', '2 scallions'], {
+      cuisine: 'chinese',
+      dishType: 'stir_fry',
+    }),
+    createRecipe('Scrambled eggs', ['4 eggs'], { meals: ['breakfast'] }),
     createRecipe('Chicken satay', ['1 lb chicken breast', '2 tbsp peanut butter', '1 head broccoli']),
     createRecipe('Crêpes', ['1 cup flour', '4 oz salmon', '1 beet']),
     createRecipe('Burger', ['1 lb ground beef']),
@@ -26,6 +29,10 @@ describe('searchRecipes', () => {
     ['a regional name of two words', 'spring onions', ['Fried rice']],
     ['a general food', 'fish', ['Crêpes']],
     ['a cuisine', 'chinese', ['Fried rice']],
+    ['a dish type', 'stir-fry', ['Fried rice']],
+    ['a meal', 'breakfast', ['Scrambled eggs']],
+    ['a diet', 'vegan', ['Eggplant bake']],
+    ['a kind of protein', 'meat', ['Chicken satay', 'Burger']],
     ['every word but the stop words', 'rice with eggs, peas', ['Fried rice']],
   ])('matches %s', (_, query, expectedTitles) => {
     expect(listTitles(searchRecipes(recipes, query))).toEqual(expectedTitles);
