@@ -7,8 +7,8 @@ const { PREVIEW_URL } = process.env;
 
 const OWN_SERVERS = [
   {
-    command: 'node ../dev/scripts/servePreviewExport.mjs',
-    env: { PORT: String(PREVIEW_PORT), EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
+    command: 'node support/servePreview.js',
+    env: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
     port: PREVIEW_PORT,
     timeout: 900_000,
   },
