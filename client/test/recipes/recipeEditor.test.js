@@ -52,6 +52,22 @@ test('clears the missing-ingredient error once one is typed', async () => {
   expect(screen.queryByText('Add at least one ingredient.')).not.toBeOnTheScreen();
 });
 
+test('a method pasted into a step becomes one step a line', async () => {
+  const app = await openStoredRecipe({ steps: [] });
+
+  await typeText('Step 1', '1. Rinse the rice.\n\n2. Boil it.\n3. Serve.');
+
+  expect((await saveRecipe(app)).steps).toEqual(['Rinse the rice.', 'Boil it.', 'Serve.']);
+});
+
+test('a typed line break stays inside its step', async () => {
+  const app = await openStoredRecipe({ steps: ['Rinse.\n'] });
+
+  await typeText('Step 1', 'Rinse.\nBoil');
+
+  expect((await saveRecipe(app)).steps).toEqual(['Rinse.\nBoil']);
+});
+
 test('a list pasted into the sheet fills the rows', async () => {
   await openNewRecipe();
 

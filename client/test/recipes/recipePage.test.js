@@ -74,6 +74,23 @@ test('"Made it" deducts the ingredients', async () => {
   expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ qty: 50 }]);
 });
 
+test('says that the recipe was made today', async () => {
+  await openRecipe(RICE_RECIPE);
+
+  await press('Made it');
+
+  expect(screen.getByText(/^You made this today/)).toBeOnTheScreen();
+});
+
+test('resumes a cook in progress with its servings and planned meal', async () => {
+  const app = await openRecipe(RICE_RECIPE);
+  await runInAct(() => app.actions.cooking.startCook({ recipe: RICE_RECIPE, servings: 5, slotId: 'slot' }));
+
+  await press('Resume');
+
+  expect(app.stores.device.getState().cookSessions).toMatchObject([{ servings: 5, slotId: 'slot' }]);
+});
+
 test('adds the recipe to the tapped meal of the plan', async () => {
   const app = await openRecipe(RICE_RECIPE);
 

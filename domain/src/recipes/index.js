@@ -27,5 +27,6 @@ export { getRecipeConflicts, isRecipeAllowed } from './recipeConflicts.js';
 export { analyzeFormValues, createRecipeFormSchema } from './recipeFormSchema.js';
 export { RECIPE_RECORD_SCHEMAS, photoDataUriSchema } from './recordSchemas.js';
 export { prepareRecipeSearch, searchRecipes } from './searchRecipes.js';
+export { splitPastedSteps } from './splitPastedSteps.js';
 export { toNutritionFormValues, toRecipeFormValues } from './toRecipeFormValues.js';
 export { applyRecipeEdit, toRecipeRecord } from './toRecipeRecord.js';

@@ -1,3 +1,4 @@
+import { isNil, omitBy } from 'es-toolkit';
 import { storeRecipe } from '../recipeWrites';
 import { readSession, removeSession, saveSession } from './sessionWrites';
 
@@ -5,12 +6,13 @@ import { readSession, removeSession, saveSession } from './sessionWrites';
 export function createSessionActions({ database, services }) {
   const markActive = (session) => ({ ...session, activeAt: services.clock.now().toISOString() });
 
-  /** A session that recipe already has keeps its step and its timers. */
-  function startCook({ recipe, servings = recipe.servings, slotId = null, meal = null }) {
+  /** A session that recipe already has keeps its step, its timers and the fields that are not passed. */
+  function startCook({ recipe, ...fields }) {
     return database.runTransaction(async (repositories) => {
-      const stepIndex = (await readSession(repositories, recipe.id))?.stepIndex ?? 0;
+      const newSession = { recipeId: recipe.id, servings: recipe.servings, slotId: null, meal: null, stepIndex: 0 };
+      const session = (await readSession(repositories, recipe.id)) ?? newSession;
       await storeRecipe(repositories, recipe);
-      await saveSession(repositories, markActive({ recipeId: recipe.id, servings, slotId, meal, stepIndex }));
+      await saveSession(repositories, markActive({ ...session, ...omitBy(fields, isNil) }));
     });
   }
 

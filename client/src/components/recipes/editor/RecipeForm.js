@@ -35,18 +35,12 @@ export function RecipeForm({ title, baseRecipe }) {
   });
   const isUnsavedImport = baseRecipe.source === 'imported' && !baseRecipe.id;
 
-  async function saveRecipe(fields) {
-    let outcome;
-    const isSaved = await runAction(
-      async (actions) => {
-        outcome = await actions.recipes.saveRecipe(fields, baseRecipe);
-        return outcome;
-      },
-      { message: t('recipes.toasts.saved') },
-    );
-    if (isSaved) {
-      leaveEditor(outcome.result);
+  function saveRecipe(fields) {
+    async function saveAndLeave(actions) {
+      const { result: recipeId } = await actions.recipes.saveRecipe(fields, baseRecipe);
+      leaveEditor(recipeId);
     }
+    return runAction(saveAndLeave, { message: t('recipes.toasts.saved') });
   }
 
   function leaveEditor(recipeId) {
@@ -72,7 +66,7 @@ export function RecipeForm({ title, baseRecipe }) {
         <SummaryFields control={control} />
       </Card>
       <IngredientListFields control={control} getValues={getValues} setValue={setValue} />
-      <StepListFields control={control} getValues={getValues} />
+      <StepListFields control={control} getValues={getValues} setValue={setValue} />
       <NutritionFields control={control} setValue={setValue} />
       <DiscardGuard hasChanges={formState.isDirty || isUnsavedImport} isSavedRef={isSavedRef} />
     </Screen>

@@ -1,16 +1,32 @@
+import { splitPastedSteps } from '@thyme-left/domain/recipes';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Column';
-import { FormTextField } from '../../common/FormTextField';
 import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Row';
+import { TextField } from '../../common/TextField';
 
-export function StepFields({ control, index, isLast, onMove, onRemove }) {
+/** onSplit(index, texts) receives the steps of a text that has several lines. */
+export function StepFields({ control, index, isLast, onMove, onSplit, onRemove }) {
   const { t } = useTranslation();
   const number = index + 1;
   const label = t('recipes.editor.step', { number });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: `steps.${index}.text` });
+
+  function changeText(text) {
+    const texts = splitPastedSteps(text, value);
+    if (texts.length > 1) {
+      onSplit(index, texts);
+    } else {
+      onChange(text);
+    }
+  }
 
   return (
     <Column style={styles.fields}>
@@ -40,13 +56,16 @@ export function StepFields({ control, index, isLast, onMove, onRemove }) {
           onPress={() => onRemove(index)}
         />
       </Row>
-      <FormTextField
+      <TextField
+        ref={ref}
         multiline
         isLabelHidden
-        control={control}
-        name={`steps.${index}.text`}
         label={label}
         placeholder={t('recipes.editor.stepPlaceholder')}
+        value={value}
+        error={error && t(error.message)}
+        onChangeText={changeText}
+        onBlur={onBlur}
       />
     </Column>
   );

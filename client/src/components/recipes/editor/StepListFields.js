@@ -1,5 +1,6 @@
 import { MAX_STEP_COUNT } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
+import { useToast } from '../../../hooks/useToast';
 import { playSelectionHaptic } from '../../../utils/haptics';
 import { Button } from '../../common/Button';
 import { FieldFrame } from '../../common/FieldFrame';
@@ -8,9 +9,10 @@ import { SectionHeader } from '../../common/SectionHeader';
 import { StepFields } from './StepFields';
 import { useEditableRows } from './useEditableRows';
 
-export function StepListFields({ control, getValues }) {
+export function StepListFields({ control, getValues, setValue }) {
   const { t } = useTranslation();
-  const { fields, append, move, removeRow, errorText } = useEditableRows({
+  const showToast = useToast();
+  const { fields, append, insert, move, removeRow, errorText } = useEditableRows({
     control,
     getValues,
     name: 'steps',
@@ -20,6 +22,16 @@ export function StepListFields({ control, getValues }) {
   function moveStep(fromIndex, toIndex) {
     playSelectionHaptic();
     move(fromIndex, toIndex);
+  }
+
+  function splitStep(index, [firstText, ...otherTexts]) {
+    if (fields.length + otherTexts.length > MAX_STEP_COUNT) {
+      showToast({ tone: 'danger', message: t('recipes.errors.tooManySteps') });
+      return;
+    }
+    const otherRows = otherTexts.map((text) => ({ text }));
+    setValue(`steps.${index}.text`, firstText);
+    insert(index + 1, otherRows, { shouldFocus: false });
   }
 
   return (
@@ -34,6 +46,7 @@ export function StepListFields({ control, getValues }) {
               index={index}
               isLast={index === fields.length - 1}
               onMove={moveStep}
+              onSplit={splitStep}
               onRemove={removeRow}
             />
           ))}

@@ -8,6 +8,7 @@ import { Column } from '../../common/Column';
 import { Screen } from '../../common/Screen';
 import { RecipeArtwork } from '../RecipeArtwork';
 import { AllergenSection } from './AllergenSection';
+import { CookedTodayNotice } from './CookedTodayNotice';
 import { IngredientSection } from './IngredientSection';
 import { RecipeOverview } from './RecipeOverview';
 import { RecipePageButtons } from './RecipePageButtons';
@@ -37,6 +38,7 @@ export function RecipePage({ recipe, initialServings, slotId }) {
         <Column gap="md" style={styles.content}>
           <RecipeOverview recipe={recipe} />
           <RecipeShortcuts recipe={recipe} servings={servings} slotId={slotId} />
+          <CookedTodayNotice recipeId={recipe.id} />
           <IngredientSection recipe={recipe} match={match} servings={servings} onChangeServings={setServings} />
           <StepSection steps={recipe.steps} />
           <AllergenSection recipe={recipe} />

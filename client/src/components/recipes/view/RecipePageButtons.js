@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCookCommands } from '../../../hooks/useCookCommands';
+import { useCookSession } from '../../../hooks/useCookSessions';
 import { useLayout } from '../../../hooks/useLayout';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { Button } from '../../common/Button';
@@ -10,6 +11,7 @@ export function RecipePageButtons({ recipe, servings, slotId, hasShortages }) {
   const { isLargeText, isNarrow } = useLayout();
   const { startCooking } = useCookCommands();
   const runAction = useRunAction();
+  const session = useCookSession(recipe.id);
 
   function addMissingToList() {
     return runAction((actions) => actions.shopping.addMissingIngredients({ recipe, servings }), {
@@ -32,7 +34,7 @@ export function RecipePageButtons({ recipe, servings, slotId, hasShortages }) {
       )}
       <Button
         grows
-        label={t('recipes.view.cook')}
+        label={t(session ? 'recipes.view.resume' : 'recipes.view.cook')}
         onPress={() => startCooking({ recipe, servings, slotId })}
         style={styles.cookButton}
       />
