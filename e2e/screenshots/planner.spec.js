@@ -107,6 +107,7 @@ captureState('meal-swap', PLANNER, pressInOrder(/^Monday's dinner/, 'Swap'));
 captureState('meal-add', { ...PLANNER, scenario: 'empty' }, pressInOrder('Add a meal'));
 captureState('meal-move', PLANNER, pressInOrder(/^Monday's dinner/, 'Move'));
 captureState('meal-leftovers', PLANNER, pressInOrder(/^Tuesday's dinner/, 'Leftovers'));
+captureState('meal-pantry-leftovers', PLANNER, pressInOrder(/^Monday's dinner/, 'Leftovers'));
 captureState('meal-rotation', PLANNER, pressInOrder(/^Monday's dinner/, 'Repeat'));
 
 captureState(

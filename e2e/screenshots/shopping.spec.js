@@ -61,6 +61,10 @@ captureState('line-pack', LIST, async (page) => {
   await press(page, /^Price and pack size/);
 });
 captureState('stock-check', LIST, (page) => press(page, /^Check you still have/));
+captureState('basics', LIST, async (page) => {
+  await press(page, /^Already have the basics/);
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+});
 captureState('templates', LIST, async (page) => {
   await chooseMenuItem(page, 'Save as a template');
   await typeText(page, 'Template name', 'Big shop');
@@ -75,6 +79,12 @@ captureState('run-complete', LIST, async (page) => {
 });
 captureState('run-finish', LIST, async (page) => {
   await startRun(page, -2);
+  await press(page, 'Finish run');
+});
+captureState('run-finish-non-food', EMPTY_LIST, async (page) => {
+  await addText(page, `milk, paper towels, kombu relish, ${LONG_NAME}`);
+  await press(page, 'Close');
+  await startRun(page, Infinity);
   await press(page, 'Finish run');
 });
 captureState('run-none', { scenario: 'empty', route: 'GroceryRun' });

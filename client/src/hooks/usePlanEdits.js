@@ -22,6 +22,7 @@ export function usePlanEdits() {
   return {
     planRecipe: (cell, choice) => reportEdit(planner.planRecipe(cell, choice), 'planned', () => getDayValues(cell)),
     planLeftovers: (cell, sourceCell) => reportEdit(planner.planLeftovers(cell, sourceCell.slot), 'leftovers'),
+    planPantryLeftovers: (cell, leftovers) => reportEdit(planner.planPantryLeftovers(cell, leftovers), 'leftovers'),
     planEatingOut: (cell) => reportEdit(planner.planEatingOut(cell), 'eatingOut'),
     swapConflicts: (cells) =>
       reportEdit(planner.swapForBestAlternatives(cells.map((cell) => cell.slot)), 'swapped', getSwapValues),

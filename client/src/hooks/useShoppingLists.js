@@ -51,10 +51,10 @@ export function useLineStorage(line, shoppingDate) {
   return useMemo(() => planLineStorage(line, { shoppingDate, foodDefaults }), [line, shoppingDate, foodDefaults]);
 }
 
-export function useShoppingDate({ planDates }) {
+export function useShoppingDate(lines) {
   const today = useToday();
   const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
-  return useStoreValue('planner', ({ mealPlans }) => getShoppingDate({ planDates, mealPlans, today, weekStartsOn }));
+  return useStoreValue('planner', ({ mealPlans }) => getShoppingDate({ lines, mealPlans, today, weekStartsOn }));
 }
 
 export function useRemainingCount(listId) {

@@ -10,6 +10,7 @@ import { AisleList } from '../components/shopping/AisleList';
 import { LowStaples } from '../components/shopping/LowStaples';
 import { LineRow } from '../components/shopping/line/LineRow';
 import { LineSheet } from '../components/shopping/line/LineSheet';
+import { BasicsCheck } from '../components/shopping/list/BasicsCheck';
 import { EmptyList } from '../components/shopping/list/EmptyList';
 import { ListSheets } from '../components/shopping/list/ListSheets';
 import { ListSummary } from '../components/shopping/list/ListSummary';
@@ -28,7 +29,7 @@ export function ShoppingListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const list = useShoppingList(route.params?.listId);
   const lines = useListLines(list.id);
-  const shoppingDate = useShoppingDate(list);
+  const shoppingDate = useShoppingDate(lines);
   const addFoods = useAddFoods(list.id);
   const bottomInset = useBottomInset();
   const [sheetName, setSheetName] = useState(null);
@@ -45,6 +46,7 @@ export function ShoppingListScreen({ navigation, route }) {
       {followsPlan && <PlanUpdateNotice list={list} />}
       {list.id === MAIN_LIST_ID && <UnshoppedWeeks planDates={list.planDates} />}
       {!hasLines && <EmptyList planDates={list.planDates} onOpenSheet={setSheetName} />}
+      <BasicsCheck lines={lines} />
       {followsPlan && <StockCheck planDates={list.planDates} />}
     </Column>
   );

@@ -35,7 +35,7 @@ function formatEffort({ slot, recipe: { minutes } }, t) {
 
 function formatMeal(cell, textContext) {
   const title = createPlannerText(textContext).formatCellContent(cell);
-  return cell.slot.kind === 'leftovers' ? textContext.t('planner.share.leftovers', { title }) : title;
+  return cell.slot.kind === 'leftovers' ? textContext.t('planner.cell.leftoversOf', { title }) : title;
 }
 
 function renderDay({ date, cells }, textContext) {

@@ -49,9 +49,9 @@ export function getPackLabelQuantity(pack, measurementSystem) {
   return quantities.find(({ amount }) => amount >= 1) ?? quantities.at(-1);
 }
 
-/** Formats "8 oz" or "6 count". Returns null for food that is sold by the piece or has no pack. */
+/** Formats "8 oz" or "6 count". Returns null for food that is sold by the piece or the bunch, or has no pack. */
 export function formatPackSize(pack, { t, format, measurementSystem }) {
-  if (!pack || (pack.unit === 'item' && pack.size === 1)) {
+  if (!pack || pack.name === 'bunch' || (pack.unit === 'item' && pack.size === 1)) {
     return null;
   }
   if (pack.unit === 'item') {

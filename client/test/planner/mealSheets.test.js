@@ -101,6 +101,19 @@ test('a dinner and its leftovers are deducted once', async () => {
   expect(getRiceGrams(app)).toBe(100);
 });
 
+test('leftovers in the pantry are planned in an empty cell and deducted when eaten', async () => {
+  const app = await renderPlanner();
+  await runInAct(() => app.actions.pantry.addItems([{ name: PIZZA.title, recipeId: PIZZA.id, qty: 3 }]));
+
+  await press("Tuesday's lunch: Nothing planned");
+  await press('Leftovers');
+  await press(/3 servings in your pantry/);
+  await press(/^Tuesday's lunch/);
+  await press('Ate it');
+
+  expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ qty: 500 }, { recipeId: PIZZA.id, qty: 1 }]);
+});
+
 test('Cook opens cooking mode with the servings of the leftovers too', async () => {
   const app = await openRiceDinner([RICE_DINNER, RICE_LEFTOVERS]);
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { press } from '../support/renderApp';
 import {
   NEXT_WEEK,
@@ -12,6 +13,10 @@ import {
 } from './plannerFixtures';
 
 const PLUS_NEXT_WEEK = { hasPlus: true, params: { weekStart: NEXT_WEEK } };
+const SPENT_BUDGET_ROWS = {
+  shoppingLists: [{ id: 'main', budget: 500 }],
+  purchases: [{ id: 'run:dairy', runId: 'run', date: '2027-01-11', category: 'dairy', total: 510 }],
+};
 
 async function submitGeneration() {
   fireEvent.press(screen.getByRole('button', { name: 'Plan my week' }));
@@ -85,9 +90,36 @@ describe('Generate', () => {
 
     await press('Details');
 
-    expect(screen.getByText(/your budget is \$5\./)).toBeOnTheScreen();
+    expect(screen.getByText(/your budget leaves \$5\./)).toBeOnTheScreen();
     expect(screen.getByText(new RegExp(`^Tuesday's breakfast was ${PANCAKES.title}`))).toBeOnTheScreen();
     expect(screen.getByText(new RegExp(`^${PIZZA.title} is due`))).toBeOnTheScreen();
+  });
+
+  test("plans within what the week's purchases leave of the budget", async () => {
+    await renderPlanner(SPENT_BUDGET_ROWS, { hasPlus: true });
+    await press('Generate');
+    await submitGeneration();
+
+    await press('Details');
+
+    expect(screen.getByText(/your budget leaves \$0\./)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['repeated meals', /^Too few recipes for dinner fit you, so \d meals repeat/],
+    ['an exceeded time limit', /^\d meals take longer than your weeknight limit/],
+  ])('explains %s when one slow recipe remains', async (_, expectedMessage) => {
+    const rows = {
+      recipes: [{ ...PLAIN_RICE, minutes: 90 }],
+      recipeFeedback: BUILT_IN_RECIPES.map(({ id }) => ({ id, isHidden: true })),
+    };
+    await renderPlanner(rows, { ...PLUS_NEXT_WEEK, profile: { plannedMeals: ['dinner'], weeknightMaxMinutes: 30 } });
+    await press('Generate');
+    await submitGeneration();
+
+    await press('Details');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('says why meals stay empty on an impossible diet', async () => {
@@ -131,6 +163,17 @@ describe('the review of unconfirmed meals', () => {
     expect(getRiceGrams(app)).toBe(500);
   });
 
+  test('leaves no leftovers in the pantry once their meal is confirmed too', async () => {
+    const dinner = createMealSlot('2027-01-09:dinner', PLAIN_RICE);
+    const lunch = createMealSlot('2027-01-10:lunch', PLAIN_RICE, { kind: 'leftovers', sourceSlotId: dinner.id });
+    const app = await renderPlanner({ planSlots: [dinner, lunch, createMealSlot('2027-01-13:dinner', PIZZA)] });
+    await press('Shop this week');
+
+    await press('Made them all');
+
+    expect(app.stores.pantry.getState().pantryItems.filter((item) => item.qty > 0)).toMatchObject([{ qty: 100 }]);
+  });
+
   test('deducts nothing for a meal that was not made', async () => {
     const app = await renderPlanner({ planSlots });
 
@@ -151,6 +194,16 @@ describe('the review of unconfirmed meals', () => {
 
     expect(screen.getByText('Generate your week')).toBeOnTheScreen();
   });
+});
+
+test("the figures give the amount by which the week's purchases and cost exceed the budget", async () => {
+  await renderPlanner({
+    ...SPENT_BUDGET_ROWS,
+    packSizes: [{ id: 'rice', name: 'bag', size: 500, unit: 'g', price: 2 }],
+    planSlots: [createMealSlot('2027-01-12:dinner', PLAIN_RICE, { servings: 6 })],
+  });
+
+  expect(await screen.findByText('$12 over budget')).toBeOnTheScreen();
 });
 
 test('a later shopping day removes the need to freeze', async () => {

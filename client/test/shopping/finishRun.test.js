@@ -1,14 +1,6 @@
 import { sumPurchases } from '@thyme-left/domain/shopping';
 import { TODAY, saveRows, startTestRuntime } from '../support/testRuntime';
-import {
-  createRecipe,
-  planDinner,
-  readLines,
-  readPantry,
-  readPurchases,
-  readTitles,
-  shopDinner,
-} from './shoppingFixtures';
+import { createRecipe, planDinner, readPantry, readPurchases, readTitles, shopDinner } from './shoppingFixtures';
 
 const ROAST = createRecipe('Roast', [[227, 'g', 'chicken breast']]);
 const CHICKEN_PACK = { name: 'pack', size: 500, unit: 'g', price: 5 };
@@ -21,11 +13,9 @@ beforeEach(async () => {
   shopping = runtime.actions.shopping;
 });
 
-async function buyEverything(phone, options) {
-  for (const line of readLines(phone)) {
-    await phone.actions.shopping.setChecked(line.item.id, true);
-  }
-  return phone.actions.shopping.finishRun({ listId: 'main', ...options });
+async function purchaseAllLines(targetRuntime, options) {
+  await targetRuntime.actions.shopping.checkAllLines('main');
+  return targetRuntime.actions.shopping.finishRun({ listId: 'main', ...options });
 }
 
 test('moves checked lines to the pantry with dates and keeps unchecked ones', async () => {
@@ -41,7 +31,7 @@ test('moves checked lines to the pantry with dates and keeps unchecked ones', as
 test('records the real total by category', async () => {
   await shopping.addFoods([{ name: 'milk' }, { name: 'rice' }, { name: 'paper towels' }]);
 
-  await buyEverything(runtime, { total: 10.01 });
+  await purchaseAllLines(runtime, { total: 10.01 });
 
   const purchases = await readPurchases(runtime);
   expect(purchases.map(({ date, category }) => [date, category])).toEqual([
@@ -52,12 +42,26 @@ test('records the real total by category', async () => {
   expect(sumPurchases(purchases)).toBe(10.01);
 });
 
+test('keeps a non-food entry out of the pantry', async () => {
+  await shopping.addFoods([
+    { name: 'paper towels' },
+    { name: 'AA batteries' },
+    { name: 'rice paper' },
+    { name: 'zorblat' },
+  ]);
+
+  await purchaseAllLines(runtime);
+
+  expect(readPantry(runtime).map((item) => item.name)).toEqual(['Rice paper', 'Zorblat']);
+  expect(readTitles(runtime)).toEqual([]);
+});
+
 test('freezes the part that the plan cooks after its date', async () => {
   await shopping.setPack({ name: 'chicken breast' }, CHICKEN_PACK);
   await planDinner(runtime, ROAST);
   await shopDinner(runtime, ROAST, { dayIndex: 5 });
 
-  await buyEverything(runtime);
+  await purchaseAllLines(runtime);
 
   expect(readPantry(runtime)).toMatchObject([
     { qty: 227, unit: 'g', location: 'fridge' },
@@ -69,7 +73,7 @@ test('freezes the part that an opened pack would not last for', async () => {
   const toast = createRecipe('Toast', [[2, 'slice', 'ham']]);
   await planDinner(runtime, toast);
   await shopDinner(runtime, createRecipe('Galettes', [[6, 'slice', 'ham']]), { dayIndex: 5 });
-  await buyEverything(runtime);
+  await purchaseAllLines(runtime);
 
   await shopping.updateFromPlan();
 
@@ -79,7 +83,7 @@ test('freezes the part that an opened pack would not last for', async () => {
 test('keeps an item out of the freezer when the user says so', async () => {
   await shopDinner(runtime, ROAST, { dayIndex: 5 });
 
-  await buyEverything(runtime, { unfrozenItemIds: ['main:chicken_breast'] });
+  await purchaseAllLines(runtime, { unfrozenItemIds: ['main:chicken_breast'] });
 
   expect(readPantry(runtime)).toMatchObject([{ location: 'fridge' }]);
 });
@@ -87,7 +91,7 @@ test('keeps an item out of the freezer when the user says so', async () => {
 test('never freezes a manual entry', async () => {
   await shopping.addFoods([{ name: 'chicken breast' }]);
 
-  await buyEverything(runtime);
+  await purchaseAllLines(runtime);
 
   expect(readPantry(runtime)).toMatchObject([{ location: 'fridge' }]);
 });
@@ -95,7 +99,7 @@ test('never freezes a manual entry', async () => {
 test('leaves nothing to shop for afterwards', async () => {
   await planDinner(runtime, ROAST);
   await shopDinner(runtime, ROAST, { dayIndex: 5 });
-  await buyEverything(runtime);
+  await purchaseAllLines(runtime);
 
   await shopping.shopWeeks([TODAY]);
 
@@ -109,7 +113,7 @@ test('adds a second batch when the rest of a partly bought food is bought later'
   await shopping.finishRun({ listId: 'main' });
   expect(readTitles(runtime)).toEqual(['3 lemons']);
 
-  await buyEverything(runtime);
+  await purchaseAllLines(runtime);
 
   expect(readPantry(runtime).map((item) => item.qty)).toEqual([2, 3]);
   expect(await readPurchases(runtime)).toHaveLength(2);
@@ -117,21 +121,22 @@ test('adds a second batch when the rest of a partly bought food is bought later'
 
 test('gives the same batch and purchase ids on two phones that finish one list', async () => {
   await shopping.addFoods([{ name: 'milk' }, { name: 'rice' }]);
-  const otherPhone = await startTestRuntime();
-  await saveRows(otherPhone, { listItems: runtime.stores.shopping.getState().listItems });
-  const readIds = async (phone) => [...readPantry(phone), ...(await readPurchases(phone))].map((row) => row.id);
+  const otherRuntime = await startTestRuntime();
+  await saveRows(otherRuntime, { listItems: runtime.stores.shopping.getState().listItems });
+  const readIds = async (targetRuntime) =>
+    [...readPantry(targetRuntime), ...(await readPurchases(targetRuntime))].map((row) => row.id);
 
-  await buyEverything(runtime);
-  await buyEverything(otherPhone);
+  await purchaseAllLines(runtime);
+  await purchaseAllLines(otherRuntime);
 
   expect(await readIds(runtime)).toHaveLength(4);
-  expect(await readIds(otherPhone)).toEqual(await readIds(runtime));
+  expect(await readIds(otherRuntime)).toEqual(await readIds(runtime));
 });
 
 test('undo restores the list, the pantry, the spending and the run', async () => {
   await shopping.addFoods([{ name: 'milk' }]);
   await shopping.startRun('main');
-  const { undo } = await buyEverything(runtime);
+  const { undo } = await purchaseAllLines(runtime);
 
   await undo();
 

@@ -79,7 +79,7 @@ describe('typed entries', () => {
   test('"I already have this" moves a line to the pantry for good', async () => {
     await shopDinner(runtime, PAELLA);
 
-    await shopping.moveLineToPantry(readLines(runtime)[0]);
+    await shopping.markLinesOwned([readLines(runtime)[0]]);
     await shopping.updateFromPlan();
 
     expect(readTitles(runtime)).toEqual([]);

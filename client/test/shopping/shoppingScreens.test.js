@@ -6,14 +6,14 @@ import { createRecipe, planDinner, readPantry, readPurchases, readTitles, shopDi
 const PILAF = createRecipe('Pilaf', [[200, 'g', 'rice']]);
 const LEMON_TART = createRecipe('Lemon tart', [[2, 'item', 'lemons']]);
 
-async function addBasics({ actions }) {
+async function addManualEntries({ actions }) {
   await actions.shopping.setPack({ name: 'lemon' }, { name: 'item', size: 1, unit: 'item', price: 1 });
   await actions.shopping.setPack({ name: 'milk' }, { name: 'carton', size: 946, unit: 'ml', price: 40 });
   await actions.shopping.addFoods([{ name: 'lemon', qty: 2 }, { name: 'milk' }, { name: '<b>zorb</b>' }]);
 }
 
 function renderList(options) {
-  return renderApp({ route: 'Shopping', seed: addBasics, ...options });
+  return renderApp({ route: 'Shopping', seed: addManualEntries, ...options });
 }
 
 async function chooseMenuItem(name) {
@@ -67,6 +67,19 @@ describe('the plan', () => {
     expect(screen.queryByText('Update list')).toBeNull();
   });
 
+  test("next week's lines are dated from its shopping day when this week needs nothing", async () => {
+    async function seed(runtime) {
+      await planDinner(runtime, createRecipe('Roast', [[1, 'pack', 'chicken breast']]), { dayIndex: 8 });
+      await runtime.actions.shopping.shopWeeks(['2027-01-11', '2027-01-18']);
+    }
+    const app = await renderList({ now: '2027-01-16T10:00', seed });
+    expect(screen.getByText('Freeze at home')).toBeOnTheScreen();
+
+    await runInAct(() => app.actions.planner.setShoppingDate('2027-01-18', '2027-01-18'));
+
+    expect(screen.queryByText('Freeze at home')).toBeNull();
+  });
+
   test('the coming week is offered on Saturday', async () => {
     await renderList({ now: '2027-01-16T10:00', seed: (runtime) => planDinner(runtime, PILAF, { dayIndex: 8 }) });
 
@@ -76,7 +89,72 @@ describe('the plan', () => {
   });
 });
 
+describe('the basics', () => {
+  const CURRY = createRecipe('Curry', [
+    [1, 'tsp', 'cumin'],
+    [1, 'tsp', 'turmeric'],
+    [1, 'tbsp', 'olive oil'],
+    [1, 'item', 'lemon'],
+  ]);
+
+  async function openBasics() {
+    const app = await renderList({ seed: (runtime) => shopDinner(runtime, CURRY) });
+    await press(/^Already have the basics/);
+    return app;
+  }
+
+  test('a selected one moves to the pantry without a purchase', async () => {
+    const app = await openBasics();
+
+    await press('Cumin', 'checkbox');
+    await press('I have this one');
+
+    expect(readPantry(app)).toMatchObject([{ name: 'Cumin' }]);
+    expect(await readPurchases(app)).toEqual([]);
+  });
+
+  test('selecting all leaves only the perishables on the list', async () => {
+    const app = await openBasics();
+
+    await press('Select all');
+    await press('I have these 3');
+
+    expect(readTitles(app)).toEqual(['1 lemon']);
+  });
+
+  test('are not offered when the pantry flags them as out', async () => {
+    const app = await renderList({ seed: (runtime) => shopDinner(runtime, CURRY) });
+
+    await runInAct(async () => {
+      await app.actions.pantry.addItems([{ name: 'Cumin' }]);
+      await app.actions.pantry.consumeItems([{ itemId: readPantry(app)[0].id }]);
+    });
+
+    expect(screen.queryByText('Already have the basics?')).toBeNull();
+  });
+});
+
 describe('prices and the budget', () => {
+  async function seedSpentBudget(runtime, planDates) {
+    await addManualEntries(runtime);
+    await saveRows(runtime, {
+      shoppingLists: [{ id: 'main', budget: 100, planDates }],
+      purchases: [{ id: 'run:dairy', runId: 'run', date: '2027-01-11', category: 'dairy', total: 70 }],
+    });
+  }
+
+  test("this week's purchases count against the weekly budget", async () => {
+    await renderList({ seed: (runtime) => seedSpentBudget(runtime, []) });
+
+    expect(await screen.findByText('$12 over budget')).toBeOnTheScreen();
+  });
+
+  test('a list for next week has the whole budget', async () => {
+    await renderList({ seed: (runtime) => seedSpentBudget(runtime, ['2027-01-18']) });
+
+    expect(screen.getByText('$58 under budget')).toBeOnTheScreen();
+  });
+
   test('the estimate counts unpriced lines and is compared with a typed budget', async () => {
     await renderList();
 
@@ -190,6 +268,17 @@ describe('the grocery run', () => {
     expect(readPantry(app)).toMatchObject([{ name: 'Lemons', qty: 2 }]);
     expect(await readPurchases(app)).toMatchObject([{ category: 'produce', total: 2.35 }]);
     expect(await screen.findByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+  });
+
+  test('an unrecognized line can be kept out of the pantry', async () => {
+    const app = await checkLemonsInRun();
+    await chooseMenuItem('Check off everything');
+
+    await press('Finish run');
+    await press('<b>zorb</b>', 'switch');
+    await press('Put it all away');
+
+    expect(readPantry(app).map((item) => item.name)).toEqual(['Lemons', 'Milk']);
   });
 
   test('an unreadable total changes nothing', async () => {

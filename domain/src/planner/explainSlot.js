@@ -1,5 +1,6 @@
 import { buildListItems } from '../shopping/buildShoppingList.js';
 import { allocatePlan, listStockUses } from './allocateStock.js';
+import { allocatePantryLeftovers } from './pantryLeftovers.js';
 import { createPlanContext } from './planContext.js';
 import { learnPreferences } from './preferences.js';
 import { listFoodNames, listSlotReasons } from './slotReasons.js';
@@ -12,6 +13,7 @@ export function explainPlan(input) {
   const allocations = allocatePlan(context);
   const facts = {
     allocations,
+    leftoverAllocations: allocatePantryLeftovers(context),
     listItems: buildListItems(allocations, context),
     preferences: learnPreferences(context.plans),
   };
@@ -25,13 +27,16 @@ export function explainSlot({ slotId, ...input }) {
 
 function createExplanation(slot, facts, context) {
   const cookedServings = getCookedServings(slot, context.leftoverSlots, context.getRecipe(slot.recipeId));
-  const stockUses = listStockUses(facts.allocations.filter((allocation) => allocation.slot === slot));
+  const leftoverAllocation = facts.leftoverAllocations.find((allocation) => allocation.slot.id === slot.id);
+  const stockUses =
+    leftoverAllocation?.stockUses ?? listStockUses(facts.allocations.filter((allocation) => allocation.slot === slot));
   const listItems = facts.listItems.filter((item) => item.slotIds.includes(slot.id));
 
   return {
     reasons: listSlotReasons(slot, facts, context),
     cookedServings,
     surplusServings: Math.max(0, cookedServings - getEatenServings(slot, context.leftoverSlots)),
+    missingServings: leftoverAllocation?.missingServings ?? 0,
     leftoverSlotIds: listLeftoverSlots(slot, context.leftoverSlots).map(({ id }) => id),
     missingNames: listFoodNames(listItems),
     freezeNames: listFoodNames(listItems.filter((item) => item.freeze?.slotIds.includes(slot.id))),

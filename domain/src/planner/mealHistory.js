@@ -2,12 +2,12 @@ import { uniqBy } from 'es-toolkit';
 import { addDays, DAYS_PER_WEEK } from '../dates/calendarDate.js';
 import { compareSlots, isPendingSlot } from './slots.js';
 
-/** Returns the meals to cook of the 7 days before today that are neither cooked nor skipped, earliest first. */
+/** Returns the meals of the 7 days before today that are neither cooked nor skipped, earliest first. */
 export function listUnconfirmedSlots(slots, today) {
   const firstDate = addDays(today, -DAYS_PER_WEEK);
   return slots
     .filter(
-      (slot) => slot.kind === 'recipe' && slot.status === 'planned' && slot.date >= firstDate && slot.date < today,
+      (slot) => slot.recipeId !== null && slot.status === 'planned' && slot.date >= firstDate && slot.date < today,
     )
     .sort(compareSlots);
 }

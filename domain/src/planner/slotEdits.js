@@ -66,11 +66,12 @@ export function skipSlot(slots, pastSlot, today) {
 
 /**
  * Gives each pending leftovers slot the recipe of its source. One whose source is gone, skipped, later or too old
- * becomes a meal that is cooked in its own slot, so that an edit of one cell never empties another.
+ * becomes a meal that is cooked in its own slot, so that an edit of one cell never empties another. A leftovers
+ * slot without a source is served from the pantry, and is unchanged.
  */
 export function reconcileLeftovers(slots, today) {
   return slots.map((slot) => {
-    if (slot.kind !== 'leftovers' || !isPendingSlot(slot, today)) {
+    if (slot.sourceSlotId === null || !isPendingSlot(slot, today)) {
       return slot;
     }
     const sourceSlot = slots.find((other) => other.id === slot.sourceSlotId);

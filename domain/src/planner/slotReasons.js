@@ -1,5 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 import { resolveFood } from '../foods/resolveFood.js';
+import { resolveItemFood } from '../pantry/itemFood.js';
 import { calculatePackCount, getPack } from '../shopping/packs.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { listRescuedItems } from './summarizePlan.js';
@@ -16,7 +17,7 @@ const SHORT_LIVED_DAYS = 14;
 export function listSlotReasons(slot, { allocations, preferences }, context) {
   const recipe = context.getRecipe(slot.recipeId);
   if (slot.kind === 'leftovers') {
-    return [{ type: 'leftovers', sourceSlotId: slot.sourceSlotId }];
+    return [slot.sourceSlotId ? { type: 'leftovers', sourceSlotId: slot.sourceSlotId } : { type: 'pantryLeftovers' }];
   }
   if (!recipe) {
     return [];
@@ -35,7 +36,7 @@ export function listSlotReasons(slot, { allocations, preferences }, context) {
 }
 
 export function listFoodNames(records) {
-  return uniq(records.map((record) => resolveFood(record)?.name ?? record.name));
+  return uniq(records.map((record) => resolveItemFood(record)?.name ?? record.name));
 }
 
 function getRescueReason(slotAllocations, context) {

@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit';
-import { resolveFood } from '../foods/resolveFood.js';
+import { resolveItemFood } from '../pantry/itemFood.js';
 import { createAllocator, listStockUses } from './allocateStock.js';
 import { listDemands } from './demands.js';
+import { allocatePantryLeftovers } from './pantryLeftovers.js';
 import { createPlanContext } from './planContext.js';
 
 /**
@@ -11,8 +12,8 @@ import { createPlanContext } from './planContext.js';
 export function listThawNeeds({ slots, today, ...input }) {
   const context = createPlanContext({ ...input, today, plan: { weekStart: today, slots } });
   const { allocateDemand } = createAllocator(context.stockIndex.findBatches);
-  const uses = listStockUses(listDemands(context.slots, context).map(allocateDemand));
-  const thawUses = uses.filter(({ item }) => requiresThawing(item));
+  const allocations = [...listDemands(context.slots, context).map(allocateDemand), ...allocatePantryLeftovers(context)];
+  const thawUses = listStockUses(allocations).filter(({ item }) => requiresThawing(item));
 
   return uniqBy(thawUses, ({ slot, item }) => `${slot.id}:${item.name}`).map(({ slot, item }) => ({
     date: slot.date,
@@ -26,5 +27,5 @@ export function listThawNeeds({ slots, today, ...input }) {
 
 /** Food that is sold frozen, such as peas, is cooked without thawing. */
 export function requiresThawing(item) {
-  return item.location === 'freezer' && resolveFood(item)?.category !== 'frozen';
+  return item.location === 'freezer' && resolveItemFood(item)?.category !== 'frozen';
 }

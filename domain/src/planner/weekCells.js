@@ -1,5 +1,7 @@
 import { addDays, listWeekDates } from '../dates/calendarDate.js';
 import { MEALS } from '../recipes/constants.js';
+import { listAvailableLeftovers } from './pantryLeftovers.js';
+import { createPlanContext } from './planContext.js';
 import { hasKnownConflict } from './recipeExclusion.js';
 import { canSupplyLeftovers, findSlot, getLeftoverDays, isCellEditable } from './slotEdits.js';
 import { getSlotId } from './slots.js';
@@ -36,6 +38,7 @@ export function listCellMarks({ slot, explanation, isEditable, hasConflict }) {
   const hasReason = (type) => explanation?.reasons.some((reason) => reason.type === type);
   const appliesByMark = {
     conflict: hasConflict,
+    shortage: explanation?.missingServings > 0,
     cooked: slot?.status === 'cooked',
     skipped: slot?.status === 'skipped',
     locked: isEditable && slot?.isLocked,
@@ -49,20 +52,28 @@ export function listCellMarks({ slot, explanation, isEditable, hasConflict }) {
   return Object.keys(appliesByMark).filter((mark) => appliesByMark[mark]);
 }
 
-/** Returns { sourceCells, targetCells }: the cells whose leftovers cell can have, and those that can have its own. */
+/**
+ * Returns { pantryLeftovers, sourceCells, targetCells }: the { recipe, servings } in the pantry that cell can have, the
+ * cells that can cook extra servings for it, and those for which it can cook extra servings.
+ */
 export function listLeftoverOptions(cell, input) {
   const startDate = addDays(cell.date, -getLeftoverDays());
   const nearbyCells = listWeekDays(input, { startDate }).flatMap((day) => day.cells);
+  const pantryLeftovers = cell.isEditable ? listAvailableLeftovers(cell, createPlanContext(input)) : [];
+  const isServedAlready = ({ recipe }) => cell.slot?.kind === 'leftovers' && cell.slot.recipeId === recipe.id;
   return {
-    sourceCells: nearbyCells.filter((sourceCell) => canLinkLeftovers(sourceCell, cell)).reverse(),
-    targetCells: nearbyCells.filter((targetCell) => canLinkLeftovers(cell, targetCell)),
+    pantryLeftovers: pantryLeftovers.filter((leftovers) => !isServedAlready(leftovers)),
+    sourceCells: nearbyCells.filter((sourceCell) => canLinkLeftovers(sourceCell, cell, input)).reverse(),
+    targetCells: nearbyCells.filter((targetCell) => canLinkLeftovers(cell, targetCell, input)),
   };
 }
 
-function canLinkLeftovers(sourceCell, targetCell) {
+/** A cooked meal cannot grow: what is left of it is in the pantry. */
+function canLinkLeftovers(sourceCell, targetCell, { profile }) {
   return (
     sourceCell.recipe !== null &&
-    !sourceCell.hasConflict &&
+    sourceCell.slot.status === 'planned' &&
+    !hasKnownConflict(sourceCell.recipe, profile) &&
     targetCell.isEditable &&
     targetCell.slot?.sourceSlotId !== sourceCell.id &&
     (sourceCell.meal === 'breakfast') === (targetCell.meal === 'breakfast') &&

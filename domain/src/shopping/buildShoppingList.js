@@ -6,7 +6,7 @@ import { groupToMap } from '../planner/groupToMap.js';
 import { createPlanContext } from '../planner/planContext.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { mergeAmounts } from './mergeAmounts.js';
-import { calculatePackCount, getPack, PACK_SIZE_TOLERANCE } from './packs.js';
+import { getPack, roundUpToPacks } from './packs.js';
 import { listSlotIds, planPurchaseStorage } from './purchaseStorage.js';
 
 /** Returns one list item for each food that the pending slots of input.plan need and the pantry lacks. */
@@ -54,26 +54,16 @@ function buildListItem(shortages, context) {
 }
 
 function planPurchase({ need, pack, food, shortages }, context) {
-  const { packs, qty } = roundUpToPacks(need, pack, shortages);
+  const packs = roundUpToPacks({ amount: need.qty, unit: need.unit }, { pack, needs: shortages });
   const uses = shortages.map(({ slot, missingAmount, unit }) => {
     const amount = convertAmount(missingAmount, unit, pack.unit, food);
     return { slot, amount: amount === null ? null : amount / pack.size };
   });
   return {
-    qty,
+    // A need within the tolerance of the pack size is reported as that size.
+    qty: need.unit === pack.unit ? Math.min(need.qty, packs * pack.size) : need.qty,
     packs,
     estPrice: pack.price === null ? null : fromCents(packs * toCents(pack.price)),
     ...planPurchaseStorage({ ingredient: shortages[0].ingredient, packs, uses }, context),
   };
-}
-
-/** A need that cannot be expressed in the unit of the pack takes one pack. */
-function roundUpToPacks({ qty, unit }, pack, shortages) {
-  if (unit !== pack.unit) {
-    return { packs: 1, qty };
-  }
-  const isConverted = shortages.some((shortage) => shortage.unit !== pack.unit);
-  const packSize = isConverted ? pack.size * (1 + PACK_SIZE_TOLERANCE) : pack.size;
-  const packs = calculatePackCount({ requiredAmount: qty, packSize });
-  return { packs, qty: Math.min(qty, packs * pack.size) };
 }

@@ -20,7 +20,14 @@ export {
   setLineAmount,
   sortAisles,
 } from './listLines.js';
-export { countRemainingItems, getList, getWeeklyBudget, listActiveLists, MAIN_LIST_ID } from './lists.js';
+export {
+  countRemainingItems,
+  getList,
+  getRemainingBudget,
+  getWeeklyBudget,
+  listActiveLists,
+  MAIN_LIST_ID,
+} from './lists.js';
 export {
   countListChanges,
   listPlanNeedIds,
@@ -31,6 +38,7 @@ export {
 } from './mealNeeds.js';
 export { mergeAmounts } from './mergeAmounts.js';
 export { groupNeedsByMeal, isManualNeed, listMealNeeds } from './needs.js';
+export { isNonFoodItem, isUnrecognizedItem, listNonFoodItemIds } from './nonFoodItems.js';
 export { calculatePackCount, getPack } from './packs.js';
 export { applySuggestion, parseEntries } from './parseEntries.js';
 export { addPlanDates, getShoppingDate, listUnshoppedWeeks } from './planDates.js';
@@ -39,4 +47,4 @@ export { SHOPPING_RECORD_SCHEMAS } from './recordSchemas.js';
 export { listRequiredStock } from './requiredStock.js';
 export { listPeriodStarts, listRuns, SPENDING_PERIODS, summarizeSpending, sumPurchases } from './spending.js';
 export { listStarterTemplates } from './starterTemplates.js';
-export { listStaplesToRestock, omitListedFoods } from './staples.js';
+export { listStaplesToRestock, listUnstockedBasics, omitListedFoods } from './staples.js';

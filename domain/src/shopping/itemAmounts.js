@@ -5,7 +5,7 @@ import { convertAmount } from '../units/convertAmount.js';
 import { getUnitKind } from '../units/units.js';
 import { mergeAmounts } from './mergeAmounts.js';
 import { isManualNeed, sumMealNeeds } from './needs.js';
-import { calculatePackCount, PACK_SIZE_TOLERANCE } from './packs.js';
+import { roundUpToPacks } from './packs.js';
 import { subtractAmounts } from './subtractAmounts.js';
 
 /** Returns the food through which the amounts of a list item convert: the catalog's, with the item's own pack. */
@@ -62,14 +62,13 @@ export function estimatePrice(item, quantities) {
 
 /** Another kind of pack is bought in addition. Any other amount that does not convert is covered by one pack. */
 function convertToPacks(item, shortages) {
-  const { pack, cartAmounts } = item;
+  const { pack, needs, cartAmounts } = item;
   const [otherPacks, [shortage]] = partition(shortages, ({ unit }) => getUnitKind(unit) === 'pack');
   const isCovered = !shortage || (shortage.unit !== pack.unit && cartAmounts.length > 0);
   if (isCovered) {
     return otherPacks.map(roundUpDiscreteAmount);
   }
-  const packSize = pack.size * (1 + PACK_SIZE_TOLERANCE);
-  const packs = shortage.unit === pack.unit ? calculatePackCount({ requiredAmount: shortage.amount, packSize }) : 1;
+  const packs = roundUpToPacks(shortage, { pack, needs });
   return [{ amount: packs, unit: pack.name }, ...otherPacks.map(roundUpDiscreteAmount)];
 }
 

@@ -1,3 +1,5 @@
+import { sumPrices } from '../money/cents.js';
+
 export const MAIN_LIST_ID = 'main';
 
 /** The main list exists before its row does, so that a new phone writes nothing over its household's list. */
@@ -24,6 +26,11 @@ export function listActiveLists(shoppingLists) {
 
 export function getWeeklyBudget(shoppingLists) {
   return getList(shoppingLists, MAIN_LIST_ID).budget;
+}
+
+/** Returns what is left of budget after spent, at least 0, or null where budget is null. */
+export function getRemainingBudget(budget, spent) {
+  return budget === null ? null : Math.max(0, sumPrices([budget, -spent]));
 }
 
 export function countRemainingItems(listItems, listId) {

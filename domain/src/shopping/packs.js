@@ -14,6 +14,19 @@ export function calculatePackCount({ requiredAmount, stockAmount = 0, packSize }
 }
 
 /**
+ * Returns the number of packs to buy for total, the { amount, unit } that needs sum to. A total that is not in the unit
+ * of pack takes one pack. PACK_SIZE_TOLERANCE applies only where one of needs was converted from another unit.
+ */
+export function roundUpToPacks(total, { pack, needs }) {
+  if (total.unit !== pack.unit) {
+    return 1;
+  }
+  const isConverted = needs.some((need) => need.unit !== pack.unit);
+  const packSize = isConverted ? pack.size * (1 + PACK_SIZE_TOLERANCE) : pack.size;
+  return calculatePackCount({ requiredAmount: total.amount, packSize });
+}
+
+/**
  * Returns the pack { name, size, unit, price } of food, or null. A row of packSizes with the id of food overrides
  * the catalog. For a food that the catalog lacks, pass { id: foodKey }.
  */

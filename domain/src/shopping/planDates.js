@@ -1,6 +1,7 @@
 import { union } from 'es-toolkit';
 import { addDays, DAYS_PER_WEEK, getDaysBetween, getWeekStart, listWeekDates } from '../dates/calendarDate.js';
 import { isPendingSlot } from '../planner/slots.js';
+import { isPlanNeed } from './needs.js';
 
 /** The coming week is offered when it starts in at most this many days. */
 const COMING_WEEK_LEAD_DAYS = 3;
@@ -31,9 +32,10 @@ export function listUnshoppedWeeks({ planDates, planSlots, today, weekStartsOn }
     .filter((week) => week.mealCount > 0);
 }
 
-/** Returns the shopping date of the first week that planDates covers, or today if it has none or it has passed. */
-export function getShoppingDate({ planDates, mealPlans, today, weekStartsOn }) {
-  const firstDate = planDates.find((date) => date >= today) ?? today;
+/** Returns the shopping date of the first week whose meals need one of lines, or today if it has none or it has passed. */
+export function getShoppingDate({ lines, mealPlans, today, weekStartsOn }) {
+  const mealDates = lines.flatMap((line) => line.item.needs.filter(isPlanNeed)).map((need) => need.date);
+  const [firstDate = today] = mealDates.filter((date) => date >= today).sort();
   const { shoppingDate } = mealPlans.find((plan) => plan.weekStart === getWeekStart(firstDate, weekStartsOn)) ?? {};
   return shoppingDate > today ? shoppingDate : today;
 }

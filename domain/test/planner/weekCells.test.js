@@ -53,7 +53,7 @@ test("offers last week's Sunday dinner as leftovers for Monday's lunch", () => {
   expect(listIds(sourceCells)).toEqual(['2027-01-10:dinner']);
 });
 
-test('lists only the unconfirmed cooks of the last 7 days', () => {
+test('lists only the unconfirmed meals of the last 7 days', () => {
   const dinner = createMealSlot('2027-01-04:dinner', 'stew');
   const slots = [
     createMealSlot('2027-01-03:dinner', 'soup'),
@@ -63,7 +63,7 @@ test('lists only the unconfirmed cooks of the last 7 days', () => {
     createMealSlot('2027-01-11:breakfast', 'toast'),
   ];
 
-  expect(listIds(listUnconfirmedSlots(slots, MONDAY))).toEqual(['2027-01-04:dinner']);
+  expect(listIds(listUnconfirmedSlots(slots, MONDAY))).toEqual(['2027-01-04:dinner', '2027-01-05:lunch']);
 });
 
 test('offers each eaten recipe for rating once', () => {

@@ -1,10 +1,17 @@
 import { assert, integer, property } from 'fast-check';
-import { toLocalInstant } from '../../src/dates/index.js';
+import { listWeekDates, toLocalInstant } from '../../src/dates/index.js';
 import { createPantryItem } from '../../src/pantry/index.js';
-import { generateWeekPlan } from '../../src/planner/index.js';
-import { buildShoppingList } from '../../src/shopping/index.js';
-import { householdSizeArbitrary, pantryArbitrary } from '../planner/plannerArbitraries.js';
-import { createInput, WEEK_START } from '../planner/plannerFixtures.js';
+import { generateWeekPlan, summarizePlan } from '../../src/planner/index.js';
+import {
+  buildShoppingList,
+  estimateTotal,
+  listLines,
+  listPlanShortages,
+  MAIN_LIST_ID,
+  replacePlanNeeds,
+} from '../../src/shopping/index.js';
+import { dinnersArbitrary, householdSizeArbitrary, pantryArbitrary } from '../planner/plannerArbitraries.js';
+import { createDinner, createInput, createRecipe, WEEK_START } from '../planner/plannerFixtures.js';
 
 function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
   const frozenPacks = freeze?.packs ?? 0;
@@ -13,6 +20,34 @@ function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
     .filter(({ qty }) => qty > 0)
     .map((fields) => createPantryItem({ name, foodId, unit: pack.name, ...fields }, context));
 }
+
+function listStoredLines(input) {
+  const shortages = listPlanShortages(input, listWeekDates(WEEK_START));
+  const context = { listId: MAIN_LIST_ID, listItems: [], packSizes: input.packSizes, createId: () => 'batch' };
+  return listLines(replacePlanNeeds({ shortages, dismissedNeedIds: [] }, context), MAIN_LIST_ID);
+}
+
+test("the total of the stored list equals the planner's cost", () => {
+  assert(
+    property(dinnersArbitrary, pantryArbitrary, (slots, pantryItems) => {
+      const input = createInput({ slots, pantryItems });
+
+      expect(estimateTotal(listStoredLines(input)).total).toBe(summarizePlan(input).cost);
+    }),
+    { seed: 7, numRuns: 100 },
+  );
+});
+
+test('the stored list and the planner both buy 2 packs of 500 g for 501 g', () => {
+  const input = createInput({
+    recipes: [createRecipe('pilaf', [[501, 'g', 'rice']])],
+    slots: [createDinner(0, 'pilaf')],
+    packSizes: [{ id: 'rice', name: 'bag', size: 500, unit: 'g', price: 1 }],
+  });
+
+  expect(listStoredLines(input)).toMatchObject([{ item: { packs: 2 } }]);
+  expect(buildShoppingList(input)).toMatchObject([{ packs: 2 }]);
+});
 
 test('nothing is missing from a generated week once its list is bought', () => {
   assert(

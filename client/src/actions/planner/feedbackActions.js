@@ -1,3 +1,5 @@
+import { saveDeviceValue } from '../deviceValues';
+
 export function createFeedbackActions({ database, stores }) {
   async function removeFeedback({ planSlots }, recipeId) {
     const slots = (await planSlots.listWithFeedback()).filter((slot) => slot.recipeId === recipeId);
@@ -16,14 +18,14 @@ export function createFeedbackActions({ database, stores }) {
     return database.runTransaction((repositories) => removeFeedback(repositories, recipeId));
   }
 
-  function saveDeviceValue(id, value) {
-    return database.runTransaction((repositories) => repositories.deviceState.save({ id, value }));
+  function saveDismissal(id, date) {
+    return database.runTransaction((repositories) => saveDeviceValue(repositories, id, date));
   }
 
   return {
     setFeedback,
     clearFeedback,
-    dismissRatingPrompt: (weekStart) => saveDeviceValue('dismissedRatingWeekStart', weekStart),
-    dismissMealReview: () => saveDeviceValue('mealReviewDismissedOn', stores.clock.getState().today),
+    dismissRatingPrompt: (weekStart) => saveDismissal('dismissedRatingWeekStart', weekStart),
+    dismissMealReview: () => saveDismissal('mealReviewDismissedOn', stores.clock.getState().today),
   };
 }

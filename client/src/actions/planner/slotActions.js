@@ -35,10 +35,13 @@ export function createSlotActions({ database, stores }) {
     return database.runTransaction((repositories) => editCells(repositories, cells, edit));
   }
 
+  function getCellServings(slots, cell) {
+    return findSlot(slots, cell)?.servings || getProfile().householdSize;
+  }
+
   /** The new slot keeps the servings of the one that it replaces, unless fields has servings. */
   function fillCell(slots, { date, meal }, { servings, ...fields }) {
-    const defaultServings = findSlot(slots, { date, meal })?.servings || getProfile().householdSize;
-    return putSlot(slots, { date, meal, servings: servings ?? defaultServings, ...fields });
+    return putSlot(slots, { date, meal, servings: servings ?? getCellServings(slots, { date, meal }), ...fields });
   }
 
   function planRecipe(cell, { recipe, servings }) {
@@ -51,6 +54,17 @@ export function createSlotActions({ database, stores }) {
   function planLeftovers(cell, sourceSlot) {
     const fields = { kind: 'leftovers', recipeId: sourceSlot.recipeId, sourceSlotId: sourceSlot.id };
     return runCellEdit([cell], (slots) => fillCell(slots, cell, fields));
+  }
+
+  /** The slot takes at most the servings that the pantry has of recipe. */
+  function planPantryLeftovers(cell, { recipe, servings }) {
+    return runCellEdit([cell], (slots) =>
+      fillCell(slots, cell, {
+        kind: 'leftovers',
+        recipeId: recipe.id,
+        servings: Math.min(servings, getCellServings(slots, cell)),
+      }),
+    );
   }
 
   function planEatingOut(cell) {
@@ -121,6 +135,7 @@ export function createSlotActions({ database, stores }) {
   return {
     planRecipe,
     planLeftovers,
+    planPantryLeftovers,
     planEatingOut,
     swapForBestAlternatives,
     clearCells,

@@ -1,5 +1,7 @@
 import { hasFeature } from '@thyme-left/domain/account';
+import { getWeekEnd } from '@thyme-left/domain/dates';
 import { planRemainingWeek } from '@thyme-left/domain/planner';
+import { getRemainingBudget, sumPurchases } from '@thyme-left/domain/shopping';
 import { differenceBy } from 'es-toolkit';
 import { selectEntitlement } from '../../store/accountSelectors';
 import { getPlanInput } from '../../utils/planInput';
@@ -17,7 +19,9 @@ export function createWeekActions({ database, stores, services }) {
       const now = services.clock.now();
       const input = getPlanInput(stores, weekStart);
       const seed = Number.parseInt(services.createId().slice(0, SEED_HEX_LENGTH), 16);
-      const { slots: weekSlots, notices } = planRemainingWeek({ ...input, now, seed, keepsPlannedMeals });
+      const purchases = await repositories.purchases.listBetween(weekStart, getWeekEnd(weekStart));
+      const budget = getRemainingBudget(input.budget, sumPurchases(purchases));
+      const { slots: weekSlots, notices } = planRemainingWeek({ ...input, budget, now, seed, keepsPlannedMeals });
       const generatedAt = now.toISOString();
 
       await editSlots(repositories, { today: input.today }, (slots) => [

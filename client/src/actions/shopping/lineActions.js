@@ -33,9 +33,8 @@ export function createLineActions(context) {
   /** Runs write(repositories, storedLine) with the current state of line, unless it is gone. */
   function writeLine(line, write) {
     return runTransaction(async (repositories) => {
-      const item = await repositories.listItems.getById(line.item.id);
-      const storedLine = item && getItemLine(item, line.checked);
-      if (storedLine?.amounts.length > 0) {
+      const [storedLine] = await readLines(repositories, [line]);
+      if (storedLine) {
         await write(repositories, storedLine);
       }
     });
@@ -57,10 +56,20 @@ export function createLineActions(context) {
     });
   }
 
-  function moveLineToPantry(line) {
-    return writeLine(line, (repositories, storedLine) =>
-      moveLinesToPantry(repositories, [{ line: storedLine }], context),
-    );
+  /** Moves lines that the user already has to the pantry, without recording a purchase. */
+  function markLinesOwned(lines) {
+    return runTransaction(async (repositories) => {
+      const transfers = (await readLines(repositories, lines)).map((line) => ({ line }));
+      await moveLinesToPantry(repositories, transfers, context);
+    });
+  }
+
+  function checkAllLines(listId) {
+    return runTransaction(async (repositories) => {
+      const items = await repositories.listItems.listByListId(listId);
+      const checkedItems = items.map((item) => setItemChecked(item, true));
+      await saveListItems(repositories, checkedItems);
+    });
   }
 
   /** Remembers pack for the food of item, and applies it to that food on every list. */
@@ -79,11 +88,20 @@ export function createLineActions(context) {
     setAmount,
     setPack,
     deleteLine,
-    moveLineToPantry,
+    markLinesOwned,
+    checkAllLines,
     setChecked: (itemId, isChecked) => transformItem(itemId, (item) => setItemChecked(item, isChecked)),
     setAisle: (itemId, aisle) => transformItem(itemId, (item) => ({ ...item, aisle })),
     setNote: (itemId, note) => transformItem(itemId, (item) => ({ ...item, note })),
   };
+}
+
+/** Returns the current state of each of lines that still exists. */
+async function readLines(repositories, lines) {
+  const items = await repositories.listItems.listByIds(lines.map((line) => line.item.id));
+  return lines
+    .flatMap((line) => items.filter((item) => item.id === line.item.id).map((item) => getItemLine(item, line.checked)))
+    .filter((line) => line.amounts.length > 0);
 }
 
 async function dismissPlanNeeds(repositories, item) {

@@ -32,8 +32,13 @@ export async function saveListItems(repositories, items) {
 /** Moves the line of each transfer, { line, frozenShare? }, from its list to the pantry. */
 export async function moveLinesToPantry(repositories, transfers, context) {
   const drafts = transfers.flatMap(({ line, frozenShare }) => toPantryDrafts(line, frozenShare));
-  // What stays of an item takes a new batchId, or its later purchase would overwrite these batches.
-  const remainingItems = transfers.map(({ line }) => ({ ...removeLine(line), batchId: context.services.createId() }));
+  const lines = transfers.map((transfer) => transfer.line);
   await addPantryBatches(repositories, drafts, context);
+  await removeLines(repositories, lines, context);
+}
+
+export async function removeLines(repositories, lines, { services }) {
+  // What stays of an item takes a new batchId, or its later purchase would overwrite the rows of this one.
+  const remainingItems = lines.map((line) => ({ ...removeLine(line), batchId: services.createId() }));
   await saveListItems(repositories, remainingItems);
 }

@@ -1,6 +1,14 @@
-import { createPurchases, estimateTotal, listLines, planLineStorage } from '@thyme-left/domain/shopping';
+import {
+  createPurchases,
+  estimateTotal,
+  listLines,
+  listNonFoodItemIds,
+  planLineStorage,
+} from '@thyme-left/domain/shopping';
+import { partition } from 'es-toolkit';
+import { readDeviceValue, saveDeviceValue } from '../deviceValues';
 import { createDomainContext, readFoodDefaults } from '../pantryWrites';
-import { moveLinesToPantry } from './listWrites';
+import { moveLinesToPantry, removeLines } from './listWrites';
 
 const RUN_STATE_ID = 'groceryRun';
 
@@ -11,27 +19,31 @@ export function createRunActions(context) {
     return database.runTransaction(async (repositories) => {
       if (!(await hasRunOfList(repositories, listId))) {
         const value = { id: services.createId(), listId, startedAt: services.clock.now().toISOString() };
-        await repositories.deviceState.save({ id: RUN_STATE_ID, value });
+        await saveDeviceValue(repositories, RUN_STATE_ID, value);
       }
     });
   }
 
   /**
    * Moves the checked lines of a list to the pantry, records total (by default their estimate) and ends the run.
-   * The items of unfrozenItemIds stay out of the freezer whatever the plan says.
+   * The items of unfrozenItemIds stay out of the freezer whatever the plan says. Those of nonFoodItemIds, by default
+   * the ones whose names are not food, stay out of the pantry.
    */
-  function finishRun({ listId, total = null, unfrozenItemIds = [] }) {
+  function finishRun({ listId, total = null, unfrozenItemIds = [], nonFoodItemIds }) {
     return database.runTransaction(async (repositories) => {
       const { today } = createDomainContext(context);
       const storageContext = { shoppingDate: today, foodDefaults: await readFoodDefaults(repositories) };
       const lines = listLines(await repositories.listItems.listByListId(listId), listId).filter((line) => line.checked);
-      const transfers = lines.map((line) => ({
+      const excludedIds = nonFoodItemIds ?? listNonFoodItemIds(lines);
+      const [nonFoodLines, foodLines] = partition(lines, (line) => excludedIds.includes(line.item.id));
+      const transfers = foodLines.map((line) => ({
         line,
         frozenShare: unfrozenItemIds.includes(line.item.id) ? 0 : planLineStorage(line, storageContext).frozenShare,
       }));
       const purchases = createPurchases(lines, { total: total ?? estimateTotal(lines).total, date: today });
 
       await moveLinesToPantry(repositories, transfers, context);
+      await removeLines(repositories, nonFoodLines, context);
       await repositories.purchases.saveAll(purchases);
       await endRunOfList(repositories, listId);
       return { count: lines.length };
@@ -61,6 +73,6 @@ export async function endRunOfList(repositories, listId) {
 }
 
 async function hasRunOfList(repositories, listId) {
-  const row = await repositories.deviceState.getById(RUN_STATE_ID);
-  return row?.value?.listId === listId;
+  const run = await readDeviceValue(repositories, RUN_STATE_ID);
+  return run?.listId === listId;
 }

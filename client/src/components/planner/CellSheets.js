@@ -17,7 +17,7 @@ export function CellSheets({ cell, input, onClose }) {
   const { planRecipe, moveMeal, rescheduleMeal } = usePlanEdits();
   const [openedSheetName, setOpenedSheetName] = useState(null);
   const leftoverOptions = listLeftoverOptions(cell, input);
-  const hasLeftoverSources = leftoverOptions.sourceCells.length > 0;
+  const hasLeftoverSources = leftoverOptions.pantryLeftovers.length > 0 || leftoverOptions.sourceCells.length > 0;
   const sharedProps = { cell, onOpenSheet: setOpenedSheetName, onClose };
 
   switch (openedSheetName ?? (cell.slot ? 'meal' : 'swap')) {
@@ -54,7 +54,9 @@ export function CellSheets({ cell, input, onClose }) {
         />
       );
     case 'leftovers':
-      return <LeftoverLinkSheet cell={cell} options={leftoverOptions} onClose={onClose} />;
+      return (
+        <LeftoverLinkSheet cell={cell} options={leftoverOptions} hasSources={hasLeftoverSources} onClose={onClose} />
+      );
     case 'rotation':
       return cell.recipe && <RotationSheet recipe={cell.recipe} initialCell={cell} onClose={onClose} />;
     default:

@@ -1,30 +1,35 @@
-import { getLeftoverDays, keepsWell } from '@thyme-left/domain/planner';
+import { getLeftoverDays } from '@thyme-left/domain/planner';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlanEdits } from '../../hooks/usePlanEdits';
 import { usePlannerText } from '../../hooks/usePlannerText';
-import { Badge } from '../common/Badge';
 import { Column } from '../common/Column';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
 import { CellRow } from './CellRow';
+import { LeftoverSourceList } from './LeftoverSourceList';
 
-const DIRECTIONS = ['targetCells', 'sourceCells'];
+const DIRECTIONS = ['targets', 'sources'];
 
 /** Links cell to one of options, from listLeftoverOptions, as the source or as the target of leftovers. */
-export function LeftoverLinkSheet({ cell, options, onClose }) {
+export function LeftoverLinkSheet({ cell, options, hasSources, onClose }) {
   const { t } = useTranslation();
   const { formatCellHeading } = usePlannerText();
-  const { planLeftovers } = usePlanEdits();
-  const directions = DIRECTIONS.filter((name) => options[name].length > 0);
-  const [direction, setDirection] = useState(directions[0]);
-  const isChoosingSource = direction === 'sourceCells';
+  const { planLeftovers, planPantryLeftovers } = usePlanEdits();
+  const hasTargets = options.targetCells.length > 0;
+  const [direction, setDirection] = useState(
+    hasTargets && options.pantryLeftovers.length === 0 ? 'targets' : 'sources',
+  );
 
-  function linkCell(otherCell) {
-    const [targetCell, sourceCell] = isChoosingSource ? [cell, otherCell] : [otherCell, cell];
+  function linkCells(targetCell, sourceCell) {
     onClose();
     planLeftovers(targetCell, sourceCell);
+  }
+
+  function selectLeftovers(leftovers) {
+    onClose();
+    planPantryLeftovers(cell, leftovers);
   }
 
   return (
@@ -33,28 +38,33 @@ export function LeftoverLinkSheet({ cell, options, onClose }) {
       subtitle={t(`planner.leftovers.${direction}.subtitle`, { count: getLeftoverDays() })}
       onClose={onClose}
     >
-      {directions.length > 1 && (
+      {hasSources && hasTargets && (
         <SegmentedControl
           label={t('planner.leftovers.title')}
-          options={directions.map((value) => ({ value, label: t(`planner.leftovers.${value}.label`) }))}
+          options={DIRECTIONS.map((value) => ({ value, label: t(`planner.leftovers.${value}.label`) }))}
           value={direction}
           onChange={setDirection}
         />
       )}
-      <Column>
-        {options[direction].map((otherCell) => (
-          <CellRow
-            key={otherCell.id}
-            cell={otherCell}
-            subtitle={formatCellHeading(otherCell)}
-            detail={
-              isChoosingSource && !keepsWell(otherCell.recipe) && <Badge label={t('planner.leftovers.bestFresh')} />
-            }
-            onPress={() => linkCell(otherCell)}
-            style={styles.row}
-          />
-        ))}
-      </Column>
+      {direction === 'sources' ? (
+        <LeftoverSourceList
+          options={options}
+          onSelectLeftovers={selectLeftovers}
+          onSelectCell={(sourceCell) => linkCells(cell, sourceCell)}
+        />
+      ) : (
+        <Column>
+          {options.targetCells.map((targetCell) => (
+            <CellRow
+              key={targetCell.id}
+              cell={targetCell}
+              subtitle={formatCellHeading(targetCell)}
+              onPress={() => linkCells(targetCell, cell)}
+              style={styles.row}
+            />
+          ))}
+        </Column>
+      )}
     </Sheet>
   );
 }

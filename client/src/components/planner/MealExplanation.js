@@ -9,6 +9,7 @@ const MAX_REASON_COUNT = 3;
 
 const ICON_BY_REASON = {
   leftovers: CELL_MARKS.leftovers.icon,
+  pantryLeftovers: CELL_MARKS.leftovers.icon,
   rotation: CELL_MARKS.rotation.icon,
   rescues: CELL_MARKS.rescues.icon,
   liked: 'thumbs-up',
@@ -22,7 +23,7 @@ const ICON_BY_REASON = {
 export function MealExplanation({ explanation }) {
   const { t } = useTranslation();
   const { formatReason, formatFoodNames, formatSlotIds } = usePlannerText();
-  const { reasons, cookedServings, surplusServings, leftoverSlotIds } = explanation;
+  const { reasons, cookedServings, surplusServings, missingServings, leftoverSlotIds } = explanation;
 
   function createFoodLine(noteName, style) {
     const names = explanation[`${noteName}Names`];
@@ -33,6 +34,7 @@ export function MealExplanation({ explanation }) {
     .slice(0, MAX_REASON_COUNT)
     .map((reason) => ({ icon: ICON_BY_REASON[reason.type], tone: 'success', text: formatReason(reason) }));
   const noteLines = compact([
+    missingServings > 0 && { ...CELL_MARKS.shortage, text: t('planner.notes.shortage', { count: missingServings }) },
     leftoverSlotIds.length > 0 && {
       ...CELL_MARKS.leftovers,
       text: t('planner.notes.leftovers', { count: cookedServings, cells: formatSlotIds(leftoverSlotIds) }),

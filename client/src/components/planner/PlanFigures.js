@@ -1,7 +1,9 @@
+import { sumPrices } from '@thyme-left/domain/money';
 import { summarizePlan } from '@thyme-left/domain/planner';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useWeekSpending } from '../../hooks/useSpentBudget';
 import { formatRoundedMoney } from '../../utils/shoppingText';
 import { StatGroup } from '../common/StatGroup';
 import { PlanSummarySheet } from './PlanSummarySheet';
@@ -15,7 +17,9 @@ export function PlanFigures({ input, pendingMealCount }) {
   const deferredInput = useDeferredValue(input);
   const summary = useMemo(() => summarizePlan(deferredInput), [deferredInput]);
   const { rescuedItems, expiringItems, pantryShare, cost, unpricedCount } = summary;
-  const isOverBudget = input.budget !== null && cost > input.budget;
+  const spent = useWeekSpending(input.plan.weekStart);
+  const excess = input.budget === null ? 0 : sumPrices([cost, spent, -input.budget]);
+  const isOverBudget = cost > 0 && excess > 0;
 
   const rescueStat = {
     value: t('planner.figures.fraction', { count: rescuedItems.length, total: expiringItems.length }),
@@ -28,7 +32,9 @@ export function PlanFigures({ input, pendingMealCount }) {
   };
   const costStat = {
     value: formatRoundedMoney(cost, format),
-    label: isOverBudget ? t('planner.figures.overBudget') : t('planner.figures.cost', { count: unpricedCount }),
+    label: isOverBudget
+      ? t('shopping.budget.over', { amount: formatRoundedMoney(excess, format) })
+      : t('planner.figures.cost', { count: unpricedCount }),
     color: isOverBudget ? 'warning' : 'success',
   };
 

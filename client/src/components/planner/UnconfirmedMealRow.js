@@ -12,7 +12,7 @@ export function UnconfirmedMealRow({ slot }) {
   const { skipMeal } = usePlanEdits();
   const recipe = useRecipe(slot.recipeId);
   const answers = [
-    { label: t('planner.meal.confirm.recipe'), variant: 'tonal', submit: markSlotMade },
+    { label: t(`planner.meal.confirm.${slot.kind}`), variant: 'tonal', submit: markSlotMade },
     { label: t('planner.review.no'), variant: 'secondary', submit: skipMeal },
   ];
 

@@ -7,6 +7,7 @@ export const CELL_MARKS = {
   freeze: { icon: 'snow', tone: 'info' },
   thaw: { icon: 'water', tone: 'info' },
   unavailable: { icon: 'cart', tone: 'warning' },
+  shortage: { icon: 'alert-circle', tone: 'warning' },
   conflict: { icon: 'warning', tone: 'danger' },
   locked: { icon: 'lock-closed', tone: 'neutral' },
   skipped: { icon: 'close', tone: 'neutral' },

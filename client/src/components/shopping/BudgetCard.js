@@ -9,8 +9,8 @@ import { Column } from '../common/Column';
 import { LinearProgress } from '../common/LinearProgress';
 import { Row } from '../common/Row';
 
-/** A total, worded as totalText, against a budget, which may be null. */
-export function BudgetCard({ caption, total, totalText, budget, onPress }) {
+/** Shows totalText, and compares total with a budget, which may be null. note is an optional last line. */
+export function BudgetCard({ caption, total, totalText, budget, note, onPress }) {
   const { t, format } = useTextContext();
   const isOver = budget !== null && total > budget;
 
@@ -46,6 +46,11 @@ export function BudgetCard({ caption, total, totalText, budget, onPress }) {
           color={isOver ? 'warningGraphic' : 'accent'}
           label={t('shopping.budget.used')}
         />
+      )}
+      {note && (
+        <AppText variant="caption" color="secondaryText">
+          {note}
+        </AppText>
       )}
     </Card>
   );

@@ -15,6 +15,7 @@ export const CREATE_PLANNER_TABLES = `
 
   -- id is '<date>:<meal>'. kind is 'recipe', 'leftovers' or 'eating_out'. status is 'planned', 'cooked' or 'skipped'.
   -- A leftovers slot has the recipeId of the slot sourceSlotId, which also cooks its servings.
+  -- Without a sourceSlotId, it is served from leftovers that are in the pantry already.
   CREATE TABLE planSlots (
     id TEXT PRIMARY KEY,
     date TEXT NOT NULL,

@@ -1,3 +1,4 @@
+import { isNonFoodItem } from '@thyme-left/domain/shopping';
 import { useEffect, useState } from 'react';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useTextContext } from '../../../hooks/useShoppingLists';
@@ -43,7 +44,7 @@ export function LineSheet({ lines, lineId, shoppingDate, onClose }) {
   }
 
   function moveToPantry() {
-    return runAction((actions) => actions.shopping.moveLineToPantry(line), {
+    return runAction((actions) => actions.shopping.markLinesOwned([line]), {
       message: t('shopping.line.moved'),
       canUndo: true,
     });
@@ -52,7 +53,9 @@ export function LineSheet({ lines, lineId, shoppingDate, onClose }) {
   const footer = (
     <>
       <Button grows variant="danger" label={t('shopping.line.remove')} onPress={deleteLine} />
-      <Button grows variant="tonal" label={t('shopping.line.have')} onPress={moveToPantry} />
+      {!isNonFoodItem(line.item) && (
+        <Button grows variant="tonal" label={t('shopping.line.have')} onPress={moveToPantry} />
+      )}
     </>
   );
 

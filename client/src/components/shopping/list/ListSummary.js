@@ -1,8 +1,10 @@
 import { getWeekStart } from '@thyme-left/domain/dates';
+import { sumPrices } from '@thyme-left/domain/money';
 import { estimateTotal } from '@thyme-left/domain/shopping';
 import { useTextContext } from '../../../hooks/useShoppingLists';
+import { useSpentBudget } from '../../../hooks/useSpentBudget';
 import { useProfile, useToday } from '../../../hooks/useStoreValue';
-import { formatEstimate } from '../../../utils/shoppingText';
+import { formatEstimate, formatRoundedMoney } from '../../../utils/shoppingText';
 import { BudgetCard } from '../BudgetCard';
 
 /** The estimate of a list against its budget, with the days and people that it is for. */
@@ -11,6 +13,7 @@ export function ListSummary({ list, lines, onPress }) {
   const { t, format } = textContext;
   const today = useToday();
   const { householdSize, weekStartsOn } = useProfile();
+  const spent = useSpentBudget(list);
   const estimate = estimateTotal(lines);
   const dates = list.planDates.filter((date) => date >= today);
 
@@ -26,9 +29,14 @@ export function ListSummary({ list, lines, onPress }) {
   return (
     <BudgetCard
       caption={formatCaption()}
-      total={estimate.total}
+      total={sumPrices([estimate.total, spent])}
       totalText={formatEstimate(estimate, textContext)}
       budget={list.budget}
+      note={
+        list.budget !== null && spent > 0
+          ? t('shopping.budget.spentNote', { amount: formatRoundedMoney(spent, format) })
+          : null
+      }
       onPress={onPress}
     />
   );

@@ -1,39 +1,27 @@
 import { groupLinesByAisle } from '@thyme-left/domain/shopping';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { useServices } from '../../../hooks/useRuntime';
 import { useTextContext } from '../../../hooks/useShoppingLists';
 import { useProfile, useToday } from '../../../hooks/useStoreValue';
-import { useToast } from '../../../hooks/useToast';
 import { formatListText, renderListHtml } from '../../../utils/shoppingExport';
 
 /** Returns the functions that copy, share and print lines under title. */
 export function useListExport(title, lines) {
   const textContext = useTextContext();
   const { t } = textContext;
-  const {
-    actions,
-    services: { sharing },
-  } = useRuntime();
-  const showToast = useToast();
+  const { sharing } = useServices();
+  const runAction = useRunAction();
   const today = useToday();
   const aisleOrder = useProfile((profile) => profile.aisleOrder);
   const page = { title, today, sections: groupLinesByAisle(lines, aisleOrder) };
+  const fileName = t('shopping.export.fileName');
 
-  function reportFailure(error) {
-    showToast({ tone: 'danger', message: t('shopping.errors.exportFailed') });
-    actions.privacy.recordError(error);
-  }
-
-  async function copyText() {
-    await sharing.copyText(formatListText(page, textContext));
-    showToast({ message: t('shopping.export.copied') });
-  }
+  const runExport = (exportList, message) =>
+    runAction(exportList, { message, failureMessage: t('shopping.errors.exportFailed') });
 
   return {
-    copyList: () => copyText().catch(reportFailure),
-    shareList: () =>
-      sharing
-        .sharePdf({ fileName: t('shopping.export.fileName'), html: renderListHtml(page, textContext) })
-        .catch(reportFailure),
-    printList: () => sharing.printHtml(renderListHtml(page, textContext)).catch(reportFailure),
+    copyList: () => runExport(() => sharing.copyText(formatListText(page, textContext)), t('shopping.export.copied')),
+    shareList: () => runExport(() => sharing.sharePdf({ fileName, html: renderListHtml(page, textContext) })),
+    printList: () => runExport(() => sharing.printHtml(renderListHtml(page, textContext))),
   };
 }

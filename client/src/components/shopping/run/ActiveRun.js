@@ -24,7 +24,7 @@ export function ActiveRun({ listId }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const today = useToday();
-  const { budget } = useShoppingList(listId);
+  const list = useShoppingList(listId);
   const lines = useListLines(listId);
   const [sheetName, setSheetName] = useState(null);
   const [openLine, setOpenLine] = useState(null);
@@ -39,11 +39,23 @@ export function ActiveRun({ listId }) {
     }
   }
 
+  function checkAllLines() {
+    runAction((actions) => actions.shopping.checkAllLines(listId), {
+      message: t('shopping.run.allChecked'),
+      canUndo: true,
+    });
+  }
+
   const menuItems = [
     {
       icon: isCartHidden ? 'eye-outline' : 'eye-off-outline',
       label: t(isCartHidden ? 'shopping.run.showChecked' : 'shopping.run.hideChecked'),
       onPress: () => setIsCartHidden(!isCartHidden),
+    },
+    remainingLines.length > 0 && {
+      icon: 'checkmark-done',
+      label: t('shopping.run.checkAll'),
+      onPress: checkAllLines,
     },
     {
       icon: 'stop-circle-outline',
@@ -80,7 +92,7 @@ export function ActiveRun({ listId }) {
       trailing={<IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setSheetName('menu')} />}
       footer={footer}
     >
-      <RunProgress lines={lines} budget={budget} />
+      <RunProgress list={list} lines={lines} />
       <AisleList
         lines={isCartHidden ? remainingLines : lines}
         renderLine={(line) => <RunRow line={line} onOpen={setOpenLine} />}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getFoodPicture } from '@thyme-left/domain/foods';
-import { createPriceTextSchema, estimateTotal } from '@thyme-left/domain/shopping';
+import { createPriceTextSchema, estimateTotal, listNonFoodItemIds } from '@thyme-left/domain/shopping';
 import { compact, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,6 +16,7 @@ import { Button } from '../../common/Button';
 import { FormTextField } from '../../common/FormTextField';
 import { Sheet } from '../../common/Sheet';
 import { FreezerChecklist } from './FreezerChecklist';
+import { UnrecognizedChecklist } from './UnrecognizedChecklist';
 
 /** The one confirmation that records the real total and puts the checked lines of a list away. */
 export function FinishRunSheet({ listId, onFinished, onClose }) {
@@ -25,6 +26,8 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
   const checkedLines = useListLines(listId).filter((line) => line.checked);
   const remainingCount = useRemainingCount(listId);
   const [unfrozenItemIds, setUnfrozenItemIds] = useState([]);
+  const [nonFoodItemIds, setNonFoodItemIds] = useState(() => listNonFoodItemIds(checkedLines));
+  const foodLines = checkedLines.filter((line) => !nonFoodItemIds.includes(line.item.id));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ total: createPriceTextSchema(locale) })),
     defaultValues: { total: '' },
@@ -32,7 +35,8 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
 
   const finishRun = handleSubmit(async ({ total }) => {
     const toast = { message: ({ count }) => t('shopping.finish.done', { count }), canUndo: true };
-    if (await runAction((actions) => actions.shopping.finishRun({ listId, total, unfrozenItemIds }), toast)) {
+    const run = { listId, total, unfrozenItemIds, nonFoodItemIds };
+    if (await runAction((actions) => actions.shopping.finishRun(run), toast)) {
       onFinished();
     }
   });
@@ -41,7 +45,7 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
     <Sheet
       title={t('shopping.finish.title')}
       subtitle={compact([
-        t('shopping.finish.subtitle', { count: checkedLines.length }),
+        t('shopping.finish.subtitle', { count: foodLines.length }),
         remainingCount > 0 && t('shopping.finish.remaining', { count: remainingCount }),
       ]).join(' ')}
       footer={<Button grows icon="bag-check" label={t('shopping.finish.confirm')} onPress={finishRun} />}
@@ -65,6 +69,11 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
         lines={checkedLines}
         unfrozenItemIds={unfrozenItemIds}
         onToggle={(itemId) => setUnfrozenItemIds(toggleValue(unfrozenItemIds, itemId))}
+      />
+      <UnrecognizedChecklist
+        lines={checkedLines}
+        nonFoodItemIds={nonFoodItemIds}
+        onToggle={(itemId) => setNonFoodItemIds(toggleValue(nonFoodItemIds, itemId))}
       />
     </Sheet>
   );

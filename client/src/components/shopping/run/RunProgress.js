@@ -1,6 +1,7 @@
-import { estimateTotal } from '@thyme-left/domain/shopping';
+import { estimateTotal, getRemainingBudget } from '@thyme-left/domain/shopping';
 import { StyleSheet } from 'react-native';
 import { useTextContext } from '../../../hooks/useShoppingLists';
+import { useSpentBudget } from '../../../hooks/useSpentBudget';
 import { formatRoundedMoney } from '../../../utils/shoppingText';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
@@ -12,8 +13,10 @@ import { Row } from '../../common/Row';
 const MAX_TEXT_SCALE = 1.3;
 
 /** The count left, the running total and a bar, fixed above the lines of a run. */
-export function RunProgress({ lines, budget }) {
+export function RunProgress({ list, lines }) {
   const { t, format } = useTextContext();
+  const spent = useSpentBudget(list);
+  const budget = getRemainingBudget(list.budget, spent);
   const checkedLines = lines.filter((line) => line.checked);
   const { total, unpricedCount } = estimateTotal(checkedLines);
   const progressText = t('shopping.run.progress', { checkedCount: checkedLines.length, lineCount: lines.length });
@@ -21,7 +24,9 @@ export function RunProgress({ lines, budget }) {
   const totalCaption =
     budget === null || unpricedCount > 0
       ? t('shopping.run.soFar', { count: unpricedCount })
-      : t('shopping.run.ofBudget', { budget: formatRoundedMoney(budget, format) });
+      : t(spent > 0 ? 'shopping.run.ofRemainingBudget' : 'shopping.run.ofBudget', {
+          budget: formatRoundedMoney(budget, format),
+        });
 
   return (
     <Card style={styles.card}>

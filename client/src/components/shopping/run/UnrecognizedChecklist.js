@@ -1,0 +1,40 @@
+import { isUnrecognizedItem } from '@thyme-left/domain/shopping';
+import { StyleSheet } from 'react-native';
+import { useTextContext } from '../../../hooks/useShoppingLists';
+import { formatLineTitle } from '../../../utils/shoppingText';
+import { Column } from '../../common/Column';
+import { SectionHeader } from '../../common/SectionHeader';
+import { ToggleRow } from '../../common/ToggleRow';
+import { AISLE_PICTURES } from '../aislePictures';
+
+/** The lines that may not be food. Those of nonFoodItemIds are switched off, and onToggle receives an item's id. */
+export function UnrecognizedChecklist({ lines, nonFoodItemIds, onToggle }) {
+  const { t, format } = useTextContext();
+  const unrecognizedLines = lines.filter((line) => isUnrecognizedItem(line.item));
+  const isFood = (line) => !nonFoodItemIds.includes(line.item.id);
+
+  if (unrecognizedLines.length === 0) {
+    return null;
+  }
+
+  return (
+    <Column>
+      <SectionHeader title={t('shopping.finish.unrecognizedTitle')} />
+      {unrecognizedLines.map((line) => (
+        <ToggleRow
+          key={line.id}
+          emoji={AISLE_PICTURES[line.item.aisle]}
+          title={formatLineTitle(line, format)}
+          subtitle={t(isFood(line) ? 'shopping.finish.food' : 'shopping.finish.nonFood')}
+          value={isFood(line)}
+          onChange={() => onToggle(line.item.id)}
+          style={styles.row}
+        />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 0 },
+});
