@@ -42,7 +42,8 @@ export function useTextContext() {
   const { t } = useTranslation();
   const format = useFormat();
   const measurementSystem = useProfile((profile) => profile.measurementSystem);
-  return { t, format, measurementSystem };
+  const today = useToday();
+  return { t, format, measurementSystem, today };
 }
 
 /** Returns how line must be stored to last until its meals, if it is bought on shoppingDate. */

@@ -7,7 +7,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { VirtualList } from '../components/common/VirtualList';
-import { LearnedSignalRow } from '../components/planner/LearnedSignalRow';
+import { LearnedSignalRow } from '../components/planner/feedback/LearnedSignalRow';
 import { SPACE } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePlanInput } from '../hooks/usePlanInput';

@@ -3,7 +3,7 @@ import { Button } from '../components/common/Button';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { Screen } from '../components/common/Screen';
-import { WeekRatingForm } from '../components/planner/WeekRatingForm';
+import { WeekRatingForm } from '../components/planner/feedback/WeekRatingForm';
 import { useStoredWeek } from '../hooks/useStoredWeek';
 
 export function RateWeekScreen({ navigation, route }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
-import { SavedPlanCard } from '../components/planner/SavedPlanCard';
+import { SavedPlanCard } from '../components/planner/saved/SavedPlanCard';
 import { useCurrentWeekStart } from '../hooks/useCurrentWeekStart';
 import { useStoreValue } from '../hooks/useStoreValue';
 import { openTab } from '../navigation/openTab';

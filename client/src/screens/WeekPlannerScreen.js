@@ -6,7 +6,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { PlanWeekPager } from '../components/planner/PlanWeekPager';
-import { WeekPlanView } from '../components/planner/WeekPlanView';
+import { WeekPlanView } from '../components/planner/week/WeekPlanView';
 import { TabScreen } from '../components/shell/TabScreen';
 import { SPACE } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';

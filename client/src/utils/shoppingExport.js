@@ -26,8 +26,8 @@ export function formatListText({ title, sections }, { t, format }) {
   return [`${title}:`, ...sections.map(formatSection)].join('\n\n');
 }
 
-export function renderListHtml({ title, sections, today }, textContext) {
-  const { t, format } = textContext;
+export function renderListHtml({ title, sections }, textContext) {
+  const { t, format, today } = textContext;
   const lines = sections.flatMap((section) => section.lines);
   const subtitle = [
     format.formatDate(today, 'long'),

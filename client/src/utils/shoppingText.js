@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK, getDaysBetween } from '@thyme-left/domain/dates';
 import { getFoodById, inflectFoodName } from '@thyme-left/domain/foods';
 import { groupNeedsByMeal, isManualNeed, listMealNeeds, mergeAmounts } from '@thyme-left/domain/shopping';
 import { convertAmount } from '@thyme-left/domain/units';
@@ -90,12 +91,19 @@ export function formatLineAmounts(line, textContext) {
 }
 
 /** Formats "Shrimp tacos Tue, Bean burrito Wed" or "For 3 meals". Returns '' for a manual entry. */
-function formatLineMeals({ item }, { t, format }) {
+function formatLineMeals({ item }, textContext) {
   const meals = groupNeedsByMeal(item);
   if (meals.length > MAX_NAMED_MEALS) {
-    return t('shopping.line.mealCount', { count: meals.length });
+    return textContext.t('shopping.line.mealCount', { count: meals.length });
   }
-  return meals.map(({ title, date }) => (date ? `${title} ${format.formatDate(date, 'weekday')}` : title)).join(', ');
+  return meals
+    .map(({ title, date }) => (date ? `${title} ${formatMealDay(date, 'weekday', textContext)}` : title))
+    .join(', ');
+}
+
+/** Formats date in weekdayStyle, or as "Jan 23" where an earlier day from today on has the same weekday. */
+export function formatMealDay(date, weekdayStyle, { format, today }) {
+  return format.formatDate(date, getDaysBetween(today, date) < DAYS_PER_WEEK ? weekdayStyle : 'monthDay');
 }
 
 export function formatRoundedMoney(amount, { formatMoney }) {

@@ -67,6 +67,24 @@ describe('the plan', () => {
     expect(screen.queryByText('Update list')).toBeNull();
   });
 
+  test('an update first asks about unconfirmed meals', async () => {
+    const app = await renderList({ seed: (runtime) => shopDinner(runtime, PILAF) });
+    await runInAct(() => planDinner(app, PILAF, { dayIndex: -1 }));
+    await runInAct(() => planDinner(app, LEMON_TART));
+
+    await press('Update list');
+
+    expect(screen.getByText('Did you make these?')).toBeOnTheScreen();
+  });
+
+  test('a meal a week or more away is named with its date', async () => {
+    await renderList({ now: '2027-01-16T10:00', seed: (runtime) => planDinner(runtime, PILAF, { dayIndex: 12 }) });
+
+    await press('Add next week');
+
+    expect(screen.getByText(/Pilaf Jan 23/)).toBeOnTheScreen();
+  });
+
   test("next week's lines are dated from its shopping day when this week needs nothing", async () => {
     async function seed(runtime) {
       await planDinner(runtime, createRecipe('Roast', [[1, 'pack', 'chicken breast']]), { dayIndex: 8 });

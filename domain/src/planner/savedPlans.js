@@ -1,6 +1,7 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { differenceBy, partition, uniqBy } from 'es-toolkit';
 import { getWeekday, listWeekDates } from '../dates/calendarDate.js';
 import { createExclusionLookup } from './recipeExclusion.js';
+import { listMissingRotationSlots } from './rotationSlots.js';
 import { findSlot, isCellEditable } from './slotEdits.js';
 import { compareSlots, createSlot, getSlotId } from './slots.js';
 
@@ -16,18 +17,19 @@ export function toSavedSlots(slots) {
 /**
  * Returns { slots, exclusions, keptCount } for using savedSlots in the week of input.plan. slots are the new slots.
  * exclusions has { recipeId, reason } for each recipe that is left out. keptCount counts the saved slots whose cell
- * is past, cooked, locked or filled by a rotation.
+ * is past, cooked, locked or filled by a rotation. Due rotations that savedSlots lack are among the new slots.
  */
 export function resolveSavedPlan({ savedSlots, ...input }) {
   const { plan, profile, today } = input;
   const getExclusion = createExclusionLookup(input);
   const datedSlots = savedSlots.map((savedSlot) => toDatedSlot(savedSlot, plan.weekStart, profile.householdSize));
-  const fittingSlots = datedSlots.filter((slot) => isReplaceable(slot, plan.slots, today));
+  const rotationSlots = differenceBy(listMissingRotationSlots(input), savedSlots, (slot) => slot.recipeId);
+  const fittingSlots = datedSlots.filter((slot) => isReplaceable(slot, [...plan.slots, ...rotationSlots], today));
   const [excludedSlots, slots] = partition(fittingSlots, ({ recipeId }) => recipeId && getExclusion(recipeId));
   const exclusions = excludedSlots.map(({ recipeId }) => ({ recipeId, reason: getExclusion(recipeId) }));
 
   return {
-    slots: slots.map((slot) => detachFromAbsentSource(slot, slots)),
+    slots: [...slots.map((slot) => detachFromAbsentSource(slot, slots)), ...rotationSlots],
     exclusions: uniqBy(exclusions, (exclusion) => exclusion.recipeId),
     keptCount: datedSlots.length - fittingSlots.length,
   };

@@ -41,6 +41,7 @@ export function listCellMarks({ slot, explanation, isEditable, hasConflict }) {
     shortage: explanation?.missingServings > 0,
     cooked: slot?.status === 'cooked',
     skipped: slot?.status === 'skipped',
+    unconfirmed: !isEditable && slot?.status === 'planned' && slot.recipeId !== null,
     locked: isEditable && slot?.isLocked,
     leftovers: slot?.kind === 'leftovers',
     rescues: hasReason('rescues'),

@@ -77,3 +77,12 @@ describe('listMissingRotationSlots', () => {
     expect(listMissingRotationSlots(createWeekInput({ rotations, ...inputFields }))).toEqual([]);
   });
 });
+
+test('a due rotation takes its cell before the saved meal', () => {
+  const savedSlots = toSavedSlots([createMealSlot('2027-01-15:dinner', EGG_PANCAKES_ID)]);
+  const rotations = [{ id: PIZZA_ID, recipeId: PIZZA_ID, meal: 'dinner', every: 'week', nextDate: '2027-01-15' }];
+
+  const { slots } = resolveSavedPlan({ ...createWeekInput({ rotations }), savedSlots });
+
+  expect(slots).toMatchObject([{ id: '2027-01-15:dinner', recipeId: PIZZA_ID, rotationId: PIZZA_ID }]);
+});

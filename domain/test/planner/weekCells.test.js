@@ -33,6 +33,12 @@ test('flags a meal to come that conflicts with an allergy', () => {
   expect(listCellMarks(findCell(input, '2027-01-12:dinner'))[0]).toBe('conflict');
 });
 
+test('marks a past meal that is neither cooked nor skipped', () => {
+  const input = createWeekInput({ slots: [createMealSlot('2027-01-11:dinner', PIZZA_ID)], today: '2027-01-12' });
+
+  expect(listCellMarks(findCell(input, '2027-01-11:dinner'))).toEqual(['unconfirmed']);
+});
+
 test.each([
   ['freeze', []],
   ['thaw', [{ id: 'a', name: 'chicken breast', qty: 500, unit: 'g', location: 'freezer', expiresOn: '2027-06-01' }]],

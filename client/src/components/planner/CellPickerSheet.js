@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useCurrentWeekStart } from '../../hooks/useCurrentWeekStart';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { Sheet } from '../common/Sheet';
+import { WeekCells } from './grid/WeekCells';
 import { PlanWeekPager } from './PlanWeekPager';
-import { WeekCells } from './WeekCells';
 
 /** Chooses an editable cell of this or a later week, other than that of excludedCellId, and closes. */
 export function CellPickerSheet({ title, subtitle, initialWeekStart, excludedCellId, onSelect, onClose }) {

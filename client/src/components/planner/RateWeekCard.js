@@ -12,8 +12,8 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column } from '../common/Column';
+import { WeekStars } from './feedback/WeekStars';
 import { RecipeStrip } from './RecipeStrip';
-import { WeekStars } from './WeekStars';
 
 /** Asks for the rating of last week until it is rated or dismissed. */
 export function RateWeekCard() {

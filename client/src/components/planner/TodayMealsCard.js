@@ -6,8 +6,8 @@ import { usePlanInput } from '../../hooks/usePlanInput';
 import { openTab } from '../../navigation/openTab';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { CellSheets } from './CellSheets';
-import { TodayMealRow } from './TodayMealRow';
+import { CellSheets } from './meal/CellSheets';
+import { TodayMealRow } from './meal/TodayMealRow';
 
 /** The meals that are planned for today, if any. A tap opens the same sheets as in the planner. */
 export function TodayMealsCard() {

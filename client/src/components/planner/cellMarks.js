@@ -10,5 +10,6 @@ export const CELL_MARKS = {
   shortage: { icon: 'alert-circle', tone: 'warning' },
   conflict: { icon: 'warning', tone: 'danger' },
   locked: { icon: 'lock-closed', tone: 'neutral' },
+  unconfirmed: { icon: 'help', tone: 'neutral' },
   skipped: { icon: 'close', tone: 'neutral' },
 };

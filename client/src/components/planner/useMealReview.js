@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { findRecipe } from '../../store/recipeSelectors';
-import { MealReviewSheet } from './MealReviewSheet';
+import { MealReviewSheet } from './feedback/MealReviewSheet';
 
 /**
  * Returns runAfterReview(callback) and the element reviewSheet, which the caller renders. callback runs at once

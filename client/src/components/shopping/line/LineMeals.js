@@ -2,14 +2,15 @@ import { groupNeedsByMeal } from '@thyme-left/domain/shopping';
 import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { useTextContext } from '../../../hooks/useShoppingLists';
-import { DETAIL_SEPARATOR, formatNeeds } from '../../../utils/shoppingText';
+import { DETAIL_SEPARATOR, formatMealDay, formatNeeds } from '../../../utils/shoppingText';
 import { AppText } from '../../common/AppText';
 import { FieldFrame } from '../../common/FieldFrame';
 import { Row } from '../../common/Row';
 
 /** The meals that need the food of item, each with its amount. */
 export function LineMeals({ item }) {
-  const { t, format } = useTextContext();
+  const textContext = useTextContext();
+  const { t, format } = textContext;
   const meals = groupNeedsByMeal(item);
 
   if (meals.length === 0) {
@@ -20,7 +21,7 @@ export function LineMeals({ item }) {
       {meals.map(({ key, title, date, needs }) => (
         <Row key={key} accessible stacksOnLargeText justify="space-between">
           <AppText style={styles.meal}>
-            {compact([date && format.formatDate(date, 'weekdayLong'), title]).join(DETAIL_SEPARATOR)}
+            {compact([date && formatMealDay(date, 'weekdayLong', textContext), title]).join(DETAIL_SEPARATOR)}
           </AppText>
           <AppText variant="label">{formatNeeds(item, needs, format)}</AppText>
         </Row>

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useLineStorage, useTextContext } from '../../../hooks/useShoppingLists';
+import { formatMealDay } from '../../../utils/shoppingText';
 import { Badge } from '../../common/Badge';
 
 /** Marks a line that would not keep in the fridge from shoppingDate until its meals. */
 export function StorageBadge({ line, shoppingDate }) {
-  const { t, format } = useTextContext();
+  const textContext = useTextContext();
+  const { t } = textContext;
   const { frozenShare, unavailableDate } = useLineStorage(line, shoppingDate);
 
   if (unavailableDate) {
-    const label = t('shopping.line.buyLater', { day: format.formatDate(unavailableDate, 'weekday') });
+    const label = t('shopping.line.buyLater', { day: formatMealDay(unavailableDate, 'weekday', textContext) });
     return <Badge tone="warning" icon="time-outline" label={label} style={styles.badge} />;
   }
   if (frozenShare > 0) {

@@ -5,11 +5,13 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useRuntime';
 import { useListItems, useTextContext } from '../../../hooks/useShoppingLists';
 import { Notice } from '../../common/Notice';
+import { useMealReview } from '../../planner/useMealReview';
 
 /** Offers to update the main list when its meals need something other than what it has. */
 export function PlanUpdateNotice({ list }) {
   const { t, format } = useTextContext();
   const runAction = useRunAction();
+  const { runAfterReview, reviewSheet } = useMealReview();
   const changes = Object.entries(usePlanChangeCounts(list))
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`shopping.plan.${kind}`, { count }));
@@ -21,17 +23,19 @@ export function PlanUpdateNotice({ list }) {
     });
   }
 
-  if (changes.length === 0) {
-    return null;
-  }
   return (
-    <Notice
-      icon="sync"
-      title={t('shopping.plan.changedTitle')}
-      message={t('shopping.plan.changedMessage', { changes: format.formatList(changes) })}
-      actionLabel={t('shopping.plan.update')}
-      onAction={updateList}
-    />
+    <>
+      {changes.length > 0 && (
+        <Notice
+          icon="sync"
+          title={t('shopping.plan.changedTitle')}
+          message={t('shopping.plan.changedMessage', { changes: format.formatList(changes) })}
+          actionLabel={t('shopping.plan.update')}
+          onAction={() => runAfterReview(updateList)}
+        />
+      )}
+      {reviewSheet}
+    </>
   );
 }
 

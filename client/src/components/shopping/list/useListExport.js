@@ -2,7 +2,7 @@ import { groupLinesByAisle } from '@thyme-left/domain/shopping';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useRuntime';
 import { useTextContext } from '../../../hooks/useShoppingLists';
-import { useProfile, useToday } from '../../../hooks/useStoreValue';
+import { useProfile } from '../../../hooks/useStoreValue';
 import { formatListText, renderListHtml } from '../../../utils/shoppingExport';
 
 /** Returns the functions that copy, share and print lines under title. */
@@ -11,9 +11,8 @@ export function useListExport(title, lines) {
   const { t } = textContext;
   const { sharing } = useServices();
   const runAction = useRunAction();
-  const today = useToday();
   const aisleOrder = useProfile((profile) => profile.aisleOrder);
-  const page = { title, today, sections: groupLinesByAisle(lines, aisleOrder) };
+  const page = { title, sections: groupLinesByAisle(lines, aisleOrder) };
   const fileName = t('shopping.export.fileName');
 
   const runExport = (exportList, message) =>
