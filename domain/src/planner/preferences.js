@@ -1,7 +1,7 @@
 import { mean, uniq } from 'es-toolkit';
 import { groupToMap } from './groupToMap.js';
 
-export const LIKED_WEIGHT = 1.5;
+const LIKED_WEIGHT = 1.5;
 
 const NEUTRAL_RATING = 3;
 const WEIGHT_PER_STAR = 0.05;

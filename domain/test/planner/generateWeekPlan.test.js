@@ -35,6 +35,10 @@ describe.each([1, 2, 3])('the week of seed %i from an empty pantry', (seed) => {
     expect(uniq(dinners.map((recipe) => recipe[field])).length).toBeGreaterThanOrEqual(5);
   });
 
+  test('has a dinner with meat', () => {
+    expect(dinners.some((recipe) => !recipe.diets.includes('pescatarian'))).toBe(true);
+  });
+
   test('keeps weeknight dinners within the time limit', () => {
     expect(getMaxWeekdayMinutes('dinner')).toBeLessThanOrEqual(30);
   });

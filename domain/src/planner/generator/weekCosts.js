@@ -1,10 +1,13 @@
 import { ASSUMED, LIMITS, WEIGHTS } from './weights.js';
 
+const MEAT_PROTEINS = ['beef', 'pork', 'lamb', 'game', 'poultry'];
+
 /** Returns the costs of candidate in cell that depend on the other meals of week. They are never negative. */
 export function getWeekCost(candidate, cell, week) {
   return (
     getVarietyCost(candidate, cell, week) +
     getDinnerProteinCost(candidate, cell, week) +
+    getMeatlessDinnerCost(candidate, cell, week) +
     getDailyKcalCost(candidate, cell, week)
   );
 }
@@ -43,6 +46,19 @@ function getDinnerProteinCost({ proteinKey }, cell, { dinnerCells }) {
   }
   const others = dinnerCells.filter((other) => other !== cell && other.candidate?.proteinKey === proteinKey);
   return others.length >= LIMITS.dinnersPerProtein ? WEIGHTS.dinnerProteinOverLimit : 0;
+}
+
+/** Beans, eggs and canned fish are cheapest and keep longest, so they would otherwise fill every dinner. */
+function getMeatlessDinnerCost(candidate, cell, { dinnerCells }) {
+  if (cell.meal !== 'dinner' || hasMeat(candidate)) {
+    return 0;
+  }
+  const others = dinnerCells.filter((other) => other !== cell && other.candidate && !hasMeat(other.candidate));
+  return others.length >= LIMITS.meatlessDinners ? WEIGHTS.meatlessDinner : 0;
+}
+
+function hasMeat({ recipe }) {
+  return MEAT_PROTEINS.includes(recipe.mainProtein);
 }
 
 /** Compares the meals that are planned so far on the day of cell with their share of the calorie goal. */

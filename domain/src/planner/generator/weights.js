@@ -1,9 +1,9 @@
 /** The generator minimizes a sum of costs. These weights convert each quantity to that common unit. */
 export const WEIGHTS = {
   // Each gram or currency unit of food. spentPrice is for whole packs, consumedPrice for what one serving uses.
-  wastedGram: 0.11,
+  wastedGram: 0.17,
   wastedPrice: 2,
-  spentPrice: 3.4,
+  spentPrice: 3.6,
   consumedPrice: 3.2,
 
   // Each expiring food of the pantry that no meal uses, however little it weighs.
@@ -22,9 +22,9 @@ export const WEIGHTS = {
   replacedRecipe: 16,
   minute: 0.11,
   minuteOverQuickLimit: 1.4,
-  missingProteinGram: 0.43,
+  missingProteinGram: 0.33,
   missingProduceGram: 0.028,
-  surplusServing: 30,
+  surplusServing: 45,
   poorLeftovers: 1000,
 
   // Each pair of similar meals. The factors apply to a pair within a day of each other, and to a lunch and a dinner.
@@ -34,6 +34,9 @@ export const WEIGHTS = {
   adjacentDayFactor: 3,
   lunchAndDinnerFactor: 0.5,
   closeRepeat: 1000,
+
+  // Each dinner without meat beyond the limit. Where the diet has no meat, it is the same for every recipe.
+  meatlessDinner: 25,
 
   // Each day.
   kcalOutsideRange: 0.04,
@@ -51,8 +54,8 @@ export const WEIGHTS = {
  * for both the repeat rule alone cycles through most of what remains.
  */
 const DIET_FACTORS = [
-  { diet: 'vegan', price: 1.8, protein: 0.7, produce: 3.6, earlierUse: 0.1 },
-  { diet: 'gluten_free', price: 1, protein: 4.2, produce: 3, earlierUse: 0.3 },
+  { diet: 'vegan', price: 1.8, protein: 0.9, produce: 3.7, earlierUse: 0.1 },
+  { diet: 'gluten_free', price: 1, protein: 5.6, produce: 3, earlierUse: 0.3 },
 ];
 const DEFAULT_FACTORS = { price: 1, protein: 1, produce: 1, earlierUse: 1 };
 
@@ -60,8 +63,8 @@ export function getDietFactors({ diets }) {
   return DIET_FACTORS.find(({ diet }) => diets.includes(diet)) ?? DEFAULT_FACTORS;
 }
 
-/** Costs are divided by the household size to these powers: spending grows with it, and waste hardly does. */
-export const HOUSEHOLD_EXPONENTS = { spend: 0.6, waste: 0.12 };
+/** Costs are divided by the household size to these powers: both grow with it, but pack sizes do not. */
+export const HOUSEHOLD_EXPONENTS = { spend: 0.6, waste: 0.45 };
 
 /** The estimates behind the projected waste. */
 export const WASTE_MODEL = {
@@ -76,6 +79,7 @@ export const WASTE_MODEL = {
 
 export const LIMITS = {
   dinnersPerProtein: 3,
+  meatlessDinners: 5,
   quickWeekdayMinutes: { breakfast: 15, lunch: 25, dinner: Infinity },
   /** The fraction of the daily calorie goal for each meal. The rest is for snacks and drinks. */
   kcalShare: { breakfast: 0.22, lunch: 0.28, dinner: 0.33 },
