@@ -87,3 +87,13 @@ test('an item whose amount is unknown can be left in the pantry', async () => {
   expect(findItem(app, 'Zorblax').qty).toBe(1);
   expect(findItem(app, 'Rice').qty).toBe(100);
 });
+
+test('warns that finishing stops a running timer', async () => {
+  await renderCooking();
+  await press('Next step');
+  await press('Start 5:00');
+
+  await press('Finish');
+
+  expect(screen.getByText('A timer is still running. Finishing now stops it.')).toBeOnTheScreen();
+});

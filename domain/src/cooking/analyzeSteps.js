@@ -1,9 +1,12 @@
+import { difference } from 'es-toolkit';
+import { tokenizeFoodText } from '../foods/normalizeFoodName.js';
 import { findDurations } from './findDurations.js';
 import { findDurationSubject } from './findDurationSubject.js';
 import { findStepIngredients } from './findStepIngredients.js';
 import { indexIngredientPhrases } from './indexIngredientPhrases.js';
 
 const MAX_DURATIONS_PER_STEP = 12;
+const COLLECTIVE_WORDS = ['ingredient', 'everything'];
 
 /**
  * Returns { text, ingredients, durations } for each step of an analyzed recipe.
@@ -12,6 +15,7 @@ const MAX_DURATIONS_PER_STEP = 12;
  */
 export function analyzeSteps({ steps, ingredients }) {
   const ingredientsByPhrase = indexIngredientPhrases(ingredients);
+  const mentionsByStep = listMentionsByStep({ steps, ingredients }, ingredientsByPhrase);
   const firstMentionByIngredient = new Map();
 
   function resolveMention({ ingredient, isPartial }, stepIndex) {
@@ -24,9 +28,23 @@ export function analyzeSteps({ steps, ingredients }) {
 
   return steps.map((text, stepIndex) => ({
     text,
-    ingredients: findStepIngredients(text, ingredientsByPhrase).map((mention) => resolveMention(mention, stepIndex)),
+    ingredients: mentionsByStep[stepIndex].map((mention) => resolveMention(mention, stepIndex)),
     durations: findDurations(text)
       .slice(0, MAX_DURATIONS_PER_STEP)
       .map((duration) => ({ ...duration, subject: findDurationSubject(duration, text, ingredientsByPhrase) })),
   }));
+}
+
+/** An ingredient that no step names belongs to the first step that can mean it: "the paste", "all ingredients". */
+function listMentionsByStep({ steps, ingredients }, ingredientsByPhrase) {
+  const mentionsByStep = steps.map((text) => findStepIngredients(text, ingredientsByPhrase));
+  const namedIngredients = mentionsByStep.flat().map(({ ingredient }) => ingredient);
+  const wordsByStep = steps.map(tokenizeFoodText);
+
+  for (const ingredient of difference(ingredients, namedIngredients)) {
+    const referringWords = [tokenizeFoodText(ingredient.name).at(-1), ...COLLECTIVE_WORDS];
+    const stepIndex = wordsByStep.findIndex((words) => referringWords.some((word) => words.includes(word)));
+    mentionsByStep[stepIndex]?.push({ ingredient, isPartial: false });
+  }
+  return mentionsByStep;
 }

@@ -1,6 +1,7 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sumBy, uniqBy } from 'es-toolkit';
 import { toCalendarDate } from '../dates/calendarDate.js';
-import { SHORTAGE_TOLERANCE } from '../pantry/coverAmount.js';
+import { getFoodById } from '../foods/catalog.js';
+import { SHORTAGE_TOLERANCE, coverAmount } from '../pantry/coverAmount.js';
 import { createMatchContext, matchRecipe } from '../recipes/matchRecipe.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 
@@ -8,12 +9,18 @@ import { roundQuantity } from '../units/roundQuantity.js';
  * Returns { item, ingredient, qty, isSelected } for each batch that servings of recipe use when cooked on date.
  * ingredient has the scaled amount. qty is in item.unit, and null when the amount is unknown or cannot be converted.
  * isSelected is false for an ingredient that is optional or has no amount. Batches added after date are not used.
+ * Possible substitutes for what is missing follow, unselected and with isSubstitute true.
  */
 export function listDeductions({ recipe, servings, date, pantryItems, profile }) {
   const heldItems = pantryItems.filter((item) => !item.addedAt || toCalendarDate(item.addedAt) <= date);
-  const match = matchRecipe(recipe, createMatchContext({ pantryItems: heldItems, today: date, profile }), servings);
-  const deductions = match.ingredients.flatMap(listIngredientDeductions);
-  return Object.values(groupBy(deductions, ({ item }) => item.id)).map(mergeBatchDeductions);
+  const context = createMatchContext({ pantryItems: heldItems, today: date, profile });
+  const { ingredients, shortages } = matchRecipe(recipe, context, servings);
+  const getItemId = ({ item }) => item.id;
+  const deductions = Object.values(groupBy(ingredients.flatMap(listIngredientDeductions), getItemId)).map(
+    mergeBatchDeductions,
+  );
+  const substitutes = shortages.flatMap((shortage) => listSubstituteDeductions(shortage, context));
+  return uniqBy([...deductions, ...substitutes], getItemId);
 }
 
 /** Returns the first selected deduction whose quantity the user has to enter, or undefined. */
@@ -29,6 +36,17 @@ export function toStockUses(deductions) {
 function listIngredientDeductions({ ingredient, amount, stockUses }) {
   const isSelected = !ingredient.optional && amount !== null;
   return stockUses.map(({ item, qty }) => ({ item, ingredient: { ...ingredient, amount }, qty, isSelected }));
+}
+
+/** Offers stock of the same general food, such as plain rice for missing basmati rice. */
+function listSubstituteDeductions({ ingredient, missingAmount }, { stockIndex }) {
+  const parentId = getFoodById(ingredient.foodId)?.parentId;
+  if (!parentId) {
+    return [];
+  }
+  const missingIngredient = { ...ingredient, amount: missingAmount };
+  const { stockUses } = coverAmount(missingIngredient, stockIndex.findBatches({ foodKey: parentId }));
+  return stockUses.map((use) => ({ ...use, ingredient: missingIngredient, isSelected: false, isSubstitute: true }));
 }
 
 function mergeBatchDeductions(batchDeductions) {

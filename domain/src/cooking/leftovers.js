@@ -1,6 +1,6 @@
 import { coverAmount } from '../pantry/coverAmount.js';
-import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
 import { MAX_NAME_LENGTH } from '../pantry/itemFormSchema.js';
+import { listLeftoverBatches } from '../planner/pantryLeftovers.js';
 
 /** Returns the pantry draft for servings of a cooked recipe. */
 export function createLeftoverDraft(recipe, { servings, location = 'fridge' }) {
@@ -9,9 +9,7 @@ export function createLeftoverDraft(recipe, { servings, location = 'fridge' }) {
 
 /** Returns the { itemId, qty } uses that serve a leftovers slot from the pantry, earliest expiry first. */
 export function listLeftoverUses(slot, pantryItems) {
-  const batches = pantryItems.filter(
-    (item) => item.recipeId === slot.recipeId && item.unit === 'item' && isUsableOn(item, slot.date),
-  );
-  const { stockUses } = coverAmount({ amount: slot.servings, unit: 'item' }, batches.sort(compareByExpiry));
+  const batches = listLeftoverBatches(slot, pantryItems);
+  const { stockUses } = coverAmount({ amount: slot.servings, unit: 'item' }, batches);
   return stockUses.map(({ item, qty }) => ({ itemId: item.id, qty }));
 }

@@ -15,14 +15,14 @@ export function isRescuable(item, today) {
 /** Returns the lookups and caches that matchRecipe uses for one state of the pantry on today. */
 export function createMatchContext({ pantryItems, today, profile }) {
   const stockIndex = createStockIndex({ pantryItems, today, profile });
-  const sortBatches = (ingredient) =>
-    [...stockIndex.findBatches(ingredient)].sort(createConsumptionComparator(ingredient, today));
-  const getCacheKey = (ingredient) => ingredient.foodKey;
+  const findStock = (ingredient) => ({
+    batches: [...stockIndex.findBatches(ingredient)].sort(createConsumptionComparator(ingredient, today)),
+    isAssumed: stockIndex.isOnHandByDefault(ingredient),
+  });
 
   return {
     stockIndex,
-    listBatches: memoize(sortBatches, { getCacheKey }),
-    isOnHandByDefault: memoize(stockIndex.isOnHandByDefault, { getCacheKey }),
+    findStock: memoize(findStock, { getCacheKey: (ingredient) => ingredient.foodKey }),
     getItemUrgency: memoize((item) => getUrgency(item, today)),
     isItemRescuable: memoize((item) => isRescuable(item, today)),
     matchByRecipe: new WeakMap(),
@@ -61,14 +61,16 @@ export function calculateMatch(recipe, context, scale = 1) {
   };
 }
 
-function matchIngredients(ingredients, { listBatches, isOnHandByDefault }, scale) {
+function matchIngredients(ingredients, { findStock }, scale) {
   const remainingQtyByBatch = new Map();
 
   function createEntry(ingredient) {
     const amount = ingredient.amount ? ingredient.amount * scale : null;
-    const entry = matchIngredient({ ingredient, amount }, listBatches(ingredient), remainingQtyByBatch);
-    const isAssumed = isOnHandByDefault(ingredient);
-    return isAssumed ? { ...entry, status: 'have', missingAmount: 0, isAssumed } : entry;
+    const { batches, isAssumed } = findStock(ingredient);
+    const entry = matchIngredient({ ingredient, amount }, batches, remainingQtyByBatch);
+    return isAssumed
+      ? { ingredient, amount, status: 'have', missingAmount: 0, stockUses: entry.stockUses, isAssumed }
+      : entry;
   }
 
   // Required ingredients take their stock first, so that an optional one cannot cause a shortage.
@@ -77,7 +79,7 @@ function matchIngredients(ingredients, { listBatches, isOnHandByDefault }, scale
 }
 
 /** Returns the batch that is consumed first for each food that entries require, once. */
-function listFirstBatches(entries, { listBatches }) {
+function listFirstBatches(entries, { findStock }) {
   const stockedEntries = entries.filter((entry) => entry.status !== 'missing');
-  return [...new Set(stockedEntries.map((entry) => listBatches(entry.ingredient)[0]))];
+  return [...new Set(stockedEntries.map((entry) => findStock(entry.ingredient).batches[0]))];
 }

@@ -84,16 +84,16 @@ describe('ingredients', () => {
     expect(listNames(text, lines)).toEqual([expectedName]);
   });
 
-  test('does not take a verb for the ingredient that it describes', () => {
-    expect(listNames('Brown well, until the sauce is hot.', ['1 tbsp brown sugar', '1 tsp hot sauce'])).toEqual([]);
-  });
-
   test.each([
+    ['Brown well.', '1 tbsp brown sugar'],
+    ['Stir until the sauce is hot.', '1 tsp hot sauce'],
     ['Serve with the vegetables.', '1 tbsp vegetable oil'],
     ['Save a mugful of the cooking water.', '2 tbsp water'],
     ['Add twice its volume of boiling water.', '2 tbsp water'],
   ])('does not resolve "%s" to %s', (text, line) => {
-    expect(listNames(text, [line])).toEqual([]);
+    const [firstStep] = analyzeSteps(buildRecipe('dish', [line], { steps: [text, `Add ${line}.`] }));
+
+    expect(firstStep.ingredients).toEqual([]);
   });
 
   test.each([
@@ -109,6 +109,10 @@ describe('ingredients', () => {
     const { ingredients } = analyzeStep('Stir the remaining salt into the tofu.', ['1 tsp salt', '200 g tofu']);
 
     expect(ingredients.map(({ isPartial }) => isPartial)).toEqual([true, false]);
+  });
+
+  test.each(['Fry the paste.', 'Mix all the ingredients.'])('assigns an unnamed ingredient to "%s"', (text) => {
+    expect(listNames(text, ['2 tbsp red curry paste'])).toEqual(['red curry paste']);
   });
 
   test('flags an ingredient of which the step uses only a part', () => {

@@ -48,3 +48,15 @@ test('uses the batches that were held and usable on a past date', () => {
 
   expect(toStockUses(deductions)).toEqual([{ itemId: heldBatch.id, qty: 200 }]);
 });
+
+test('offers the general food, unselected, as a substitute for a missing one', () => {
+  expect(deductLines(['300 g basmati rice'], [buildGrams('Rice', 500)])).toMatchObject([
+    { item: { name: 'Rice' }, qty: 300, isSelected: false, isSubstitute: true },
+  ]);
+});
+
+test('does not offer a batch that the recipe already uses as a substitute', () => {
+  expect(deductLines(['100 g rice', '300 g basmati rice'], [buildGrams('Rice', 500)])).toMatchObject([
+    { qty: 100, isSelected: true },
+  ]);
+});

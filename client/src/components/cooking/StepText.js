@@ -4,6 +4,8 @@ import { AppText } from '../common/AppText';
 
 const MAX_FULL_SIZE_LENGTH = 130;
 const SPACE_BEFORE_UNIT = / (?=\S+$)/;
+const RANGE_DASH = /[-–]/;
+const WORD_JOINER = '\u2060';
 const NO_BREAK_SPACE = '\u00a0';
 
 /** The text of a step with its durations highlighted. A long step or a narrow phone gets a smaller size. */
@@ -17,11 +19,16 @@ export function StepText({ step: { text, durations } }) {
         <Fragment key={startIndex}>
           {text.slice(durations[index - 1]?.endIndex, startIndex)}
           <AppText variant={variant} color="primary">
-            {text.slice(startIndex, endIndex).replace(SPACE_BEFORE_UNIT, NO_BREAK_SPACE)}
+            {preventLineBreaks(text.slice(startIndex, endIndex))}
           </AppText>
         </Fragment>
       ))}
       {text.slice(durations.at(-1)?.endIndex)}
     </AppText>
   );
+}
+
+/** Keeps a range and its unit, such as "10–12 minutes", on one line. */
+function preventLineBreaks(durationText) {
+  return durationText.replace(SPACE_BEFORE_UNIT, NO_BREAK_SPACE).replace(RANGE_DASH, (dash) => dash + WORD_JOINER);
 }

@@ -41,9 +41,9 @@ export function DeductionRow({ deduction, onToggle, onAdjust }) {
   );
 }
 
-function describeDeduction({ item, ingredient, qty, isSelected }, { t, format }) {
+function describeDeduction({ item, ingredient, qty, isSelected, isSubstitute }, { t, format }) {
   if (!isSelected) {
-    return t('cooking.finish.unselected');
+    return isSubstitute ? t('cooking.finish.substitute', { name: ingredient.name }) : t('cooking.finish.unselected');
   }
   if (qty === null) {
     return t('cooking.finish.unmeasured');

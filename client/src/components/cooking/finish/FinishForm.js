@@ -12,6 +12,7 @@ import { FeaturedRecipeCard } from '../../recipes/FeaturedRecipeCard';
 import { DeductionAmountSheet } from './DeductionAmountSheet';
 import { DeductionRow } from './DeductionRow';
 import { LeftoverFields } from './LeftoverFields';
+import { RunningTimerNotice } from './RunningTimerNotice';
 
 /** Lets the user adjust draft, the result of createCookDraft, and calls onSubmit({ uses, leftovers }). */
 export function FinishForm({ draft, onSubmit }) {
@@ -56,6 +57,7 @@ export function FinishForm({ draft, onSubmit }) {
         caption={leftovers.servings > 0 && t('cooking.finish.kept', { count: leftovers.servings })}
         highlight={t('cooking.finish.logNote')}
       />
+      <RunningTimerNotice recipeId={draft.recipe.id} />
       <SectionHeader title={t('cooking.finish.stockTitle')} />
       {deductions.length === 0 ? (
         <Notice message={t('cooking.finish.noStock')} />

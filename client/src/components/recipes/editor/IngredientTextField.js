@@ -17,7 +17,8 @@ export function IngredientTextField({ control, index, onSplit, style }) {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: `ingredients.${index}.text`, rules: { deps: ['ingredients'] } });
-  const food = findFood(value);
+  const [name] = value.split(',');
+  const food = findFood(name);
 
   return (
     <TextField
