@@ -42,7 +42,8 @@ function listMentionsByStep({ steps, ingredients }, ingredientsByPhrase) {
   const wordsByStep = steps.map(tokenizeFoodText);
 
   for (const ingredient of difference(ingredients, namedIngredients)) {
-    const referringWords = [tokenizeFoodText(ingredient.name).at(-1), ...COLLECTIVE_WORDS];
+    const lastWord = tokenizeFoodText(ingredient.name).at(-1);
+    const referringWords = [lastWord, ...COLLECTIVE_WORDS].filter((word) => !ingredientsByPhrase.has(word));
     const stepIndex = wordsByStep.findIndex((words) => referringWords.some((word) => words.includes(word)));
     mentionsByStep[stepIndex]?.push({ ingredient, isPartial: false });
   }
