@@ -74,3 +74,7 @@ describe('pictures', () => {
     expect(getFoodById('lime').picture).toBeUndefined();
   });
 });
+
+test.each(['apple', 'pear', 'banana'])('keeps a cut %s for at most 4 days', (foodId) => {
+  expect(getShelfDays(getFoodById(foodId), { location: 'fridge', isOpened: true })).toBeLessThanOrEqual(4);
+});
