@@ -1,10 +1,7 @@
-import { resolveFood } from '../foods/resolveFood.js';
 import { consumeBatch } from '../pantry/batchTransitions.js';
 import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
+import { coverAmount } from '../pantry/coverAmount.js';
 import { isUsableOn } from '../pantry/expiry.js';
-import { SHORTAGE_TOLERANCE } from '../recipes/matchIngredient.js';
-import { convertAmount } from '../units/convertAmount.js';
-import { roundQuantity } from '../units/roundQuantity.js';
 import { listDemands } from './demands.js';
 import { createPlanContext } from './planContext.js';
 
@@ -56,25 +53,12 @@ export function createAllocator(findItems) {
   }
 
   function allocateDemand(demand) {
-    const stockUses = [];
-    let missingAmount = demand.amount;
-    for (const stock of listUsableStock(demand)) {
-      const requiredQty = convertAmount(missingAmount, demand.unit, stock.item.unit, resolveFood(stock.item));
-      if (requiredQty === null) {
-        // The amounts cannot be compared, so the batch is assumed to suffice and qty null reports the assumption.
-        stockUses.push({ item: stock.item, qty: null });
-        missingAmount = 0;
-      } else {
-        const qty = Math.min(requiredQty, stock.batch.qty);
-        consumeStock(stock, qty, demand.slot.date);
-        stockUses.push({ item: stock.item, qty });
-        missingAmount = roundQuantity(missingAmount * (1 - qty / requiredQty));
-      }
-      if (missingAmount <= demand.amount * SHORTAGE_TOLERANCE) {
-        return { ...demand, stockUses, isMissing: false, missingAmount: 0 };
-      }
-    }
-    return { ...demand, stockUses, isMissing: true, missingAmount };
+    const stocks = listUsableStock(demand);
+    const batches = stocks.map(({ batch }) => batch);
+    const coverage = coverAmount(demand, batches);
+    const stockUses = coverage.stockUses.map(({ qty }, index) => ({ item: stocks[index].item, qty }));
+    stockUses.forEach(({ qty }, index) => consumeStock(stocks[index], qty ?? 0, demand.slot.date));
+    return { ...demand, ...coverage, stockUses };
   }
 
   return { allocateDemand, listRemainders };
