@@ -30,6 +30,10 @@ export function createServer(
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(sendNotFound);
 
+  // Keeps a phone's HTTP cache from writing emails and synced rows to disk.
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   server.register(helmet);
   server.register(rateLimit, {
     max: requestsPerMinute,

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { jest } from '@jest/globals';
 import { readServerConfig } from '../src/config.js';
+import { runTransaction } from '../src/database/runTransaction.js';
 import { purgeExpiredData } from '../src/handler/maintenanceHandler.js';
 import { MAIN_PATH, startServerProcess } from './support/startServerProcess.js';
 import { startTestServer } from './support/startTestServer.js';
@@ -60,6 +61,21 @@ test('GET /health responds with 503 when PostgreSQL is unreachable', async () =>
   jest.spyOn(api.pool, 'query').mockRejectedValue(new Error('connect ECONNREFUSED'));
 
   expect((await api.sendRequest('GET', '/health')).status).toBe(503);
+});
+
+test('keeps serving after PostgreSQL closes the connection of a transaction', async () => {
+  const transaction = runTransaction(api.pool, (connection) =>
+    connection.query('SELECT pg_terminate_backend(pg_backend_pid())'),
+  );
+
+  await expect(transaction).rejects.toThrow(/connection/i);
+  expect((await api.sendRequest('GET', '/health')).status).toBe(200);
+});
+
+test('forbids caching of responses', async () => {
+  const { headers } = await api.sendRequest('GET', '/household', await api.signInUser());
+
+  expect(headers['cache-control']).toBe('no-store');
 });
 
 test('hides the message of an unexpected error', async () => {

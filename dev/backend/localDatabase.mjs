@@ -5,6 +5,9 @@ import { migrateDatabase } from '@thyme-left/backend/src/database/migrateDatabas
 import pg from 'pg';
 
 const SOCKET_DIRECTORY = process.platform === 'darwin' ? '/tmp' : '/var/run/postgresql';
+// SQLSTATE codes.
+const UNKNOWN_ROLE = '28000';
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** Returns DATABASE_URL, by default the local socket as the OS user. */
 function getServerUrl() {
@@ -12,25 +15,33 @@ function getServerUrl() {
   return process.env.DATABASE_URL || localUrl;
 }
 
-function describeFailure(error) {
-  if (error instanceof pg.DatabaseError) {
-    return (
-      `PostgreSQL refused the request: ${error.message}.\n` +
-      `Run "sudo -u postgres createuser --createdb ${userInfo().username}", ` +
-      'or set DATABASE_URL to a role that may create databases.'
-    );
+function describeFailure(error, roleName) {
+  // An AggregateError holds one socket error for each address of the host.
+  const socketError = error.errors?.[0] ?? error;
+  if (socketError.syscall) {
+    return `PostgreSQL is unreachable: ${socketError.message}.\nStart it, or set DATABASE_URL to a running server.`;
   }
-  return `PostgreSQL is unreachable: ${error.message || error.code}.\nStart it, or set DATABASE_URL to a running server.`;
+  const remedyBySqlState = {
+    [UNKNOWN_ROLE]: `Run: sudo -u postgres createuser --createdb ${roleName}`,
+    [INSUFFICIENT_PRIVILEGE]: `Run: sudo -u postgres psql -c 'ALTER ROLE ${pg.escapeIdentifier(roleName)} CREATEDB'`,
+  };
+  const remedy = remedyBySqlState[error.code] ?? 'Check the password and the database name in DATABASE_URL.';
+  return [
+    `PostgreSQL refused the request: ${error.message}.`,
+    remedy,
+    'Or set DATABASE_URL=postgresql://role:password@host/postgres, with a role that may create databases.',
+  ].join('\n');
 }
 
 async function queryServer(text, values) {
-  const pool = createPool(getServerUrl());
+  const client = new pg.Client(getServerUrl());
   try {
-    return await pool.query(text, values);
+    await client.connect();
+    return await client.query(text, values);
   } catch (error) {
-    throw new Error(describeFailure(error), { cause: error });
+    throw new Error(describeFailure(error, client.user), { cause: error });
   } finally {
-    await pool.end();
+    await client.end();
   }
 }
 

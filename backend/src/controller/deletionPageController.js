@@ -37,7 +37,7 @@ export function registerDeletionPageRoutes(server, services) {
 }
 
 function sendPage(reply, html) {
-  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
+  return reply.type('text/html; charset=utf-8').send(html);
 }
 
 /** Renders the step again with the submitted values and the error. */
