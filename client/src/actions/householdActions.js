@@ -1,37 +1,63 @@
+import { HOUSEHOLD_PROFILE_FIELDS } from '@thyme-left/domain/profile';
 import { attemptAsync, pick } from 'es-toolkit';
 import { selectIsSignedIn } from '../store/accountSelectors';
+import { toKeyValueRows } from '../utils/keyValueRows';
 import { saveDeviceValue } from './deviceValues';
+import { createAllergySharingActions } from './sync/allergySharingActions';
+import { fetchPullPage } from './sync/pullChanges';
 import { createSyncActions } from './sync/syncActions';
 import { linkPhone, recordRemoval, unlinkPhone } from './sync/syncLink';
 
 export function createHouseholdActions(context) {
   const { database, stores, services } = context;
   const { apiClient } = services;
+  const syncActions = createSyncActions(context);
+  const allergySharingActions = createAllergySharingActions(context);
 
-  /** Starts to sync this phone with household. */
-  async function enableSync(household, { addsOwnItems, sharesAllergies = false }) {
+  function saveHousehold(household) {
+    return database.runTransaction((repositories) => saveDeviceValue(repositories, 'household', household));
+  }
+
+  async function linkToHousehold(household, addsOwnItems) {
     const userId = stores.device.getState().account.user.id;
+    if (!addsOwnItems) {
+      // Rejects before the phone's rows are deleted if the household's rows cannot be pulled.
+      await fetchPullPage(apiClient, { householdId: household.id, cursor: 0 });
+    }
     stores.account.setState({ lastSyncedAt: null, syncError: null });
     await database.runTransaction(
       async (repositories) => {
         await saveDeviceValue(repositories, 'household', household);
-        await repositories.deviceState.remove('accountPrompt');
         await linkPhone(repositories, { linkId: services.createId(), householdId: household.id, userId, addsOwnItems });
       },
       { origin: 'sync' },
     );
+  }
+
+  /** Starts to sync this phone with household. A phone that is already linked to it keeps its rows and its queue. */
+  async function enableSync(household, { addsOwnItems, sharesAllergies = false }) {
+    if (stores.device.getState().syncLink?.householdId !== household.id) {
+      await linkToHousehold(household, addsOwnItems);
+    }
     if (sharesAllergies) {
-      await setAllergySharing(true);
+      // Pulls the allergies that the user shared from another phone, which would otherwise be overwritten.
+      await syncActions.synchronizeChanges();
+      await allergySharingActions.setAllergySharing(true);
     }
   }
 
   async function createHousehold() {
     const { household } = await apiClient.post('/household');
+    // A setting that still has its default has no row, so the first member to join would overwrite it.
+    const settingRows = toKeyValueRows(pick(stores.profile.getState().ownProfile, HOUSEHOLD_PROFILE_FIELDS));
+    await database.runTransaction(({ householdSettings }) => householdSettings.saveAll(settingRows));
     await enableSync(household, { addsOwnItems: true });
   }
 
   async function joinHousehold(code, choices) {
     const { household } = await apiClient.post('/household/membership', { code });
+    // The invite is consumed, so the membership is stored even if enableSync fails.
+    await saveHousehold(household);
     await enableSync(household, choices);
   }
 
@@ -61,7 +87,7 @@ export function createHouseholdActions(context) {
 
   async function removeMember(userId) {
     const { household } = await apiClient.delete(`/household/members/${userId}`);
-    await database.runTransaction((repositories) => saveDeviceValue(repositories, 'household', household));
+    await saveHousehold(household);
   }
 
   async function leaveHousehold() {
@@ -72,22 +98,9 @@ export function createHouseholdActions(context) {
     });
   }
 
-  function setAllergySharing(isShared) {
-    const { userId } = stores.device.getState().syncLink;
-    const fields = pick(stores.profile.getState().ownProfile, ['allergies', 'avoidedFoods']);
-    return database.runTransaction(({ sharedAllergies }) =>
-      isShared ? sharedAllergies.save({ id: userId, ...fields }) : sharedAllergies.remove(userId),
-    );
-  }
-
-  /** The allergies of a former household stay in force until the user removes them. */
-  function removeFormerAllergies() {
-    const ids = stores.profile.getState().sharedAllergies.map((row) => row.id);
-    return database.runTransaction(({ sharedAllergies }) => sharedAllergies.removeAll(ids));
-  }
-
   return {
-    ...createSyncActions(context),
+    ...syncActions,
+    ...allergySharingActions,
     createHousehold,
     joinHousehold,
     enableSync,
@@ -95,7 +108,5 @@ export function createHouseholdActions(context) {
     createInvite: () => apiClient.post('/household/invites'),
     removeMember,
     leaveHousehold,
-    setAllergySharing,
-    removeFormerAllergies,
   };
 }

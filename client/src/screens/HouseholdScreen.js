@@ -42,11 +42,9 @@ export function HouseholdScreen() {
           <SyncOptions isPaused={syncLink.isPaused} />
         </>
       ) : (
-        <>
-          <SyncSetup />
-          <FormerAllergiesNotice />
-        </>
+        <SyncSetup />
       )}
+      <FormerAllergiesNotice />
       <SyncScope />
       {isMember && (
         <RowGroup>

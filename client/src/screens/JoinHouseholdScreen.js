@@ -26,10 +26,15 @@ export function JoinHouseholdScreen({ navigation }) {
   const isSignedIn = useIsSignedIn();
   const household = useDeviceValue('household');
   const { runRequest, failure } = useAccountRequest();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(joinRequestSchema), defaultValues: { code: '' } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(joinRequestSchema),
+    defaultValues: { code: '' },
+  });
   const [addsOwnItems, setAddsOwnItems] = useState(true);
   const [sharesAllergies, setSharesAllergies] = useState(false);
   const choices = { addsOwnItems, sharesAllergies };
+  // The household is stored before the join has finished.
+  const showsInviteForm = formState.isSubmitting || !household;
 
   async function startSyncing(request) {
     if ((await runRequest(request)) && navigation.isFocused()) {
@@ -56,15 +61,15 @@ export function JoinHouseholdScreen({ navigation }) {
     <Column fills gap="sm">
       <FailureNotice failure={failure} />
       <Button
-        label={t(household ? 'household.join.submitAsMember' : 'household.join.submit')}
-        onPress={household ? submitAsMember : submitInvite}
+        label={t(showsInviteForm ? 'household.join.submit' : 'household.join.submitAsMember')}
+        onPress={showsInviteForm ? submitInvite : submitAsMember}
       />
     </Column>
   );
 
   return (
-    <Screen hasInputs title={t(household ? 'household.setup.resume' : 'household.join.title')} footer={footer}>
-      {!household && (
+    <Screen hasInputs title={t(showsInviteForm ? 'household.join.title' : 'household.setup.resume')} footer={footer}>
+      {showsInviteForm && (
         <HeroCard
           emojis={FEATURE_EMOJIS.householdSync}
           title={t('household.join.heading')}

@@ -121,3 +121,17 @@ test("keeps the account's Plus offline, across a restart", async () => {
 
   expect(runtime.stores.device.getState().entitlement).toMatchObject({ active: true, source: 'account' });
 });
+
+test.each([
+  [1, true],
+  [3650, false],
+])("%i days after the session expired, the account's yearly Plus has active=%s", async (days, active) => {
+  const { actions, services, stores } = await startSignedInPhone(backend, { email: 'plus@example.com' });
+  services.clock.setNow(new Date().toISOString());
+  await actions.account.expireSession();
+
+  services.clock.advance({ days });
+  await actions.account.refreshEntitlement();
+
+  expect(stores.device.getState().entitlement.active).toBe(active);
+});

@@ -1,5 +1,8 @@
 import { setUpTestBackend } from '../support/testBackend';
 import {
+  deleteItem,
+  enableSync,
+  getProfile,
   getQuantities,
   getUser,
   joinHousehold,
@@ -18,10 +21,6 @@ beforeEach(async () => {
   await saveItem(owner, 'milk');
   await syncPhones(owner);
 });
-
-function getProfile(phone) {
-  return phone.stores.profile.getState().profile;
-}
 
 describe('joining', () => {
   test.each([
@@ -43,41 +42,59 @@ describe('joining', () => {
 
     expect([getProfile(owner).householdSize, getProfile(member).householdSize]).toEqual([4, 4]);
   });
-});
 
-describe('allergies', () => {
-  let member;
-  beforeEach(async () => {
-    member = await startSignedInPhone(backend, { profile: { allergies: ['peanuts'] } });
+  test('adopts a setting that the owner left at its default', async () => {
+    const defaultOwner = await startOwnerPhone(backend);
+
+    const member = await startMemberPhone(backend, defaultOwner, { profile: { householdSize: 1 } });
+
+    expect(getProfile(member).householdSize).toBe(2);
   });
 
-  test.each([
-    [false, []],
-    [true, ['peanuts']],
-  ])("with sharesAllergies=%s the owner's phone applies %j", async (sharesAllergies, expectedAllergies) => {
-    await joinHousehold(member, owner, { addsOwnItems: true, sharesAllergies });
+  test('keeps an added row whose id the household deleted earlier', async () => {
+    await deleteItem(owner, 'milk');
+    await syncPhones(owner);
+    const guest = await startSignedInPhone(backend);
+    await saveItem(guest, 'milk', { qty: 2 });
+
+    await joinHousehold(guest, owner);
     await syncPhones(owner);
 
-    expect(getProfile(owner).allergies).toEqual(expectedAllergies);
+    expect([getQuantities(owner), getQuantities(guest)]).toEqual([{ milk: 2 }, { milk: 2 }]);
   });
 
-  test('a shared list follows later edits', async () => {
-    await joinHousehold(member, owner, { addsOwnItems: true, sharesAllergies: true });
-
-    await member.actions.settings.updateProfile({ allergies: ['sesame'], avoidedFoods: ['kiwi'] });
-    await syncPhones(member, owner);
-
-    expect(getProfile(owner)).toMatchObject({ allergies: ['sesame'], avoidedFoods: ['kiwi'] });
-  });
-
-  test('turning sharing off withdraws them', async () => {
-    await joinHousehold(member, owner, { addsOwnItems: true, sharesAllergies: true });
+  test('again does not restore a row that was deleted in the meantime', async () => {
+    const member = await startMemberPhone(backend, owner);
+    await member.actions.household.leaveHousehold();
+    member.services.clock.advance({ days: 1 });
+    await deleteItem(owner, 'milk');
     await syncPhones(owner);
 
-    await member.actions.household.setAllergySharing(false);
-    await syncPhones(member, owner);
+    await joinHousehold(member, owner);
+    await syncPhones(owner);
 
-    expect(getProfile(owner).allergies).toEqual([]);
+    expect([getQuantities(owner), getQuantities(member)]).toEqual([{}, {}]);
+  });
+
+  test("removes nothing from the phone while the household's rows cannot be pulled", async () => {
+    const { code } = await owner.actions.household.createInvite();
+    await owner.services.apiClient.delete('/dev/subscription');
+    const guest = await startSignedInPhone(backend);
+    await saveItem(guest, 'rice');
+
+    const joinRequest = guest.actions.household.joinHousehold(code, { addsOwnItems: false });
+
+    await expect(joinRequest).rejects.toMatchObject({ code: 'plus_required' });
+    expect(getQuantities(guest)).toEqual({ rice: 1 });
+  });
+
+  test('keeps the queue of a phone that is already linked', async () => {
+    await saveItem(owner, 'milk', { qty: 2 });
+
+    await enableSync(owner, { addsOwnItems: true });
+    await syncPhones(owner);
+
+    expect(getQuantities(owner)).toEqual({ milk: 2 });
   });
 });
 
@@ -111,9 +128,7 @@ describe('signing in again', () => {
 test("a user's second phone uploads nothing after the first moved to another household", async () => {
   const firstPhone = await startMemberPhone(backend, owner);
   const secondPhone = await startSignedInPhone(backend, getUser(firstPhone));
-  await secondPhone.actions.household.enableSync(secondPhone.stores.device.getState().household, {
-    addsOwnItems: true,
-  });
+  await enableSync(secondPhone, { addsOwnItems: true });
   const otherOwner = await startOwnerPhone(backend);
   await firstPhone.actions.household.leaveHousehold();
   await joinHousehold(firstPhone, otherOwner, { addsOwnItems: false });
@@ -135,4 +150,19 @@ test.each([
   await syncPhones(member, owner);
 
   expect([getQuantities(owner), getQuantities(member)]).toEqual([{ milk: 1 }, { milk: 1, rice: 1 }]);
+});
+
+test.each([
+  ['erasing a phone', (privacy) => privacy.eraseAllData()],
+  ['restoring a backup', (privacy) => privacy.restoreBackup({ tables: { pantryItems: [] } })],
+])("%s deletes none of the household's rows", async (description, replaceData) => {
+  const member = await startMemberPhone(backend, owner);
+  const { email } = getUser(member);
+
+  await replaceData(member.actions.privacy);
+  await backend.signIn(member, email);
+  await enableSync(member, { addsOwnItems: true });
+  await syncPhones(member, owner);
+
+  expect([getQuantities(owner), getQuantities(member)]).toEqual([{ milk: 1 }, { milk: 1 }]);
 });

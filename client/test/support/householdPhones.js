@@ -28,6 +28,11 @@ export async function joinHousehold(phone, owner, choices = { addsOwnItems: true
   await syncPhones(phone);
 }
 
+/** Links the phone of a user who is already a member. */
+export function enableSync(phone, choices) {
+  return phone.actions.household.enableSync(phone.stores.device.getState().household, choices);
+}
+
 export async function startMemberPhone(backend, owner, options) {
   const phone = await startSignedInPhone(backend, options);
   await joinHousehold(phone, owner);
@@ -57,6 +62,10 @@ export function getQuantities(phone) {
 
 export function countEntries(phone, status) {
   return phone.database.runQuery(({ syncEntries }) => syncEntries.countByStatus(status));
+}
+
+export function getProfile(phone) {
+  return phone.stores.profile.getState().profile;
 }
 
 export function getUser(phone) {

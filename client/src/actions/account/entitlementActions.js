@@ -23,10 +23,20 @@ export function createEntitlementActions({ database, stores, services }) {
     });
   }
 
+  /** After a 401 the server cannot report a renewal or an end, so its last report applies only until its expiresAt. */
+  async function discardExpiredServerReport() {
+    const { account, entitlementReports } = stores.device.getState();
+    const report = entitlementReports?.server;
+    if (account?.isSessionExpired && report?.active && new Date(report.expiresAt) <= services.clock.now()) {
+      await database.runTransaction((repositories) => saveEntitlementReport(repositories, { server: null }));
+    }
+  }
+
   /** A source that does not answer keeps its last report. */
   async function refreshEntitlement() {
     await attemptAsync(async () => saveStoreReport(await billing.getEntitlement()));
     await attemptAsync(refreshServerReport);
+    await attemptAsync(discardExpiredServerReport);
   }
 
   async function purchasePlan(plan) {

@@ -6,13 +6,15 @@ import { readDeviceValue } from '../deviceValues';
  * than the version that it replaces, so an edit made on a phone with a slow clock still takes effect.
  */
 export async function enqueueSyncChanges(repositories, { changes, origin, now }) {
-  const keys = changes
-    .filter(({ tableName }) => SHARED_TABLES.includes(tableName))
-    .map(({ tableName, id }) => ({ tableName, recordId: id }));
-  const link = origin !== 'sync' && keys.length > 0 && (await readDeviceValue(repositories, 'syncLink'));
+  const sharedChanges = changes.filter(({ tableName }) => SHARED_TABLES.includes(tableName));
+  const link = origin !== 'sync' && sharedChanges.length > 0 && (await readDeviceValue(repositories, 'syncLink'));
   if (!link) {
     return;
   }
+  // Other people's allergies are never uploaded.
+  const keys = sharedChanges
+    .filter(({ tableName, id }) => tableName !== 'sharedAllergies' || id === link.userId)
+    .map(({ tableName, id }) => ({ tableName, recordId: id }));
   const serverTime = now.getTime() + link.clockOffsetMs;
   const entries = await repositories.syncEntries.listByKeys(keys);
   await repositories.syncEntries.saveEntries(

@@ -1,7 +1,6 @@
 import { difference, union } from 'es-toolkit';
+import { ALLERGY_FIELDS } from '../../constants/household';
 import { readDeviceValue } from '../deviceValues';
-
-const ALLERGY_FIELDS = ['allergies', 'avoidedFoods'];
 
 /** Applies an edit of the user's allergies to their shared copy, and keeps those that their other phone shared. */
 export async function updateSharedAllergies(repositories, { changes }) {

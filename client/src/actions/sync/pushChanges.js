@@ -40,9 +40,15 @@ async function readNextBatch(repositories) {
   });
 }
 
-function buildRecord({ tableName, recordId, version }, row) {
+function buildRecord({ tableName, recordId, version, unknownFields }, row) {
   const updatedAt = new Date(version).toISOString();
-  return toSyncRecord(tableName, { ...row, id: recordId, updatedAt, deletedAt: row ? null : updatedAt });
+  return toSyncRecord(tableName, {
+    ...unknownFields,
+    ...row,
+    id: recordId,
+    updatedAt,
+    deletedAt: row ? null : updatedAt,
+  });
 }
 
 /** An oversized record is alone in its batch. It is rejected here, since the server would refuse the whole request. */

@@ -1,44 +1,37 @@
 import { SHARED_TABLES } from '@thyme-left/domain/sync';
 import { without } from 'es-toolkit';
 import { readDeviceValue, saveDeviceValue } from '../deviceValues';
+import { retainFormerAllergies } from './retainFormerAllergies';
 
 // Allergies are shared only on request, and the household's settings replace the phone's when they are pulled.
 const UPLOADED_TABLES = without(SHARED_TABLES, 'sharedAllergies');
-const REPLACED_TABLES = without(SHARED_TABLES, 'householdSettings');
-/** Loses every conflict, so that a phone that joins overwrites nothing and restores no deleted row. */
-const INITIAL_VERSION = 0;
+const REPLACED_TABLES = without(UPLOADED_TABLES, 'householdSettings');
+/** Loses every conflict, so that a phone that joins overwrites none of the household's rows. */
+export const INITIAL_VERSION = 0;
 
 /**
- * Stores the syncLink, which ties the phone's shared tables to one household and one user.
- * With addsOwnItems the phone's rows are queued, and without it they make way for the household's.
+ * Stores the syncLink, which binds the phone's shared tables to one household and one user.
+ * With addsOwnItems the phone's rows are queued, and without it they are deleted.
  */
 export async function linkPhone(repositories, { linkId, householdId, userId, addsOwnItems }) {
-  await repositories.syncEntries.clearEntries();
-  for (const tableName of addsOwnItems ? ['sharedAllergies'] : REPLACED_TABLES) {
-    await repositories[tableName].purgeAll(await listIds(repositories[tableName]));
-  }
-  for (const tableName of addsOwnItems ? UPLOADED_TABLES : []) {
-    const recordIds = await listIds(repositories[tableName]);
-    await repositories.syncEntries.saveEntries(
-      recordIds.map((recordId) => ({ tableName, recordId, version: INITIAL_VERSION, status: 'queued' })),
-    );
-  }
+  await unlinkPhone(repositories);
+  await (addsOwnItems ? enqueueOwnRows(repositories) : purgeOwnRows(repositories));
   await saveDeviceValue(repositories, 'syncLink', {
     id: linkId,
     householdId,
     userId,
-    cursor: 0,
+    pullState: null,
     clockOffsetMs: 0,
     isPaused: false,
     isPlusRequired: false,
   });
 }
 
-/** Keeps the phone's rows. The shared copy of the user's allergies is dropped, since nothing would update it. */
+/** Empties the queue and keeps the phone's rows. */
 export async function unlinkPhone(repositories) {
   const link = await readDeviceValue(repositories, 'syncLink');
   if (link) {
-    await repositories.sharedAllergies.purgeAll([link.userId]);
+    await retainFormerAllergies(repositories);
     await repositories.syncEntries.clearEntries();
   }
   await repositories.deviceState.removeAll(['syncLink', 'accountPrompt']);
@@ -51,8 +44,11 @@ export async function recordRemoval(repositories) {
   await saveDeviceValue(repositories, 'accountPrompt', 'removed');
 }
 
+/** Merges fields into the stored syncLink and resolves to the result. */
 export async function updateLink(repositories, fields) {
-  await saveDeviceValue(repositories, 'syncLink', { ...(await readDeviceValue(repositories, 'syncLink')), ...fields });
+  const link = { ...(await readDeviceValue(repositories, 'syncLink')), ...fields };
+  await saveDeviceValue(repositories, 'syncLink', link);
+  return link;
 }
 
 /**
@@ -68,6 +64,21 @@ export async function runWhileLinked(database, link, write) {
     { origin: 'sync' },
   );
   return result;
+}
+
+async function enqueueOwnRows(repositories) {
+  for (const tableName of UPLOADED_TABLES) {
+    const recordIds = await listIds(repositories[tableName]);
+    await repositories.syncEntries.saveEntries(
+      recordIds.map((recordId) => ({ tableName, recordId, version: INITIAL_VERSION, status: 'queued' })),
+    );
+  }
+}
+
+async function purgeOwnRows(repositories) {
+  for (const tableName of REPLACED_TABLES) {
+    await repositories[tableName].purgeAll(await listIds(repositories[tableName]));
+  }
 }
 
 async function listIds(repository) {

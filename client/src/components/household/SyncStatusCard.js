@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useActions } from '../../hooks/useRuntime';
+import { useDeviceValue } from '../../hooks/useStoreValue';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -33,6 +34,7 @@ export function SyncStatusCard() {
   const navigation = useNavigation();
   const { retryChanges } = useActions().household;
   const { status, queuedCount, rejectedCount, lastSyncedAt } = useSyncStatus();
+  const hasSkippedRecords = useDeviceValue('syncLink')?.pullState?.hasSkippedRecords;
   const { icon, tone } = APPEARANCE_BY_STATUS[status];
   const time = lastSyncedAt && formatTime(format(lastSyncedAt, 'HH:mm'));
   const actionByStatus = {
@@ -62,6 +64,7 @@ export function SyncStatusCard() {
         </Column>
       </Row>
       {rejectedCount > 0 && <Notice tone="warning" message={t('household.rejected', { count: rejectedCount })} />}
+      {hasSkippedRecords && <Notice tone="warning" message={t('household.skipped')} />}
       {actionByStatus[status] && (
         <Button
           variant={tone === 'warning' ? 'primary' : 'tonal'}
