@@ -8,7 +8,15 @@ import { PrivacySection } from '../components/privacy/PrivacySection';
 import { useProfile } from '../hooks/useStoreValue';
 
 const LOCAL_TOPICS = { kitchen: '🧺', allergies: '🥜', health: '🍎', photos: '🖼️' };
-const ONLINE_TOPICS = { barcode: '📷', signIn: '✉️', sync: '🏡', search: '🔎', import: '🔗', images: '🍝' };
+const ONLINE_TOPICS = {
+  barcode: '📷',
+  signIn: '✉️',
+  sync: '🏡',
+  household: '💌',
+  search: '🔎',
+  import: '🔗',
+  images: '🍝',
+};
 
 export function PrivacyScreen({ navigation }) {
   const { t } = useTranslation();
