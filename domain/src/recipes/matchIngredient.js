@@ -1,8 +1,6 @@
 import { coverAmount } from '../pantry/coverAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 
-export { SHORTAGE_TOLERANCE } from '../pantry/coverAmount.js';
-
 /**
  * Covers amount of ingredient from batches, in their order. remainingQtyByBatch holds what the recipe's other
  * ingredients have left of the batches that they use, and is updated.

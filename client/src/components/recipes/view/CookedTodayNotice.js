@@ -9,7 +9,5 @@ export function CookedTodayNotice({ recipeId }) {
   const today = useToday();
   const lastCookedOn = useStoreValue('recipes', (state) => findRecipeFeedback(state, recipeId)?.lastCookedOn);
 
-  return lastCookedOn === today ? (
-    <Notice tone="success" icon="checkmark-done" message={t('recipes.view.madeToday')} />
-  ) : null;
+  return lastCookedOn === today ? <Notice icon="checkmark-done" message={t('recipes.view.madeToday')} /> : null;
 }
