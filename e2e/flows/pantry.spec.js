@@ -1,27 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, navigate, press, startScenario, typeText, waitForApp } from '../support/preview.js';
+import { addItemList, getItemRow, listPendingTitles } from '../support/pantry.js';
+import { getVisibleText, navigate, press, startScenario, waitForApp } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
-
-function listPendingTitles(page) {
-  return page.evaluate(() =>
-    window.previewControls
-      .getServices()
-      .notifier.listPending()
-      .map(({ title }) => title),
-  );
-}
-
-function getRow(page, name) {
-  return page.getByRole('button', { name: new RegExp(`^${name} .* · `) });
-}
-
-async function addList(page, text) {
-  await press(page, 'Add food');
-  await press(page, /^Add several/);
-  await typeText(page, 'What did you get?', text);
-  await press(page, /^Add \d+ items?$/);
-  await expect(page.getByRole('textbox', { name: 'What did you get?' })).toBeHidden();
-}
 
 test.beforeEach(({ page }) => startScenario(page, { scenario: 'empty' }));
 
@@ -30,47 +10,47 @@ test('typed groceries get dates and reminders, and survive a restart', async ({ 
   await page.getByRole('textbox', { name: 'Name' }).pressSequentially('mil');
   await press(page, 'Milk');
   await press(page, 'Save');
-  await addList(page, '6 eggs, 2 cans black beans, 500g chicken');
+  await addItemList(page, '6 eggs, 2 cans black beans, 500g chicken');
 
   await page.reload();
   await waitForApp(page);
   await navigate(page, 'Pantry');
 
-  await expect(getRow(page, 'Milk')).toContainText('7 days left');
-  await expect(getRow(page, 'Black beans')).toContainText('2 cans · Cupboard');
+  await expect(getItemRow(page, 'Milk')).toContainText('7 days left');
+  await expect(getItemRow(page, 'Black beans')).toContainText('2 cans · Cupboard');
   await expect
     .poll(() => listPendingTitles(page))
     .toEqual(expect.arrayContaining(['2 days left: Milk', 'Use today: Milk']));
 });
 
 test('a swipe uses part of an item', async ({ page }) => {
-  await addList(page, '500g rice');
+  await addItemList(page, '500g rice');
   await navigate(page, 'Pantry');
 
-  await swipeLeft(page, getRow(page, 'Rice'));
+  await swipeLeft(page, getItemRow(page, 'Rice'));
   await press(page, 'Use');
   await press(page, 'Half');
 
-  await expect(getRow(page, 'Rice')).toContainText('250 g');
-  await getRow(page, 'Rice').click();
+  await expect(getItemRow(page, 'Rice')).toContainText('250 g');
+  await getItemRow(page, 'Rice').click();
   await expect(getVisibleText(page, 'Cook with it')).toBeVisible();
 });
 
 test('a swipe deletes an item with its reminders, and Undo restores both', async ({ page }) => {
-  await addList(page, 'milk, cheddar');
+  await addItemList(page, 'milk, cheddar');
   await navigate(page, 'Pantry');
 
-  await swipeLeft(page, getRow(page, 'Milk'));
+  await swipeLeft(page, getItemRow(page, 'Milk'));
   await press(page, 'Delete');
   await expect.poll(() => listPendingTitles(page)).not.toContain('Use today: Milk');
   await press(page, 'Undo');
 
-  await expect(getRow(page, 'Milk')).toBeVisible();
+  await expect(getItemRow(page, 'Milk')).toBeVisible();
   await expect.poll(() => listPendingTitles(page)).toContain('Use today: Milk');
 });
 
 test('a tapped reminder opens the item, where freezing it moves its date', async ({ page }) => {
-  await addList(page, 'chicken breast');
+  await addItemList(page, 'chicken breast');
   await expect.poll(() => listPendingTitles(page)).toContain('Use today: Chicken breast');
 
   await page.evaluate(() => {
@@ -84,7 +64,7 @@ test('a tapped reminder opens the item, where freezing it moves its date', async
 });
 
 test('after two weeks away, one tap for each expired item brings the pantry up to date', async ({ page }) => {
-  await addList(page, 'milk, spinach, bananas, rice');
+  await addItemList(page, 'milk, spinach, bananas, rice');
   await page.evaluate(() => window.previewControls.getServices().clock.advance({ days: 14 }));
 
   await press(page, /^3 to check/);

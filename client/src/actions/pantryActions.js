@@ -50,7 +50,7 @@ export function createPantryActions(context) {
       const foodDefaults = await readFoodDefaults(repositories);
       const item = updatePantryItem(storedItem, changes, { ...createDomainContext(context), foodDefaults });
       await repositories.pantryItems.save(item);
-      await forgetRenamedFood(repositories, storedItem);
+      await removeRenamedFoodDefaults(repositories, storedItem);
       await saveFoodSettings(repositories, item, { corrections, hasNewThreshold: changes.lowThreshold !== undefined });
       return item;
     });
@@ -118,7 +118,7 @@ async function saveFoodSettings(repositories, item, { corrections, hasNewThresho
 }
 
 /** Renaming the last batch of the user's own food corrects a typo, which must not stay among the suggestions. */
-async function forgetRenamedFood({ pantryItems, foodDefaults }, previousItem) {
+async function removeRenamedFoodDefaults({ pantryItems, foodDefaults }, previousItem) {
   const batches = await pantryItems.listBatchesOf([previousItem]);
   if (previousItem.foodId === null && batches.length === 0) {
     await foodDefaults.remove(getItemKey(previousItem));

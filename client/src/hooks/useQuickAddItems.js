@@ -6,7 +6,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useProfile, useToday } from './useStoreValue';
 
 const HISTORY_DAYS = 180;
-const MAX_HABITUAL_FOODS = 24;
+const MAX_FREQUENT_FOOD_COUNT = 24;
 
 /** Returns drafts of the foods that the household buys most, then common ones, without those that the profile excludes. */
 export function useQuickAddItems() {
@@ -15,7 +15,7 @@ export function useQuickAddItems() {
   const { data: purchaseCounts } = useDatabaseQuery({
     key: ['purchaseCounts', startDate],
     tableNames: ['pantryEvents'],
-    read: (repositories) => repositories.pantryEvents.countPurchases({ startDate, limit: MAX_HABITUAL_FOODS }),
+    read: (repositories) => repositories.pantryEvents.countPurchases({ startDate, limit: MAX_FREQUENT_FOOD_COUNT }),
   });
 
   return useMemo(

@@ -5,7 +5,7 @@ import { MissingItem } from '../components/pantry/MissingItem';
 import { usePantryItem, usePantryItems } from '../hooks/usePantry';
 
 export function PantryItemScreen({ navigation, route }) {
-  // Keeps the page intact while the screen slides away after a removal.
+  // removedItem stays rendered during the exit transition.
   const [removedItem, setRemovedItem] = useState(null);
   const pantryItems = usePantryItems();
   const storedItem = usePantryItem(route.params.itemId);

@@ -23,6 +23,12 @@ test.each([
   expect(screen.queryAllByText('Quick add')).toHaveLength(expectedCount);
 });
 
+test('names the food that expires next while nothing is expiring', async () => {
+  await renderPantry([{ name: 'Rice' }, { name: 'Milk' }], { route: 'Today' });
+
+  expect(screen.getByText('Next up: Milk, 7 days left')).toBeOnTheScreen();
+});
+
 test('asks for food instead of offering an idea when everything is Out', async () => {
   const app = await renderPantry([{ name: 'Rice' }], { route: 'Today' });
 

@@ -29,7 +29,8 @@ export function consumeBatch(item, qty, { today, createId }) {
   if (qty === 0 || sealedQty === remainder.qty || !canOpenBatch(item) || hasUncountedPieces(remainder)) {
     return [remainder];
   }
-  return splitOpenedBatch(remainder, sealedQty, { today, createId });
+  const batches = splitOpenedBatch(remainder, sealedQty, today);
+  return batches.map((batch, index) => (index === 0 ? batch : { ...batch, id: createId() }));
 }
 
 /** Returns true for a sealed, unfrozen batch of a food whose shelf life changes once it is open. */
@@ -37,10 +38,11 @@ export function canOpenBatch(item) {
   return item.qty > 0 && !item.openedOn && item.location !== 'freezer' && hasOpenedShelfLife(getStorageRules(item));
 }
 
-/** Opens one pack of item and returns the one or two rows to save. The opened batch is last. */
+/** Opens one pack of item and returns the one or two rows to save. The opened batch is last and keeps item.id. */
 export function openBatch(item, { today, createId }) {
   const sealedQty = isCountedInPacks(item) ? Math.ceil(item.qty) - 1 : 0;
-  return splitOpenedBatch(item, sealedQty, { today, createId });
+  const batches = splitOpenedBatch(item, sealedQty, today);
+  return batches.map((batch) => (batch.openedOn ? batch : { ...batch, id: createId() }));
 }
 
 /** Returns item with the location and the date that it has once it is open. */
@@ -112,14 +114,15 @@ function hasUncountedPieces(item) {
   return piecesPerUnit !== 1 && item.qty * piecesPerUnit >= 1;
 }
 
-function splitOpenedBatch(item, sealedQty, { today, createId }) {
+/** Returns the sealed part of item, if any, and its opened part. Both have item.id. */
+function splitOpenedBatch(item, sealedQty, today) {
   const openedBatch = toOpenedBatch(item, today);
   if (sealedQty === 0) {
     return [openedBatch];
   }
   return [
     { ...item, qty: sealedQty },
-    { ...openedBatch, id: createId(), qty: roundQuantity(item.qty - sealedQty) },
+    { ...openedBatch, qty: roundQuantity(item.qty - sealedQty) },
   ];
 }
 

@@ -33,6 +33,7 @@ export {
   buildExpiringStrip,
   buildPantryList,
   findCurrentBatch,
+  findNextExpiringItem,
   listExpiredItems,
   listExpiringItems,
   searchSections,

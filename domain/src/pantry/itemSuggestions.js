@@ -13,7 +13,7 @@ import { getItemKey } from './itemFood.js';
 const MAX_SUGGESTIONS = 6;
 const CANDIDATE_COUNT = 60;
 
-/** A food bought fewer times than this is not yet a habit of the household. */
+/** A food with a lower purchaseCount is not listed as frequent. */
 const MIN_PURCHASE_COUNT = 2;
 
 /** Returns drafts ({ name, foodId }) that complete text: the user's own foods first, then the catalog's. */
@@ -51,13 +51,13 @@ function suggestCatalogFoods(text) {
  * purchaseCounts is [{ foodKey, name, purchaseCount }], highest count first.
  */
 export function listQuickAddItems(purchaseCounts = []) {
-  const habitualItems = purchaseCounts
+  const frequentItems = purchaseCounts
     .filter(({ purchaseCount }) => purchaseCount >= MIN_PURCHASE_COUNT)
     .map(({ foodKey, name }) => {
       const food = getFoodById(foodKey);
       return food ? toDraft(food) : { name, foodId: null };
     });
-  return uniqBy([...habitualItems, ...listCommonFoods().map(toDraft)], getItemKey);
+  return uniqBy([...frequentItems, ...listCommonFoods().map(toDraft)], getItemKey);
 }
 
 function toDraft(food) {

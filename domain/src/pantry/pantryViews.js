@@ -1,5 +1,5 @@
-import { countBy, groupBy, partition } from 'es-toolkit';
-import { addDays } from '../dates/calendarDate.js';
+import { countBy, groupBy, minBy, partition } from 'es-toolkit';
+import { addDays, toDayNumber } from '../dates/calendarDate.js';
 import { CATEGORIES, normalizeFoodName, tokenizeFoodText } from '../foods/index.js';
 import { compareForDisplay, EXPIRING_DAYS, getDaysLeft, getExpiryStatus, isExpired } from './expiry.js';
 import { getItemKey, groupBatchesByKey, listBatches, resolveItemFood } from './itemFood.js';
@@ -36,6 +36,12 @@ export function listExpiringItems(pantryItems, today) {
 
 export function listExpiredItems(pantryItems, date) {
   return pantryItems.filter((item) => item.qty > 0 && isExpired(item, date)).sort(compareForDisplay);
+}
+
+/** Returns the dated item in stock that expires first, or null. */
+export function findNextExpiringItem(pantryItems) {
+  const datedItems = pantryItems.filter((item) => item.qty > 0 && item.expiresOn);
+  return minBy(datedItems, (item) => toDayNumber(item.expiresOn)) ?? null;
 }
 
 /** Returns the expiring strip: its tiles' items, and the number of expired items collapsed into one tile. */

@@ -7,6 +7,9 @@ import { splitDictation } from './splitDictation.js';
 export const MAX_LIST_ROWS = 200;
 const MAX_LIST_LENGTH = 20_000;
 
+/** Splitting a dictation parses each word several times, so longer text is split only at its separators. */
+const MAX_DICTATION_LENGTH = 2000;
+
 /** A comma separates entries unless it is between digits ("1,5 l") or inside parentheses. */
 const ENTRY_SEPARATOR = /[\r\n;|•·▪◦、，]|(?:(?<!\d),|,(?!\d))(?![^()\n]{0,80}\))|(?<=[a-z]{4})(?<!tbsp)\. /i;
 /** Bullets, numbers, checkboxes, and an emoji before a name. */
@@ -31,7 +34,7 @@ export function parseItemList(text, { decimalSeparator } = {}) {
     .map(normalizeEntry)
     .filter((entry) => !HEADING_OR_PUNCTUATION.test(entry))
     .slice(0, MAX_LIST_ROWS + 1)
-    .flatMap(splitDictation);
+    .flatMap((entry) => (text.length > MAX_DICTATION_LENGTH ? [entry] : splitDictation(entry)));
 
   if (entries.length > MAX_LIST_ROWS) {
     return { rows: [], error: 'pantry.errors.listTooLong' };

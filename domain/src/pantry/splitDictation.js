@@ -5,7 +5,6 @@ import { findFood, listCommonFoods, normalizeFoodName } from '../foods/index.js'
 import { memoizeBounded } from '../foods/memoizeBounded.js';
 import { parseIngredientLine } from '../units/index.js';
 
-const MAX_ENTRY_WORD_COUNT = 200;
 const MAX_PHRASE_WORD_COUNT = 7;
 const CONJUNCTION = /^(?:and|&|plus|also|some)$/i;
 const SLASH_AFTER_WORD = /(?<!\d)\//g;
@@ -22,11 +21,10 @@ const DISH_BASE_CATEGORIES = ['meat', 'grains'];
  * The name of one food or dish, such as "mac and cheese" or "tomato basil soup", stays whole.
  */
 export function splitDictation(entry) {
-  const words = entry.replace(SLASH_AFTER_WORD, ' and ').split(/\s+/);
-  if (words.length > MAX_ENTRY_WORD_COUNT || findNamedFood(entry)) {
+  if (findNamedFood(entry)) {
     return [entry];
   }
-  const phrases = listPhrases(words);
+  const phrases = listPhrases(entry.replace(SLASH_AFTER_WORD, ' and ').trim().split(/\s+/));
   return isFoodList(phrases, entry) ? phrases.map((phrase) => phrase.text) : [entry];
 }
 

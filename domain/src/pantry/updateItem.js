@@ -22,7 +22,7 @@ export function updatePantryItem(item, changes, context) {
     qty: changes.qty ?? convertAmount(item.qty, item.unit, unit, food) ?? item.qty,
     addedAt: changes.purchasedOn ? getPurchaseInstant(changes.purchasedOn, context.now) : item.addedAt,
   };
-  const redatedItem = isEstimateOutdated(item, editedItem) ? estimateAgain(editedItem, context) : editedItem;
+  const redatedItem = isEstimateOutdated(item, editedItem) ? recalculateExpiry(editedItem, context) : editedItem;
   const movedItem = moveBatch(redatedItem, changes.location ?? item.location, toCalendarDate(context.now));
 
   if (changes.expiresOn || changes.isUndated) {
@@ -38,7 +38,7 @@ function isEstimateOutdated(item, editedItem) {
   return countsFromPurchase && (item.foodId !== editedItem.foodId || isPurchaseRedated);
 }
 
-function estimateAgain(item, context) {
+function recalculateExpiry(item, context) {
   const draft = { ...item, expiresOn: null, purchasedOn: toCalendarDate(item.addedAt) };
   const { expiresOn, isExpiryEstimated } = createPantryItem(draft, context);
   return { ...item, expiresOn, isExpiryEstimated };

@@ -136,3 +136,11 @@ describe('loose food stored by weight', () => {
     expect(consumeBatch(onions, 950, CONTEXT)).toMatchObject([{ qty: 50, openedOn: TODAY }]);
   });
 });
+
+test('the opened one of several packs keeps the id, so that its page shows the new date', () => {
+  const cans = buildItem('Black beans', { qty: 2 });
+
+  const batches = openBatch(cans, CONTEXT);
+
+  expect(batches.filter(({ id }) => id === cans.id)).toMatchObject([{ qty: 1, openedOn: TODAY }]);
+});

@@ -10,6 +10,7 @@ import { HorizontalScroller } from '../common/HorizontalScroller';
 import { SectionHeader } from '../common/SectionHeader';
 import { ExpiringTile } from './ExpiringTile';
 import { ExpiryBadge } from './ExpiryBadge';
+import { NextExpiryRow } from './NextExpiryRow';
 
 const MAX_TILE_COUNT = 12;
 
@@ -23,7 +24,7 @@ export function ExpiringStrip() {
   const itemCount = items.length + collapsedCount;
 
   if (itemCount === 0) {
-    return null;
+    return <NextExpiryRow pantryItems={pantryItems} today={today} />;
   }
   return (
     <>

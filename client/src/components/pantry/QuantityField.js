@@ -17,7 +17,7 @@ export function QuantityField({ label, value, unit, onChangeText, ...textFieldPr
   const amount = parseAmount(value, locale) ?? 0;
   const step = STEP_BY_UNIT[unit] ?? 1;
 
-  function changeBy(difference) {
+  function adjustAmount(difference) {
     playSelectionHaptic();
     onChangeText(formatAmountInput(amount + difference, locale));
   }
@@ -36,7 +36,7 @@ export function QuantityField({ label, value, unit, onChangeText, ...textFieldPr
           size={20}
           label={t('common.decrease', { label })}
           disabled={amount <= step}
-          onPress={() => changeBy(-step)}
+          onPress={() => adjustAmount(-step)}
           style={styles.button}
         />
       }
@@ -45,7 +45,7 @@ export function QuantityField({ label, value, unit, onChangeText, ...textFieldPr
           icon="add"
           size={20}
           label={t('common.increase', { label })}
-          onPress={() => changeBy(step)}
+          onPress={() => adjustAmount(step)}
           style={styles.button}
         />
       }

@@ -3,7 +3,7 @@ import { getWeekStart } from '@thyme-left/domain/dates';
 import { isPendingSlot } from '@thyme-left/domain/planner';
 import { MAIN_LIST_ID } from '@thyme-left/domain/shopping';
 import { useTranslation } from 'react-i18next';
-import { useRemainingCount } from '../../hooks/useShoppingLists';
+import { useGroceryRun, useRemainingCount } from '../../hooks/useShoppingLists';
 import { useProfile, useStoreValue, useToday } from '../../hooks/useStoreValue';
 import { openTab } from '../../navigation/openTab';
 import { ListRow } from '../common/ListRow';
@@ -15,6 +15,7 @@ export function UnshoppedPlanRow() {
   const navigation = useNavigation();
   const today = useToday();
   const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
+  const groceryRun = useGroceryRun();
   const remainingCount = useRemainingCount(MAIN_LIST_ID);
   const mealDates = useStoreValue('planner', (state) => state.planSlots)
     .filter((slot) => slot.recipeId && isPendingSlot(slot, today))
@@ -29,7 +30,7 @@ export function UnshoppedPlanRow() {
     }
   }
 
-  if (mealDates.length === 0) {
+  if (mealDates.length === 0 || groceryRun) {
     return null;
   }
   return (

@@ -17,7 +17,7 @@ export function PantryFilters({ filters, counts, onChange, onStartSelecting }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locationOptions = [{ value: 'all', label: t('pantry.list.all') }, ...listLocationOptions(t)];
-  // The summaries give way to the results, which must fit above the keyboard.
+  // The summaries are hidden during a search, so that the results fit above the keyboard.
   const isSearching = filters.query !== '';
 
   return (
