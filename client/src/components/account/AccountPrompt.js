@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 
 const ROUTE_BY_PROMPT = { signIn: 'SignIn', removed: 'Household' };
 
-/** Shows once that the server refused a request. The paywall opens only while the tabs have the focus. */
+/** Shows once that the server refused a request. It waits for its screen's focus, so it never interrupts a task. */
 export function AccountPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
