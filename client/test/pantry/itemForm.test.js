@@ -61,10 +61,24 @@ test('saves a past date from the calendar', async () => {
   const app = await openForm('Milk');
 
   await press(/^Expires/);
-  await press('5');
+  await press('Tuesday, January 5', 'radio');
   await press('Save');
 
   expect(listItems(app)).toMatchObject([{ expiresOn: '2027-01-05', isExpiryEstimated: false }]);
+});
+
+test('reaches a date in another year through the month picker', async () => {
+  const app = await openForm('Rice');
+  await press('1 week', 'checkbox');
+
+  await press(/^Expires/);
+  await press('January 2027');
+  await press('Next year');
+  await press('March 2028', 'radio');
+  await press('Friday, March 31', 'radio');
+  await press('Save');
+
+  expect(listItems(app)).toMatchObject([{ expiresOn: '2028-03-31' }]);
 });
 
 test('saves a low-stock threshold', async () => {

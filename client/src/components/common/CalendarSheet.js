@@ -1,63 +1,86 @@
-import { toCalendarDate, toLocalInstant } from '@thyme-left/domain/dates';
-import DateTimePicker from 'react-native-ui-datepicker';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import { useProfile, useToday } from '../../hooks/useStoreValue';
-import { createStylesHook } from '../../hooks/useTheme';
-import { Icon } from './Icon';
+import { getMonthStart } from '@thyme-left/domain/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useStoreValue';
+import { CalendarCell } from '../calendar/CalendarCell';
+import { MonthGrid } from '../calendar/MonthGrid';
+import { MONTHS_PER_YEAR, MonthPicker } from '../calendar/MonthPicker';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
 import { Sheet } from './Sheet';
-
-const ARROW_ICONS = { IconPrev: <Icon name="chevron-back" />, IconNext: <Icon name="chevron-forward" /> };
 
 /** Chooses a calendar date and closes. value, minDate and maxDate are calendar dates or absent. */
 export function CalendarSheet({ title, subtitle, value, minDate, maxDate, onSelect, onClose }) {
-  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const today = useToday();
-  const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
+  const [monthStart, setMonthStart] = useState(() => getMonthStart(value ?? today));
+  const [isPickingMonth, setIsPickingMonth] = useState(false);
+  const period = isPickingMonth ? 'Year' : 'Month';
+  const monthsPerPage = isPickingMonth ? MONTHS_PER_YEAR : 1;
 
-  function selectDate({ date }) {
+  function selectMonth(month) {
+    setMonthStart(month);
+    setIsPickingMonth(false);
+  }
+
+  function selectDate(date) {
     onClose();
-    onSelect(toCalendarDate(date));
+    onSelect(date);
+  }
+
+  function renderDay(date) {
+    const isOutOfRange = date < (minDate ?? date) || date > (maxDate ?? date);
+    return (
+      <CalendarCell
+        aria-label={formatDate(date, 'long')}
+        text={formatDate(date, 'day')}
+        isSelected={date === value}
+        isCurrent={date === today}
+        disabled={isOutOfRange}
+        onPress={() => selectDate(date)}
+      />
+    );
   }
 
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
-      <DateTimePicker
-        mode="single"
-        date={toLocalInstant(value ?? today)}
-        minDate={minDate ? toLocalInstant(minDate) : undefined}
-        maxDate={maxDate ? toLocalInstant(maxDate) : undefined}
-        firstDayOfWeek={weekStartsOn}
-        components={ARROW_ICONS}
-        styles={styles}
-        onChange={selectDate}
-      />
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label={t(`common.previous${period}`)}
+          onPress={() => setMonthStart(getMonthStart(monthStart, -monthsPerPage))}
+        />
+        <Button
+          isSmall
+          variant="tonal"
+          icon="calendar-outline"
+          label={formatDate(monthStart, isPickingMonth ? 'year' : 'monthYear')}
+          onPress={() => setIsPickingMonth(!isPickingMonth)}
+          style={styles.period}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t(`common.next${period}`)}
+          onPress={() => setMonthStart(getMonthStart(monthStart, monthsPerPage))}
+        />
+      </Row>
+      <View role="radiogroup" style={styles.page}>
+        {isPickingMonth ? (
+          <MonthPicker monthStart={monthStart} onSelect={selectMonth} />
+        ) : (
+          <MonthGrid monthStart={monthStart} renderDay={renderDay} />
+        )}
+      </View>
     </Sheet>
   );
 }
 
-const useStyles = createStylesHook((colors) => {
-  const label = { fontFamily: FONT_FAMILIES.bold, fontSize: 15, color: colors.text };
-  const headerLabel = { ...label, fontFamily: FONT_FAMILIES.extraBold, fontSize: 17 };
-  const arrowButton = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' };
-  const selectedCell = { borderRadius: RADII.control, backgroundColor: colors.primary };
-  const selectedLabel = { color: colors.onPrimary };
-  // The keys are those of react-native-ui-datepicker.
-  return {
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    month_selector_label: headerLabel,
-    year_selector_label: headerLabel,
-    weekday_label: { ...label, fontSize: 12, color: colors.secondaryText },
-    button_prev: arrowButton,
-    button_next: arrowButton,
-    today: { borderRadius: RADII.control, backgroundColor: colors.successFill },
-    selected: selectedCell,
-    selected_month: selectedCell,
-    selected_year: selectedCell,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-    disabled: { opacity: 0.3 },
-  };
+const styles = StyleSheet.create({
+  period: { flex: 1 },
+  // The height of a six-week month, so that the arrows stay under the thumb while paging.
+  page: { minHeight: 288 },
 });
