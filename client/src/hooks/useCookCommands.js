@@ -56,7 +56,10 @@ export function useCookCommands() {
   return { startCooking, stopCooking, markRecipeMade, markSlotMade, eatLeftovers };
 }
 
-function describeRecordedMeal({ hasDeductions, leftoverServings }, t) {
+function describeRecordedMeal({ isExcluded, hasDeductions, leftoverServings }, t) {
+  if (isExcluded) {
+    return t('cooking.toasts.excluded');
+  }
   if (leftoverServings > 0) {
     return t('cooking.toasts.leftovers', { count: leftoverServings });
   }

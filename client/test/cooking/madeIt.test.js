@@ -1,5 +1,5 @@
 import { COOKING_RECORD_SCHEMAS } from '@thyme-left/domain/cooking';
-import { TODAY } from '../support/testRuntime';
+import { TODAY, saveRows } from '../support/testRuntime';
 import { findItem, listRows, startRiceRuntime } from './cookingSupport';
 
 const DINNER_ID = `${TODAY}:dinner`;
@@ -137,4 +137,15 @@ describe('a planned meal', () => {
 
     expect(await listRows(runtime, 'planSlots')).toMatchObject([{ status: 'planned' }]);
   });
+});
+
+test('reports that the serving of an excluded meal is not logged', async () => {
+  const { runtime, recipe, cooking } = await startRiceRuntime([{}]);
+  await saveRows(runtime, {
+    slotOverrides: [{ id: DINNER_ID, date: TODAY, meal: 'dinner', recipeId: recipe.id, servings: 0 }],
+  });
+
+  const { result } = await cooking.confirmSlot(DINNER_ID);
+
+  expect(result).toMatchObject({ status: 'recorded', isExcluded: true });
 });

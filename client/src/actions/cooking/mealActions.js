@@ -32,8 +32,8 @@ export function createMealActions(context) {
     }
     const eatenAt = getMealInstant(slot, { now: services.clock.now(), profile: stores.profile.getState().profile });
     const uses = listLeftoverUses(slot, await repositories.pantryItems.listAll());
-    await saveLeftoverMeal(repositories, { uses, recipe, slot, eatenAt }, context);
-    return { status: 'recorded' };
+    const { isExcluded } = await saveLeftoverMeal(repositories, { uses, recipe, slot, eatenAt }, context);
+    return { status: 'recorded', isExcluded };
   }
 
   /** Deducts qty of a leftovers item and logs one serving. It confirms a slot that plans those leftovers today. */
@@ -48,12 +48,12 @@ export function createMealActions(context) {
       const leftoverSlots = slots.filter(({ kind, recipeId }) => kind === 'leftovers' && recipeId === item.recipeId);
       const slot = findPlannedSlot(leftoverSlots, eatenAt);
       const recipe = await readRecipe(repositories, item.recipeId);
-      await saveLeftoverMeal(
+      const { isExcluded } = await saveLeftoverMeal(
         repositories,
         { uses: [{ itemId, qty }], recipe, name: item.name, slot, eatenAt },
         context,
       );
-      return { status: 'recorded' };
+      return { status: 'recorded', isExcluded };
     });
   }
 

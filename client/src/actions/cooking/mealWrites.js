@@ -15,23 +15,26 @@ export async function saveCook(repositories, { draft, uses, leftovers }, { servi
   }
   await repositories.recipeFeedback.save({ id: recipe.id, ...addCookToFeedback(feedback, date) });
   await repositories.cookEvents.save(createCookEvent({ id: services.createId(), draft, usedItems }));
-  await saveServing(repositories, createServingLog({ id: services.createId(), recipe, slot, meal, eatenAt: cookedAt }));
+  return saveServing(
+    repositories,
+    createServingLog({ id: services.createId(), recipe, slot, meal, eatenAt: cookedAt }),
+  );
 }
 
 /** Deducts uses and logs one serving. serving is { recipe, name?, slot, eatenAt }. */
 export async function saveLeftoverMeal(repositories, { uses, ...serving }, { services }) {
   await consumePantryBatches(repositories, uses, createDatedContext(services, serving.eatenAt));
-  await saveServing(repositories, createServingLog({ id: services.createId(), ...serving }));
+  return saveServing(repositories, createServingLog({ id: services.createId(), ...serving }));
 }
 
-/** Saves log, and confirms its slot if it has one. */
+/** Saves log, and confirms its slot if it has one. Resolves to { isExcluded }, as logPlannedServing does. */
 async function saveServing(repositories, log) {
   if (log.slotId) {
     await repositories.planSlots.save({ id: log.slotId, status: 'cooked' });
-    await logPlannedServing(repositories, log);
-  } else {
-    await repositories.foodLogs.save(log);
+    return logPlannedServing(repositories, log);
   }
+  await repositories.foodLogs.save(log);
+  return { isExcluded: false };
 }
 
 /** Makes the pantry date its events, opened packs and leftovers from instant, which is earlier for a past meal. */

@@ -6,7 +6,7 @@ import { readSession, removeSession } from './sessionWrites';
 
 /**
  * Records a cook: { recipe, servings?, slotId?, isSession? }.
- * Resolves to { status, hasDeductions?, leftoverServings? }.
+ * Resolves to { status, isExcluded?, hasDeductions?, leftoverServings? }.
  * adjustments, { uses, leftovers }, replaces the defaults. status is 'recorded', 'duplicate' (recorded earlier) or
  * 'needsAmounts' (nothing is deducted, because a unit cannot be converted and there are no adjustments).
  */
@@ -28,9 +28,9 @@ export async function recordCook(repositories, { isSession = false, adjustments,
   }
 
   const { uses = toStockUses(draft.deductions), leftovers = { servings: draft.leftoverServings } } = adjustments ?? {};
-  await saveCook(repositories, { draft, uses, leftovers }, context);
+  const { isExcluded } = await saveCook(repositories, { draft, uses, leftovers }, context);
   await closeSession(repositories, draft);
-  return { status: 'recorded', hasDeductions: uses.length > 0, leftoverServings: leftovers.servings };
+  return { status: 'recorded', isExcluded, hasDeductions: uses.length > 0, leftoverServings: leftovers.servings };
 }
 
 async function readDraftInput({ pantryItems, planSlots }, { services, stores }) {
