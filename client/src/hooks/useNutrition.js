@@ -7,7 +7,7 @@ import { useProfile, useStoreValue } from './useStoreValue';
 
 const LATEST_LOG_COUNT = 150;
 
-/** Reads only the rows from startDate to endDate. days is the result of buildNutritionDays, or undefined until then. */
+/** Reads only the rows from startDate to endDate. The query's data is the result of buildNutritionDays. */
 export function useNutritionDays(startDate, endDate) {
   const recipeState = useStoreValue('recipes', (state) => state);
   const query = useDatabaseQuery({
@@ -26,12 +26,13 @@ export function useNutritionDays(startDate, endDate) {
     [startDate, endDate, records, recipeState],
   );
 
-  return { days, isError: query.isError, refetch: query.refetch };
+  return { data: days, isPending: query.isPending, isError: query.isError, refetch: query.refetch };
 }
 
-/** Returns undefined until the day is read. */
+/** Returns { day, isPending }. day is undefined unless the read has succeeded. */
 export function useNutritionDay(date) {
-  return useNutritionDays(date, date).days?.[0];
+  const { data: days, isPending } = useNutritionDays(date, date);
+  return { day: days?.[0], isPending };
 }
 
 /** Reads once for each mount, so that adding a recent entry does not reorder the list between two taps. */

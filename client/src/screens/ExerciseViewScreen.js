@@ -2,12 +2,12 @@ import { getExerciseById } from '@thyme-left/domain/workouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/common/Notice';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { StepSection } from '../components/recipes/view/StepSection';
 import { ExerciseOverview } from '../components/workouts/exercises/ExerciseOverview';
 import { ExerciseProgress } from '../components/workouts/exercises/ExerciseProgress';
-import { QueryContent } from '../components/workouts/QueryContent';
 import { useExerciseHistory } from '../hooks/useWorkoutQueries';
 
 const TABS = ['instructions', 'progress'];

@@ -1,9 +1,9 @@
 import { BUILT_IN_PROGRAMS } from '@thyme-left/domain/workouts';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { ProgramRow } from '../components/workouts/programs/ProgramRow';
-import { QueryContent } from '../components/workouts/QueryContent';
 import { useCustomPrograms } from '../hooks/useWorkoutQueries';
 
 export function ProgramListScreen({ navigation }) {

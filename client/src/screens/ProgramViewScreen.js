@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { NoWorkoutsState } from '../components/workouts/NoWorkoutsState';
 import { FollowProgramButton } from '../components/workouts/programs/FollowProgramButton';
 import { ProgramMenuButton } from '../components/workouts/programs/ProgramMenuButton';
 import { ProgramOverview } from '../components/workouts/programs/ProgramOverview';
-import { QueryContent } from '../components/workouts/QueryContent';
 import { useProgram } from '../hooks/useWorkoutQueries';
 
 export function ProgramViewScreen({ route }) {

@@ -1,7 +1,6 @@
 import { getWeekEnd } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../components/common/ErrorState';
-import { LoadingState } from '../components/common/LoadingState';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { WeekPager } from '../components/common/WeekPager';
 import { RecapContent } from '../components/progress/recap/RecapContent';
@@ -12,23 +11,23 @@ export function RecapScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
   const latestWeekEnd = useLatestRecapWeekEnd();
-  const { data: recap, isPending, isError, refetch } = useRecapQuery(route.params?.weekEnd, latestWeekEnd);
+  const query = useRecapQuery(route.params?.weekEnd, latestWeekEnd);
 
   return (
     <Screen title={t('progress.recap.title')}>
-      {isPending && <LoadingState />}
-      {isError && <ErrorState onRetry={refetch} />}
-      {recap && (
-        <>
-          <WeekPager
-            weekStart={recap.weekStart}
-            canGoBack={recap.hasEarlierWeeks}
-            canGoForward={recap.weekEnd < today}
-            onChange={(weekStart) => navigation.setParams({ weekEnd: getWeekEnd(weekStart) })}
-          />
-          <RecapContent recap={recap} latestWeekEnd={latestWeekEnd} />
-        </>
-      )}
+      <QueryContent query={query}>
+        {(recap) => (
+          <>
+            <WeekPager
+              weekStart={recap.weekStart}
+              canGoBack={recap.hasEarlierWeeks}
+              canGoForward={recap.weekEnd < today}
+              onChange={(weekStart) => navigation.setParams({ weekEnd: getWeekEnd(weekStart) })}
+            />
+            <RecapContent recap={recap} latestWeekEnd={latestWeekEnd} />
+          </>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

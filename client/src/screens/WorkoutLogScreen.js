@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { WorkoutLogMenuButton } from '../components/workouts/history/WorkoutLogMenuButton';
 import { WorkoutLogView } from '../components/workouts/history/WorkoutLogView';
 import { NoWorkoutsState } from '../components/workouts/NoWorkoutsState';
-import { QueryContent } from '../components/workouts/QueryContent';
 import { useWorkout } from '../hooks/useWorkoutQueries';
 
 /** Shows the finished workout route.params.workoutId. With isJustFinished, it is the summary that ends a session. */

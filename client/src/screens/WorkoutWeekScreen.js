@@ -1,34 +1,29 @@
-import { getWeekStart } from '@thyme-left/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayStrip } from '../components/common/DayStrip';
 import { IconButton } from '../components/common/IconButton';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { WeekPager } from '../components/common/WeekPager';
-import { QueryContent } from '../components/workouts/QueryContent';
 import { ResumeWorkoutCard } from '../components/workouts/ResumeWorkoutCard';
 import { DayWorkouts } from '../components/workouts/week/DayWorkouts';
 import { WeekTotals } from '../components/workouts/week/WeekTotals';
 import { WorkoutLinks } from '../components/workouts/week/WorkoutLinks';
 import { WorkoutSettingsSheet } from '../components/workouts/WorkoutSettingsSheet';
 import { useCurrentWeekStart } from '../hooks/useCurrentWeekStart';
-import { useProfile, useToday } from '../hooks/useStoreValue';
+import { useSelectedDate } from '../hooks/useSelectedDate';
+import { useToday } from '../hooks/useStoreValue';
 import { useWeekWorkouts } from '../hooks/useWorkoutQueries';
 
 export function WorkoutWeekScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const currentWeekStart = useCurrentWeekStart();
-  const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
-  // null follows today across midnight.
-  const [chosenDate, setChosenDate] = useState(null);
-  const date = chosenDate ?? today;
-  const weekStart = getWeekStart(date, weekStartsOn);
+  const { date, weekStart, selectDate } = useSelectedDate();
   const query = useWeekWorkouts(weekStart);
   const workouts = query.data ?? [];
 
-  const selectDate = (selectedDate) => setChosenDate(selectedDate === today ? null : selectedDate);
   const selectWeek = (selectedStart) => selectDate(selectedStart === currentWeekStart ? today : selectedStart);
 
   return (

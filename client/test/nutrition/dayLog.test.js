@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSlot } from '@thyme-left/domain/planner';
+import { noop } from 'es-toolkit';
 import { RICE_RECIPE, listRows } from '../cooking/cookingSupport';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
 import { TODAY, saveRows } from '../support/testRuntime';
@@ -108,6 +109,16 @@ test('Today and the day log show the same total', async () => {
 
   expect(app.navigation.getCurrentRoute().name).toBe('Nutrition');
   expect(await findRing('Calories: 510 of 2,000 kcal')).toBeOnTheScreen();
+});
+
+test('Today does not report unknown calories while it reads the day', async () => {
+  const app = await renderApp();
+  jest.spyOn(app.database, 'runQuery').mockReturnValue(new Promise(noop));
+
+  await runInAct(() => app.services.clock.advance({ days: 1 }));
+
+  expect(await screen.findByRole('button', { name: /^Loading/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Calories unknown')).toBeNull();
 });
 
 test('shows unknown calories as unknown, not as 0', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '@thyme-left/domain/dates';
-import { range, sumBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { press, renderApp, typeText } from '../support/renderApp';
+import { spyOnRowReads } from '../support/spyOnRowReads';
 import { TODAY, saveRows } from '../support/testRuntime';
 
 const OMELET = { id: 'omelet', date: TODAY, meal: 'lunch', name: 'Omelet', servings: 1, kcal: 400, protein: 25 };
@@ -65,12 +66,11 @@ describe('with five years of history', () => {
   ])('%s reads %d logs', async (route, expectedRowCount, visibleText) => {
     const app = await renderApp({ hasPlus: true, seed });
     await screen.findByText('1,600 left');
-    const readSpy = jest.spyOn(await app.services.database.open(), 'getAllAsync');
+    const countReadRows = await spyOnRowReads(app.services);
 
     await app.navigate(route, { date: TODAY, meal: 'lunch' });
     await screen.findByText(visibleText);
 
-    const resultSets = await Promise.all(readSpy.mock.results.map((result) => result.value));
-    expect(sumBy(resultSets, (rows) => rows.filter((row) => row.name === OMELET.name).length)).toBe(expectedRowCount);
+    expect(await countReadRows('foodLogs')).toBe(expectedRowCount);
   });
 });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '@thyme-left/domain/dates';
 import { MUSCLES } from '@thyme-left/domain/workouts';
-import { range, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { CLOSE_UP_BY_MUSCLE, MUSCLE_PATHS_BY_SIDE } from '../../src/components/workouts/exercises/bodyPaths';
 import { press, renderApp, typeText } from '../support/renderApp';
+import { spyOnRowReads } from '../support/spyOnRowReads';
 import { TODAY } from '../support/testRuntime';
 import { getActiveWorkout, listRows, saveWorkouts } from './workoutFixtures';
 
@@ -144,11 +145,11 @@ describe('with five years of history', () => {
     },
   ])('$route reads the sets of at most $maxCount workouts', async ({ route, params, text, maxCount }) => {
     const app = await renderApp({ seed });
-    const runSql = jest.spyOn(await app.services.database.open(), 'getAllAsync');
+    const countReadRows = await spyOnRowReads(app.services);
     await app.navigate(route, params);
     await screen.findByText(text);
-    const rows = (await Promise.all(runSql.mock.results.map((result) => result.value))).flat();
 
-    expect(uniq(rows.flatMap((row) => row.performedAt ?? [])).length).toBeLessThanOrEqual(maxCount);
+    const rowCounts = await Promise.all(['workouts', 'setLogs', 'personalRecords'].map(countReadRows));
+    expect(Math.max(...rowCounts)).toBeLessThanOrEqual(maxCount);
   });
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { mapNutrients } from '@thyme-left/domain/nutrition';
 import { MACROS } from '@thyme-left/domain/recipes';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useGoals, useNutritionDay } from '../../hooks/useNutrition';
@@ -13,20 +14,27 @@ import { KcalRing } from './KcalRing';
 import { PlannedKcalNote } from './PlannedKcalNote';
 
 // The card keeps its size while the day is read, and its rings then animate from empty.
-const PENDING_DAY = { totals: mapNutrients(() => ({ amount: null, unknownCount: 0 })), plannedKcal: 0 };
+const UNKNOWN_DAY = { totals: mapNutrients(() => ({ amount: null, unknownCount: 0 })), plannedKcal: 0 };
 
 export function TodayRingsCard() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const goals = useGoals();
-  const { totals, plannedKcal } = useNutritionDay(useToday()) ?? PENDING_DAY;
+  const { day, isPending } = useNutritionDay(useToday());
+  const { totals, plannedKcal } = day ?? UNKNOWN_DAY;
+  const pendingStyle = isPending && styles.hidden;
 
   return (
-    <Card onPress={() => navigation.navigate('Nutrition')} style={styles.card}>
-      <Row justify="center" style={styles.calories}>
+    <Card
+      aria-label={isPending ? t('common.loading') : undefined}
+      onPress={() => navigation.navigate('Nutrition')}
+      style={styles.card}
+    >
+      <Row aria-hidden={isPending} justify="center" style={[styles.calories, pendingStyle]}>
         <KcalRing isCompact total={totals.kcal} goal={goals.kcal} />
         <KcalBalance variant="row" total={totals.kcal} goal={goals.kcal} />
       </Row>
-      <Row justify="space-around" style={styles.macros}>
+      <Row aria-hidden={isPending} justify="space-around" style={[styles.macros, pendingStyle]}>
         {MACROS.map((macro) => (
           <GramRing key={macro} isCompact macro={macro} total={totals[macro]} goal={goals[macro]} />
         ))}
@@ -40,5 +48,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, paddingHorizontal: 14 },
   calories: { flexGrow: 1, gap: 10 },
   macros: { flexGrow: 4, gap: 6 },
+  hidden: { opacity: 0 },
   note: { width: '100%' },
 });

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Column } from '../common/Column';
+import { QueryContent } from '../common/QueryContent';
 import { Screen } from '../common/Screen';
 import { VirtualList } from '../common/VirtualList';
-import { QueryContent } from './QueryContent';
 
-/** A screen that lists the rows of query as cards. The other props go to FlashList. */
+/** A screen that lists the rows of query as cards. The other props go to VirtualList. */
 export function QueryListScreen({ title, query, emptyState, renderItem, ...listProps }) {
   const bottomInset = useBottomInset();
   const hasRows = query.isSuccess && query.data.length > 0;

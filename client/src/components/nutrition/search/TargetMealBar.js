@@ -17,7 +17,7 @@ export function TargetMealBar({ date, meal, onChangeMeal }) {
   const { formatDay, formatKcalTotal } = useNutritionText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mealOptions = useMealOptions();
-  const entries = useNutritionDay(date)?.entries.filter((entry) => entry.meal === meal) ?? [];
+  const entries = useNutritionDay(date).day?.entries.filter((entry) => entry.meal === meal) ?? [];
   const mealName = t(`nutrition.meals.${meal}`);
 
   return (

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNutritionDays } from '../../../hooks/useNutrition';
 import { useToday } from '../../../hooks/useStoreValue';
+import { QueryContent } from '../../common/QueryContent';
 import { SegmentedControl } from '../../common/SegmentedControl';
-import { DaysQueryState } from '../DaysQueryState';
 import { TrendReport } from './TrendReport';
 
 /** Reads the chosen period, which ends today. */
@@ -24,9 +24,9 @@ export function TrendBrowser() {
         value={periodId}
         onChange={setPeriodId}
       />
-      <DaysQueryState query={query}>
+      <QueryContent query={query}>
         {(days) => <TrendReport days={days} periodId={periodId} nutrient={nutrient} onChangeNutrient={setNutrient} />}
-      </DaysQueryState>
+      </QueryContent>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { toSetFormValues } from '@thyme-left/domain/workouts';
-import { mapValues, omit, pick } from 'es-toolkit';
+import { mapValues, omit, pick, union, without } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -16,19 +16,19 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
   const runAction = useRunAction();
   const showToast = useToast();
   const [typedTexts, setTypedTexts] = useState({});
-  const [errors, setErrors] = useState({});
+  const [submittedNames, setSubmittedNames] = useState([]);
   const texts = { ...toSetFormValues(set, formOptions), ...typedTexts };
+  const parseField = (text, name) => schema.shape[name].safeParse(text);
+  const errors = mapValues(
+    pick(texts, submittedNames),
+    (text, name) => parseField(text, name).error?.issues[0].message,
+  );
   const setKey = { exerciseId, setId: set.id };
-
-  function parseField(name, text) {
-    const { data, error } = schema.shape[name].safeParse(text);
-    setErrors((current) => ({ ...current, [name]: error?.issues[0].message }));
-    return data;
-  }
 
   /** Passes the numbers of fieldTexts to saveInput(workoutActions, input) when all of them are valid. */
   async function submitTexts(fieldTexts, saveInput) {
-    const input = mapValues(fieldTexts, (text, name) => parseField(name, text));
+    const input = mapValues(fieldTexts, (text, name) => parseField(text, name).data);
+    setSubmittedNames((current) => union(current, Object.keys(fieldTexts)));
     if (Object.values(input).includes(undefined)) {
       playErrorHaptic();
     } else if (await runAction(({ workouts }) => saveInput(workouts, input))) {
@@ -38,7 +38,7 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
 
   function changeText(name, text) {
     setTypedTexts((current) => ({ ...current, [name]: text }));
-    setErrors((current) => omit(current, [name]));
+    setSubmittedNames((current) => without(current, name));
   }
 
   function saveField(name) {
@@ -48,6 +48,7 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
   }
 
   function logSet(overridingTexts) {
+    setTypedTexts((current) => ({ ...current, ...overridingTexts }));
     return submitTexts({ ...texts, ...overridingTexts }, async (workouts, input) => {
       const { result } = await workouts.logSet({ ...setKey, input });
       Keyboard.dismiss();

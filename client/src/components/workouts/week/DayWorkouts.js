@@ -1,8 +1,8 @@
 import { useHasActiveWorkout } from '../../../hooks/useActiveWorkout';
 import { useProfile, useToday } from '../../../hooks/useStoreValue';
 import { useProgram } from '../../../hooks/useWorkoutQueries';
+import { QueryContent } from '../../common/QueryContent';
 import { WorkoutSummaryCard } from '../history/WorkoutSummaryCard';
-import { QueryContent } from '../QueryContent';
 import { RestDayCard } from './RestDayCard';
 import { StartWorkoutSection } from './StartWorkoutSection';
 

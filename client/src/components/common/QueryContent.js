@@ -1,5 +1,5 @@
-import { ErrorState } from '../common/ErrorState';
-import { LoadingState } from '../common/LoadingState';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
 
 /** Renders children(query.data) once query has succeeded, and its loading or error state until then. */
 export function QueryContent({ query, loadingRowCount, children }) {
