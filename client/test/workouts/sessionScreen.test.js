@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { createTestServices } from '../support/testRuntime';
 import { getActiveWorkout, listTimers, saveWorkouts } from './workoutFixtures';
 
 const FIRST_SET = 'Bench press, set 1';
 const WEIGHT_FIELD = `${FIRST_SET}, Weight (lb)`;
 
-function renderSession({ exerciseId = 'bench_press', route = 'WorkoutSession' } = {}) {
+function renderSession({ exerciseId = 'bench_press', ...options } = {}) {
   async function seed(runtime) {
     await saveWorkouts(runtime, { '2027-01-08': [{ weight: 135 }] });
     await runtime.actions.workouts.startWorkout({
@@ -13,7 +14,7 @@ function renderSession({ exerciseId = 'bench_press', route = 'WorkoutSession' } 
       targets: [{ exerciseId, setCount: 2, targetCount: 20 }],
     });
   }
-  return renderApp({ route, seed });
+  return renderApp({ route: 'WorkoutSession', seed, ...options });
 }
 
 const listSets = (app) => getActiveWorkout(app).entries[0].sets;
@@ -53,6 +54,32 @@ test('stores a typed weight when its field loses the focus', async () => {
   await runInAct(() => fireEvent(screen.getByLabelText(WEIGHT_FIELD), 'blur'));
 
   expect(listSets(app)[0]).toMatchObject({ weight: 137.5, isLogged: false });
+});
+
+test('clears the message for a missing weight when an earlier set supplies it', async () => {
+  await renderSession({ exerciseId: 'back_squat' });
+  await press('Back squat, set 2', 'checkbox');
+  expect(screen.getByText('Enter the weight you lifted.')).toBeOnTheScreen();
+
+  await typeText('Back squat, set 1, Weight (lb)', '95');
+  await press('Back squat, set 1', 'checkbox');
+
+  expect(screen.queryByText('Enter the weight you lifted.')).toBeNull();
+});
+
+test.each([
+  { description: 'no logged set', earlierSets: [], expectedDate: '2027-01-14' },
+  { description: 'a logged set', earlierSets: [FIRST_SET], expectedDate: '2027-01-11' },
+])('dates a workout with $description $expectedDate when it resumes 3 days later', async (example) => {
+  const app = await renderSession();
+  for (const setLabel of example.earlierSets) {
+    await press(setLabel, 'checkbox');
+  }
+  await runInAct(() => app.services.clock.advance({ days: 3 }));
+
+  await press('Bench press, set 2', 'checkbox');
+
+  expect(getActiveWorkout(app).date).toBe(example.expectedDate);
 });
 
 test('logs the exact previous weight after a switch to kilograms', async () => {
@@ -115,6 +142,16 @@ test('resumes from Today after a restart', async () => {
   await press(/Resume your workout/);
 
   expect(await screen.findByLabelText(WEIGHT_FIELD)).toHaveDisplayValue('135');
+});
+
+test('resumes above the tabs from a deep link that launches the app', async () => {
+  const services = createTestServices();
+  services.liveDisplay.tap('thymeleft://workout');
+
+  const { navigation } = await renderSession({ services, route: null });
+
+  expect(await screen.findByLabelText(WEIGHT_FIELD)).toHaveDisplayValue('135');
+  expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual(['Main', 'WorkoutSession']);
 });
 
 test('says when no workout is in progress', async () => {

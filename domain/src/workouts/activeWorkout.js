@@ -31,7 +31,12 @@ export function getElapsedSeconds(workout, now) {
   return workout.activeSeconds + (idleSeconds > IDLE_TIMEOUT_SECONDS ? 0 : idleSeconds);
 }
 
+/** Follows each logged set. A workout whose first set is logged on a later date than its start restarts at now. */
 export function recordActivity(workout, now) {
+  const isFirstSet = listLoggedSets(workout).length === 1;
+  if (isFirstSet && !workout.isBackdated && toCalendarDate(now) > workout.date) {
+    return createActiveWorkout({ ...workout, date: toCalendarDate(now) }, now);
+  }
   return { ...workout, activeSeconds: getElapsedSeconds(workout, now), activeAt: now.toISOString() };
 }
 
