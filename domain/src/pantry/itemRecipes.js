@@ -33,11 +33,12 @@ export function findRecipesUsingItem(item, { recipes, profile, stockIndex, date,
 
 /** Returns { slot, recipe } for each meal still to be cooked whose recipe requires the food of item, in date order. */
 export function listMealsNeedingItem(item, { slots, recipes, profile, today }) {
-  const usages = listItemUsages(item, { recipes, profile });
+  const pendingSlots = slots.filter((slot) => slot.kind === 'recipe' && isPendingSlot(slot, today));
+  const usages = pendingSlots.length > 0 ? listItemUsages(item, { recipes, profile }) : [];
   const recipeById = new Map(usages.map(({ recipe }) => [recipe.id, recipe]));
 
-  return slots
-    .filter((slot) => slot.kind === 'recipe' && isPendingSlot(slot, today) && recipeById.has(slot.recipeId))
+  return pendingSlots
+    .filter((slot) => recipeById.has(slot.recipeId))
     .sort(compareSlots)
     .map((slot) => ({ slot, recipe: recipeById.get(slot.recipeId) }));
 }

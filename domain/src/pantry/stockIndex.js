@@ -5,6 +5,10 @@ import { getItemKey, resolveItemFood } from './itemFood.js';
 
 const NO_BATCHES = Object.freeze([]);
 
+/** The profile fields on which a cached result of listSatisfiedFoodKeys depends. */
+const RESTRICTION_FIELDS = ['allergies', 'diets', 'avoidedFoods'];
+const cacheEntryByItem = new WeakMap();
+
 /**
  * Indexes the batches that are usable on today by the ingredients that they satisfy.
  * Without a profile, no batch is treated as conflicting with an allergy or diet.
@@ -34,6 +38,16 @@ export function createStockIndex({ pantryItems, today, profile = null }) {
 
 /** Returns the food keys of the ingredients that item can be used for. A conflicting item satisfies no general one. */
 export function listSatisfiedFoodKeys(item, profile) {
+  const entry = cacheEntryByItem.get(item);
+  if (entry && RESTRICTION_FIELDS.every((field) => entry.profile?.[field] === profile?.[field])) {
+    return entry.foodKeys;
+  }
+  const foodKeys = resolveSatisfiedFoodKeys(item, profile);
+  cacheEntryByItem.set(item, { profile, foodKeys });
+  return foodKeys;
+}
+
+function resolveSatisfiedFoodKeys(item, profile) {
   if (profile && item.labelAllergens?.some((allergen) => profile.allergies.includes(allergen))) {
     return [];
   }

@@ -38,3 +38,12 @@ test('assumes that salt is on hand', () => {
 test('does not assume salt when the pantry flags it as out', () => {
   expect(indexStock([buildItem('salt', { qty: 0 })]).isOnHandByDefault({ name: 'salt' })).toBe(false);
 });
+
+test('excludes an already indexed batch once the profile gains its label allergen', () => {
+  const pantryItems = [buildItem('Rice', { labelAllergens: ['peanuts'] })];
+  createStockIndex({ pantryItems, today: TODAY, profile: { allergies: [] } });
+
+  const stockIndex = createStockIndex({ pantryItems, today: TODAY, profile: { allergies: ['peanuts'] } });
+
+  expect(stockIndex.findBatches({ name: 'rice' })).toEqual([]);
+});
