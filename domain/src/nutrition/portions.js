@@ -1,6 +1,7 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { getNutrientAmount } from '../recipes/recipeNutrition.js';
 import { convertToGrams } from '../units/convertAmount.js';
+import { TYPICAL_PORTIONS } from './typicalPortions.js';
 
 const SINGLE_SERVING_PACKS = ['can', 'bar'];
 const WHOLE_PIECE_UNITS = ['slice', 'fillet', 'head', ...SINGLE_SERVING_PACKS];
@@ -8,6 +9,9 @@ const SPOONED_CATEGORIES = ['condiments', 'spices', 'baking'];
 const UNCOOKED_AISLES = ['pasta_grains', 'meat_seafood'];
 const EQUAL_WEIGHT_TOLERANCE_GRAMS = 2;
 const MAX_MEASURE_KCAL = 350;
+const CUP_AMOUNTS = [1, 0.5, 0.25];
+const GRAM_AMOUNTS = [100, 50, 25];
+const METRIC_GLASS_ML = 200;
 /** A piece outside these limits, such as one almond or a whole melon, is offered but is not the default. */
 const DEFAULT_PIECE_LIMITS = { minGrams: 14, maxGrams: 380, maxKcal: 700 };
 
@@ -27,11 +31,15 @@ export function isMeasuredUncooked(food) {
 /** Returns one { servings, servingUnit } for each unit in which food is eaten. The first is the default. */
 export function listFoodPortions(food, measurementSystem) {
   const pieces = listPiecePortions(food);
-  const measures = [...listVolumePortions(food, measurementSystem), ...listMassPortions(measurementSystem)];
+  const measures = listMeasurePortions(food, measurementSystem);
   const defaultPortion =
-    pieces.find((piece) => isDefaultPiece(piece, food)) ??
-    measures.find((measure) => getPortionKcal(measure, food) <= MAX_MEASURE_KCAL);
-  return uniq(compact([defaultPortion, ...pieces, ...measures]));
+    findTypicalPortion(food, measurementSystem) ?? pieces.find((piece) => isDefaultPiece(piece, food)) ?? measures[0];
+  return uniqBy([defaultPortion, ...pieces, ...measures], (portion) => portion.servingUnit);
+}
+
+function findTypicalPortion(food, measurementSystem) {
+  const portions = TYPICAL_PORTIONS.find(({ foodIds }) => foodIds.includes(food.id));
+  return portions && createPortion(...portions[measurementSystem]);
 }
 
 function getPortionKcal(portion, food) {
@@ -42,7 +50,7 @@ function isDefaultPiece(piece, food) {
   const { minGrams, maxGrams, maxKcal } = DEFAULT_PIECE_LIMITS;
   const grams = getPortionGrams(piece, food);
   const isWithinLimits = grams >= minGrams && grams <= maxGrams && getPortionKcal(piece, food) <= maxKcal;
-  return isWithinLimits && piece.servingUnit !== 'head';
+  return isWithinLimits && piece.servingUnit !== 'head' && food.category !== 'spices';
 }
 
 /** A named piece replaces the generic item of the same weight: bread has a slice, not an item. */
@@ -58,23 +66,45 @@ function listPiecePortions(food) {
   return hasItem ? [createPortion(1, 'item'), ...namedPieces] : namedPieces;
 }
 
-function listVolumePortions(food, measurementSystem) {
+/** Returns the portions by volume and by mass, the more usual ones first. */
+function listMeasurePortions(food, measurementSystem) {
+  const isMetric = measurementSystem === 'metric';
+  const grams = selectMeasurePortion(food, GRAM_AMOUNTS, 'g');
+  if (food.category === 'meat') {
+    return isMetric ? [grams] : [createPortion(4, 'oz'), grams];
+  }
+  const masses = isMetric ? [grams] : [createPortion(1, 'oz'), grams];
+  const volumes = listVolumePortions(food, isMetric);
+  const isWeighed = isMetric && !isLiquid(food) && !isMeasuredInSpoons(food);
+  return isWeighed ? [...masses, ...volumes] : [...volumes, ...masses];
+}
+
+function listVolumePortions(food, isMetric) {
   if (!food.density) {
     return [];
   }
-  const isDrinkPowder = food.category === 'drinks' && food.pack.unit !== 'ml';
-  if (isDrinkPowder || SPOONED_CATEGORIES.includes(food.category)) {
-    return [createPortion(1, 'tbsp'), createPortion(1, 'tsp')];
+  if (isMeasuredInSpoons(food)) {
+    const units = food.category === 'spices' ? ['tsp', 'tbsp'] : ['tbsp', 'tsp'];
+    return units.map((unit) => createPortion(1, unit));
   }
-  const wholeCup = createPortion(1, 'cup');
-  const cup = getPortionKcal(wholeCup, food) > MAX_MEASURE_KCAL ? createPortion(0.5, 'cup') : wholeCup;
-  if (food.pack.unit !== 'ml') {
+  const cup = selectMeasurePortion(food, CUP_AMOUNTS, 'cup');
+  if (!isLiquid(food)) {
     return food.pieceGrams ? [cup] : [cup, createPortion(1, 'tbsp')];
   }
-  return measurementSystem === 'us' ? [cup, createPortion(1, 'fl_oz')] : [createPortion(100, 'ml'), cup];
+  return isMetric ? [createPortion(cup.servings * METRIC_GLASS_ML, 'ml'), cup] : [cup, createPortion(1, 'fl_oz')];
 }
 
-function listMassPortions(measurementSystem) {
-  const grams = createPortion(100, 'g');
-  return measurementSystem === 'us' ? [grams, createPortion(1, 'oz')] : [grams];
+/** Returns the portion of the first of amounts that is within MAX_MEASURE_KCAL, or else that of the last. */
+function selectMeasurePortion(food, amounts, unit) {
+  const portions = amounts.map((amount) => createPortion(amount, unit));
+  return portions.find((portion) => getPortionKcal(portion, food) <= MAX_MEASURE_KCAL) ?? portions.at(-1);
+}
+
+function isLiquid(food) {
+  return food.pack.unit === 'ml';
+}
+
+function isMeasuredInSpoons(food) {
+  const isDrinkPowder = food.category === 'drinks' && !isLiquid(food);
+  return isDrinkPowder || SPOONED_CATEGORIES.includes(food.category);
 }

@@ -1,5 +1,6 @@
 import { FOODS, getFoodById } from '../../src/foods/index.js';
 import { getPortionGrams, listFoodPortions, searchDrafts } from '../../src/nutrition/index.js';
+import { TYPICAL_PORTIONS } from '../../src/nutrition/typicalPortions.js';
 import { DEFAULT_PROFILE } from '../../src/profile/index.js';
 import { BUILT_IN_RECIPES } from '../../src/recipes/index.js';
 import { createLog } from './nutritionFixtures.js';
@@ -19,14 +20,38 @@ describe('portions', () => {
     ['milk', 1, 'cup'],
     ['rice', 0.5, 'cup'],
     ['olive_oil', 1, 'tbsp'],
-    ['instant_coffee', 1, 'tbsp'],
+    ['hot_chocolate_mix', 1, 'tbsp'],
+    ['cinnamon', 1, 'tsp'],
+    ['ground_beef', 4, 'oz'],
+    ['sushi_rice', 0.25, 'cup'],
+    ['rice_cake', 1, 'item'],
+    ['vodka', 1.5, 'fl_oz'],
+    ['mozzarella', 1, 'oz'],
     ['cola', 1, 'can'],
   ])('%s defaults to %d %s', (foodId, servings, servingUnit) => {
     expect(listFoodPortions(getFoodById(foodId), 'us')[0]).toEqual({ servings, servingUnit });
   });
 
-  test('a liquid defaults to milliliters in the metric system', () => {
-    expect(listFoodPortions(getFoodById('milk'), 'metric')[0].servingUnit).toBe('ml');
+  test.each([
+    ['milk', 200, 'ml'],
+    ['wine', 150, 'ml'],
+    ['rice', 50, 'g'],
+    ['ground_beef', 100, 'g'],
+  ])('%s defaults to %d %s in the metric system', (foodId, servings, servingUnit) => {
+    expect(listFoodPortions(getFoodById(foodId), 'metric')[0]).toEqual({ servings, servingUnit });
+  });
+
+  test.each(['us', 'metric'])('no default %s portion exceeds 700 kcal', (system) => {
+    const getDefaultKcal = (food) =>
+      (getPortionGrams(listFoodPortions(food, system)[0], food) * food.nutrition.kcal) / 100;
+
+    expect(FOODS.filter((food) => getDefaultKcal(food) > 700).map((food) => food.id)).toEqual([]);
+  });
+
+  test('every typical portion names a catalog food', () => {
+    const foodIds = TYPICAL_PORTIONS.flatMap((portions) => portions.foodIds);
+
+    expect(foodIds.filter((foodId) => !getFoodById(foodId))).toEqual([]);
   });
 
   test.each(['us', 'metric'])('every food offers grams, and only %s portions that have a weight', (system) => {
