@@ -1,27 +1,22 @@
 import { toCalendarDate } from '@thyme-left/domain/dates';
-import {
-  advanceStreak,
-  getStreakNotice,
-  isNewActiveDate,
-  listFrozenDates,
-  STREAK_ID,
-} from '@thyme-left/domain/progress';
+import { isNewActiveDate, STREAK_ID } from '@thyme-left/domain/progress';
 import { saveDeviceValue } from './deviceValues';
+import { expireMilestones } from './progress/expireMilestones';
+import { applyClockCorrection, applyTimeZoneChange, saveActiveDate } from './progress/streakWrites';
 
 export function createProgressActions({ database, services }) {
   /** Counts today toward the streak, once. */
   function recordActiveDay() {
-    const today = toCalendarDate(services.clock.now());
+    const now = services.clock.now();
+    const today = toCalendarDate(now);
 
     return database.runTransaction(async (repositories) => {
-      const streak = await repositories.streaks.getById(STREAK_ID);
-      if (!isNewActiveDate(streak, today)) {
-        return;
+      await applyClockCorrection(repositories, today);
+      if (isNewActiveDate(await repositories.streaks.getById(STREAK_ID), today)) {
+        await expireMilestones(repositories);
+        await applyTimeZoneChange(repositories, now);
+        await saveActiveDate(repositories, today);
       }
-      const frozenDays = listFrozenDates(streak, today).map((date) => ({ id: date, date, status: 'frozen' }));
-      await repositories.streakDays.saveAll([...frozenDays, { id: today, date: today, status: 'active' }]);
-      await repositories.streaks.save({ id: STREAK_ID, ...advanceStreak(streak, today) });
-      await saveDeviceValue(repositories, 'streakNotice', getStreakNotice(streak, today));
     });
   }
 

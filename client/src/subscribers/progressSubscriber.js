@@ -1,5 +1,3 @@
-import { isNewActiveDate } from '@thyme-left/domain/progress';
-
 /**
  * Counts today as active at start, on each return to the foreground, at midnight while the app is open, when
  * onboarding ends, and after a restored backup replaces the streak.
@@ -7,7 +5,8 @@ import { isNewActiveDate } from '@thyme-left/domain/progress';
 export function startProgressSubscriber({ actions, services, stores }) {
   function recordActiveDayIfDue() {
     const isInUse = stores.profile.getState().profile.isOnboarded && services.clock.isInForeground();
-    if (isInUse && isNewActiveDate(stores.progress.getState().streak, stores.clock.getState().today)) {
+    const isTodayCounted = stores.progress.getState().streak?.lastActiveDate === stores.clock.getState().today;
+    if (isInUse && !isTodayCounted) {
       actions.progress.recordActiveDay().catch(actions.privacy.recordError);
     }
   }

@@ -58,7 +58,45 @@ test('changes nothing when the clock is set backward and then corrected', async 
   expect(await openAt(runtime, '2027-01-18T13:00')).toEqual(expectedStreak);
 });
 
-test('counts no date twice after travel west across the date line', async () => {
+test('restores the streak when a clock that was set far forward is corrected', async () => {
+  const runtime = await startTestRuntime();
+  await openDaily(runtime, 7);
+  const expectedStreak = await readStreak(runtime);
+  await openAt(runtime, '2028-01-18T12:00');
+
+  expect(await openAt(runtime, '2027-01-18T13:00')).toEqual(expectedStreak);
+});
+
+test('counts the date on which a clock that was set far forward is corrected', async () => {
+  const runtime = await startTestRuntime();
+  await openDaily(runtime, 2);
+  await openAt(runtime, '2027-02-13T12:00');
+
+  expect(await openAt(runtime, '2027-01-14T12:00')).toMatchObject({ current: 4, lastActiveDate: '2027-01-14' });
+});
+
+test('does not restore an ended streak when the clock is set back to a missed date', async () => {
+  const runtime = await startTestRuntime();
+  await openDaily(runtime, 2);
+  const expectedStreak = await openAt(runtime, '2027-01-20T12:00');
+
+  expect(await openAt(runtime, '2027-01-14T12:00')).toEqual(expectedStreak);
+});
+
+test.each([
+  { arrival: '2027-01-13T21:00', expectedLength: 3 },
+  { arrival: '2027-01-14T09:00', expectedLength: 1 },
+])('has length $expectedLength at $arrival after the date line skips January 12', async (example) => {
+  setTimeZone('America/Los_Angeles');
+  const runtime = await startTestRuntime({ now: '2027-01-11T22:00' });
+  await readStreak(runtime);
+
+  setTimeZone('Australia/Sydney');
+
+  expect(await openAt(runtime, example.arrival)).toMatchObject({ current: example.expectedLength });
+});
+
+test('counts a date once when the date line repeats it', async () => {
   setTimeZone('Pacific/Auckland');
   const runtime = await startTestRuntime({ now: '2027-01-11T09:00' });
 

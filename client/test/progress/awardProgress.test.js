@@ -1,4 +1,5 @@
 import { PROGRESS_RECORD_SCHEMAS } from '@thyme-left/domain/progress';
+import { consumePantryBatches } from '../../src/actions/pantryWrites';
 import { startTestRuntime } from '../support/testRuntime';
 import { addExpiringItems, cookRecipe, getProgressState, getXp } from './progressFixtures';
 
@@ -43,6 +44,30 @@ test.each(['2027-01-11', '2027-01-05'])(
     expect(getXp(runtime)).toBe(0);
   },
 );
+
+test('awards nothing for adding a backdated multipack, splitting it and using every batch', async () => {
+  const runtime = await startTestRuntime();
+  const { actions, database, stores } = runtime;
+  await actions.pantry.addItems([{ id: 'milk', name: 'Milk', qty: 3, unit: 'carton', purchasedOn: '2027-01-06' }]);
+  await database.runTransaction((repositories) =>
+    consumePantryBatches(repositories, [{ itemId: 'milk', qty: 0.5 }], runtime),
+  );
+  const batchIds = stores.pantry.getState().pantryItems.map((item) => item.id);
+  expect(batchIds).toHaveLength(2);
+
+  await actions.pantry.finishItems(batchIds, 'used');
+
+  expect(getXp(runtime)).toBe(0);
+});
+
+test('awards the rescue of an older batch on the date on which the same food is added', async () => {
+  const { runtime, pantry } = await startWithExpiringItems();
+  await pantry.addItems([{ name: 'Milk' }]);
+
+  await pantry.finishItems(['Milk'], 'used');
+
+  expect(getXp(runtime)).toBe(10);
+});
 
 test('pays the bonus of a challenge once', async () => {
   const { runtime, pantry } = await startWithExpiringItems();

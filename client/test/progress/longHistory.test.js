@@ -3,13 +3,11 @@ import { addDays } from '@thyme-left/domain/dates';
 import { range } from 'es-toolkit';
 import { createCookRow, createPantryRow } from '../../../domain/test/progress/progressFixtures';
 import { renderApp } from '../support/renderApp';
+import { spyOnRowReads } from '../support/spyOnRowReads';
 import { createTestServices, saveRows, startTestRuntime, TODAY } from '../support/testRuntime';
 
 const HISTORY_DAY_COUNT = 5 * 365;
-const HISTORY_QUERY_PATTERN = /^SELECT .* FROM (streakDays|xpEvents|progressWeeks|cookEvents|pantryEvents) /;
-
-// The recap's trend has the longest range: 6 weeks, with one row a day in each table.
-const MAX_ROW_COUNT = 42;
+const HISTORY_TABLES = ['streakDays', 'xpEvents', 'progressWeeks', 'cookEvents', 'pantryEvents'];
 
 const services = createTestServices();
 
@@ -24,21 +22,19 @@ beforeAll(async () => {
   runtime.stop();
 });
 
+// The counts include the start of the app and Today, which read the last 8 days. The recap reads 7 weeks more.
 test.each([
-  { route: 'Progress', expectedText: '1,825' },
-  { route: 'Streak', expectedText: 'January 2027' },
-  { route: 'Levels', expectedText: 'Latest XP' },
-  { route: 'Achievements', expectedText: 'Earned' },
-  { route: 'Recap', params: { weekEnd: '2023-06-04' }, expectedText: 'May 29 – Jun 4' },
-])('$route reads only its range of five years of history', async ({ route, params, expectedText }) => {
-  const querySpy = jest.spyOn(await services.database.open(), 'getAllAsync').mockClear();
+  { route: 'Progress', expectedText: '1,825', expectedRowCount: 8 },
+  { route: 'Streak', expectedText: 'January 2027', expectedRowCount: 12 },
+  { route: 'Levels', expectedText: 'Latest XP', expectedRowCount: 8 },
+  { route: 'Achievements', expectedText: 'Earned', expectedRowCount: 8 },
+  { route: 'Recap', params: { weekEnd: '2023-06-04' }, expectedText: 'May 29 – Jun 4', expectedRowCount: 57 },
+])('$route reads at most $expectedRowCount rows of each five-year table', async ({ route, params, ...example }) => {
+  const countReadRows = await spyOnRowReads(services);
 
   await renderApp({ services, route, params });
-  await screen.findAllByText(expectedText);
+  await screen.findAllByText(example.expectedText);
 
-  const { calls, results } = querySpy.mock;
-  const historyResults = results.filter((_, index) => HISTORY_QUERY_PATTERN.test(calls[index][0]));
-  const rowCounts = await Promise.all(historyResults.map(async ({ value }) => (await value).length));
-  expect(rowCounts).not.toEqual([]);
-  expect(Math.max(...rowCounts)).toBeLessThanOrEqual(MAX_ROW_COUNT);
+  const rowCounts = await Promise.all(HISTORY_TABLES.map(countReadRows));
+  expect(Math.max(...rowCounts)).toBe(example.expectedRowCount);
 });

@@ -46,6 +46,20 @@ test('shows a new level on Today until it is dismissed', async () => {
   expect(screen.queryByText('You reached level 2')).toBeNull();
 });
 
+test.each([
+  { dayCount: 1, expectedCardCount: 1 },
+  { dayCount: 2, expectedCardCount: 0 },
+])('shows $expectedCardCount undismissed level cards after $dayCount active days', async (example) => {
+  async function seed(runtime) {
+    await seedSecondLevel(runtime);
+    await openDaily(runtime, example.dayCount);
+  }
+
+  await renderApp({ seed });
+
+  expect(screen.queryAllByText('You reached level 2')).toHaveLength(example.expectedCardCount);
+});
+
 test('shows an achievement that is earned on Today only after Today regains the focus', async () => {
   const app = await renderApp();
   await runInAct(() => cookRecipe(app));

@@ -66,3 +66,26 @@ test('shares the summary as text', async () => {
 
   expect(services.sharing.getLastCall().text).toContain(`Jan 11 – 17: ${SUMMARY}`);
 });
+
+describe('with an expired item in stock', () => {
+  async function seed(runtime) {
+    await addExpiringItems(runtime, ['Avocado', 'Salmon']);
+    await runtime.actions.pantry.finishItems(['Avocado'], 'used');
+    runtime.services.clock.setNow('2027-01-17T18:00');
+  }
+
+  test('does not call the week free of waste', async () => {
+    await renderApp({ seed, route: 'Recap' });
+
+    expect(await screen.findByRole('heading', { name: 'Your week in food' })).toBeOnTheScreen();
+    expect(screen.queryByText('Not a crumb')).toBeNull();
+  });
+
+  test('opens the review of expired items', async () => {
+    const { navigation } = await renderApp({ seed, route: 'Recap' });
+
+    await press(/1 food went past its date/);
+
+    expect(navigation.getCurrentRoute().name).toBe('ExpiredReview');
+  });
+});

@@ -30,10 +30,15 @@ export function groupActivities({ cookEvents, pantryEvents }) {
 /** An item earns nothing on the date of its 'added' event, even if its purchase date was set to an earlier one. */
 function listEligibleUses(pantryEvents) {
   const additions = pantryEvents.filter((event) => event.type === 'added');
-  const addedDateByItemId = new Map(additions.map((event) => [event.itemId, event.date]));
-  return pantryEvents.filter(
-    (event) => isUsedBeforeExpiry(event) && event.daysHeld > 0 && addedDateByItemId.get(event.itemId) !== event.date,
-  );
+  const isAddedOnSameDate = (use) =>
+    additions.some((addition) => addition.date === use.date && isSamePurchase(addition, use));
+  return pantryEvents.filter((event) => isUsedBeforeExpiry(event) && event.daysHeld > 0 && !isAddedOnSameDate(event));
+}
+
+/** Compares two events of one date. A batch that is split off a multipack has a new id, but keeps its food and age. */
+function isSamePurchase(event, otherEvent) {
+  const hasSameFoodAndAge = event.foodKey === otherEvent.foodKey && event.daysHeld === otherEvent.daysHeld;
+  return event.itemId === otherEvent.itemId || hasSameFoodAndAge;
 }
 
 /** A batch that is used in several portions counts once. */

@@ -50,6 +50,11 @@ export function advanceStreak(streak, date) {
   };
 }
 
+/** Returns the streak that opening the app on each of activeDates produces. */
+export function rebuildStreak(activeDates) {
+  return [...activeDates].sort().reduce(advanceStreak, null);
+}
+
 /** Returns the missed dates that freezes cover when the app is opened on date, or none if streak has ended. */
 export function listFrozenDates(streak, date) {
   const hasEnded = projectStreak(streak, date).current === 0;

@@ -1,8 +1,8 @@
 import { buildRecap, getLatestRecapWeekEnd, resolveRecapWeekEnd } from '../../src/progress/index.js';
 import { createCookRow, createPantryRow, MONDAY, SUNDAY } from './progressFixtures.js';
 
-function buildPantryRecap(eventFields) {
-  return buildRecap({ weekEnd: SUNDAY, pantryEvents: eventFields.map(createPantryRow), cookEvents: [] });
+function buildPantryRecap(eventFields, pantryItems = []) {
+  return buildRecap({ weekEnd: SUNDAY, pantryEvents: eventFields.map(createPantryRow), cookEvents: [], pantryItems });
 }
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
 test('counts the meals from Monday through Sunday', () => {
   const cookEvents = ['2027-01-10', MONDAY, SUNDAY, '2027-01-18'].map((date) => createCookRow({ date }));
 
-  expect(buildRecap({ weekEnd: SUNDAY, pantryEvents: [], cookEvents }).mealCount).toBe(2);
+  expect(buildRecap({ weekEnd: SUNDAY, pantryEvents: [], cookEvents, pantryItems: [] }).mealCount).toBe(2);
 });
 
 test('lists a food that was used in portions once, with the exact sum of their values', () => {
@@ -36,6 +36,23 @@ test('lists discarded foods by value', () => {
   ]);
 
   expect(recap).toMatchObject({ discardedFoods: [{ name: 'Salmon' }, { name: 'Lime' }], discardedValue: 9.5 });
+});
+
+test.each([
+  { fields: { expiresOn: '2027-01-09' }, expectedCount: 0 },
+  { fields: { expiresOn: '2027-01-10' }, expectedCount: 1 },
+  { fields: { expiresOn: '2027-01-16' }, expectedCount: 1 },
+  { fields: { expiresOn: SUNDAY }, expectedCount: 0 },
+  { fields: { expiresOn: null }, expectedCount: 0 },
+  { fields: { expiresOn: MONDAY, qty: 0 }, expectedCount: 0 },
+])('lists $expectedCount expired foods for a pantry item with $fields', ({ fields, expectedCount }) => {
+  expect(buildPantryRecap([], [{ name: 'Chicken', qty: 1, ...fields }]).expiredFoods).toHaveLength(expectedCount);
+});
+
+test('lists a food that expired in the week and was discarded in the next as expired', () => {
+  const recap = buildPantryRecap([{ type: 'discarded', date: '2027-01-18', daysLeft: -3 }]);
+
+  expect(recap).toMatchObject({ discardedFoods: [], expiredFoods: [{ name: 'Spinach', isInStock: false }] });
 });
 
 test('compares the used value with that of the week before', () => {

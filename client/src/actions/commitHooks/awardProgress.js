@@ -10,7 +10,8 @@ import { compact, differenceBy, isEqual, uniq } from 'es-toolkit';
 
 /**
  * Derives the XP and the counts of each changed week from the rows that it has now, so an undo or a deletion
- * takes back exactly what its rows had earned. Progress is personal: a pulled change triggers nothing.
+ * takes back exactly what its rows had earned. A pulled change triggers nothing: of the source tables only
+ * purchases is shared, and a household's grocery run counts at the next local change of its week.
  */
 export async function awardProgress(repositories, { changes, origin, now }) {
   const changedDates = origin === 'sync' ? [] : uniq(changes.flatMap(listAffectedDates));

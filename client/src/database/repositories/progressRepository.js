@@ -10,6 +10,11 @@ export function createProgressRepository(session) {
     return days.length > 0;
   }
 
+  async function listDatesFrom(startDate) {
+    const days = await streakDays.listWhere('date >= ?', [startDate], { orderBy: 'date' });
+    return days.map((day) => day.date);
+  }
+
   /** Resolves to the Monday of the first week that has any count, or to null. */
   async function getFirstWeekStart() {
     const [firstWeek] = await progressWeeks.listWhere('true', [], { orderBy: 'id', limit: 1 });
@@ -23,7 +28,7 @@ export function createProgressRepository(session) {
 
   return {
     streaks: createTableRepository(session, 'streaks'),
-    streakDays: { ...streakDays, hasRowBefore },
+    streakDays: { ...streakDays, hasRowBefore, listDatesFrom },
     xpEvents: { ...xpEvents, listLatest },
     progressWeeks: { ...progressWeeks, getFirstWeekStart },
     progressTotals: createCountsRepository(session, 'progressTotals'),

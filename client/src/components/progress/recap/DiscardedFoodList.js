@@ -4,18 +4,19 @@ import { useFormat } from '../../../hooks/useFormat';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
 import { SectionHeader } from '../../common/SectionHeader';
+import { ExpiredFoodsRow } from './ExpiredFoodsRow';
 
 export function DiscardedFoodList({ recap }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { discardedFoods, discardedValue } = recap;
+  const { discardedFoods, discardedValue, expiredFoods } = recap;
   const formatEstimate = (value) => (value > 0 ? t('progress.recap.estimate', { value: formatMoney(value) }) : null);
 
   return (
     <>
       <SectionHeader title={t('progress.recap.discarded')} caption={formatEstimate(discardedValue)} />
       <RowGroup>
-        {discardedFoods.length === 0 && (
+        {discardedFoods.length === 0 && expiredFoods.length === 0 && (
           <ListRow emoji="🍃" title={t('progress.recap.noWasteTitle')} subtitle={t('progress.recap.noWasteMessage')} />
         )}
         {discardedFoods.map((food) => (
@@ -26,6 +27,7 @@ export function DiscardedFoodList({ recap }) {
             subtitle={formatEstimate(food.value)}
           />
         ))}
+        {expiredFoods.length > 0 && <ExpiredFoodsRow foods={expiredFoods} />}
       </RowGroup>
     </>
   );

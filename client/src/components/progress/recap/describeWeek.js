@@ -4,11 +4,12 @@ import { uniq } from 'es-toolkit';
 const DEFAULT_EMOJIS = ['🧺'];
 
 /** Returns the texts and the artwork of a week summary. */
-export function describeWeek({ usedFoods, discardedFoods, usedValue, discardedValue, mealCount }, t) {
+export function describeWeek(weekSummary, t) {
+  const { usedFoods, mealCount } = weekSummary;
   const foodEmojis = uniq(usedFoods.map(getFoodPicture));
 
   return {
-    headline: t(`progress.recap.headlines.${getOutcome({ discardedFoods, usedValue, discardedValue })}`),
+    headline: t(`progress.recap.headlines.${getOutcome(weekSummary)}`),
     summary: t('progress.recap.summary', {
       foods: t('progress.recap.foodCount', { count: usedFoods.length }),
       meals: t('progress.recap.mealCount', { count: mealCount }),
@@ -17,9 +18,9 @@ export function describeWeek({ usedFoods, discardedFoods, usedValue, discardedVa
   };
 }
 
-function getOutcome({ discardedFoods, usedValue, discardedValue }) {
+function getOutcome({ discardedFoods, expiredFoods, usedValue, discardedValue }) {
   if (discardedFoods.length === 0) {
-    return 'noWaste';
+    return expiredFoods.length > 0 ? 'expired' : 'noWaste';
   }
   return usedValue > discardedValue ? 'lowWaste' : 'highWaste';
 }
