@@ -35,6 +35,7 @@ test('a generated week is shopped in one run and cooked with nothing missing', a
   await test.step('check every line of the run', async () => {
     await press(page, 'Shop this week');
     await press(page, 'Start run');
+    await expect(getVisibleText(page, /^\d+ left to get/)).toBeVisible();
     await page.getByRole('checkbox').first().click();
     await expect(getVisibleText(page, /^1 of \d+ in your cart/)).toBeVisible();
     await press(page, 'More options');

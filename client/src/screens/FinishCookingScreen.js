@@ -5,7 +5,7 @@ import { RecipeNotFound } from '../components/recipes/RecipeNotFound';
 import { useCookCommands } from '../hooks/useCookCommands';
 import { useCookSession } from '../hooks/useCookSessions';
 import { usePantryItems } from '../hooks/usePantry';
-import { useRecipe } from '../hooks/useRecipes';
+import { useRecipe, useRecipes } from '../hooks/useRecipes';
 import { useServices } from '../hooks/useRuntime';
 import { useProfile, useStoreValue } from '../hooks/useStoreValue';
 
@@ -31,6 +31,7 @@ function useInitialDraft({ recipeId, servings, slotId, isSession }) {
   const input = {
     now: useServices().clock.now(),
     profile: useProfile(),
+    recipes: useRecipes(),
     pantryItems: usePantryItems(),
     slots: useStoreValue('planner', (state) => state.planSlots),
   };

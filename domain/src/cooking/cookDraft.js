@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { getDaysBetween, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
+import { listReservations } from '../planner/reservations.js';
 import { getLeftoverDays } from '../planner/slotEdits.js';
 import { compareSlots, getCookedServings, listLeftoverSlots } from '../planner/slots.js';
 import { getMealAt } from '../suggestions/mealClock.js';
@@ -10,7 +11,10 @@ import { listDeductions } from './deductions.js';
  * { recipe, slot, servings, cookedAt, date, meal, deductions, leftoverServings }.
  * Without slotId, a slot that plans recipe on the day of the cook is confirmed. session is null outside cooking mode.
  */
-export function createCookDraft({ recipe, servings, slotId, session }, { now, slots, pantryItems, profile }) {
+export function createCookDraft(
+  { recipe, servings, slotId, session },
+  { now, slots, recipes = [], pantryItems, profile },
+) {
   const recipeSlots = slots.filter((slot) => slot.kind === 'recipe' && slot.recipeId === recipe.id);
   const requestedSlot = recipeSlots.find((slot) => slot.id === slotId);
   const cookedAt = session ? new Date(session.activeAt) : getMealInstant(requestedSlot, { now, profile });
@@ -18,6 +22,7 @@ export function createCookDraft({ recipe, servings, slotId, session }, { now, sl
   const slot = requestedSlot ?? findPlannedSlot(recipeSlots, cookedAt);
   const cookedServings = servings ?? (slot ? getCookedServings(slot, slots, recipe) : recipe.servings);
   const servedServings = slot ? countServedServings(slot, slots) : profile.householdSize;
+  const reservations = listReservations(slots, (recipeId) => recipes.find(({ id }) => id === recipeId));
   const areLeftoversUsable = getDaysBetween(date, toCalendarDate(now)) <= getLeftoverDays();
 
   return {
@@ -27,7 +32,7 @@ export function createCookDraft({ recipe, servings, slotId, session }, { now, sl
     cookedAt,
     date,
     meal: slot?.meal ?? session?.meal ?? getMealAt(cookedAt),
-    deductions: listDeductions({ recipe, servings: cookedServings, date, pantryItems, profile }),
+    deductions: listDeductions({ recipe, servings: cookedServings, date, pantryItems, profile, reservations }),
     leftoverServings: areLeftoversUsable ? Math.max(0, cookedServings - servedServings) : 0,
   };
 }

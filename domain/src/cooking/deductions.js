@@ -11,9 +11,9 @@ import { roundQuantity } from '../units/roundQuantity.js';
  * isSelected is false for an ingredient that is optional or has no amount. Batches added after date are not used.
  * Possible substitutes for what is missing follow, unselected and with isSubstitute true.
  */
-export function listDeductions({ recipe, servings, date, pantryItems, profile }) {
+export function listDeductions({ recipe, servings, date, pantryItems, profile, reservations }) {
   const heldItems = pantryItems.filter((item) => !item.addedAt || toCalendarDate(item.addedAt) <= date);
-  const context = createMatchContext({ pantryItems: heldItems, today: date, profile });
+  const context = createMatchContext({ pantryItems: heldItems, today: date, profile, reservations });
   const { ingredients, shortages } = matchRecipe(recipe, context, servings);
   const getItemId = ({ item }) => item.id;
   const deductions = Object.values(groupBy(ingredients.flatMap(listIngredientDeductions), getItemId)).map(

@@ -1,9 +1,9 @@
 import { consumeBatch } from '../pantry/batchTransitions.js';
-import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
 import { coverAmount } from '../pantry/coverAmount.js';
 import { isUsableOn } from '../pantry/expiry.js';
 import { listDemands } from './demands.js';
 import { createPlanContext } from './planContext.js';
+import { createReservationComparator, listReservations } from './reservations.js';
 
 /**
  * Allocates the pantry to the pending slots of input.plan, after those of earlier weeks.
@@ -25,13 +25,14 @@ export function listStockUses(allocations) {
 
 /** Returns an allocator from which the pending slots of earlier weeks have already taken their stock. */
 export function createPlanAllocator(context) {
-  const allocator = createAllocator(context.stockIndex.findBatches);
+  const reservations = listReservations([...context.earlierSlots, ...context.slots], context.getRecipe);
+  const allocator = createAllocator(context.stockIndex.findBatches, reservations);
   listDemands(context.earlierSlots, context).forEach(allocator.allocateDemand);
   return allocator;
 }
 
 /** Returns an allocator over the items of findItems(ingredient). It expects demands in chronological order. */
-export function createAllocator(findItems) {
+export function createAllocator(findItems, reservations) {
   const remaindersByItem = new Map();
 
   /** Returns the unallocated batches of item: opening one of several packs splits it. */
@@ -40,7 +41,7 @@ export function createAllocator(findItems) {
   }
 
   function listUsableStock({ slot, ingredient }) {
-    const compareBatches = createConsumptionComparator(ingredient, slot.date);
+    const compareBatches = createReservationComparator(ingredient, slot.date, reservations);
     return findItems(ingredient)
       .flatMap((item) => listRemainders(item).map((batch) => ({ item, batch })))
       .filter(({ batch }) => isUsableOn(batch, slot.date))

@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { resolveItemFood } from '../pantry/itemFood.js';
-import { createAllocator, listStockUses } from './allocateStock.js';
-import { listDemands } from './demands.js';
+import { allocatePlan, listStockUses } from './allocateStock.js';
 import { allocatePantryLeftovers } from './pantryLeftovers.js';
 import { createPlanContext } from './planContext.js';
 
@@ -11,8 +10,7 @@ import { createPlanContext } from './planContext.js';
  */
 export function listThawNeeds({ slots, today, ...input }) {
   const context = createPlanContext({ ...input, today, plan: { weekStart: today, slots } });
-  const { allocateDemand } = createAllocator(context.stockIndex.findBatches);
-  const allocations = [...listDemands(context.slots, context).map(allocateDemand), ...allocatePantryLeftovers(context)];
+  const allocations = [...allocatePlan(context), ...allocatePantryLeftovers(context)];
   const thawUses = listStockUses(allocations).filter(({ item }) => requiresThawing(item));
 
   return uniqBy(thawUses, ({ slot, item }) => `${slot.id}:${item.name}`).map(({ slot, item }) => ({

@@ -1,7 +1,7 @@
 import { memoize, sumBy } from 'es-toolkit';
-import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
 import { EXPIRING_DAYS, compareByExpiry, getDaysLeft, getUrgency } from '../pantry/expiry.js';
 import { createStockIndex } from '../pantry/stockIndex.js';
+import { createReservationComparator } from '../planner/reservations.js';
 import { analyzeRecipe } from './analyzeRecipe.js';
 import { matchIngredient } from './matchIngredient.js';
 
@@ -13,10 +13,10 @@ export function isRescuable(item, today) {
 }
 
 /** Returns the lookups and caches that matchRecipe uses for one state of the pantry on today. */
-export function createMatchContext({ pantryItems, today, profile }) {
+export function createMatchContext({ pantryItems, today, profile, reservations }) {
   const stockIndex = createStockIndex({ pantryItems, today, profile });
   const findStock = (ingredient) => ({
-    batches: [...stockIndex.findBatches(ingredient)].sort(createConsumptionComparator(ingredient, today)),
+    batches: [...stockIndex.findBatches(ingredient)].sort(createReservationComparator(ingredient, today, reservations)),
     isAssumed: stockIndex.isOnHandByDefault(ingredient),
   });
 

@@ -1,5 +1,6 @@
 import { createCookDraft, findUnmeasuredDeduction, isCookRecorded, toStockUses } from '@thyme-left/domain/cooking';
 import { toCalendarDate } from '@thyme-left/domain/dates';
+import { listRecipes } from '../../store/recipeSelectors';
 import { storeRecipe } from '../recipeWrites';
 import { saveCook } from './mealWrites';
 import { readSession, removeSession } from './sessionWrites';
@@ -37,6 +38,7 @@ async function readDraftInput({ pantryItems, planSlots }, { services, stores }) 
   return {
     now: services.clock.now(),
     profile: stores.profile.getState().profile,
+    recipes: listRecipes(stores.recipes.getState()),
     pantryItems: await pantryItems.listAll(),
     slots: await planSlots.listFrom(stores.planner.getState().historyStart),
   };

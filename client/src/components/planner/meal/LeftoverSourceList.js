@@ -1,8 +1,8 @@
 import { keepsWell } from '@thyme-left/domain/planner';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlannerText } from '../../../hooks/usePlannerText';
-import { Badge } from '../../common/Badge';
 import { Column } from '../../common/Column';
 import { RecipeRow } from '../../recipes/RecipeRow';
 import { CellRow } from '../CellRow';
@@ -27,8 +27,10 @@ export function LeftoverSourceList({ options, onSelectLeftovers, onSelectCell })
         <CellRow
           key={cell.id}
           cell={cell}
-          subtitle={formatCellHeading(cell)}
-          detail={!keepsWell(cell.recipe) && <Badge label={t('planner.leftovers.bestFresh')} />}
+          subtitle={compact([
+            formatCellHeading(cell),
+            !keepsWell(cell.recipe) && t('planner.leftovers.bestFresh'),
+          ]).join('\n')}
           onPress={() => onSelectCell(cell)}
           style={styles.row}
         />
