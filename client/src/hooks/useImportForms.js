@@ -1,14 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { importRequestSchema, pastedRecipeSchema } from '@thyme-left/domain/online';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { playErrorHaptic } from '../utils/haptics';
+import { createFormResolver } from '../utils/createFormResolver';
 import { useActions } from './useRuntime';
 
 function useSingleFieldForm({ fieldName, schema, onSubmit }) {
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: { [fieldName]: '' },
   });
   return {

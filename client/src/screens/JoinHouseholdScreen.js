@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { joinRequestSchema } from '@thyme-left/domain/account';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,6 +17,7 @@ import { useAccountRequest } from '../hooks/useAccountRequest';
 import { useDeviceValue } from '../hooks/useStoreValue';
 import { useToast } from '../hooks/useToast';
 import { playSuccessHaptic } from '../utils/haptics';
+import { createFormResolver } from '../utils/createFormResolver';
 
 /** Links this phone to a household. A user who is already a member, on another phone, needs no invite. */
 export function JoinHouseholdScreen({ navigation }) {
@@ -27,7 +27,7 @@ export function JoinHouseholdScreen({ navigation }) {
   const household = useDeviceValue('household');
   const { runRequest, failure } = useAccountRequest();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(joinRequestSchema),
+    resolver: createFormResolver(joinRequestSchema),
     defaultValues: { code: '' },
   });
   const [addsOwnItems, setAddsOwnItems] = useState(true);

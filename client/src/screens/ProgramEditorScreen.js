@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_PROGRAM_DAY_COUNT, programFormSchema } from '@thyme-left/domain/workouts';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { ProgramDayFields } from '../components/workouts/programs/ProgramDayFiel
 import { useRunAction } from '../hooks/useRunAction';
 import { useServices } from '../hooks/useRuntime';
 import { useToast } from '../hooks/useToast';
+import { createFormResolver } from '../utils/createFormResolver';
 
 const EMPTY_DAY = { name: '', targets: [] };
 const EMPTY_PROGRAM = { name: '', days: [EMPTY_DAY] };
@@ -26,7 +26,7 @@ export function ProgramEditorScreen({ navigation, route }) {
   const showToast = useToast();
   const isSavedRef = useRef(false);
   const { control, getValues, handleSubmit, formState } = useForm({
-    resolver: zodResolver(programFormSchema),
+    resolver: createFormResolver(programFormSchema),
     defaultValues: draft,
   });
   const {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { SIGN_IN_CODE_MINUTES, verifyRequestSchema } from '@thyme-left/domain/account';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { HeroCard } from './HeroCard';
 import { ResendButton } from './ResendButton';
 
@@ -21,7 +21,7 @@ export function CodeStep({ codeRequest, onCodeSent, onChangeEmail, onSignedIn })
   const showToast = useToast();
   const { runRequest, failure, clearFailure } = useAccountRequest();
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(CODE_FORM_SCHEMA),
+    resolver: createFormResolver(CODE_FORM_SCHEMA),
     defaultValues: { code: '' },
   });
   const [submitCode, isVerifying] = usePendingCallback(handleSubmit(verifyCode, clearFailure));

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@thyme-left/domain/account';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { HeroCard } from './HeroCard';
 
 const EMAIL_FORM_SCHEMA = codeRequestSchema.pick({ email: true });
@@ -17,7 +17,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
   const { t } = useTranslation();
   const { runRequest, failure, clearFailure } = useAccountRequest();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(EMAIL_FORM_SCHEMA),
+    resolver: createFormResolver(EMAIL_FORM_SCHEMA),
     defaultValues: { email: initialEmail },
   });
   const [submitEmail, isSending] = usePendingCallback(handleSubmit(requestCode, clearFailure));

@@ -1,35 +1,36 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Line, Text } from 'react-native-svg';
 import { FONT_FAMILIES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { createValueAxis } from '../../utils/chartAxis';
 
-/** Measures the available width and calls renderChart with the props that all react-native-chart-kit charts share. */
-export function ChartFrame({ points, label, formatValue, color = 'accent', height = 180, renderChart }) {
+const LABEL_SIZE = 11;
+const LABEL_GAP = 8;
+const CHARACTER_WIDTH = 7;
+const PLOT_TOP = 10;
+const X_AXIS_HEIGHT = 24;
+
+/**
+ * Draws the axes for points, [{ label, value }], and calls renderPlot({ getX(index), getY(value), bottom, slotWidth }).
+ * The value axis also covers extraValues. Screen readers get the points as text.
+ */
+export function ChartFrame({ points, extraValues, label, formatValue, height = 180, renderPlot }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  // Labels can repeat, such as the initials of weekdays, and the chart merges points that have the same x value.
-  const data = points.map((point, index) => ({ ...point, key: `point-${index}` }));
+  const knownValues = points.map((point) => point.value).filter((value) => value !== null);
+  const { ticks, getRatio } = createValueAxis([...knownValues, ...extraValues]);
+
+  const left = Math.max(...ticks.map((tick) => formatValue(tick).length)) * CHARACTER_WIDTH + 2 * LABEL_GAP;
+  const bottom = height - X_AXIS_HEIGHT;
+  const slotWidth = (width - left - 2 * LABEL_GAP) / points.length;
+  const getX = (index) => left + slotWidth * (index + 0.5);
+  const getY = (value) => bottom - getRatio(value) * (bottom - PLOT_TOP);
+
+  // Counting from the end gives the latest point a label.
+  const hasLabel = (index) => (points.length - 1 - index) % Math.ceil(getLabelSpacing(points) / slotWidth) === 0;
+  const textProps = { fill: colors.secondaryText, fontFamily: FONT_FAMILIES.bold, fontSize: LABEL_SIZE };
   const summary = points.map((point) => `${point.label} ${formatValue(point.value)}`).join(', ');
-  const chartProps = {
-    data,
-    xKey: 'key',
-    yKey: 'value',
-    width,
-    height,
-    legend: false,
-    formatXLabel: (key) => data.find((point) => point.key === key).label,
-    formatYLabel: formatValue,
-    theme: {
-      background: 'transparent',
-      plotBackground: 'transparent',
-      grid: colors.border,
-      axis: colors.border,
-      text: colors.text,
-      mutedText: colors.secondaryText,
-      series: [colors[color]],
-      typography: { fontFamily: FONT_FAMILIES.bold, axisLabelSize: 11 },
-    },
-  };
 
   return (
     <View
@@ -39,7 +40,37 @@ export function ChartFrame({ points, label, formatValue, color = 'accent', heigh
       style={{ height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <View aria-hidden>{width > 0 && renderChart(chartProps)}</View>
+      {width > 0 && (
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          {ticks.map((tick) => (
+            <G key={tick}>
+              <Line x1={left} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
+              <Text {...textProps} x={left - LABEL_GAP} y={getY(tick) + LABEL_SIZE / 3} textAnchor="end">
+                {formatValue(tick)}
+              </Text>
+            </G>
+          ))}
+          {points.map(
+            (point, index) =>
+              hasLabel(index) && (
+                <Text
+                  key={index}
+                  {...textProps}
+                  x={getX(index)}
+                  y={bottom + LABEL_GAP + LABEL_SIZE}
+                  textAnchor="middle"
+                >
+                  {point.label}
+                </Text>
+              ),
+          )}
+          {renderPlot({ getX, getY, bottom, slotWidth })}
+        </Svg>
+      )}
     </View>
   );
+}
+
+function getLabelSpacing(points) {
+  return Math.max(...points.map((point) => point.label.length)) * CHARACTER_WIDTH + LABEL_GAP;
 }

@@ -1,12 +1,28 @@
-import { BarChart } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
+import { useTheme } from '../../hooks/useTheme';
 import { ChartFrame } from './ChartFrame';
 
-/** Props: points ([{ label, value }]), label, formatValue(value), color and height. */
-export function ColumnChart(props) {
-  return (
-    <ChartFrame
-      {...props}
-      renderChart={(chartProps) => <BarChart {...chartProps} barRadius={7} barWidthRatio={0.7} yTickCount={4} />}
-    />
-  );
+const COLUMN_WIDTH_RATIO = 0.68;
+const COLUMN_RADIUS = 7;
+
+/** Takes the props of ChartFrame. color is a key of the theme's colors. */
+export function ColumnChart({ points, color = 'accent', ...frameProps }) {
+  const { colors } = useTheme();
+
+  function renderColumns({ getX, getY, bottom, slotWidth }) {
+    const width = slotWidth * COLUMN_WIDTH_RATIO;
+    return points.map(({ value }, index) => (
+      <Rect
+        key={index}
+        x={getX(index) - width / 2}
+        y={getY(value)}
+        width={width}
+        height={bottom - getY(value)}
+        rx={COLUMN_RADIUS}
+        fill={colors[color]}
+      />
+    ));
+  }
+
+  return <ChartFrame points={points} extraValues={[0]} renderPlot={renderColumns} {...frameProps} />;
 }

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { Button } from './Button';
 import { FormTextField } from './FormTextField';
 import { Sheet } from './Sheet';
@@ -14,7 +14,7 @@ const NAME_FORM_SCHEMA = z.object({
 export function NameSheet({ title, subtitle, label, initialName = '', placeholder, submitLabel, onSubmit, onClose }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(NAME_FORM_SCHEMA),
+    resolver: createFormResolver(NAME_FORM_SCHEMA),
     defaultValues: { name: initialName },
   });
   const submitName = handleSubmit(async ({ name }) => {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { inferBarcodeType, normalizeBarcode } from '@thyme-left/domain/barcodes';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { z } from 'zod';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
+import { createFormResolver } from '../../utils/createFormResolver';
 
 const BARCODE_FORM_SCHEMA = z.object({ code: z.string().refine(inferBarcodeType, 'online.scanner.manual.invalid') });
 
@@ -13,7 +13,7 @@ const BARCODE_FORM_SCHEMA = z.object({ code: z.string().refine(inferBarcodeType,
 export function BarcodeEntrySheet({ onSubmit, onClose }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(BARCODE_FORM_SCHEMA),
+    resolver: createFormResolver(BARCODE_FORM_SCHEMA),
     defaultValues: { code: '' },
   });
   const submitCode = handleSubmit(({ code }) => {

@@ -1,16 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
+import { createFormResolver } from '../../utils/createFormResolver';
 
 /** Asks for one value that schema parses. The sheet closes once onSubmit(value) resolves to true. */
 export function ValueSheet({ title, schema, initialText, onSubmit, onClose, ...fieldProps }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ value: schema })),
+    resolver: createFormResolver(z.object({ value: schema })),
     defaultValues: { value: initialText },
   });
 

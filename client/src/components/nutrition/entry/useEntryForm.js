@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createEntryFormSchema, isPlainEntry, toEntryFormValues } from '@thyme-left/domain/nutrition';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useServices } from '../../../hooks/useRuntime';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 /** editedEntry is entry with the current values, or undefined while they are invalid. */
 export function useEntryForm(entry) {
@@ -17,7 +17,7 @@ export function useEntryForm(entry) {
     [entry, hasNutrientFields, locale],
   );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: toEntryFormValues(entry, locale),
   });
   const values = useWatch({ control });

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { calculateMacroGoals, createGoalFormSchema, findSplitId, toGoalFormValues } from '@thyme-left/domain/nutrition';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useGoals } from '../../../hooks/useNutrition';
 import { useServices } from '../../../hooks/useRuntime';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 /** While a split is selected, the grams follow the calorie goal. Typing grams clears the selection. */
 export function useGoalForm() {
@@ -12,7 +12,7 @@ export function useGoalForm() {
   const schema = useMemo(() => createGoalFormSchema(locale), [locale]);
   const [splitId, setSplitId] = useState(() => findSplitId(goals));
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: toGoalFormValues(goals, locale),
   });
   const { isDirty, isSubmitted } = formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { findFood } from '@thyme-left/domain/foods';
 import {
   addBatches,
@@ -15,6 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useFoodDefaults, usePantryItems } from '../../../hooks/usePantry';
 import { useServices } from '../../../hooks/useRuntime';
 import { formatAmountInput } from '../../../utils/pantryText';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 /**
  * Holds the form for a stored item, or for a new one that starts from draft. Its values are only what the user has
@@ -25,7 +25,7 @@ export function useItemForm({ item = null, draft = {} }) {
   const now = useNow();
   const pantryItems = usePantryItems();
   const foodDefaults = useFoodDefaults();
-  const [resolver] = useState(() => zodResolver(createItemFormSchema(locale)));
+  const [resolver] = useState(() => createFormResolver(createItemFormSchema(locale)));
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver,
     defaultValues: {

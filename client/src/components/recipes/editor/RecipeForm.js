@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { createRecipeFormSchema, toRecipeFormValues } from '@thyme-left/domain/recipes';
 import { useMemo, useRef } from 'react';
@@ -13,6 +12,7 @@ import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { DiscardGuard } from '../../common/DiscardGuard';
 import { Screen } from '../../common/Screen';
+import { createFormResolver } from '../../../utils/createFormResolver';
 import { IngredientListFields } from './IngredientListFields';
 import { NutritionFields } from './NutritionFields';
 import { PhotoField } from './PhotoField';
@@ -28,7 +28,7 @@ export function RecipeForm({ title, baseRecipe }) {
   const { locale } = useServices();
   const measurementSystem = useProfile((profile) => profile.measurementSystem);
   const isSavedRef = useRef(false);
-  const resolver = useMemo(() => zodResolver(createRecipeFormSchema(locale)), [locale]);
+  const resolver = useMemo(() => createFormResolver(createRecipeFormSchema(locale)), [locale]);
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver,
     defaultValues: toRecipeFormValues(baseRecipe, { ...locale, measurementSystem }),

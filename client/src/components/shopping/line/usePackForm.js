@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createPackFormSchema, inferPack } from '@thyme-left/domain/shopping';
 import { useForm } from 'react-hook-form';
 import { useRunAction } from '../../../hooks/useRunAction';
@@ -6,6 +5,7 @@ import { useServices } from '../../../hooks/useRuntime';
 import { useTextContext } from '../../../hooks/useShoppingLists';
 import { formatAmountInput } from '../../../utils/pantryText';
 import { getPackLabelQuantity } from '../../../utils/shoppingText';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 /** Returns the form that edits the pack of a line, with submitPack, which saves it and then calls onSaved. */
 export function usePackForm(line, onSaved) {
@@ -16,7 +16,7 @@ export function usePackForm(line, onSaved) {
   const { amount, unit } = getPackLabelQuantity(initialPack, measurementSystem);
   const initialSize = { name: initialPack.name, size: formatAmountInput(amount, locale), unit };
   const form = useForm({
-    resolver: zodResolver(createPackFormSchema(locale)),
+    resolver: createFormResolver(createPackFormSchema(locale)),
     defaultValues: {
       ...initialSize,
       price: initialPack.price === null ? '' : formatAmountInput(initialPack.price, locale),

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { getFoodPicture } from '@thyme-left/domain/foods';
 import { createPriceTextSchema, estimateTotal, listNonFoodItemIds } from '@thyme-left/domain/shopping';
 import { compact, uniq } from 'es-toolkit';
@@ -15,6 +14,7 @@ import { ArtworkScene } from '../../common/ArtworkScene';
 import { Button } from '../../common/Button';
 import { FormTextField } from '../../common/FormTextField';
 import { Sheet } from '../../common/Sheet';
+import { createFormResolver } from '../../../utils/createFormResolver';
 import { FreezerChecklist } from './FreezerChecklist';
 import { UnrecognizedChecklist } from './UnrecognizedChecklist';
 
@@ -29,7 +29,7 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
   const [nonFoodItemIds, setNonFoodItemIds] = useState(() => listNonFoodItemIds(checkedLines));
   const foodLines = checkedLines.filter((line) => !nonFoodItemIds.includes(line.item.id));
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ total: createPriceTextSchema(locale) })),
+    resolver: createFormResolver(z.object({ total: createPriceTextSchema(locale) })),
     defaultValues: { total: '' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createSetFormSchema, getExerciseById, toSetFormValues } from '@thyme-left/domain/workouts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { FormTextField } from '../../common/FormTextField';
 import { Sheet } from '../../common/Sheet';
 import { useSetFieldLabels } from '../useSetFieldLabels';
 import { useSetFormOptions } from '../useSetFormOptions';
+import { createFormResolver } from '../../../utils/createFormResolver';
 
 /** Corrects or deletes set, a row of setLogs. With isCopy, it adds a new set that starts from the values of set. */
 export function SetLogSheet({ set, number, isCopy = false, onClose }) {
@@ -16,7 +16,7 @@ export function SetLogSheet({ set, number, isCopy = false, onClose }) {
   const formOptions = useSetFormOptions(set.exerciseId);
   const fieldLabels = useSetFieldLabels(set.exerciseId);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createSetFormSchema(formOptions)),
+    resolver: createFormResolver(createSetFormSchema(formOptions)),
     defaultValues: toSetFormValues(set, formOptions),
   });
 
