@@ -23,6 +23,7 @@ async function recordLongNames(page) {
   await page.evaluate(async (name) => {
     const { pantry } = window.previewControls.getRuntime().actions;
     await pantry.addItems(['used', 'discarded'].map((id) => ({ id, name, expiresOn: '2027-01-18' })));
+    await pantry.addItems(['Chicken breast', name].map((itemName) => ({ name: itemName, expiresOn: '2027-01-14' })));
     await pantry.finishItems(['used'], 'used');
     await pantry.finishItems(['discarded'], 'discarded');
   }, LONG_NAME);
@@ -40,7 +41,7 @@ captureState('today-freeze-used', {}, async (page) => {
   await advanceDays(page, 2);
   await resetSeenMilestones(page, { includesLevel: false });
 });
-captureState('today-level-up', {}, (page) => resetSeenMilestones(page, { includesLevel: true }));
+captureState('today-level-up', { height: 1400 }, (page) => resetSeenMilestones(page, { includesLevel: true }));
 captureState('today-challenge-and-recap', { height: 1800 }, (page) => getVisibleText(page, /^Sunday recap/).waitFor());
 
 captureState('recap', { route: 'Recap', height: 1600 });

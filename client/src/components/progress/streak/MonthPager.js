@@ -17,13 +17,13 @@ export function MonthPager({ monthStart, canGoBack, canGoForward, onStep }) {
       </AppText>
       <IconButton
         icon="chevron-back"
-        label={t('progress.streak.previousMonth')}
+        label={t('common.previousMonth')}
         disabled={!canGoBack}
         onPress={() => onStep(-1)}
       />
       <IconButton
         icon="chevron-forward"
-        label={t('progress.streak.nextMonth')}
+        label={t('common.nextMonth')}
         disabled={!canGoForward}
         onPress={() => onStep(1)}
       />

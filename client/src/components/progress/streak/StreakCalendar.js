@@ -1,29 +1,36 @@
-import { addDays, getMonthStart, listMonthWeeks } from '@thyme-left/domain/dates';
+import { addDays, getMonthStart } from '@thyme-left/domain/dates';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
-import { useFormat } from '../../../hooks/useFormat';
 import { useStreakDaysQuery } from '../../../hooks/useProgress';
-import { useProfile, useToday } from '../../../hooks/useStoreValue';
-import { AppText } from '../../common/AppText';
+import { useToday } from '../../../hooks/useStoreValue';
+import { MonthGrid } from '../../calendar/MonthGrid';
 import { Card } from '../../common/Card';
 import { ErrorState } from '../../common/ErrorState';
 import { MonthPager } from './MonthPager';
 import { StreakCalendarDay } from './StreakCalendarDay';
 
+const ROW_GAP = 6;
+
 /** One month of active and frozen days. */
 export function StreakCalendar() {
-  const { formatDate } = useFormat();
-  const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = getMonthStart(useToday(), monthOffset);
   const monthEnd = addDays(getMonthStart(monthStart, 1), -1);
-  const weeks = listMonthWeeks(monthStart, weekStartsOn);
   const { data, isError, refetch } = useStreakDaysQuery(monthStart, monthEnd);
   const { statusByDate = {}, hasEarlierDates = false } = data ?? {};
   if (isError) {
     return <ErrorState onRetry={refetch} />;
   }
+
+  const renderDay = (date, index, weekDates) => (
+    <StreakCalendarDay
+      date={date}
+      status={statusByDate[date]}
+      isRunStart={!statusByDate[weekDates[index - 1]]}
+      isRunEnd={!statusByDate[weekDates[index + 1]]}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -33,35 +40,11 @@ export function StreakCalendar() {
         canGoForward={monthOffset < 0}
         onStep={(monthCount) => setMonthOffset(monthOffset + monthCount)}
       />
-      <View aria-hidden style={styles.week}>
-        {weeks[0].map((date) => (
-          <AppText key={date} variant="badge" color="secondaryText" align="center" maxScale={1.4} style={styles.cell}>
-            {formatDate(date, 'weekdayInitial')}
-          </AppText>
-        ))}
-      </View>
-      {weeks.map((dates) => (
-        <View key={dates[0]} style={styles.week}>
-          {dates.map((date, index) => (
-            <View key={date} style={styles.cell}>
-              {date >= monthStart && date <= monthEnd && (
-                <StreakCalendarDay
-                  date={date}
-                  status={statusByDate[date]}
-                  isRunStart={!statusByDate[dates[index - 1]]}
-                  isRunEnd={!statusByDate[dates[index + 1]]}
-                />
-              )}
-            </View>
-          ))}
-        </View>
-      ))}
+      <MonthGrid monthStart={monthStart} rowGap={ROW_GAP} renderDay={renderDay} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingTop: SPACE.sm },
-  week: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  card: { gap: ROW_GAP, paddingTop: SPACE.sm },
 });
