@@ -5,12 +5,13 @@ const FOOD_IDS_WITH_DISTINCT_LEAVES =
   'carrot beet turnip radish cassava taro pumpkin sweet_potato chili_pepper mustard millet rose'.split(' ');
 
 /** Preserved foods whose name does not say so. */
-const PRESERVED_FOOD_IDS =
-  'anchovy beans chickpeas currants cayenne fenugreek ham roasted_red_pepper water_chestnuts'.split(' ');
+const PRESERVED_FOOD_IDS = `anchovy artichoke_hearts bamboo_shoots currants cayenne fenugreek ham roasted_red_pepper
+  shredded_coconut water_chestnuts`.split(/\s+/);
 
 const hasId = (foodIds) => (food) => foodIds.includes(food.id);
 const hasCategory = (categories) => (food) => categories.includes(food.category);
-const isPreserved = (food) => /^(?:dried|canned) /.test(food.name) || PRESERVED_FOOD_IDS.includes(food.id);
+const isPreserved = (food) => /^(?:dried|canned|pickled) /.test(food.name) || PRESERVED_FOOD_IDS.includes(food.id);
+const isCanned = (attribute) => (food) => food.category === 'canned' && food.attributes.includes(attribute);
 
 export const isUncuredMeat = (food) => food.aisle === 'meat_seafood' && !food.attributes.includes('processed_meat');
 
@@ -23,13 +24,21 @@ const EXCLUSION_RULES = [
     words: 'dry',
     excludes: (food) => ['produce', 'canned', 'condiments'].includes(food.category) || food.id === 'milk',
   },
-  { words: 'ground', excludes: hasCategory(['produce', 'meat', 'grains', 'condiments']) },
-  { words: 'canned tinned jarred', excludes: hasCategory(['produce', 'meat', 'frozen']) },
+  { words: 'ground', excludes: hasCategory(['produce', 'meat', 'grains', 'canned', 'condiments']) },
+  { words: 'canned tinned jarred bottled', excludes: hasCategory(['produce', 'meat', 'frozen', 'leftovers']) },
   { words: 'canned tinned', excludes: hasId(['milk', 'cream']) },
   { words: 'fresh', excludes: isPreserved },
+  { words: 'fresh raw uncooked', excludes: isCanned('legume') },
+  { words: 'raw uncooked seared sushi_grade', excludes: isCanned('fish') },
+  { words: 'raw uncooked no_boil', excludes: hasCategory(['leftovers']) },
+  { words: 'mini miniature dark white bittersweet semisweet semi_sweet', excludes: hasId(['potato_chips']) },
+  { words: 'plain sweet crushed', excludes: hasId(['biscuit']) },
+  { words: 'red sliced raw', excludes: hasId(['onion_rings']) },
+  { words: 'crushed', excludes: hasId(['bell_pepper']) },
+  { words: 'baby', excludes: hasId(['canned_corn']) },
   { words: 'greek italian thai chopped', excludes: hasId(['salad_greens']) },
   { words: 'smoked', excludes: (food) => food.attributes.includes('fish') || isUncuredMeat(food) },
-  { words: 'salted dry', excludes: hasId(['beef', 'pork', 'fish', 'cucumber']) },
+  { words: 'salted dry', excludes: hasId(['beef', 'pork', 'fish', 'cucumber', 'lemon', 'plum']) },
   { words: 'cube', excludes: (food) => food.id.endsWith('stock') },
   { words: 'head', excludes: hasId(['pork', 'lamb', 'fish', 'salmon']) },
   { words: 'steak', excludes: hasId(['ground_bison']) },
@@ -49,7 +58,7 @@ const EXCLUSION_RULES = [
   { words: 'vietnamese', excludes: (food) => food.attributes.includes('herb') },
   { words: 'condensed', excludes: (food) => food.category !== 'canned' },
   { words: 'top leaf', excludes: (food) => FOOD_IDS_WITH_DISTINCT_LEAVES.includes(food.id) },
-  { words: 'french sweet', excludes: hasId(['bread']) },
+  { words: 'french sweet', excludes: hasId(['bread', 'potato', 'red_potato', 'sushi_rice']) },
   { words: 'steak meat', excludes: (food) => !['meat', 'leftovers'].includes(food.category) },
   { words: 'leaf', excludes: (food) => food.attributes.includes('fruit') },
   { words: 'stick ball ring', excludes: hasCategory(['meat', 'bakery', 'grains']) },

@@ -9,7 +9,7 @@ const PREPARATIONS = `beaten blanched boiled boiling boned broken bruised chille
   griddled sauteed scalded wilted butterflied refrigerated reserved dissolved pounded pressed scraped deboned
   filleted gutted scaled slit flavored flavoured infused cultured julienne segmented sectioned sieved zested juiced
   pared scored flattened debearded destemmed parboiled poached charred browned seared ripened shaken stirred
-  homegrown homestyle condensed`;
+  homegrown homestyle condensed rendered`;
 const ADVERBS = `coarsely finely firmly freshly lightly loosely roughly slightly thickly thinly tightly very well
   fully partially rapidly barely just mostly plus really fairly quite gently evenly diagonally crosswise lengthwise
   enough several also preferably about additional extra more some few little a an the of your any other each optional
@@ -54,7 +54,7 @@ const DESCRIPTOR_PHRASES = [
   '(?:at )?room temperature',
   'free range|grass fed|wild caught|store bought|shop bought|ready made|ready rolled|ready to eat|bone in|skin on',
   'ice cold|part skim|stone ground|day old|cold pressed|full cream|(?:country|rustic|italian) style',
-  'semi sweet|whole milk(?= (?:ricotta|mozzarella|greek|cottage))',
+  'cut up|no boil|sushi grade|semi sweet|whole milk(?= (?:ricotta|mozzarella|greek|cottage))',
   'market pantry|archer farm|safeway select|signature select|simple truth|good gather|whole food|mark spencer',
   'trader joe|great value|land o ?lake|bob red mill|king arthur|de cecco|del monte|green giant|bird eye|oscar mayer',
 ];
@@ -85,6 +85,7 @@ export function separateDescriptors(name) {
     .join(' ')
     .replace('chili pepper', 'chili')
     .replace('left over', 'leftover')
+    .replace(/\bwhite egg$/, 'egg')
     .replace(DESCRIPTOR_PHRASE, (phrase) => phrase.replace(/ /g, '_'))
     .split(' ');
   // The "and" of "peeled and sliced" is a descriptor too.

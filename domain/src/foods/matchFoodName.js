@@ -16,7 +16,8 @@ const FOOD_IDS_WITH_VARIETIES = `apple pear plum peach grape cherry avocado mang
 const FOOD_IDS_WITH_FLAVORS = `yogurt greek_yogurt ice_cream sorbet jam liqueur tea pesto hummus salsa marinara_sauce
   croutons cracker bagel muffin cookie granola breakfast_cereal cake cheesecake doughnut scone frosting cream_cheese
   pizza sandwich curry stew casserole quiche smoothie vinaigrette salad_dressing bitters flavored_gelatin
-  tortellini ravioli almond_milk soy_milk oat_milk coffee_creamer protein_powder sparkling_water`.split(/\s+/);
+  tortellini ravioli almond_milk soy_milk oat_milk coffee_creamer protein_powder sparkling_water flavored_yogurt
+  chutney marmalade pie_filling cheese_spread`.split(/\s+/);
 /** Foods that name what a product is made of, not its flavor: "almond milk yogurt", "crab cake". */
 const SUBSTITUTE_BASE_WORDS = 'milk soy oat cashew rice tofu veggie cauliflower potato crab salmon yeast'.split(' ');
 const COOKED_DESCRIPTORS = ['cooked', 'leftover', 'steamed', 'grilled', 'baked', 'poached'];
@@ -24,7 +25,8 @@ const MAX_PREFIX_WORD_COUNT = 3;
 /** Connectives, and words that mark a substitute or a different food: "winter melon". */
 const NON_VARIETY_WORDS = `and or with in on from no not non without free for
   vegan vegetarian meatless nondairy plant keto nonalcoholic diet quorn tofutti fake mock imitation
-  sea prickly african winter durum curing tree husk palm birch monkey duchess dauphinoise seed bubble`.split(/\s+/);
+  sea prickly african winter durum curing tree husk palm birch monkey duchess dauphinoise seed bubble cactus
+  rye gluten`.split(/\s+/);
 /** A participle names a process, not a variety: "pickled onions". */
 const PARTICIPLE = /[^e]ed$/;
 

@@ -14,6 +14,8 @@ const CANONICAL_SPELLINGS = new Map([
   ['whisky', 'whiskey'],
   ['soya', 'soy'],
   ['avocadoe', 'avocado'],
+  ['cooky', 'cookie'],
+  ['hoagy', 'hoagie'],
   ['choc', 'chocolate'],
   ['chkn', 'chicken'],
   ['mozz', 'mozzarella'],

@@ -3,8 +3,10 @@ import { findFood } from './findFood.js';
 import { normalizeFoodName } from './normalizeFoodName.js';
 
 /** Units that imply a form of the food: "2 cans tomatoes" are not fresh tomatoes. */
-const FORM_BY_UNIT = new Map([
+export const FORM_BY_UNIT = new Map([
   ['can', 'canned'],
+  ['jar', 'jarred'],
+  ['ear', 'ear'],
   ['stick', 'stick'],
 ]);
 /** Names with two meanings, often one US and one UK, that the unit distinguishes. */
@@ -16,6 +18,13 @@ const AMBIGUOUS_NAMES = [
   { name: 'soda', units: ['tsp', 'pinch'], foodId: 'baking_soda' },
   { name: 'tomato puree', units: ['tsp', 'tbsp', 'tube'], foodId: 'tomato_paste' },
   { name: 'cider', units: ['ml', 'l', 'pint', 'can'], foodId: 'hard_cider' },
+  { name: 'curry', units: ['tsp', 'tbsp', 'pinch'], foodId: 'curry_powder' },
+  { name: 'oregano', units: ['sprig', 'bunch', 'handful'], foodId: 'fresh_oregano' },
+  { name: 'marjoram', units: ['sprig', 'bunch', 'handful'], foodId: 'fresh_marjoram' },
+  { name: 'coconut', units: ['item'], foodId: 'fresh_coconut' },
+  { name: 'tuna', units: ['lb', 'kg'], foodId: 'tuna_steak' },
+  { name: 'turkey', units: ['slice'], foodId: 'sliced_turkey' },
+  { name: 'lasagne', units: ['sheet', 'box'], foodId: 'lasagna_noodle' },
 ];
 
 function findFoodByUnit({ name, unit }, namedFood) {
@@ -31,7 +40,9 @@ function findFoodByUnit({ name, unit }, namedFood) {
   if (!form || namedFood?.pack.name === unit) {
     return null;
   }
-  return (namedFood && findFood(`${form} ${namedFood.name}`)) ?? findFood(`${form} ${name}`);
+  const food = findFood(`${form} ${name}`);
+  // A brand in name hides the form that precedes it, so the catalog name is the fallback.
+  return food && food !== namedFood ? food : namedFood && findFood(`${form} ${namedFood.name}`);
 }
 
 /** Returns the catalog food of a pantry item, list item or ingredient, or null. */

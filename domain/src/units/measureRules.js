@@ -1,4 +1,5 @@
 import { hasOnlyAdjectives } from '../foods/descriptors.js';
+import { SHARED_NOUNS } from '../foods/matchAlternatives.js';
 import { AMOUNT, LENGTH, MEASURE, NUMBER, PACK, SIZE_WORD, UNIT, createRule } from './linePatterns.js';
 import { parseAmount } from './parseAmount.js';
 import { UNMODELED_UNIT_PATTERN } from './unitWords.js';
@@ -8,7 +9,9 @@ const OUNCES_PER_POUND = 16;
 const MEASURE_OR_STICK = `(?:${MEASURE}|sticks?\\b)`;
 const CUT_OF_MEAT = '(?:fillet|steak|breast|chop|thigh|leg|shank)s';
 const PREPARATION = '(?:[a-z]+ly )?(?:minced|crushed|chopped|sliced|diced|grated|peeled|cut)\\b';
-const ALTERNATIVE_LIST = '((?:, [a-z-]+){1,3}),?(?= or [a-z -]+ (?:oil|stock|broth|vinegar|juice|flour|jam)\\b)';
+/** A participle is not an alternative: "butter, melted, or olive oil". */
+const ALTERNATIVE = '(?!beaten|[a-z]{2,}[^e]ed\\b)[a-z-]+';
+const ALTERNATIVE_LIST = `((?:, ${ALTERNATIVE}){1,3}),?(?= or [a-z -]+ (?:${SHARED_NOUNS.join('|')})\\b)`;
 
 /** Rewrite rules, applied in order, that leave one unit directly after the amount. Parentheses become the note. */
 export const MEASURE_RULES = [
@@ -45,7 +48,7 @@ export const MEASURE_RULES = [
   // "1 2-inch piece ginger", "5cm/2in piece ginger"
   createRule(`^(${AMOUNT} )?(${LENGTH}(?: ?/ ?${LENGTH})?) `, '$1($2) '),
   // "vegetable, peanut or canola oil": these commas do not start the note.
-  createRule(ALTERNATIVE_LIST, (text, options) => (hasOnlyAdjectives(options) ? text : options.replaceAll(',', ' or'))),
+  createRule(ALTERNATIVE_LIST, (_, options) => options.replaceAll(',', ' or')),
   // "4 cloves, garlic"
   createRule('\\b(cloves?), (?=garlic)', '$1 '),
   // "2 ribs celery", "1 celery stick"

@@ -1,6 +1,7 @@
 import { parseIngredient } from '@jlucaspains/sharp-recipe-parser';
 import { attempt } from 'es-toolkit';
 import { hasOnlyAdjectives } from '../foods/descriptors.js';
+import { findQualifier } from './findQualifier.js';
 import { normalizeIngredientLine } from './normalizeIngredientLine.js';
 import { parseAmount } from './parseAmount.js';
 import { getUnitKind } from './units.js';
@@ -83,6 +84,15 @@ function parseDescription([description, ...comments], hasAmount) {
   return parseDescription([`${description.trim()} ${comments[0].trim()}`, ...comments.slice(1)], hasAmount);
 }
 
+/** A qualifier that identifies the food stays in the name, since most records store no note: "milk (coconut)". */
+function formatNameAndNote({ name, unit, notes }) {
+  const qualifier = findQualifier({ name, unit, notes });
+  return {
+    name: qualifier ? `${name} (${qualifier})` : name,
+    note: notes.filter((note) => note !== qualifier).join(', ') || null,
+  };
+}
+
 /**
  * Parses a recipe line or a typed grocery into { amount, unit, name, note, optional }. A range gives its lower bound
  * and "2 (15 oz) cans" gives the container. A measure without a unit id ("3 drops") stays in name, with a null unit.
@@ -91,15 +101,15 @@ function parseDescription([description, ...comments], hasAmount) {
 export function parseIngredientLine(line) {
   const fullText = line.slice(0, MAX_LINE_LENGTH);
   const requiredText = fullText.replace(OPTIONAL_MARKER, '');
-  const { notes, remainder: mainText } = extractParentheses(normalizeIngredientLine(requiredText));
+  const { notes: parentheses, remainder: mainText } = extractParentheses(normalizeIngredientLine(requiredText));
   const { amount, remainder } = extractAmount(mainText);
   const { unit, name, comments } = parseDescription(remainder.split(NOTE_SEPARATOR), amount !== null);
+  const notes = [...parentheses, ...comments].map(trimPunctuation).filter(Boolean);
 
   return {
     amount,
     unit,
-    name: trimPunctuation(name),
-    note: [...notes, ...comments].map(trimPunctuation).filter(Boolean).join(', ') || null,
+    ...formatNameAndNote({ name: trimPunctuation(name), unit, notes }),
     optional: requiredText !== fullText,
   };
 }

@@ -48,6 +48,15 @@ describe('findFood', () => {
     ['corn tortilla chips', 'tortilla_chips'],
     ['jumbo hot dogs', 'hot_dog'],
     ['dry angel hair pasta', 'spaghetti'],
+    ['eggs plus 3 yolks', 'egg'],
+    ['large white eggs', 'egg'],
+    ['chicken or veal stock or broth', 'chicken_stock'],
+    ['peach or mango chutney', 'chutney'],
+    ['leftover stuffing', 'leftovers'],
+    ['white sweet potato', 'sweet_potato'],
+    ['grated fresh coconut', 'fresh_coconut'],
+    ['roasted red bell peppers', 'roasted_red_pepper'],
+    ['butter cookies', 'shortbread'],
   ])('matches "%s" to %s', (name, expectedId) => {
     expect(findFood(name)?.id).toBe(expectedId);
   });
@@ -92,6 +101,12 @@ describe('findFood', () => {
     ['fresh anchovies', 'anchovy'],
     ['canned milk', 'milk'],
     ['Greek salad', 'salad_greens'],
+    ['semisweet chips', 'potato_chips'],
+    ['milk 500g and rice 1kg', 'milk'],
+    ['raw tuna', 'canned_tuna'],
+    ['fresh borlotti beans', 'borlotti_beans'],
+    ['uncooked dal', 'dal'],
+    ['dried cremini or portobello mushrooms', 'portobello_mushroom'],
   ])('does not match "%s" to %s', (name, wrongId) => {
     expect(findFood(name)?.id).not.toBe(wrongId);
   });
@@ -154,6 +169,10 @@ describe('food identity', () => {
     ['coriander', 'bunch', 'cilantro'],
     ['red pepper', 'pinch', 'cayenne'],
     ['soda', 'tsp', 'baking_soda'],
+    ['green chiles', 'can', 'canned_green_chiles'],
+    ['jalapeños', 'jar', 'pickled_jalapenos'],
+    ['corn', 'ear', 'corn_on_the_cob'],
+    ['oregano', 'sprig', 'fresh_oregano'],
   ])('resolves %s by the %s to %s', (name, unit, expectedId) => {
     expect(resolveFood({ name, unit }).id).toBe(expectedId);
   });

@@ -123,7 +123,8 @@ export const BAKING = [
   },
   {
     id: 'chocolate_chips', name: 'chocolate chips', pluralName: 'chocolate chips', parentId: 'chocolate', picture: '🍫',
-    aliases: ['semisweet chocolate chips', 'chocolate chunks', 'dark chocolate chips', 'chocolate morsels'],
+    aliases: ['semisweet chocolate chips', 'chocolate chunks', 'dark chocolate chips', 'chocolate morsels',
+      'milk chocolate chips'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 365 },
     pack: { name: 'bag', size: 340, unit: 'g', price: 3.5 }, density: 0.72,

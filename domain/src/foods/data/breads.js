@@ -258,7 +258,7 @@ export const BREADS = [
   },
   {
     id: 'hot_cross_bun', name: 'hot cross bun', pluralName: 'hot cross buns', picture: '🍞',
-    aliases: ['teacake'],
+    aliases: [],
     category: 'bakery', aisle: 'bakery', unit: 'pack', location: 'cupboard', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 5, fridge: 10, freezer: 90, thawed: 4 },
     pack: { name: 'pack', size: 6, unit: 'item', price: 4.5 }, pieceGrams: 70,

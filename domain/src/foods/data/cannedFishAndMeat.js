@@ -2,7 +2,7 @@
 export const CANNED_FISH_AND_MEAT = [
   {
     id: 'anchovy', name: 'anchovy', pluralName: 'anchovies', picture: '🐟',
-    aliases: ['anchovy fillet', 'anchovy paste'],
+    aliases: ['anchovy fillet', 'anchovy paste', "Gentleman's Relish"],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 4, freezer: 60 },
     pack: { name: 'can', size: 56, unit: 'g', price: 2.3 }, density: 1, pieceGrams: 4, unitGrams: { fillet: 4 },

@@ -13,7 +13,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'artichoke_hearts', name: 'artichoke hearts', pluralName: 'artichoke hearts', picture: '🥫',
-    aliases: ['marinated artichokes', 'canned artichokes'],
+    aliases: ['marinated artichokes', 'canned artichokes', 'jarred artichokes'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 4 },
     pack: { name: 'can', size: 397, unit: 'g', price: 3 }, density: 0.71, pieceGrams: 28,
@@ -70,7 +70,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'canned_green_chiles', name: 'canned green chiles', pluralName: 'canned green chiles', picture: '🌶️',
-    aliases: ['diced green chiles', 'chopped green chiles', 'diced green chilies'],
+    aliases: ['diced green chiles', 'diced green chilies'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 4 },
     pack: { name: 'can', size: 113, unit: 'g', price: 1.1 }, density: 0.59,
@@ -246,7 +246,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'evaporated_milk', name: 'evaporated milk', pluralName: 'evaporated milk', picture: '🥫',
-    aliases: [],
+    aliases: ['evaporated skim milk'],
     category: 'canned', aisle: 'baking', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, fridge: 360, openedFridge: 5 },
     pack: { name: 'can', size: 354, unit: 'ml', price: 1.5 }, density: 1.07,
@@ -324,7 +324,7 @@ export const CANNED_PRODUCE = [
   },
   {
     id: 'tomato_sauce', name: 'tomato sauce', pluralName: 'tomato sauce', picture: '🥫',
-    aliases: ['passata', 'tomato puree', 'strained tomatoes', 'canned tomato sauce'],
+    aliases: ['passata', 'tomato puree', 'strained tomatoes', 'canned tomato sauce', 'tomato passata'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable', freezesWell: true,
     shelfDays: { cupboard: 540, fridge: 540, openedFridge: 5, freezer: 90 },
     pack: { name: 'can', size: 227, unit: 'g', price: 0.7 }, density: 1.04,

@@ -38,7 +38,7 @@ export const CONDIMENTS = [
   {
     id: 'caesar_dressing', name: 'Caesar dressing', pluralName: 'Caesar dressing', parentId: 'salad_dressing',
     picture: '🥗',
-    aliases: [],
+    aliases: ['Caesar salad dressing'],
     category: 'condiments', aisle: 'sauces', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, fridge: 300, openedFridge: 28 },
     pack: { name: 'bottle', size: 473, unit: 'ml', price: 3 }, density: 0.99,
@@ -117,7 +117,7 @@ export const CONDIMENTS = [
   },
   {
     id: 'ketchup', name: 'ketchup', pluralName: 'ketchup', picture: '🍅',
-    aliases: ['tomato ketchup', 'catsup'],
+    aliases: ['tomato ketchup', 'catsup', 'tomato catsup'],
     category: 'condiments', aisle: 'sauces', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 180 },
     pack: { name: 'bottle', size: 397, unit: 'g', price: 2.3 }, density: 1.01,
@@ -173,7 +173,7 @@ export const CONDIMENTS = [
   {
     id: 'ranch_dressing', name: 'ranch dressing', pluralName: 'ranch dressing', parentId: 'salad_dressing',
     picture: '🥗',
-    aliases: ['ranch', 'buttermilk dressing'],
+    aliases: ['ranch', 'buttermilk dressing', 'ranch salad dressing'],
     category: 'condiments', aisle: 'sauces', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, fridge: 300, openedFridge: 28 },
     pack: { name: 'bottle', size: 473, unit: 'ml', price: 3 }, density: 1.01,
@@ -265,10 +265,8 @@ export const CONDIMENTS = [
   {
     id: 'whole_grain_mustard', name: 'whole-grain mustard', pluralName: 'whole-grain mustard', parentId: 'mustard',
     picture: '🫙',
-    aliases: [
-      'wholegrain mustard', 'grainy mustard', 'stone-ground mustard', 'coarse-grain mustard', 'Creole mustard',
-      'grain mustard',
-    ],
+    aliases: ['wholegrain mustard', 'grainy mustard', 'stone-ground mustard', 'coarse-grain mustard', 'Creole mustard',
+      'grain mustard', 'whole-grain Dijon mustard'],
     category: 'condiments', aisle: 'sauces', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, fridge: 365, openedFridge: 365 },
     pack: { name: 'jar', size: 227, unit: 'g', price: 3.5 }, density: 1.05,

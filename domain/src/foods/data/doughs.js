@@ -2,7 +2,7 @@
 export const DOUGHS = [
   {
     id: 'biscuit_dough', name: 'biscuit dough', pluralName: 'biscuit dough',
-    aliases: ['refrigerated biscuits', 'canned biscuits'],
+    aliases: ['refrigerated biscuits', 'canned biscuits', 'refrigerated buttermilk biscuits'],
     category: 'bakery', aisle: 'dairy_eggs', unit: 'tube', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 30, openedFridge: 2, thawed: 2 },
     pack: { name: 'tube', size: 454, unit: 'g', price: 2.5 }, pieceGrams: 58,
@@ -133,7 +133,7 @@ export const DOUGHS = [
   },
   {
     id: 'wonton_wrapper', name: 'wonton wrapper', pluralName: 'wonton wrappers', picture: '🥟',
-    aliases: ['dumpling wrapper', 'gyoza wrapper', 'egg roll wrapper', 'wonton skin'],
+    aliases: ['dumpling wrapper', 'gyoza wrapper', 'egg roll wrapper', 'wonton skin', 'spring roll wrapper'],
     category: 'bakery', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 21, openedFridge: 5, freezer: 90, thawed: 2 },
     pack: { name: 'pack', size: 340, unit: 'g', price: 3.3 }, pieceGrams: 8, unitGrams: { sheet: 8 },

@@ -14,7 +14,8 @@ export const DRIED_FRUIT = [
   },
   {
     id: 'candied_fruit', name: 'candied fruit', pluralName: 'candied fruit',
-    aliases: ['mixed peel', 'candied peel', 'candied orange peel', 'candied citron', 'candied pineapple'],
+    aliases: ['mixed peel', 'candied peel', 'candied orange peel', 'candied citron', 'candied pineapple',
+      'glacé cherry', 'candied cherry'],
     category: 'snacks', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 365, openedFridge: 180 },
     pack: { name: 'bag', size: 227, unit: 'g', price: 4 }, density: 0.63, unitGrams: { handful: 35 },

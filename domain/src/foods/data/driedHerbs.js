@@ -2,7 +2,7 @@
 export const DRIED_HERBS = [
   {
     id: 'bay_leaf', name: 'bay leaf', pluralName: 'bay leaves', picture: '🍃',
-    aliases: ['bay', 'laurel leaf'],
+    aliases: ['bay', 'laurel leaf', 'bayleaf'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 5, unit: 'g', price: 2.5 }, density: 0.12, pieceGrams: 0.2, unitGrams: { leaf: 0.2 },
@@ -145,7 +145,7 @@ export const DRIED_HERBS = [
   },
   {
     id: 'herbes_de_provence', name: 'herbes de Provence', pluralName: 'herbes de Provence', picture: '🌿',
-    aliases: [],
+    aliases: ['herbs de Provence'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 20, unit: 'g', price: 4.5 }, density: 0.2,

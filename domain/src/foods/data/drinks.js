@@ -94,10 +94,7 @@ export const DRINKS = [
   },
   {
     id: 'fruit_cordial', name: 'fruit cordial', pluralName: 'fruit cordial',
-    aliases: [
-      'cordial', 'orange squash', 'grenadine', 'elderflower cordial', 'Ribena', 'orgeat', 'orgeat syrup',
-      'grenadine syrup',
-    ],
+    aliases: ['cordial', 'orange squash', 'grenadine', 'elderflower cordial', 'Ribena', 'grenadine syrup'],
     category: 'drinks', aisle: 'drinks', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 270, fridge: 270, openedFridge: 30 },
     pack: { name: 'bottle', size: 355, unit: 'ml', price: 4.5 }, density: 1.3,

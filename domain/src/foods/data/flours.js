@@ -24,7 +24,8 @@ export const FLOURS = [
   },
   {
     id: 'bread_flour', name: 'bread flour', pluralName: 'bread flour', parentId: 'flour', picture: '🌾',
-    aliases: ['strong flour', 'strong white flour', '00 flour', 'strong white bread flour'],
+    aliases: ['strong flour', 'strong white flour', 'strong white bread flour', 'high-gluten flour',
+      'high-gluten wheat flour'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 210 },
     pack: { name: 'bag', size: 2268, unit: 'g', price: 5 }, density: 0.58,
@@ -101,7 +102,7 @@ export const FLOURS = [
   },
   {
     id: 'flour', name: 'flour', pluralName: 'flour', picture: '🌾',
-    aliases: ['all-purpose flour', 'plain flour', 'white flour', 'wheat flour', 'AP flour'],
+    aliases: ['all-purpose flour', 'plain flour', 'white flour', 'wheat flour', 'AP flour', '00 flour', 'maida'],
     category: 'baking', aisle: 'baking', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 210 },
     pack: { name: 'bag', size: 907, unit: 'g', price: 2 }, density: 0.53,
@@ -145,7 +146,7 @@ export const FLOURS = [
   },
   {
     id: 'matzo_meal', name: 'matzo meal', pluralName: 'matzo meal',
-    aliases: ['matzoh meal'],
+    aliases: ['matzoh meal', 'matzah meal', 'matzo cake meal'],
     category: 'baking', aisle: 'baking', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, openedCupboard: 210 },
     pack: { name: 'box', size: 454, unit: 'g', price: 4.5 }, density: 0.5,

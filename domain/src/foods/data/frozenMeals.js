@@ -153,7 +153,7 @@ export const FROZEN_MEALS = [
   },
   {
     id: 'ice_cream_bar', name: 'ice cream bar', pluralName: 'ice cream bars', picture: '🍦',
-    aliases: ['ice cream sandwich', 'ice cream cone', 'choc ice', 'Magnum'],
+    aliases: ['ice cream sandwich', 'choc ice', 'Magnum'],
     category: 'frozen', aisle: 'frozen', unit: 'box', location: 'freezer', risk: 'perishable', freezesWell: true,
     shelfDays: { freezer: 120 },
     pack: { name: 'box', size: 6, unit: 'item', price: 4.5 }, pieceGrams: 70,

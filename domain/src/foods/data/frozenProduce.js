@@ -37,7 +37,7 @@ export const FROZEN_PRODUCE = [
   },
   {
     id: 'french_fries', name: 'French fries', pluralName: 'French fries', picture: '🍟',
-    aliases: ['fries', 'oven chips', 'frozen chips', 'oven fries', 'potato wedges'],
+    aliases: ['fries', 'oven chips', 'frozen chips', 'oven fries', 'potato wedges', 'chunky chips', 'thick-cut chips'],
     category: 'frozen', aisle: 'frozen', unit: 'bag', location: 'freezer', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 3, freezer: 300, thawed: 3 },
     pack: { name: 'bag', size: 794, unit: 'g', price: 3.5 }, density: 0.4, unitGrams: { handful: 50 },
@@ -153,7 +153,7 @@ export const FROZEN_PRODUCE = [
   },
   {
     id: 'lemonade_concentrate', name: 'lemonade concentrate', pluralName: 'lemonade concentrate', picture: '🍋',
-    aliases: ['limeade concentrate'],
+    aliases: ['limeade concentrate', 'frozen lemonade'],
     category: 'frozen', aisle: 'frozen', unit: 'can', location: 'freezer', risk: 'perishable', freezesWell: true,
     shelfDays: { fridge: 10, freezer: 365, thawed: 10 },
     pack: { name: 'can', size: 355, unit: 'ml', price: 2.3 }, density: 1.23,

@@ -129,7 +129,7 @@ export const FRUIT = [
   },
   {
     id: 'fruit_salad', name: 'fruit salad', pluralName: 'fruit salad',
-    aliases: ['cut fruit', 'mixed fruit', 'fruit', 'fruit platter'],
+    aliases: ['cut fruit', 'mixed fruit', 'fruit platter'],
     category: 'produce', aisle: 'produce', unit: 'tub', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 4, openedFridge: 4 },
     pack: { name: 'tub', size: 454, unit: 'g', price: 5 }, density: 0.75,

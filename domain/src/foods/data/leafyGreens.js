@@ -189,7 +189,7 @@ export const LEAFY_GREENS = [
   },
   {
     id: 'microgreens', name: 'microgreens', pluralName: 'microgreens', picture: '🌱',
-    aliases: ['pea shoots', 'micro herbs', 'pea tendrils'],
+    aliases: ['pea shoots', 'micro herbs', 'pea tendrils', 'cress', 'mustard cress'],
     category: 'produce', aisle: 'produce', unit: 'pack', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 4, openedFridge: 2 },
     pack: { name: 'pack', size: 57, unit: 'g', price: 4 }, density: 0.21, unitGrams: { handful: 30 },
@@ -211,7 +211,7 @@ export const LEAFY_GREENS = [
   },
   {
     id: 'napa_cabbage', name: 'napa cabbage', pluralName: 'napa cabbages', parentId: 'cabbage', picture: '🥬',
-    aliases: ['Chinese cabbage', 'Chinese leaf', 'wombok'],
+    aliases: ['Chinese cabbage', 'Chinese leaf', 'wombok', 'nappa cabbage'],
     category: 'produce', aisle: 'produce', unit: 'head', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 7, freezer: 330 },
     pack: { name: 'item', size: 1, unit: 'item', price: 3.3 }, density: 0.32, pieceGrams: 900,
@@ -308,7 +308,7 @@ export const LEAFY_GREENS = [
   },
   {
     id: 'watercress', name: 'watercress', pluralName: 'watercress', picture: '🥬',
-    aliases: ['cress'],
+    aliases: [],
     category: 'produce', aisle: 'produce', unit: 'bunch', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 4, freezer: 330 },
     pack: { name: 'bunch', size: 113, unit: 'g', price: 2.8 }, density: 0.14, unitGrams: { handful: 30, sprig: 2.5 },

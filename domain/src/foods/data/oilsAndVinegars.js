@@ -79,7 +79,7 @@ export const OILS_AND_VINEGARS = [
   },
   {
     id: 'black_vinegar', name: 'black vinegar', pluralName: 'black vinegar', parentId: 'vinegar',
-    aliases: ['Chinkiang vinegar', 'Chinese black vinegar'],
+    aliases: ['Chinkiang vinegar', 'Chinese black vinegar', 'black rice vinegar'],
     category: 'condiments', aisle: 'world_foods', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'bottle', size: 550, unit: 'ml', price: 4 }, density: 1.01,
@@ -203,7 +203,7 @@ export const OILS_AND_VINEGARS = [
   },
   {
     id: 'lard', name: 'lard', pluralName: 'lard',
-    aliases: ['pork fat'],
+    aliases: ['pork fat', 'pork lard'],
     category: 'condiments', aisle: 'baking', unit: 'tub', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 180, openedCupboard: 90, fridge: 180, freezer: 360 },
     pack: { name: 'tub', size: 454, unit: 'g', price: 3 }, density: 0.87,

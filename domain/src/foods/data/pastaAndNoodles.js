@@ -238,7 +238,7 @@ export const PASTA_AND_NOODLES = [
   },
   {
     id: 'rice_paper', name: 'rice paper', pluralName: 'rice paper',
-    aliases: ['rice paper wrapper', 'spring roll wrapper', 'rice paper sheet'],
+    aliases: ['rice paper wrapper', 'rice paper sheet', 'Vietnamese spring roll wrapper'],
     category: 'grains', aisle: 'world_foods', unit: 'pack', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 365 },
     pack: { name: 'pack', size: 150, unit: 'g', price: 3 }, density: 0.42, pieceGrams: 9, unitGrams: { sheet: 9 },

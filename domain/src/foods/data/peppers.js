@@ -40,10 +40,8 @@ export const PEPPERS = [
   },
   {
     id: 'chili_pepper', name: 'chili pepper', pluralName: 'chili peppers', picture: '🌶️',
-    aliases: [
-      'chile', 'chilli', 'chile pepper', 'chilli pepper', 'hot pepper', 'red chili', 'red chile', 'red chilli',
-      'green chili', 'green chile', 'green chilli', 'Fresno chile', 'fresh chili',
-    ],
+    aliases: ['chile', 'chilli', 'chile pepper', 'chilli pepper', 'hot pepper', 'red chili', 'red chile', 'red chilli',
+      'green chili', 'green chile', 'green chilli', 'Fresno chile', 'fresh chili', 'banana pepper', 'cherry pepper'],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable', freezesWell: true,
     shelfDays: { cupboard: 3, fridge: 10, freezer: 270 },
     pack: { name: 'item', size: 1, unit: 'item', price: 0.3 }, density: 0.63, pieceGrams: 15,

@@ -35,7 +35,7 @@ export const PICKLES = [
   },
   {
     id: 'maraschino_cherry', name: 'maraschino cherry', pluralName: 'maraschino cherries', picture: '🍒',
-    aliases: ['glacé cherry', 'cocktail cherry', 'candied cherry'],
+    aliases: ['cocktail cherry'],
     category: 'condiments', aisle: 'baking', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 180 },
     pack: { name: 'jar', size: 283, unit: 'g', price: 2.8 }, density: 0.7, pieceGrams: 5,
@@ -58,7 +58,7 @@ export const PICKLES = [
   },
   {
     id: 'pickle', name: 'pickle', pluralName: 'pickles', picture: '🥒',
-    aliases: ['dill pickle', 'gherkin', 'cornichon', 'pickled cucumber'],
+    aliases: ['dill pickle', 'gherkin', 'cornichon', 'pickled cucumber', 'sweet pickle'],
     category: 'condiments', aisle: 'cans_oils', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
     pack: { name: 'jar', size: 454, unit: 'g', price: 2.8 }, density: 0.6, pieceGrams: 65, unitGrams: { slice: 7 },
@@ -91,7 +91,8 @@ export const PICKLES = [
   },
   {
     id: 'pickled_jalapenos', name: 'pickled jalapeños', pluralName: 'pickled jalapeños', picture: '🌶️',
-    aliases: ['jarred jalapeños', 'nacho jalapeños'],
+    aliases: ['jarred jalapeños', 'nacho jalapeños', 'canned jalapeños', 'canned jalapeño peppers',
+      'jarred jalapeño peppers'],
     category: 'condiments', aisle: 'cans_oils', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
     pack: { name: 'jar', size: 340, unit: 'g', price: 2.2 }, density: 0.57, pieceGrams: 22, unitGrams: { slice: 2 },
@@ -114,7 +115,7 @@ export const PICKLES = [
   },
   {
     id: 'pickled_peppers', name: 'pickled peppers', pluralName: 'pickled peppers', picture: '🫙',
-    aliases: ['pepperoncini', 'banana peppers', 'cherry peppers', 'Peppadew'],
+    aliases: ['pepperoncini', 'Peppadew', 'pickled banana peppers', 'pickled cherry peppers'],
     category: 'condiments', aisle: 'cans_oils', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 60 },
     pack: { name: 'jar', size: 340, unit: 'g', price: 2.7 }, density: 0.57, pieceGrams: 10,
@@ -138,7 +139,7 @@ export const PICKLES = [
   },
   {
     id: 'relish', name: 'relish', pluralName: 'relish', picture: '🫙',
-    aliases: ['pickle relish', 'sweet relish', 'sweet pickle', 'Branston pickle', 'piccalilli'],
+    aliases: ['pickle relish', 'sweet relish', 'Branston pickle', 'piccalilli'],
     category: 'condiments', aisle: 'cans_oils', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, fridge: 365, openedFridge: 180 },
     pack: { name: 'jar', size: 283, unit: 'g', price: 2 }, density: 1.04,
@@ -149,7 +150,8 @@ export const PICKLES = [
   },
   {
     id: 'roasted_red_pepper', name: 'roasted red pepper', pluralName: 'roasted red peppers', picture: '🫙',
-    aliases: ['roasted pepper', 'pimento', 'pimiento', 'piquillo pepper'],
+    aliases: ['roasted pepper', 'pimento', 'pimiento', 'piquillo pepper', 'roasted red bell pepper',
+      'roasted bell pepper', 'jarred red pepper', 'roasted sweet red pepper'],
     category: 'condiments', aisle: 'cans_oils', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, fridge: 365, openedFridge: 10 },
     pack: { name: 'jar', size: 340, unit: 'g', price: 2.8 }, density: 0.75, pieceGrams: 80,

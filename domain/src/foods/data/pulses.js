@@ -57,7 +57,7 @@ export const PULSES = [
   },
   {
     id: 'butter_beans', name: 'butter beans', pluralName: 'butter beans', parentId: 'white_beans', picture: '🫘',
-    aliases: ['gigante beans'],
+    aliases: ['gigante beans', 'canned lima beans'],
     category: 'canned', aisle: 'cans_oils', unit: 'can', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 730, openedFridge: 4 },
     pack: { name: 'can', size: 425, unit: 'g', price: 1.3 }, density: 1.05,
@@ -79,7 +79,7 @@ export const PULSES = [
   },
   {
     id: 'chana_dal', name: 'chana dal', pluralName: 'chana dal', picture: '🫘',
-    aliases: [],
+    aliases: ['channa dal'],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 365 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 1.6 }, density: 0.85,
@@ -101,11 +101,10 @@ export const PULSES = [
   },
   {
     id: 'dried_beans', name: 'dried beans', pluralName: 'dried beans', picture: '🫘',
-    aliases: [
-      'dry beans', 'dried white beans', 'dried navy beans', 'dried cannellini beans', 'dried lima beans',
+    aliases: ['dry beans', 'dried white beans', 'dried navy beans', 'dried cannellini beans', 'dried lima beans',
       'dried black-eyed peas', 'dried fava beans', 'dry black-eyed peas', 'dry lima beans',
-      'dried great northern beans', 'dried haricot beans',
-    ],
+      'dried great northern beans', 'dried haricot beans', 'dried black-eyed beans', 'dried borlotti beans',
+      'dried butter beans'],
     category: 'grains', aisle: 'pasta_grains', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 365 },
     pack: { name: 'bag', size: 454, unit: 'g', price: 1.8 }, density: 0.88,

@@ -115,10 +115,8 @@ export const RED_MEAT = [
   },
   {
     id: 'ground_beef', name: 'ground beef', pluralName: 'ground beef', picture: '🥩',
-    aliases: [
-      'beef mince', 'minced beef', 'mince', 'hamburger meat', 'ground chuck', 'ground sirloin', 'ground meat',
-      'minced meat', 'ground round',
-    ],
+    aliases: ['beef mince', 'minced beef', 'mince', 'hamburger meat', 'ground chuck', 'ground sirloin', 'ground meat',
+      'minced meat', 'ground round', 'minced steak'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 105, thawed: 2 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 6.3 }, density: 0.95,
@@ -140,7 +138,7 @@ export const RED_MEAT = [
   },
   {
     id: 'ground_lamb', name: 'ground lamb', pluralName: 'ground lamb', picture: '🥩',
-    aliases: ['lamb mince', 'minced lamb'],
+    aliases: ['lamb mince', 'minced lamb', 'minced mutton'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 105, thawed: 2 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 9 }, density: 0.95,
@@ -151,7 +149,7 @@ export const RED_MEAT = [
   },
   {
     id: 'ground_veal', name: 'ground veal', pluralName: 'ground veal', picture: '🥩',
-    aliases: ['veal mince'],
+    aliases: ['veal mince', 'minced veal'],
     category: 'meat', aisle: 'meat_seafood', unit: 'pack', location: 'fridge', risk: 'high', freezesWell: true,
     shelfDays: { fridge: 2, freezer: 105, thawed: 2 },
     pack: { name: 'pack', size: 454, unit: 'g', price: 9 }, density: 0.95,

@@ -46,7 +46,7 @@ export const ROOT_VEGETABLES = [
   },
   {
     id: 'celeriac', name: 'celeriac', pluralName: 'celeriac',
-    aliases: ['celery root'],
+    aliases: ['celery root', 'knob celery'],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 14 },
     pack: { name: 'item', size: 1, unit: 'item', price: 3.5 }, density: 0.66, pieceGrams: 500,

@@ -13,7 +13,7 @@ export const SEASONINGS = [
   },
   {
     id: 'barbecue_rub', name: 'barbecue rub', pluralName: 'barbecue rub',
-    aliases: ['BBQ rub', 'steak seasoning', 'dry rub', 'spice rub'],
+    aliases: ['BBQ rub', 'steak seasoning', 'dry rub', 'spice rub', 'Montreal steak seasoning', 'steak rub'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 50, unit: 'g', price: 3 }, density: 0.54,
@@ -68,7 +68,7 @@ export const SEASONINGS = [
   },
   {
     id: 'chili_powder', name: 'chili powder', pluralName: 'chili powder', picture: '🌶️',
-    aliases: ['chilli powder', 'chile powder', 'ancho chile powder', 'chipotle powder'],
+    aliases: ['chilli powder', 'chile powder', 'ancho chile powder', 'chipotle powder', 'ground chipotle'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 548, openedCupboard: 548 },
     pack: { name: 'jar', size: 71, unit: 'g', price: 2 }, density: 0.54,

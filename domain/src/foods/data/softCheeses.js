@@ -83,7 +83,7 @@ export const SOFT_CHEESES = [
   },
   {
     id: 'cream_cheese', name: 'cream cheese', pluralName: 'cream cheese', picture: '🧀',
-    aliases: ['soft cheese', 'Philadelphia', 'Neufchâtel'],
+    aliases: ['soft cheese', 'Philadelphia', 'Neufchâtel', 'whipped cream cheese'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'block', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 21, openedFridge: 10, freezer: 60, thawed: 3 },
     pack: { name: 'block', size: 227, unit: 'g', price: 2.3 }, density: 0.98,
@@ -106,7 +106,7 @@ export const SOFT_CHEESES = [
   {
     id: 'fresh_mozzarella', name: 'fresh mozzarella', pluralName: 'fresh mozzarella', parentId: 'mozzarella',
     picture: '🧀',
-    aliases: ['buffalo mozzarella', 'bocconcini', 'mozzarella ball', 'mozzarella pearls'],
+    aliases: ['buffalo mozzarella', 'bocconcini', 'mozzarella ball', 'mozzarella pearls', 'fresh mozzarella cheese'],
     category: 'dairy', aisle: 'dairy_eggs', unit: 'pack', location: 'fridge', risk: 'high',
     shelfDays: { fridge: 7, openedFridge: 3, freezer: 180, thawed: 3 },
     pack: { name: 'pack', size: 227, unit: 'g', price: 4.5 }, density: 0.47, pieceGrams: 227, unitGrams: { slice: 28 },

@@ -204,7 +204,7 @@ export const SPICES = [
   },
   {
     id: 'garlic_powder', name: 'garlic powder', pluralName: 'garlic powder', picture: '🧄',
-    aliases: ['granulated garlic', 'garlic granules', 'dried garlic'],
+    aliases: ['granulated garlic', 'garlic granules', 'dried garlic', 'dehydrated garlic'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 1095 },
     pack: { name: 'jar', size: 88, unit: 'g', price: 2.2 }, density: 0.66,
@@ -226,7 +226,7 @@ export const SPICES = [
   },
   {
     id: 'ground_coriander', name: 'ground coriander', pluralName: 'ground coriander',
-    aliases: ['coriander powder', 'dhania'],
+    aliases: ['coriander powder'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, openedCupboard: 913 },
     pack: { name: 'jar', size: 35, unit: 'g', price: 2.5 }, density: 0.34,
@@ -325,7 +325,8 @@ export const SPICES = [
   },
   {
     id: 'onion_powder', name: 'onion powder', pluralName: 'onion powder', picture: '🧅',
-    aliases: ['granulated onion', 'dried onion', 'onion flakes', 'dried minced onion', 'onion granules'],
+    aliases: ['granulated onion', 'dried onion', 'onion flakes', 'dried minced onion', 'onion granules',
+      'dehydrated onion'],
     category: 'spices', aisle: 'spices', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730 },
     pack: { name: 'jar', size: 74, unit: 'g', price: 2 }, density: 0.47,

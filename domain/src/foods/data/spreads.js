@@ -81,10 +81,9 @@ export const SPREADS = [
   },
   {
     id: 'jam', name: 'jam', pluralName: 'jam', picture: '🫙',
-    aliases: [
-      'jelly', 'preserves', 'strawberry jam', 'raspberry jam', 'apricot jam', 'grape jelly', 'fruit preserves',
+    aliases: ['jelly', 'preserves', 'strawberry jam', 'raspberry jam', 'apricot jam', 'grape jelly', 'fruit preserves',
       'apricot preserves', 'redcurrant jelly', 'currant jelly', 'fig jam', 'blueberry jam', 'cherry jam',
-    ],
+      'lingonberry jam'],
     category: 'condiments', aisle: 'breakfast', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 360, fridge: 360, openedFridge: 180 },
     pack: { name: 'jar', size: 340, unit: 'g', price: 3 }, density: 1.35,

@@ -26,7 +26,7 @@ export const SUGARS = [
   },
   {
     id: 'chocolate_syrup', name: 'chocolate syrup', pluralName: 'chocolate syrup', picture: '🍫',
-    aliases: ['chocolate sauce', 'hot fudge', 'fudge sauce'],
+    aliases: ['chocolate sauce', 'hot fudge', 'fudge sauce', "Hershey's syrup"],
     category: 'baking', aisle: 'baking', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 730, fridge: 730, openedFridge: 180 },
     pack: { name: 'bottle', size: 680, unit: 'g', price: 3.3 }, density: 1.27,

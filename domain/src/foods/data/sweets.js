@@ -138,7 +138,7 @@ export const SWEETS = [
   },
   {
     id: 'gingersnap', name: 'gingersnap', pluralName: 'gingersnaps', parentId: 'cookie', picture: '🍪',
-    aliases: ['ginger nut', 'ginger biscuit', 'gingerbread', 'gingersnap cookie'],
+    aliases: ['ginger nut', 'ginger biscuit', 'gingersnap cookie'],
     category: 'snacks', aisle: 'snacks', unit: 'box', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 120, openedCupboard: 21, freezer: 180 },
     pack: { name: 'box', size: 340, unit: 'g', price: 3.3 }, density: 0.45, pieceGrams: 7,
@@ -279,7 +279,7 @@ export const SWEETS = [
   },
   {
     id: 'white_chocolate', name: 'white chocolate', pluralName: 'white chocolate', picture: '🍫',
-    aliases: ['white chocolate chips', 'white baking chocolate'],
+    aliases: ['white chocolate chips', 'white baking chocolate', 'white chocolate bar'],
     category: 'snacks', aisle: 'snacks', unit: 'bar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 180, fridge: 365 },
     pack: { name: 'bar', size: 113, unit: 'g', price: 3 }, density: 0.72, pieceGrams: 100,

@@ -227,9 +227,8 @@ export const VEGETABLES = [
   },
   {
     id: 'green_beans', name: 'green beans', pluralName: 'green beans', picture: '🫛',
-    aliases: [
-      'string beans', 'French beans', 'haricots verts', 'runner beans', 'snap beans', 'fine beans', 'wax beans',
-    ],
+    aliases: ['string beans', 'French beans', 'haricots verts', 'runner beans', 'snap beans', 'fine beans', 'wax beans',
+      'long beans', 'yard-long beans', 'flat beans', 'Italian beans'],
     category: 'produce', aisle: 'produce', unit: 'bag', location: 'fridge', risk: 'perishable',
     shelfDays: { fridge: 5, freezer: 240 },
     pack: { name: 'bag', size: 340, unit: 'g', price: 2.5 }, density: 0.47, pieceGrams: 5.5, unitGrams: { handful: 60 },
@@ -352,7 +351,7 @@ export const VEGETABLES = [
   },
   {
     id: 'tomatillo', name: 'tomatillo', pluralName: 'tomatillos',
-    aliases: [],
+    aliases: ['tomate verde'],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 3, fridge: 14 },
     pack: { name: 'item', size: 1, unit: 'item', price: 0.3 }, density: 0.56, pieceGrams: 34,
@@ -397,7 +396,7 @@ export const VEGETABLES = [
   },
   {
     id: 'zucchini', name: 'zucchini', pluralName: 'zucchini',
-    aliases: ['courgette', 'zucchinis'],
+    aliases: ['courgette', 'zucchinis', 'zucchini squash'],
     category: 'produce', aisle: 'produce', unit: 'item', location: 'fridge', risk: 'perishable',
     shelfDays: { cupboard: 2, fridge: 7, freezer: 300 },
     pack: { name: 'item', size: 1, unit: 'item', price: 1 }, density: 0.52, pieceGrams: 196, unitGrams: { slice: 10 },

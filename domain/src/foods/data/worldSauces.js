@@ -13,7 +13,7 @@ export const WORLD_SAUCES = [
   },
   {
     id: 'chili_crisp', name: 'chili crisp', pluralName: 'chili crisp', picture: '🌶️',
-    aliases: ['chili crunch', 'Lao Gan Ma'],
+    aliases: ['chili crunch', 'Lao Gan Ma', 'crispy chilli in oil'],
     category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, openedCupboard: 90, fridge: 540, openedFridge: 180 },
     pack: { name: 'jar', size: 210, unit: 'g', price: 4.8 }, density: 1,
@@ -264,7 +264,8 @@ export const WORLD_SAUCES = [
   },
   {
     id: 'shaoxing_wine', name: 'Shaoxing wine', pluralName: 'Shaoxing wine', picture: '🍶',
-    aliases: ['rice wine', 'Chinese cooking wine', 'Chinese rice wine', 'Shaoxing rice wine'],
+    aliases: ['rice wine', 'Chinese cooking wine', 'Chinese rice wine', 'Shaoxing rice wine', 'Shaoxing',
+      'Shaoxing cooking wine'],
     category: 'condiments', aisle: 'world_foods', unit: 'bottle', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 540, openedCupboard: 180, fridge: 540, openedFridge: 180 },
     pack: { name: 'bottle', size: 640, unit: 'ml', price: 4.5 }, density: 0.98,

@@ -13,11 +13,9 @@ export const WORLD_STAPLES = [
   },
   {
     id: 'dried_chili', name: 'dried chili', pluralName: 'dried chilis', picture: '🌶️',
-    aliases: [
-      'dried chile', 'dried chilli', 'ancho chile', 'guajillo chile', 'chile de árbol', 'ancho', 'guajillo',
+    aliases: ['dried chile', 'dried chilli', 'ancho chile', 'guajillo chile', 'chile de árbol', 'ancho', 'guajillo',
       'pasilla chile', 'dried red chile', 'dried red chili', 'árbol chile', 'New Mexico chile', 'dried chipotle',
-      'pasilla', 'ancho pepper', 'guajillo pepper',
-    ],
+      'pasilla', 'ancho pepper', 'guajillo pepper', 'dry chili'],
     category: 'spices', aisle: 'world_foods', unit: 'bag', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 365, openedCupboard: 180 },
     pack: { name: 'bag', size: 57, unit: 'g', price: 3 }, density: 0.16, pieceGrams: 6,
@@ -39,7 +37,7 @@ export const WORLD_STAPLES = [
   },
   {
     id: 'garlic_paste', name: 'garlic paste', pluralName: 'garlic paste', parentId: 'garlic', picture: '🧄',
-    aliases: ['jarred garlic', 'garlic puree', 'lazy garlic'],
+    aliases: ['jarred garlic', 'garlic puree', 'lazy garlic', 'bottled garlic'],
     category: 'condiments', aisle: 'world_foods', unit: 'jar', location: 'cupboard', risk: 'stable',
     shelfDays: { cupboard: 300, fridge: 300, openedFridge: 60 },
     pack: { name: 'jar', size: 227, unit: 'g', price: 3 }, density: 1.05, unitGrams: { clove: 3 },
