@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmRequestRow } from '../components/account/ConfirmRequestRow';
-import { HeroCard } from '../components/account/HeroCard';
 import { SignedOutState } from '../components/account/SignedOutState';
+import { HeroCard } from '../components/common/HeroCard';
 import { Notice } from '../components/common/Notice';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';

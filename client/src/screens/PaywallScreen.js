@@ -1,7 +1,6 @@
 import { PLANS } from '@thyme-left/domain/account';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeroCard } from '../components/account/HeroCard';
 import { PaidFeatureList } from '../components/account/PaidFeatureList';
 import { PaywallLinks } from '../components/account/PaywallLinks';
 import { PlanOption } from '../components/account/PlanOption';
@@ -9,6 +8,7 @@ import { PurchaseBar } from '../components/account/PurchaseBar';
 import { TrialTimeline } from '../components/account/TrialTimeline';
 import { BackButton } from '../components/common/BackButton';
 import { Column } from '../components/common/Column';
+import { HeroCard } from '../components/common/HeroCard';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { FEATURE_EMOJIS, PLUS_EMOJIS } from '../constants/plus';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HeroCard } from '../components/account/HeroCard';
+import { HeroCard } from '../components/common/HeroCard';
 import { Screen } from '../components/common/Screen';
 import { FreezeCard } from '../components/progress/streak/FreezeCard';
 import { StreakCalendar } from '../components/progress/streak/StreakCalendar';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '../components/account/FailureNotice';
-import { HeroCard } from '../components/account/HeroCard';
 import { PaidFeatureList } from '../components/account/PaidFeatureList';
 import { Button } from '../components/common/Button';
+import { HeroCard } from '../components/common/HeroCard';
 import { Icon } from '../components/common/Icon';
 import { ListRow } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';

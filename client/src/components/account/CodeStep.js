@@ -9,9 +9,9 @@ import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FormTextField } from '../common/FormTextField';
+import { HeroCard } from '../common/HeroCard';
 import { Screen } from '../common/Screen';
 import { createFormResolver } from '../../utils/createFormResolver';
-import { HeroCard } from './HeroCard';
 import { ResendButton } from './ResendButton';
 
 const CODE_FORM_SCHEMA = verifyRequestSchema.pick({ code: true });

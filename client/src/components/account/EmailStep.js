@@ -5,10 +5,10 @@ import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { usePendingCallback } from '../../hooks/usePendingCallback';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
+import { HeroCard } from '../common/HeroCard';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { createFormResolver } from '../../utils/createFormResolver';
-import { HeroCard } from './HeroCard';
 
 const EMAIL_FORM_SCHEMA = codeRequestSchema.pick({ email: true });
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useIsSignedIn } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useStoreValue';
-import { HeroCard } from '../account/HeroCard';
 import { SignedOutState } from '../account/SignedOutState';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
+import { HeroCard } from '../common/HeroCard';
 import { OfflineState } from '../common/OfflineState';
 
 const PROMPT_EMOJIS = ['🌐', '🍝', '🥗', '🔗', '🥧'];

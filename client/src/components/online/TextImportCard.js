@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HeroCard } from '../account/HeroCard';
 import { FormTextField } from '../common/FormTextField';
+import { HeroCard } from '../common/HeroCard';
 
 const EMOJIS = ['📝', '🥕', '🧄', '🍋', '🌿'];
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../common/Badge';
+import { BannerCard } from '../../common/BannerCard';
 import { Row } from '../../common/Row';
-import { BannerCard } from '../BannerCard';
 import { MuscleMap } from './MuscleMap';
 
 export function ExerciseOverview({ exercise: { name, muscle, secondaryMuscles, equipment } }) {

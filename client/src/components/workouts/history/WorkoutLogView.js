@@ -2,8 +2,8 @@ import { getWorkedMuscles, groupSetsByExercise } from '@thyme-left/domain/workou
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWorkoutText } from '../../../hooks/useWorkoutText';
+import { BannerCard } from '../../common/BannerCard';
 import { Notice } from '../../common/Notice';
-import { BannerCard } from '../BannerCard';
 import { MuscleMap } from '../exercises/MuscleMap';
 import { LoggedExerciseCard } from './LoggedExerciseCard';
 import { SetTotals } from './SetTotals';

@@ -2,10 +2,10 @@ import { getExerciseById, getWorkedMuscles } from '@thyme-left/domain/workouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../common/AppText';
+import { BannerCard } from '../../common/BannerCard';
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
 import { Row } from '../../common/Row';
-import { BannerCard } from '../BannerCard';
 import { MuscleMap } from '../exercises/MuscleMap';
 import { getProgramPicture } from '../programs/programPicture';
 
