@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RADII } from '../../../constants/theme';
-import { createStylesHook } from '../../../hooks/useTheme';
-import { AppText } from '../../common/AppText';
+import { StyleSheet } from 'react-native';
+import { CountBadge } from '../../common/CountBadge';
 import { IconButton } from '../../common/IconButton';
 
 export function FilterButton({ activeCount, onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   return (
     <IconButton
@@ -16,25 +13,11 @@ export function FilterButton({ activeCount, onPress }) {
       label={t('recipes.filters.open', { count: activeCount })}
       onPress={onPress}
     >
-      {activeCount > 0 && (
-        <View style={styles.count}>
-          <AppText variant="badge" color="onPrimary" align="center" maxScale={1}>
-            {activeCount}
-          </AppText>
-        </View>
-      )}
+      <CountBadge count={activeCount} style={styles.badge} />
     </IconButton>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  count: {
-    position: 'absolute',
-    top: -6,
-    right: -6,
-    minWidth: 22,
-    padding: 3,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.primary,
-  },
-}));
+const styles = StyleSheet.create({
+  badge: { top: -6, right: -6 },
+});
