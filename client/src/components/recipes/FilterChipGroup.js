@@ -1,7 +1,6 @@
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
+import { ChipGroup } from '../common/ChipGroup';
 import { Column } from '../common/Column';
-import { Row } from '../common/Row';
 
 /** options is [{ value, label, emoji? }]. children follow the chips. */
 export function FilterChipGroup({ title, options, selectedValues, onToggle, children }) {
@@ -10,17 +9,7 @@ export function FilterChipGroup({ title, options, selectedValues, onToggle, chil
       <AppText role="heading" variant="row">
         {title}
       </AppText>
-      <Row wraps>
-        {options.map(({ value, label, emoji }) => (
-          <Chip
-            key={value}
-            label={label}
-            emoji={emoji}
-            isSelected={selectedValues.includes(value)}
-            onPress={() => onToggle(value)}
-          />
-        ))}
-      </Row>
+      <ChipGroup options={options} selectedValues={selectedValues} onToggle={onToggle} />
       {children}
     </Column>
   );

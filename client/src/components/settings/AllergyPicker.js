@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toggleValue } from '../../utils/toggleValue';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Chip } from '../common/Chip';
-import { Row } from '../common/Row';
+import { ChipGroup } from '../common/ChipGroup';
 import { AvoidedFoodsEditor } from './AvoidedFoodsEditor';
 
 const EMOJI_BY_ALLERGEN = {
@@ -23,21 +22,20 @@ const EMOJI_BY_ALLERGEN = {
 export function AllergyPicker({ profile, onChange }) {
   const { t } = useTranslation();
   const { allergies } = profile;
+  const options = ALLERGENS.map((allergen) => ({
+    value: allergen,
+    label: t(`foods.allergens.${allergen}`),
+    emoji: EMOJI_BY_ALLERGEN[allergen],
+  }));
 
   return (
     <>
       <Card>
-        <Row wraps>
-          {ALLERGENS.map((allergen) => (
-            <Chip
-              key={allergen}
-              emoji={EMOJI_BY_ALLERGEN[allergen]}
-              label={t(`foods.allergens.${allergen}`)}
-              isSelected={allergies.includes(allergen)}
-              onPress={() => onChange({ allergies: toggleValue(allergies, allergen) })}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          options={options}
+          selectedValues={allergies}
+          onToggle={(allergen) => onChange({ allergies: toggleValue(allergies, allergen) })}
+        />
         <AppText variant="caption" color="secondaryText">
           {t('settings.diet.caution')}
         </AppText>

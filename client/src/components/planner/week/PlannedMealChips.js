@@ -1,12 +1,8 @@
-import { MEALS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EMOJI_BY_MEAL } from '../../../constants/meals';
 import { SPACE } from '../../../constants/theme';
-import { toggleValue } from '../../../utils/toggleValue';
-import { Chip } from '../../common/Chip';
 import { FieldFrame } from '../../common/FieldFrame';
-import { Row } from '../../common/Row';
+import { MealChips } from '../../recipes/MealChips';
 
 export function PlannedMealChips({ plannedMeals, onChange }) {
   const { t } = useTranslation();
@@ -14,18 +10,7 @@ export function PlannedMealChips({ plannedMeals, onChange }) {
 
   return (
     <FieldFrame label={t('planner.generate.meals')} error={error} style={styles.field}>
-      <Row wraps>
-        {MEALS.map((meal) => (
-          <Chip
-            key={meal}
-            emoji={EMOJI_BY_MEAL[meal]}
-            label={t(`foods.meals.${meal}`)}
-            isSelected={plannedMeals.includes(meal)}
-            onPress={() => onChange(toggleValue(plannedMeals, meal))}
-            style={styles.chip}
-          />
-        ))}
-      </Row>
+      <MealChips selectedMeals={plannedMeals} onChange={onChange} chipStyle={styles.chip} />
     </FieldFrame>
   );
 }

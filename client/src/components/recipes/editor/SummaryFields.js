@@ -1,15 +1,13 @@
-import { CUISINES, MEALS } from '@thyme-left/domain/recipes';
+import { CUISINES } from '@thyme-left/domain/recipes';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EMOJI_BY_MEAL } from '../../../constants/meals';
 import { useLayout } from '../../../hooks/useLayout';
-import { toggleValue } from '../../../utils/toggleValue';
-import { Chip } from '../../common/Chip';
 import { FieldFrame } from '../../common/FieldFrame';
 import { FormTextField } from '../../common/FormTextField';
 import { Row } from '../../common/Row';
 import { SelectField } from '../../common/SelectField';
+import { MealChips } from '../MealChips';
 
 export function SummaryFields({ control }) {
   const { t } = useTranslation();
@@ -42,17 +40,7 @@ export function SummaryFields({ control }) {
         ))}
       </Row>
       <FieldFrame label={t('recipes.editor.meals')} error={mealsState.error && t(mealsState.error.message)}>
-        <Row wraps>
-          {MEALS.map((meal) => (
-            <Chip
-              key={meal}
-              emoji={EMOJI_BY_MEAL[meal]}
-              label={t(`foods.meals.${meal}`)}
-              isSelected={mealsField.value.includes(meal)}
-              onPress={() => mealsField.onChange(toggleValue(mealsField.value, meal))}
-            />
-          ))}
-        </Row>
+        <MealChips selectedMeals={mealsField.value} onChange={mealsField.onChange} />
       </FieldFrame>
       <SelectField
         label={t('recipes.editor.cuisine')}

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { toggleValue } from '../../../utils/toggleValue';
 import { Button } from '../../common/Button';
-import { Chip } from '../../common/Chip';
-import { Row } from '../../common/Row';
+import { ChipGroup } from '../../common/ChipGroup';
 import { Sheet } from '../../common/Sheet';
 
 /** Moves the lines that the user selects from the list to the pantry, without recording a purchase. */
@@ -15,6 +14,11 @@ export function BasicsSheet({ lines, onClose }) {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const [selectedIds, setSelectedIds] = useState([]);
+  const options = lines.map(({ id, item }) => ({
+    value: id,
+    label: upperFirst(getPluralName(item)),
+    emoji: getFoodPicture(item),
+  }));
   const selectedLines = lines.filter((line) => selectedIds.includes(line.id));
   const areAllSelected = selectedLines.length === lines.length;
 
@@ -49,17 +53,11 @@ export function BasicsSheet({ lines, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <Row wraps>
-        {lines.map(({ id, item }) => (
-          <Chip
-            key={id}
-            emoji={getFoodPicture(item)}
-            label={upperFirst(getPluralName(item))}
-            isSelected={selectedIds.includes(id)}
-            onPress={() => setSelectedIds((ids) => toggleValue(ids, id))}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        options={options}
+        selectedValues={selectedIds}
+        onToggle={(id) => setSelectedIds((ids) => toggleValue(ids, id))}
+      />
     </Sheet>
   );
 }
