@@ -1,16 +1,15 @@
 import { formatCountdown } from '@thyme-left/domain/cooking';
+import { MS_PER_SECOND } from '@thyme-left/domain/dates';
 import { useSyncExternalStore } from 'react';
 
-const SECOND_MS = 1000;
-
 function subscribeToSeconds(listener) {
-  const interval = setInterval(listener, SECOND_MS);
+  const interval = setInterval(listener, MS_PER_SECOND);
   return () => clearInterval(interval);
 }
 
 /** Counts down to endsAtMs without updates from the app, as the system does on a lock screen. */
 export function LiveCountdown({ clock, endsAtMs }) {
-  const seconds = useSyncExternalStore(subscribeToSeconds, () => Math.ceil((endsAtMs - clock.now()) / SECOND_MS));
+  const seconds = useSyncExternalStore(subscribeToSeconds, () => Math.ceil((endsAtMs - clock.now()) / MS_PER_SECOND));
 
   return formatCountdown(Math.max(0, seconds));
 }

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '@thyme-left/domain/dates';
 import { MAX_URL_LENGTH, parseDurationText } from '@thyme-left/domain/online';
 import { attempt } from 'es-toolkit';
 import { parse as parseIsoDuration } from 'tinyduration';
@@ -5,9 +6,6 @@ import { splitPlainLines } from './textLines.js';
 
 const MAX_LIST_DEPTH = 5;
 const MAX_DURATION_LENGTH = 60;
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1440;
-const SECONDS_PER_MINUTE = 60;
 
 /** Returns the values of a schema.org property, which may be absent, single or repeated. */
 export function toArray(value) {

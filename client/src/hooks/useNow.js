@@ -1,10 +1,9 @@
+import { MS_PER_MINUTE } from '@thyme-left/domain/dates';
 import { useEffect, useState } from 'react';
 import { useRuntime } from './useRuntime';
 
-const MINUTE_MS = 60_000;
-
 /** Returns the current instant, refreshed every intervalMs and on returning to the foreground. */
-export function useNow(intervalMs = MINUTE_MS) {
+export function useNow(intervalMs = MS_PER_MINUTE) {
   const { services, stores } = useRuntime();
   const [now, setNow] = useState(() => services.clock.now());
 

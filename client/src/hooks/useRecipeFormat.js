@@ -1,7 +1,6 @@
+import { MINUTES_PER_HOUR } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
-
-const MINUTES_PER_HOUR = 60;
 
 export function useRecipeFormat() {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
-import { SECONDS_PER_MINUTE, formatCountdown } from '@thyme-left/domain/cooking';
+import { formatCountdown } from '@thyme-left/domain/cooking';
+import { SECONDS_PER_MINUTE } from '@thyme-left/domain/dates';
 import {
   WEIGHT_PRECISION,
   calculateVolume,

@@ -1,8 +1,8 @@
+import { MONTHS_PER_YEAR } from '@thyme-left/domain/dates';
 import { getExpiryStatus } from '@thyme-left/domain/pantry';
 import { round } from 'es-toolkit';
 
 const DAYS_PER_MONTH = 30.4;
-const MONTHS_PER_YEAR = 12;
 const MAX_DAYS_SHOWN = 59;
 const MAX_MONTHS_SHOWN = 23;
 const INPUT_DECIMAL_COUNT = 3;

@@ -1,4 +1,5 @@
 import { resetSystemState, systemState } from './expoWidgetsMock';
+import { MS_PER_MINUTE } from '@thyme-left/domain/dates';
 import { mapValues, range } from 'es-toolkit';
 import { createLiveDisplay } from '../../src/services/liveDisplay';
 import { NOW, RUN_CONTENT, createTimerContent } from './nativeFixtures';
@@ -6,7 +7,6 @@ import { evaluateLayout, listTexts, listUnsupportedTypes } from './widgetRuntime
 
 const RICE = { label: 'Rice', minutes: 10 };
 const EGGS = { label: 'Eggs', minutes: 6 };
-const MINUTE_MS = 60_000;
 
 beforeEach(resetSystemState);
 
@@ -38,7 +38,7 @@ test('a grocery run shows a check mark once everything is in the cart', async ()
 
 test('the system counts the soonest timer down in the Dynamic Island', async () => {
   await createLiveDisplay().showTimers(createTimerContent(RICE, EGGS));
-  const timerInterval = { lower: NOW.getTime(), upper: NOW.getTime() + 6 * MINUTE_MS };
+  const timerInterval = { lower: NOW.getTime(), upper: NOW.getTime() + 6 * MS_PER_MINUTE };
   const countdown = { props: { timerInterval, countsDown: true } };
 
   expect(renderActivity()).toMatchObject({
@@ -62,7 +62,7 @@ test('the next timer takes over when the first one ends while the app is suspend
 
   const { banner, expandedCenter } = renderActivity({ isStale: true });
 
-  expect(systemState.activities[0].staleAtMs).toBe(NOW.getTime() + 6 * MINUTE_MS);
+  expect(systemState.activities[0].staleAtMs).toBe(NOW.getTime() + 6 * MS_PER_MINUTE);
   expect(listTexts(banner)).toEqual(['Eggs', "Time's up", 'Rice']);
   expect(listTexts(expandedCenter)).toEqual(['Rice']);
 });

@@ -1,6 +1,6 @@
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../dates/timeUnits.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { AMOUNT_BY_PHRASE } from './amountPhrases.js';
-import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from './timers.js';
 
 const MAX_TIMER_SECONDS = 72 * SECONDS_PER_HOUR;
 const SUBUNITS_PER_UNIT = 60;

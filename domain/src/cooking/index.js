@@ -5,7 +5,6 @@ export { findUnmeasuredDeduction, listDeductions, toStockUses } from './deductio
 export { createLeftoverDraft, listLeftoverUses } from './leftovers.js';
 export { COOKING_RECORD_SCHEMAS } from './recordSchemas.js';
 export {
-  SECONDS_PER_MINUTE,
   createTimer,
   extendTimer,
   formatCountdown,

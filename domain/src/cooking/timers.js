@@ -1,6 +1,4 @@
-const MS_PER_SECOND = 1000;
-export const SECONDS_PER_MINUTE = 60;
-export const SECONDS_PER_HOUR = 3600;
+import { MS_PER_SECOND, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../dates/timeUnits.js';
 
 /** Returns a running timer. fields has at least id, kind, label and durationSeconds. */
 export function createTimer(fields, now) {

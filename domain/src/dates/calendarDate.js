@@ -1,4 +1,6 @@
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { parseTime } from './timeOfDay.js';
+import { MS_PER_DAY } from './timeUnits.js';
+
 const THURSDAY = 4;
 
 export const DAYS_PER_WEEK = 7;
@@ -6,16 +8,16 @@ export const DAYS_PER_WEEK = 7;
 /** Returns the 'YYYY-MM-DD' date of an instant (a Date or an ISO string) in the local time zone. */
 export function toCalendarDate(instant) {
   const date = new Date(instant);
-  return fromDayNumber(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MILLISECONDS_PER_DAY);
+  return fromDayNumber(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / MS_PER_DAY);
 }
 
 /** Returns the days since 1970-01-01. A date-only string parses as UTC, so clock changes do not affect the result. */
 export function toDayNumber(calendarDate) {
-  return Date.parse(calendarDate) / MILLISECONDS_PER_DAY;
+  return Date.parse(calendarDate) / MS_PER_DAY;
 }
 
 export function fromDayNumber(dayNumber) {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function addDays(calendarDate, dayCount) {
@@ -50,6 +52,6 @@ export function listWeekDates(weekStart) {
 /** Returns the instant at which the local clock shows time ('HH:mm') on calendarDate. */
 export function toLocalInstant(calendarDate, time = '00:00') {
   const [year, month, day] = calendarDate.split('-').map(Number);
-  const [hours, minutes] = time.split(':').map(Number);
+  const { hours, minutes } = parseTime(time);
   return new Date(year, month - 1, day, hours, minutes);
 }

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
+import { MINUTES_PER_HOUR } from '../dates/timeUnits.js';
 
-const MINUTES_PER_HOUR = 60;
 const HOURS = /(\d{1,3}(?:[.,]\d{1,2})?) ?(½|1\/2)? ?(?:h|hrs?|hours?|heures?|horas?|std|stunden?|uur)(?![a-z])/i;
 const MINUTES = /(\d{1,4}) ?(?:m|min[a-z]*)(?![a-z])/i;
 const SERVINGS =

@@ -1,9 +1,9 @@
 import { toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
+import { MS_PER_MINUTE } from '../dates/timeUnits.js';
 
 const LUNCH_START_TIME = '10:30';
 const DINNER_START_TIME = '15:00';
 const MIN_AVAILABLE_MINUTES = 20;
-const MS_PER_MINUTE = 60_000;
 
 /** Returns the meal slot that the local time of instant belongs to. */
 export function getMealAt(instant) {

@@ -1,8 +1,8 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subDays } from 'date-fns/subDays';
 import { pick } from 'es-toolkit';
-import { SECONDS_PER_HOUR } from '../cooking/timers.js';
 import { getDaysBetween, toCalendarDate } from '../dates/calendarDate.js';
+import { SECONDS_PER_HOUR } from '../dates/timeUnits.js';
 import { getSetResult } from './sets.js';
 
 const IDLE_TIMEOUT_SECONDS = 2 * SECONDS_PER_HOUR;

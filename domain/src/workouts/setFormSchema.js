@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 import { z } from 'zod';
-import { SECONDS_PER_MINUTE } from '../cooking/timers.js';
+import { SECONDS_PER_MINUTE } from '../dates/timeUnits.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { MAX_COUNT_BY_FIELD, MAX_WEIGHT_KILOGRAMS } from './constants.js';
 import { getCountField, getExerciseById } from './exercises.js';

@@ -1,3 +1,4 @@
+import { MONTHS_PER_YEAR } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PLAN_PRICES } from '../../constants/plus';
@@ -12,7 +13,6 @@ import { Column } from '../common/Column';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 
-const MONTHS_PER_YEAR = 12;
 const YEARLY_SAVING_PERCENT = Math.floor(100 * (1 - PLAN_PRICES.yearly / (PLAN_PRICES.monthly * MONTHS_PER_YEAR)));
 
 export function PlanOption({ plan, isSelected, onSelect }) {

@@ -1,10 +1,8 @@
-import { getMonthStart } from '@thyme-left/domain/dates';
+import { MONTHS_PER_YEAR, getMonthStart } from '@thyme-left/domain/dates';
 import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { CalendarCell } from './CalendarCell';
-
-export const MONTHS_PER_YEAR = 12;
 
 /** The months of the year of monthStart. */
 export function MonthPicker({ monthStart, onSelect }) {

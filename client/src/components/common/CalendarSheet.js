@@ -1,4 +1,4 @@
-import { getMonthStart } from '@thyme-left/domain/dates';
+import { MONTHS_PER_YEAR, getMonthStart } from '@thyme-left/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useStoreValue';
 import { CalendarCell } from '../calendar/CalendarCell';
 import { MonthGrid } from '../calendar/MonthGrid';
-import { MONTHS_PER_YEAR, MonthPicker } from '../calendar/MonthPicker';
+import { MonthPicker } from '../calendar/MonthPicker';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Row';

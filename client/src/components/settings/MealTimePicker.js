@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY, fromMinuteOfDay, toMinuteOfDay } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EMOJI_BY_MEAL } from '../../constants/meals';
@@ -8,9 +9,8 @@ import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { Stepper } from '../common/Stepper';
 
-const MINUTES_PER_HOUR = 60;
 const STEP_MINUTES = 30;
-const LATEST_MINUTE = 24 * MINUTES_PER_HOUR - STEP_MINUTES;
+const LATEST_MINUTE = MINUTES_PER_DAY - STEP_MINUTES;
 
 export function MealTimePicker({ profile: { mealTimes }, onChange }) {
   const { t } = useTranslation();
@@ -33,7 +33,9 @@ export function MealTimePicker({ profile: { mealTimes }, onChange }) {
               min={0}
               max={LATEST_MINUTE}
               step={STEP_MINUTES}
-              onChange={(minuteOfDay) => onChange({ mealTimes: { ...mealTimes, [meal]: toTime(minuteOfDay) } })}
+              onChange={(minuteOfDay) =>
+                onChange({ mealTimes: { ...mealTimes, [meal]: fromMinuteOfDay(minuteOfDay) } })
+              }
               style={styles.stepper}
             />
           }
@@ -41,16 +43,6 @@ export function MealTimePicker({ profile: { mealTimes }, onChange }) {
       ))}
     </RowGroup>
   );
-}
-
-function toMinuteOfDay(time) {
-  const [hours, minutes] = time.split(':').map(Number);
-  return hours * MINUTES_PER_HOUR + minutes;
-}
-
-function toTime(minuteOfDay) {
-  const parts = [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 const styles = StyleSheet.create({

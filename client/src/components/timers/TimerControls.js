@@ -1,4 +1,4 @@
-import { SECONDS_PER_MINUTE } from '@thyme-left/domain/cooking';
+import { SECONDS_PER_MINUTE } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useCountdown } from '../../hooks/useTimers';
