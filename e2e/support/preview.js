@@ -1,5 +1,5 @@
 /** A Monday at noon, local time. */
-export const DEFAULT_NOW = '2027-01-11T12:00';
+const DEFAULT_NOW = '2027-01-11T12:00';
 
 export async function openPreview(page) {
   // Metro's socket would reload the page whenever a source file is saved.

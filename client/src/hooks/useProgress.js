@@ -19,7 +19,7 @@ export function useStreak() {
   return projectStreak(streak, useToday());
 }
 
-export function useTotal(metric) {
+function useTotal(metric) {
   return useStoreValue('progress', (state) => getMetricValue(state.totals, metric));
 }
 

@@ -6,7 +6,7 @@ import { buildWidgetTimeline } from '../../src/widgets/widgetTimeline';
 const { t } = createI18n();
 
 export const NOW = new Date('2027-01-11T12:00');
-export const STREAK = { current: 12, best: 12, freezes: 1, lastActiveDate: '2027-01-11', daysSinceFreeze: 5 };
+const STREAK = { current: 12, best: 12, freezes: 1, lastActiveDate: '2027-01-11', daysSinceFreeze: 5 };
 
 export const RUN_CONTENT = {
   title: '2 left to get',

@@ -1,2 +1,2 @@
 export { BackupError, MAX_BACKUP_MEGABYTES, assertBackupSize, parseBackup, serializeBackup } from './backupFile.js';
-export { BACKUP_RECORD_SCHEMAS, BACKUP_TABLES } from './backupTables.js';
+export { BACKUP_TABLES } from './backupTables.js';

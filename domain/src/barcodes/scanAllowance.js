@@ -1,4 +1,4 @@
-export const FREE_SCANS_PER_MONTH = 10;
+const FREE_SCANS_PER_MONTH = 10;
 
 function getMonth(today) {
   return today.slice(0, 'YYYY-MM'.length);

@@ -1,1 +1,1 @@
-export { fromCents, sumPrices, toCents } from './cents.js';
+export { sumPrices, toCents } from './cents.js';

@@ -35,7 +35,6 @@ export {
   findCurrentBatch,
   findNextExpiringItem,
   listExpiredItems,
-  listExpiringItems,
   searchSections,
 } from './pantryViews.js';
 export { assignPackUnit, MAX_LIST_ROWS, parseItemList } from './parseItemList.js';

@@ -29,7 +29,7 @@ export function findCurrentBatch(pantryItems, item) {
 }
 
 /** Returns the items in stock with at most EXPIRING_DAYS left, expired ones included, earliest first. */
-export function listExpiringItems(pantryItems, today) {
+function listExpiringItems(pantryItems, today) {
   const firstFreshDate = addDays(today, EXPIRING_DAYS + 1);
   return listExpiredItems(pantryItems, firstFreshDate);
 }

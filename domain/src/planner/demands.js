@@ -26,6 +26,6 @@ export function listSlotDemands(slot, context) {
 }
 
 /** Returns the ingredients of recipe that must be in stock or bought. */
-export function listRequiredIngredients(recipe, stockIndex) {
+function listRequiredIngredients(recipe, stockIndex) {
   return recipe.ingredients.filter((ingredient) => !ingredient.optional && !stockIndex.isOnHandByDefault(ingredient));
 }

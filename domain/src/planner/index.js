@@ -1,9 +1,8 @@
 export { allocateStock } from './allocateStock.js';
 export { explainPlan, explainSlot } from './explainSlot.js';
 export { generateWeekPlan } from './generateWeekPlan.js';
-export { learnPreferences } from './preferences.js';
 export { rankSwapAlternatives } from './rankSwapAlternatives.js';
-export { getNextRotationDate, listDueRotations, ROTATION_INTERVALS } from './rotations.js';
+export { getNextRotationDate, ROTATION_INTERVALS } from './rotations.js';
 export {
   compareSlots,
   createSlot,

@@ -39,7 +39,6 @@ export {
 export { mergeAmounts } from './mergeAmounts.js';
 export { groupNeedsByMeal, isManualNeed, listMealNeeds } from './needs.js';
 export { isNonFoodItem, isUnrecognizedItem, listNonFoodItemIds } from './nonFoodItems.js';
-export { calculatePackCount, getPack } from './packs.js';
 export { applySuggestion, parseEntries } from './parseEntries.js';
 export { addPlanDates, getShoppingDate, listUnshoppedWeeks } from './planDates.js';
 export { createPurchases } from './purchases.js';
