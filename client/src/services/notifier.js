@@ -26,7 +26,8 @@ export function createNotifier() {
   }
 
   /** Replaces a pending notification that has the same id. */
-  async function schedule(id, date, { title, body }) {
+  async function schedule(id, dueDate, { title, body }) {
+    const date = new Date(Math.max(dueDate, Date.now() + MIN_LEAD_TIME_MS));
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true },

@@ -37,6 +37,7 @@ test('shows notifications while the app is in the foreground', async () => {
 });
 
 test('schedules with a date trigger on the channel of the id', async () => {
+  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.parse('2027-01-11T12:00'));
   const date = new Date('2027-01-12T09:00');
 
   await createNotifier().schedule(REMINDER_ID, date, { title: 'Use today: Milk', body: 'Freeze it.' });
@@ -46,6 +47,15 @@ test('schedules with a date trigger on the channel of the id', async () => {
     content: { title: 'Use today: Milk', body: 'Freeze it.', sound: true },
     trigger: { type: 'date', date, channelId: 'expiry' },
   });
+});
+
+test('schedules a notification that is almost due 2 seconds ahead', async () => {
+  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.parse('2027-01-12T08:59:59.500'));
+
+  await createNotifier().schedule(REMINDER_ID, new Date('2027-01-12T09:00'), { title: 'Use today: Milk' });
+
+  const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger.date).toEqual(new Date('2027-01-12T09:00:01.500'));
 });
 
 test('cancels one notification', async () => {
