@@ -1,6 +1,8 @@
 import { parseReminderId } from '@thyme-left/domain/reminders';
 import * as Notifications from 'expo-notifications';
 
+// iOS truncates a trigger to whole seconds and rejects one that is then in the past.
+const MIN_LEAD_TIME_MS = 2000;
 const URGENT_KINDS = ['expiry', 'cookingTimer', 'restTimer'];
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
