@@ -4,5 +4,5 @@ export function formatShortList(names, maxCount, { t, format }) {
   if (omittedCount <= 1) {
     return format.formatList(names);
   }
-  return format.formatList([...names.slice(0, maxCount), t('recipes.match.more', { count: omittedCount })]);
+  return format.formatList([...names.slice(0, maxCount), t('common.moreNames', { count: omittedCount })]);
 }

@@ -1,8 +1,9 @@
 import { getWeekEnd } from '@thyme-left/domain/dates';
 import { inflectFoodName, resolveFood } from '@thyme-left/domain/foods';
 import { listCellMarks, parseSlotId } from '@thyme-left/domain/planner';
+import { formatShortList } from './formatShortList';
 
-const MAX_NAME_COUNT = 4;
+const MAX_NAME_COUNT = 3;
 const MAX_CELL_COUNT = 2;
 
 /** Returns "avocado" for one avocado and "avocados" for two. */
@@ -11,7 +12,9 @@ function inflectItemName(item) {
 }
 
 /** Returns the functions that put cells, reasons and rotations into words. format is from createFormat. */
-export function createPlannerText({ t, format: { formatDate, formatDateRange, formatList } }) {
+export function createPlannerText({ t, format }) {
+  const { formatDate, formatDateRange, formatList } = format;
+
   /** Returns text such as "Monday's dinner". */
   function formatCellName({ date, meal }) {
     return t('planner.cell.name', { weekday: formatDate(date, 'weekdayLong'), meal: t(`planner.mealNames.${meal}`) });
@@ -47,11 +50,7 @@ export function createPlannerText({ t, format: { formatDate, formatDateRange, fo
   }
 
   function formatNames(names) {
-    if (names.length <= MAX_NAME_COUNT) {
-      return formatList(names);
-    }
-    const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
-    return formatList([...shownNames, t('planner.moreNames', { count: names.length - shownNames.length })]);
+    return formatShortList(names, MAX_NAME_COUNT, { t, format });
   }
 
   /** Names foods without an amount, as in "eggs and cabbage". */

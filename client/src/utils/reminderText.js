@@ -46,6 +46,6 @@ function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freez
 
 function formatNames(names, { t, format }) {
   const omittedCount = names.length - MAX_NAMES_IN_BODY;
-  const suffix = omittedCount > 0 ? [t('reminders.moreNames', { count: omittedCount })] : [];
+  const suffix = omittedCount > 0 ? [t('common.moreNames', { count: omittedCount })] : [];
   return format.formatList([...names.slice(0, MAX_NAMES_IN_BODY), ...suffix]);
 }

@@ -1,7 +1,7 @@
-import { getFoodById, isAssumedOnHand } from '../foods/catalog.js';
+import { getFoodById } from '../foods/catalog.js';
+import { isSeasoning } from '../foods/isSeasoning.js';
 import { findStepIngredients } from './findStepIngredients.js';
 
-const SEASONING_CATEGORIES = ['spices', 'condiments', 'baking'];
 const MAX_SUBJECT_DISTANCE = 200;
 const SENTENCE_SEPARATOR = /[.!?]\s/;
 const UNTIL_CLAUSE_SUBJECT = /^[^.!?\d]{0,40}\buntil the (\S+ \S+)/;
@@ -14,10 +14,5 @@ export function findDurationSubject({ startIndex, endIndex }, text, ingredientsB
   const clauseSubject = UNTIL_CLAUSE_SUBJECT.exec(text.slice(endIndex))?.[1] ?? '';
   const sentences = text.slice(0, startIndex).slice(-MAX_SUBJECT_DISTANCE).split(SENTENCE_SEPARATOR).reverse();
   const mentions = [clauseSubject, ...sentences].flatMap((phrase) => findStepIngredients(phrase, ingredientsByPhrase));
-  return mentions.find(({ ingredient }) => !isSeasoning(ingredient))?.ingredient ?? null;
-}
-
-function isSeasoning({ foodId }) {
-  const food = getFoodById(foodId);
-  return isAssumedOnHand(food) || SEASONING_CATEGORIES.includes(food?.category);
+  return mentions.find(({ ingredient }) => !isSeasoning(getFoodById(ingredient.foodId)))?.ingredient ?? null;
 }

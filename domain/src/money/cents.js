@@ -12,3 +12,8 @@ export function fromCents(cents) {
 export function sumPrices(prices) {
   return fromCents(prices.reduce((totalCents, price) => totalCents + toCents(price), 0));
 }
+
+/** Sums the value field of records. An unknown value counts as 0. */
+export function sumValues(records) {
+  return sumPrices(records.map((record) => record.value ?? 0));
+}

@@ -1,7 +1,7 @@
 import { dropWhile, groupBy, orderBy, rangeRight, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { addDays, DAYS_PER_WEEK } from '../dates/calendarDate.js';
-import { sumPrices } from '../money/cents.js';
+import { sumPrices, sumValues } from '../money/cents.js';
 import { EXPIRING_DAYS, isExpired } from '../pantry/expiry.js';
 import { isUsedBeforeExpiry } from './activities.js';
 import { getProgressWeekEnd, getProgressWeekStart } from './progressWeeks.js';
@@ -90,8 +90,4 @@ function groupByFood(events) {
     wasExpiring: foodEvents.some((event) => event.daysLeft <= EXPIRING_DAYS),
   }));
   return orderBy(foods, ['value'], ['desc']);
-}
-
-function sumValues(records) {
-  return sumPrices(records.map((record) => record.value ?? 0));
 }

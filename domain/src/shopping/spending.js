@@ -1,7 +1,7 @@
 import { groupBy, meanBy, orderBy, range } from 'es-toolkit';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '../dates/calendarDate.js';
 import { getMonthStart } from '../dates/calendarMonth.js';
-import { sumPrices } from '../money/cents.js';
+import { sumPrices, sumValues } from '../money/cents.js';
 
 export const SPENDING_PERIODS = ['week', 'month'];
 
@@ -86,8 +86,4 @@ function rankWastedFoods(discards) {
     wasted: sumValues(events),
   }));
   return orderBy(foods, ['wasted'], ['desc']).filter(({ wasted }) => wasted > 0);
-}
-
-function sumValues(events) {
-  return sumPrices(events.map((event) => event.value ?? 0));
 }

@@ -42,5 +42,5 @@ export function MilestoneCard() {
 function listNames(achievements, t) {
   const names = achievements.slice(0, MAX_NAMED_ACHIEVEMENTS).map(({ id }) => t(`progress.achievements.names.${id}`));
   const omittedCount = achievements.length - names.length;
-  return omittedCount > 0 ? [...names, t('progress.milestones.more', { count: omittedCount })] : names;
+  return omittedCount > 0 ? [...names, t('common.moreNames', { count: omittedCount })] : names;
 }
