@@ -9,9 +9,6 @@ import { Divider } from '../common/Divider';
 import { SectionHeader } from '../common/SectionHeader';
 import { VirtualList } from '../common/VirtualList';
 
-// Otherwise FlashList keeps the first visible row in place, which scrolls a new notice out of view.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
 /** The lines of a list under their aisles, each as renderLine(line). header and footer scroll with them. */
 export function AisleList({ lines, renderLine, header, footer }) {
   const { t } = useTranslation();
@@ -39,7 +36,6 @@ export function AisleList({ lines, renderLine, header, footer }) {
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={styles.content}
     />
   );

@@ -48,7 +48,6 @@ export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, ha
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      // Keeping the first row in place would scroll the filters away when they change the rows.
       contentContainerStyle={{ padding: SPACE.lg, paddingBottom: SPACE.lg + (selectedIds ? 0 : bottomInset) }}
     />
   );
