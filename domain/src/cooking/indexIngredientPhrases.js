@@ -1,8 +1,8 @@
 import { difference, sumBy, uniq } from 'es-toolkit';
+import { groupToMap } from '../collections/groupToMap.js';
 import { getFoodById, listSatisfiedFoodIds } from '../foods/catalog.js';
 import { findFood } from '../foods/findFood.js';
 import { normalizeFoodName, tokenizeFoodText } from '../foods/normalizeFoodName.js';
-import { indexByKeys } from '../pantry/indexByKeys.js';
 
 /** On their own, these words usually name something that the recipe makes or does: "until the sauce clings". */
 const AMBIGUOUS_WORDS = new Set(
@@ -28,7 +28,7 @@ const WEIGHTS = { name: 8, generalName: 4, nameSuffix: 2, alias: 1, nameWord: 0.
 
 /** Returns a Map from each phrase by which a step can refer to ingredients to the ingredients that it can mean. */
 export function indexIngredientPhrases(ingredients) {
-  const entriesByPhrase = indexByKeys(ingredients.flatMap(listPhraseEntries), ({ phrase }) => [phrase]);
+  const entriesByPhrase = groupToMap(ingredients.flatMap(listPhraseEntries), ({ phrase }) => phrase);
   const ingredientsByPhrase = new Map(
     [...entriesByPhrase].map(([phrase, entries]) => [phrase, listBestMatches(entries)]),
   );

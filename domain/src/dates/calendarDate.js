@@ -2,6 +2,7 @@ import { parseTime } from './timeOfDay.js';
 import { MS_PER_DAY } from './timeUnits.js';
 
 const THURSDAY = 4;
+const WEEKEND_WEEKDAYS = [6, 0];
 
 export const DAYS_PER_WEEK = 7;
 
@@ -33,6 +34,10 @@ export function getDaysBetween(startDate, endDate) {
 export function getWeekday(calendarDate) {
   // Day number 0 is a Thursday.
   return (toDayNumber(calendarDate) + THURSDAY) % DAYS_PER_WEEK;
+}
+
+export function isWeekend(calendarDate) {
+  return WEEKEND_WEEKDAYS.includes(getWeekday(calendarDate));
 }
 
 /** Returns the first date of the week that contains calendarDate. weekStartsOn is a weekday, 0 for Sunday. */

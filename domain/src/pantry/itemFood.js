@@ -1,5 +1,5 @@
+import { groupToMap } from '../collections/groupToMap.js';
 import { CATEGORY_PICTURES, getFoodKey, getFoodPicture, resolveFood } from '../foods/index.js';
-import { indexByKeys } from './indexByKeys.js';
 
 /** Returns the catalog food of a pantry item or draft, or null. Leftovers have none, whatever their title contains. */
 export function resolveItemFood(item) {
@@ -23,5 +23,5 @@ export function listBatches(pantryItems, item) {
 
 /** Returns a Map from each item key to its batches. */
 export function groupBatchesByKey(pantryItems) {
-  return indexByKeys(pantryItems, (item) => [getItemKey(item)]);
+  return groupToMap(pantryItems, (item) => getItemKey(item));
 }

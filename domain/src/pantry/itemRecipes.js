@@ -1,10 +1,10 @@
 import { uniq } from 'es-toolkit';
+import { groupToMap } from '../collections/groupToMap.js';
 import { getFoodById, isAssumedOnHand } from '../foods/catalog.js';
 import { compareSlots, isPendingSlot } from '../planner/slots.js';
 import { analyzeRecipe } from '../recipes/analyzeRecipe.js';
 import { isRecipeAllowed } from '../recipes/recipeConflicts.js';
 import { isUsableOn } from './expiry.js';
-import { indexByKeys } from './indexByKeys.js';
 import { listSatisfiedFoodKeys } from './stockIndex.js';
 
 const CANDIDATE_COUNT = 24;
@@ -58,7 +58,7 @@ function getUsageIndex(recipes) {
       );
     usagesByRecipeList.set(
       recipes,
-      indexByKeys(usages, (usage) => [usage.foodKey]),
+      groupToMap(usages, (usage) => usage.foodKey),
     );
   }
   return usagesByRecipeList.get(recipes);

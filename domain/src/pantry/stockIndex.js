@@ -1,6 +1,6 @@
+import { indexByKeys } from '../collections/groupToMap.js';
 import { getFoodKey, isAssumedOnHand, isFoodAllowed, listSatisfiedFoodIds, resolveFood } from '../foods/index.js';
 import { compareByExpiry, isUsableOn } from './expiry.js';
-import { indexByKeys } from './indexByKeys.js';
 import { getItemKey, resolveItemFood } from './itemFood.js';
 
 const NO_BATCHES = Object.freeze([]);

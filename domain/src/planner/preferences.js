@@ -1,5 +1,5 @@
 import { mean, uniq } from 'es-toolkit';
-import { groupToMap } from './groupToMap.js';
+import { groupToMap } from '../collections/groupToMap.js';
 
 const LIKED_WEIGHT = 1.5;
 

@@ -1,3 +1,4 @@
+import { groupToMap } from '../collections/groupToMap.js';
 import { getDaysBetween } from '../dates/calendarDate.js';
 import { listSatisfiedFoodIds } from '../foods/catalog.js';
 import { resolveFood } from '../foods/resolveFood.js';
@@ -6,7 +7,6 @@ import { createAllocator } from './allocateStock.js';
 import { listDemands, listSlotDemands } from './demands.js';
 import { createRecipeHistory } from './generator/recipeHistory.js';
 import { createWeekModel, rankCandidates } from './generator/weekModel.js';
-import { groupToMap } from './groupToMap.js';
 import { createPlanContext, replaceContextSlots } from './planContext.js';
 import { learnPreferences } from './preferences.js';
 import { listFoodNames, listSlotReasons } from './slotReasons.js';

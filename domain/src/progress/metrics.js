@@ -1,8 +1,7 @@
 import { countBy, pickBy, union, uniqBy } from 'es-toolkit';
-import { getWeekday } from '../dates/calendarDate.js';
+import { isWeekend } from '../dates/calendarDate.js';
 
 const CUISINE_PREFIX = 'cuisine:';
-const WEEKEND_WEEKDAYS = [6, 0];
 const MIN_BATCH_SERVINGS = 4;
 
 /** A week in which fewer foods were used says too little to count as free of waste. */
@@ -67,7 +66,7 @@ function countCookingMetrics(cookEvents) {
     plannedMeals: countEvents((event) => event.slotId),
     rescueMeals: countEvents((event) => event.rescuedCount > 0),
     batchMeals: countEvents((event) => event.servings >= MIN_BATCH_SERVINGS),
-    weekendMeals: countEvents((event) => WEEKEND_WEEKDAYS.includes(getWeekday(event.date))),
+    weekendMeals: countEvents((event) => isWeekend(event.date)),
   };
 }
 

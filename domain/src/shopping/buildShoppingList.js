@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
+import { groupToMap } from '../collections/groupToMap.js';
 import { resolveFood } from '../foods/resolveFood.js';
 import { fromCents, sumPrices, toCents } from '../money/cents.js';
 import { allocatePlan } from '../planner/allocateStock.js';
-import { groupToMap } from '../planner/groupToMap.js';
 import { createPlanContext } from '../planner/planContext.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { mergeAmounts } from './mergeAmounts.js';

@@ -1,8 +1,8 @@
 import { difference, differenceBy, isEqual } from 'es-toolkit';
+import { groupToMap } from '../collections/groupToMap.js';
 import { getFoodById } from '../foods/catalog.js';
 import { normalizeFoodName } from '../foods/normalizeFoodName.js';
 import { allocateStock } from '../planner/allocateStock.js';
-import { groupToMap } from '../planner/groupToMap.js';
 import { updateItems } from './listEntries.js';
 import { isEmptyItem, setItemNeeds } from './listItem.js';
 import { createNeed, isPlanNeed } from './needs.js';

@@ -1,6 +1,6 @@
 import { partition, sortBy, sumBy } from 'es-toolkit';
+import { groupToMap } from '../collections/groupToMap.js';
 import { getFoodById } from '../foods/catalog.js';
-import { groupToMap } from '../planner/groupToMap.js';
 import { mergeAmounts } from './mergeAmounts.js';
 
 /**

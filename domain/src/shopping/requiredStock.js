@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
+import { groupToMap } from '../collections/groupToMap.js';
 import { allocateStock, listStockUses } from '../planner/allocateStock.js';
-import { groupToMap } from '../planner/groupToMap.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 import { listSlotIds } from './purchaseStorage.js';
 

@@ -1,9 +1,9 @@
+import { groupToMap } from '../../collections/groupToMap.js';
 import { DAYS_PER_WEEK } from '../../dates/calendarDate.js';
 import { compareByExpiry, isUsableOn } from '../../pantry/expiry.js';
 import { listSatisfiedFoodKeys } from '../../pantry/stockIndex.js';
 import { roundQuantity } from '../../units/roundQuantity.js';
 import { createPlanAllocator } from '../allocateStock.js';
-import { groupToMap } from '../groupToMap.js';
 import { calculateFoodCost, estimateWasteRisk } from './foodCost.js';
 import { createPurchasePack, createStockPacks } from './projectedPacks.js';
 import { HOUSEHOLD_EXPONENTS, WASTE_MODEL, WEIGHTS } from './weights.js';

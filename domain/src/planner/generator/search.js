@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
+import { groupToMap } from '../../collections/groupToMap.js';
 import { fitsMeal } from '../../recipes/filterRecipes.js';
-import { groupToMap } from '../groupToMap.js';
 import { getMealCost } from './mealCosts.js';
 import { getWeekCost } from './weekCosts.js';
 import { assignCandidate, getCandidateCost, getFoodCost, rankCandidates } from './weekModel.js';

@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit';
-import { getWeekday } from '../../dates/calendarDate.js';
+import { groupToMap } from '../../collections/groupToMap.js';
+import { isWeekend } from '../../dates/calendarDate.js';
 import { analyzeRecipe } from '../../recipes/analyzeRecipe.js';
-import { groupToMap } from '../groupToMap.js';
 import { applyMinimumServings, getEatenServings, isPendingSlot } from '../slots.js';
 import { createCandidates } from './candidates.js';
 import { addDemand, createFoodLedgers, getMarginalCost } from './foodLedger.js';
@@ -9,8 +9,6 @@ import { getMealCost } from './mealCosts.js';
 import { getWeekCost } from './weekCosts.js';
 import { isOpenSlot } from './weekLayout.js';
 import { getDietFactors } from './weights.js';
-
-const WEEKEND_DAYS = [0, 6];
 
 /**
  * Returns the mutable model that the search works on: a cell for each slot of context, the candidates that may be
@@ -94,7 +92,7 @@ function createCell(slot, { today, leftoverSlots }) {
     servings,
     hasLeftovers: servings > slot.servings,
     isBreakfast: slot.meal === 'breakfast',
-    isWeekday: !WEEKEND_DAYS.includes(getWeekday(slot.date)),
+    isWeekday: !isWeekend(slot.date),
     isPending: isPendingSlot(slot, today),
     isOpen: isOpenSlot(slot),
     // The cell that cooks this meal: another one for leftovers, and otherwise this one.

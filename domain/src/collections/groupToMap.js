@@ -1,3 +1,8 @@
+/** Groups values by getKey(value). Unlike an object, the resulting Map accepts any key, such as a user's food name. */
+export function groupToMap(values, getKey) {
+  return indexByKeys(values, (value) => [getKey(value)]);
+}
+
 /** Returns a Map from each key that listKeys(value) returns to its values, in their original order. */
 export function indexByKeys(values, listKeys) {
   const valuesByKey = new Map();
