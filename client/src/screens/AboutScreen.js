@@ -10,7 +10,7 @@ import { ListRow } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { CREDITS } from '../constants/credits';
 import { useServices } from '../hooks/useRuntime';
 
@@ -43,7 +43,7 @@ export function AboutScreen({ navigation }) {
           onPress={() => navigation.navigate('Licenses')}
         />
       </RowGroup>
-      <SectionHeader title={t('privacy.about.creditsTitle')} />
+      <SectionHeading title={t('privacy.about.creditsTitle')} />
       <RowGroup>
         {CREDITS.map(({ id, emoji, url }) => (
           <ListRow

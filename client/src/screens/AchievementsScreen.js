@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { AchievementGrid } from '../components/progress/achievements/AchievementGrid';
 import { useAchievements } from '../hooks/useProgress';
 
@@ -14,7 +14,7 @@ export function AchievementsScreen() {
     <Screen title={t('progress.achievements.title')}>
       {Object.entries(achievementsByGroup).map(([group, achievements]) => (
         <Fragment key={group}>
-          <SectionHeader
+          <SectionHeading
             title={t(`progress.achievements.groups.${group}`)}
             caption={t('progress.achievements.earnedCount', {
               count: achievements.filter((achievement) => achievement.isComplete).length,

@@ -6,7 +6,7 @@ import { Column } from '../components/common/Column';
 import { DiscardGuard } from '../components/common/DiscardGuard';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { VirtualList } from '../components/common/VirtualList';
 import { DraftRow } from '../components/pantry/addSeveral/DraftRow';
 import { DraftSheet } from '../components/pantry/addSeveral/DraftSheet';
@@ -44,7 +44,10 @@ export function AddSeveralScreen({ navigation }) {
         />
       )}
       {rows.length > 0 && (
-        <SectionHeader title={t('pantry.itemCount', { count: rows.length })} caption={t('pantry.several.reviewHint')} />
+        <SectionHeading
+          title={t('pantry.itemCount', { count: rows.length })}
+          caption={t('pantry.several.reviewHint')}
+        />
       )}
     </Column>
   );

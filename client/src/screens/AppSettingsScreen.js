@@ -3,7 +3,7 @@ import { AccountSettingsRows } from '../components/account/AccountSettingsRows';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { NotificationPermissionNotice } from '../components/reminders/NotificationPermissionNotice';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
 import { useProfile } from '../hooks/useStoreValue';
@@ -22,7 +22,7 @@ export function AppSettingsScreen({ navigation }) {
       <NotificationPermissionNotice />
       <AccountSettingsRows />
 
-      <SectionHeader title={t('settings.sections.kitchen')} />
+      <SectionHeading title={t('settings.sections.kitchen')} />
       <RowGroup>
         <ListRow
           emoji="🥦"
@@ -44,10 +44,10 @@ export function AppSettingsScreen({ navigation }) {
         />
       </RowGroup>
 
-      <SectionHeader title={t('settings.sections.preferences')} />
+      <SectionHeading title={t('settings.sections.preferences')} />
       <PreferenceRows />
 
-      <SectionHeader title={t('settings.sections.data')} />
+      <SectionHeading title={t('settings.sections.data')} />
       <RowGroup>
         <ListRow
           emoji="🔒"

@@ -4,7 +4,7 @@ import { FeatureGate } from '../components/account/FeatureGate';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { RecentRuns } from '../components/shopping/budget/RecentRuns';
 import { SpendingAnalytics } from '../components/shopping/budget/SpendingAnalytics';
 import { WeekBudget } from '../components/shopping/budget/WeekBudget';
@@ -34,7 +34,7 @@ export function BudgetScreen() {
       {purchases && (
         <>
           <WeekBudget purchases={purchases} />
-          <SectionHeader title={t('shopping.spending.title')} />
+          <SectionHeading title={t('shopping.spending.title')} />
           <FeatureGate feature="budgetAnalytics">
             <SpendingAnalytics />
           </FeatureGate>

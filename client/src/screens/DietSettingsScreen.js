@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { AllergyPicker } from '../components/settings/AllergyPicker';
 import { DietPicker } from '../components/settings/DietPicker';
 import { SharedAllergiesNotice } from '../components/settings/SharedAllergiesNotice';
@@ -12,10 +12,10 @@ export function DietSettingsScreen() {
 
   return (
     <Screen hasInputs title={t('settings.diet.title')}>
-      <SectionHeader title={t('settings.diet.allergies')} />
+      <SectionHeading title={t('settings.diet.allergies')} />
       <SharedAllergiesNotice />
       <AllergyPicker {...profileEditor} />
-      <SectionHeader title={t('settings.diet.diets')} />
+      <SectionHeading title={t('settings.diet.diets')} />
       <DietPicker {...profileEditor} />
     </Screen>
   );

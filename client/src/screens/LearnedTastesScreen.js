@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { VirtualList } from '../components/common/VirtualList';
 import { LearnedSignalRow } from '../components/planner/feedback/LearnedSignalRow';
 import { SPACE } from '../constants/theme';
@@ -39,7 +39,7 @@ export function LearnedTastesScreen({ navigation }) {
       <View style={styles.row}>
         {section ? (
           <>
-            <SectionHeader title={t(`planner.learned.${section}.title`)} style={styles.header} />
+            <SectionHeading title={t(`planner.learned.${section}.title`)} style={styles.header} />
             <AppText color="secondaryText">{t(`planner.learned.${section}.message`)}</AppText>
           </>
         ) : (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/common/Notice';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { LatestXpList } from '../components/progress/levels/LatestXpList';
 import { LevelCard } from '../components/progress/levels/LevelCard';
 import { LevelList } from '../components/progress/levels/LevelList';
@@ -17,7 +17,7 @@ export function LevelsScreen() {
     <Screen title={t('progress.levels.title')}>
       <LevelCard />
       <LatestXpList />
-      <SectionHeader title={t('progress.xp.howToEarn')} />
+      <SectionHeading title={t('progress.xp.howToEarn')} />
       <RowGroup>
         {Object.entries(XP_RULES).map(([type, { points, dailyLimit }]) => (
           <XpRow
@@ -30,7 +30,7 @@ export function LevelsScreen() {
         ))}
       </RowGroup>
       <Notice message={t('progress.xp.note')} />
-      <SectionHeader title={t('progress.levels.all')} />
+      <SectionHeading title={t('progress.levels.all')} />
       <LevelList />
     </Screen>
   );

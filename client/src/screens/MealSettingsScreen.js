@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { HouseholdSizePicker } from '../components/settings/HouseholdSizePicker';
 import { MealTimePicker } from '../components/settings/MealTimePicker';
 import { useProfileEditor } from '../hooks/useProfileEditor';
@@ -11,9 +11,9 @@ export function MealSettingsScreen() {
 
   return (
     <Screen title={t('settings.household.title')}>
-      <SectionHeader title={t('settings.household.sizeTitle')} />
+      <SectionHeading title={t('settings.household.sizeTitle')} />
       <HouseholdSizePicker {...profileEditor} />
-      <SectionHeader title={t('settings.household.mealTimes')} />
+      <SectionHeading title={t('settings.household.mealTimes')} />
       <MealTimePicker {...profileEditor} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { WorkoutSummaryCard } from '../components/workouts/history/WorkoutSummaryCard';
 import { NoWorkoutsState } from '../components/workouts/NoWorkoutsState';
 import { QueryListScreen } from '../components/workouts/QueryListScreen';
@@ -26,7 +26,7 @@ export function PastWorkoutsScreen() {
     const isFirstOfMonth = index === 0 || formatMonth(query.data[index - 1]) !== formatMonth(workout);
     return (
       <>
-        {isFirstOfMonth && <SectionHeader title={formatMonth(workout)} />}
+        {isFirstOfMonth && <SectionHeading title={formatMonth(workout)} />}
         <WorkoutSummaryCard workout={workout} />
       </>
     );

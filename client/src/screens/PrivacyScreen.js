@@ -3,7 +3,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { PrivacySection } from '../components/privacy/PrivacySection';
 import { useProfile } from '../hooks/useStoreValue';
 
@@ -32,7 +32,7 @@ export function PrivacyScreen({ navigation }) {
       />
       <PrivacySection section="local" emojiByTopic={LOCAL_TOPICS} />
       <PrivacySection section="online" emojiByTopic={ONLINE_TOPICS} />
-      <SectionHeader title={t('privacy.controls')} />
+      <SectionHeading title={t('privacy.controls')} />
       <RowGroup>
         <ListRow
           icon="bug-outline"

@@ -1,7 +1,7 @@
 import { getMetricValue, selectFeaturedAchievements } from '@thyme-left/domain/progress';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { StatGroup } from '../components/common/StatGroup';
 import { AchievementGrid } from '../components/progress/achievements/AchievementGrid';
 import { ChallengeList } from '../components/progress/challenges/ChallengeList';
@@ -32,7 +32,7 @@ export function ProgressScreen({ navigation }) {
       <StreakCard />
       <ChallengeList />
       <RecapEntry />
-      <SectionHeader
+      <SectionHeading
         title={t('progress.achievements.title')}
         actionLabel={t('progress.achievements.seeAll', { count: achievements.length })}
         onAction={() => navigation.navigate('Achievements')}

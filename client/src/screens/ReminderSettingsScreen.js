@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
-import { SectionHeader } from '../components/common/SectionHeader';
+import { SectionHeading } from '../components/common/SectionHeading';
 import { PermissionStatus } from '../components/reminders/PermissionStatus';
 import { ReminderSwitches } from '../components/reminders/ReminderSwitches';
 import { UpcomingReminders } from '../components/reminders/UpcomingReminders';
@@ -11,7 +11,7 @@ export function ReminderSettingsScreen() {
   return (
     <Screen title={t('reminders.title')}>
       <PermissionStatus />
-      <SectionHeader title={t('reminders.switches')} />
+      <SectionHeading title={t('reminders.switches')} />
       <ReminderSwitches />
       <UpcomingReminders />
     </Screen>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileEditor } from '../../hooks/useProfileEditor';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ToggleRow } from '../common/ToggleRow';
 import { AllergyPicker } from '../settings/AllergyPicker';
@@ -25,7 +25,7 @@ export function AllergyQuestion({ sharesAllergies, onSharingChange }) {
 
   return (
     <>
-      <SectionHeader title={t('household.allergies.question')} />
+      <SectionHeading title={t('household.allergies.question')} />
       <SegmentedControl
         label={t('household.allergies.question')}
         options={options}

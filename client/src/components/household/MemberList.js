@@ -8,7 +8,7 @@ import { selectIsOwner } from '../../store/accountSelectors';
 import { FailureNotice } from '../account/FailureNotice';
 import { Button } from '../common/Button';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
 
@@ -26,7 +26,7 @@ export function MemberList({ members }) {
 
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('household.members.title')}
         caption={t('household.members.count', { count: members.length })}
       />

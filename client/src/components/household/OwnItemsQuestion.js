@@ -6,7 +6,7 @@ import { CheckCircle } from '../common/CheckCircle';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 
 const OPTIONS = [
   { name: 'add', value: true },
@@ -20,7 +20,7 @@ export function OwnItemsQuestion({ addsOwnItems, onChange }) {
 
   return (
     <>
-      <SectionHeader title={t('household.join.itemsQuestion')} />
+      <SectionHeading title={t('household.join.itemsQuestion')} />
       <View role="radiogroup" aria-label={t('household.join.itemsQuestion')}>
         <RowGroup>
           {OPTIONS.map(({ name, value }) => (

@@ -2,7 +2,7 @@ import { listBagDrafts } from '@thyme-left/domain/barcodes';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { ProductCredit } from './ProductCredit';
 import { ScannedBagRow } from './ScannedBagRow';
 
@@ -18,7 +18,7 @@ export function ScannedBag({ bag }) {
   }
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('online.scanner.bag.title')}
         caption={t('online.scanner.bag.count', { count: listBagDrafts(bag).length })}
       />

@@ -10,7 +10,7 @@ import { useQuickAddItems } from '../../hooks/useQuickAddItems';
 import { toggleValue } from '../../utils/toggleValue';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { CommonFoodTile } from './CommonFoodTile';
 
 const INITIAL_TILE_COUNT = 8;
@@ -45,14 +45,14 @@ export function CommonFoodGrid() {
   }
   return (
     <Column gap="sm">
-      <SectionHeader
+      <SectionHeading
         title={t(pantryItems.length === 0 ? 'pantry.grid.firstTitle' : 'pantry.grid.title')}
         style={styles.header}
       >
         {hasSelection && isButtonInHeader && (
           <Button isSmall label={t('pantry.grid.add', { count: selectedDrafts.length })} onPress={addSelectedFoods} />
         )}
-      </SectionHeader>
+      </SectionHeading>
       <View style={styles.grid}>
         {drafts.slice(0, tileCount).map((draft) => (
           <CommonFoodTile

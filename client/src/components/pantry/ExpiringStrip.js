@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/useStoreValue';
 import { openTab } from '../../navigation/openTab';
 import { Badge } from '../common/Badge';
 import { HorizontalScroller } from '../common/HorizontalScroller';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { ExpiringTile } from './ExpiringTile';
 import { ExpiryBadge } from './ExpiryBadge';
 import { NextExpiryRow } from './NextExpiryRow';
@@ -28,7 +28,7 @@ export function ExpiringStrip() {
   }
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('pantry.strip.title')}
         actionLabel={t('pantry.seeAll', { count: itemCount })}
         onAction={() => openTab(navigation, 'Pantry', { view: 'soon' })}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openTab } from '../../navigation/openTab';
 import { Column } from '../common/Column';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { PantryMatchRing } from '../recipes/PantryMatchRing';
 import { RecipeRow } from '../recipes/RecipeRow';
 
@@ -18,7 +18,7 @@ export function RecipeMatchList({ title, recipes, matchContext, query = '' }) {
   }
   return (
     <Column gap="md">
-      <SectionHeader
+      <SectionHeading
         title={title}
         actionLabel={t('pantry.item.moreRecipes')}
         onAction={() => openTab(navigation, 'Recipes', { tab: 'builtin', query })}

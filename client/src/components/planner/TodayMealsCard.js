@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { openTab } from '../../navigation/openTab';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { CellSheets } from './meal/CellSheets';
 import { TodayMealRow } from './meal/TodayMealRow';
 
@@ -24,7 +24,7 @@ export function TodayMealsCard() {
 
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('planner.todayMeals.title')}
         actionLabel={t('planner.todayMeals.action')}
         onAction={() => openTab(navigation, 'Planner', { weekStart: undefined })}

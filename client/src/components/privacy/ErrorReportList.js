@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { Sheet } from '../common/Sheet';
 
 /** Lists reports newest first. A tap shows the whole report. */
@@ -21,7 +21,7 @@ export function ErrorReportList({ reports }) {
 
   return (
     <>
-      <SectionHeader title={t('privacy.errorLog.reports', { count: reports.length })} />
+      <SectionHeading title={t('privacy.errorLog.reports', { count: reports.length })} />
       <RowGroup>
         {[...reports].reverse().map((report) => (
           <ListRow

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 
 /** Shows the strings under privacy.<section>, with one row for each key of emojiByTopic. */
 export function PrivacySection({ section, emojiByTopic }) {
@@ -10,7 +10,7 @@ export function PrivacySection({ section, emojiByTopic }) {
 
   return (
     <>
-      <SectionHeader title={t('title')} />
+      <SectionHeading title={t('title')} />
       <RowGroup>
         {Object.entries(emojiByTopic).map(([topic, emoji]) => (
           <ListRow key={topic} emoji={emoji} title={t(`${topic}.title`)} subtitle={t(`${topic}.subtitle`)} />

@@ -6,7 +6,7 @@ import { useReminderSchedule } from '../../hooks/useReminderSchedule';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { UpcomingReminderRow } from './UpcomingReminderRow';
 
 const COLLAPSED_COUNT = 6;
@@ -32,7 +32,7 @@ export function UpcomingReminders() {
   }
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('reminders.upcoming.title')}
         caption={t(isDenied ? 'reminders.upcoming.paused' : 'reminders.upcoming.count', { count: reminders.length })}
       />

@@ -6,7 +6,7 @@ import { RADII, SPACE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useStoreValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Divider } from '../common/Divider';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { VirtualList } from '../common/VirtualList';
 
 /** The lines of a list under their aisles, each as renderLine(line). header and footer scroll with them. */
@@ -18,7 +18,7 @@ export function AisleList({ lines, renderLine, header, footer }) {
 
   function renderRow({ item: row }) {
     if (row.type === 'aisle') {
-      return <SectionHeader title={t(`foods.aisles.${row.key}`)} style={styles.aisle} />;
+      return <SectionHeading title={t(`foods.aisles.${row.key}`)} style={styles.aisle} />;
     }
     return (
       <View style={[styles.line, row.isFirst && styles.firstLine, row.isLast && styles.lastLine]}>

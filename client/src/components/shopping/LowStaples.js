@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePantryItems } from '../../hooks/usePantry';
 import { useToday } from '../../hooks/useStoreValue';
 import { Column } from '../common/Column';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { FoodChips } from './FoodChips';
 
 const MAX_STAPLE_COUNT = 12;
@@ -22,7 +22,7 @@ export function LowStaples({ lines, onAdd }) {
   }
   return (
     <Column gap="md">
-      <SectionHeader
+      <SectionHeading
         title={t('shopping.add.low')}
         actionLabel={staples.length > 1 && t('shopping.add.all')}
         onAction={() => onAdd(staples)}

@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useAddFoods, useListLines } from '../../hooks/useShoppingLists';
 import { Column } from '../common/Column';
 import { IconButton } from '../common/IconButton';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { FoodChips } from './FoodChips';
@@ -84,7 +84,7 @@ export function QuickAddSheet({ listId, onClose }) {
         {text.trim() === '' ? (
           <>
             <LowStaples lines={lines} onAdd={submitFoods} />
-            <SectionHeader title={t('shopping.add.usual')} />
+            <SectionHeading title={t('shopping.add.usual')} />
             <FoodChips foods={usualFoods} onSelect={(food) => submitFoods([food])} />
           </>
         ) : (

@@ -4,7 +4,7 @@ import { usePantryItems } from '../../hooks/usePantry';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useProfile, useToday } from '../../hooks/useStoreValue';
 import { RowGroup } from '../common/RowGroup';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionHeading } from '../common/SectionHeading';
 import { LeftoverRow } from './LeftoverRow';
 
 const MAX_ROW_COUNT = 3;
@@ -24,7 +24,7 @@ export function LeftoverOffers() {
   }
   return (
     <>
-      <SectionHeader title={t('cooking.leftovers.title')} />
+      <SectionHeading title={t('cooking.leftovers.title')} />
       <RowGroup>
         {offers.slice(0, MAX_ROW_COUNT).map(({ item, recipe }) => (
           <LeftoverRow key={item.id} item={item} recipe={recipe} />

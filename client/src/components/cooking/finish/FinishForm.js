@@ -7,7 +7,7 @@ import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
 import { RowGroup } from '../../common/RowGroup';
 import { Screen } from '../../common/Screen';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { FeaturedRecipeCard } from '../../recipes/FeaturedRecipeCard';
 import { DeductionAmountSheet } from './DeductionAmountSheet';
 import { DeductionRow } from './DeductionRow';
@@ -58,7 +58,7 @@ export function FinishForm({ draft, onSubmit }) {
         highlight={t('cooking.finish.logNote')}
       />
       <RunningTimerNotice recipeId={draft.recipe.id} />
-      <SectionHeader title={t('cooking.finish.stockTitle')} />
+      <SectionHeading title={t('cooking.finish.stockTitle')} />
       {deductions.length === 0 ? (
         <Notice message={t('cooking.finish.noStock')} />
       ) : (

@@ -8,7 +8,7 @@ import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
 import { formatItemDate } from '../../../utils/pantryText';
 import { Card } from '../../common/Card';
 import { ListRow } from '../../common/ListRow';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { Stepper } from '../../common/Stepper';
 
@@ -25,7 +25,7 @@ export function LeftoverFields({ draft, leftovers, onChange }) {
 
   return (
     <>
-      <SectionHeader title={t('cooking.finish.leftoversTitle')}>
+      <SectionHeading title={t('cooking.finish.leftoversTitle')}>
         <Stepper
           label={t('cooking.finish.leftoverServings')}
           value={leftovers.servings}
@@ -34,7 +34,7 @@ export function LeftoverFields({ draft, leftovers, onChange }) {
           max={draft.servings - 1}
           onChange={(servings) => onChange({ ...leftovers, servings })}
         />
-      </SectionHeader>
+      </SectionHeading>
       <Card>
         <ListRow
           emoji="🥡"

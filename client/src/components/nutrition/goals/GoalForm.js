@@ -12,7 +12,7 @@ import { DiscardGuard } from '../../common/DiscardGuard';
 import { PictureTile } from '../../common/PictureTile';
 import { Row } from '../../common/Row';
 import { Screen } from '../../common/Screen';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { MacroFields } from '../MacroFields';
 import { NutrientField } from '../NutrientField';
 import { SplitOptions } from './SplitOptions';
@@ -60,7 +60,7 @@ export function GoalForm() {
           {t('nutrition.goals.intro')}
         </AppText>
       </Card>
-      <SectionHeader title={t('nutrition.goals.macros')} />
+      <SectionHeading title={t('nutrition.goals.macros')} />
       <SplitOptions selectedId={form.splitId} onSelect={form.selectSplit} />
       <Card>
         <MacroFields control={form.control} hint={macroHint} onChangeMacro={form.changeMacro} />

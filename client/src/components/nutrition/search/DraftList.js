@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useLibraryRecipes } from '../../../hooks/useRecipes';
 import { useProfile } from '../../../hooks/useStoreValue';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { VirtualList } from '../../common/VirtualList';
 import { DraftRow } from './DraftRow';
 
@@ -27,7 +27,7 @@ export function DraftList({ source, query, latestLogs, emptyState, onOpen, onAdd
 
   function renderRow({ item: row }) {
     if (row.type === 'header') {
-      return <SectionHeader title={t(`nutrition.search.sources.${row.key}`)} style={styles.header} />;
+      return <SectionHeading title={t(`nutrition.search.sources.${row.key}`)} style={styles.header} />;
     }
     return <DraftRow draft={row.draft} isFirst={row.isFirst} isLast={row.isLast} onOpen={onOpen} onAdd={onAdd} />;
   }

@@ -6,7 +6,7 @@ import { useToday } from '../../../hooks/useStoreValue';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { EmptyState } from '../../common/EmptyState';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { StatGroup } from '../../common/StatGroup';
 import { AverageRow } from './AverageRow';
 import { NutrientChartCard } from './NutrientChartCard';
@@ -51,7 +51,7 @@ export function TrendReport({ days, periodId, nutrient, onChangeNutrient }) {
           { value: nearGoalDayCount, label: t('nutrition.trends.daysNearGoal', { count: nearGoalDayCount }) },
         ]}
       />
-      <SectionHeader title={t('nutrition.trends.averages')} />
+      <SectionHeading title={t('nutrition.trends.averages')} />
       <Card>
         {TRACKED_NUTRIENTS.map((name) => (
           <AverageRow key={name} nutrient={name} average={trends[name].average} goal={goals[name]} />

@@ -6,7 +6,7 @@ import { formatItemQuantity, formatItemState } from '../../../utils/pantryText';
 import { CheckCircle } from '../../common/CheckCircle';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { ItemStatusBadge } from '../ItemStatusBadge';
 
 /** The batches of one food that are in stock. onSelect receives the id of the one to show. */
@@ -21,7 +21,7 @@ export function BatchList({ batches, selectedId, onSelect }) {
   }
   return (
     <>
-      <SectionHeader title={t('pantry.item.batches')} caption={t('pantry.item.batchOrder')} />
+      <SectionHeading title={t('pantry.item.batches')} caption={t('pantry.item.batchOrder')} />
       <RowGroup>
         {stockedBatches.map((batch) => (
           <ListRow

@@ -8,7 +8,7 @@ import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { RowGroup } from '../../common/RowGroup';
 import { Screen } from '../../common/Screen';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { AllergenNotice } from '../AllergenNotice';
 import { LowThresholdRow } from '../LowThresholdRow';
 import { ReminderHint } from '../ReminderHint';
@@ -75,7 +75,7 @@ export function ItemDetails({ item, onRemove }) {
       <BatchList batches={batches} selectedId={item.id} onSelect={(itemId) => navigation.setParams({ itemId })} />
       <ItemPlannedMeals item={item} batches={batches} />
       <ItemRecipes item={item} />
-      <SectionHeader title={t('reminders.title')} />
+      <SectionHeading title={t('reminders.title')} />
       <RowGroup>
         <LowThresholdRow item={item} onChange={(lowThreshold) => commands.updateItem(item, { lowThreshold })} />
       </RowGroup>

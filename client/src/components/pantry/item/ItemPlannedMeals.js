@@ -8,7 +8,7 @@ import { useRecipes } from '../../../hooks/useRecipes';
 import { useProfile, useStoreValue, useToday } from '../../../hooks/useStoreValue';
 import { Icon } from '../../common/Icon';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { RecipeRow } from '../../recipes/RecipeRow';
 
 const COLLAPSED_COUNT = 3;
@@ -51,7 +51,7 @@ export function ItemPlannedMeals({ item, batches }) {
   }
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('pantry.item.plannedMeals')}
         actionLabel={meals.length > visibleCount && t('pantry.seeAll', { count: meals.length })}
         onAction={() => setVisibleCount(Infinity)}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useToday } from '../../../hooks/useStoreValue';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { VirtualList } from '../../common/VirtualList';
 import { PantryListRow } from './PantryListRow';
 
@@ -19,7 +19,7 @@ export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, ha
   function renderEntry({ item: entry }) {
     if (entry.type === 'heading') {
       return (
-        <SectionHeader
+        <SectionHeading
           title={t(view === 'soon' ? `pantry.list.statuses.${entry.key}` : `foods.categories.${entry.key}`)}
           caption={t('pantry.itemCount', { count: entry.itemCount })}
           style={styles.heading}

@@ -7,7 +7,7 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { FeedbackButtons } from './FeedbackButtons';
 import { MealQuestionRow } from './MealQuestionRow';
 import { WeekStars } from './WeekStars';
@@ -39,7 +39,7 @@ export function WeekRatingForm({ input: { plan, recipes, today } }) {
           {t(`planner.rating.verdicts.${plan.rating ?? 'none'}`)}
         </AppText>
       </Card>
-      <SectionHeader title={t('planner.rating.meals')} />
+      <SectionHeading title={t('planner.rating.meals')} />
       <AppText color="secondaryText">
         {t(cells.length > 0 ? 'planner.rating.mealsHint' : 'planner.rating.noMeals')}
       </AppText>

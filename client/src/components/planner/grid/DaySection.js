@@ -7,7 +7,7 @@ import { useToday } from '../../../hooks/useStoreValue';
 import { Badge } from '../../common/Badge';
 import { Column } from '../../common/Column';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { CellRow } from '../CellRow';
 import { MarkBadges } from '../MarkBadges';
 
@@ -19,9 +19,9 @@ export function DaySection({ day: { date, cells }, isCellDisabled, onPressCell }
 
   return (
     <Column gap="sm">
-      <SectionHeader title={formatDate(date, 'weekdayMonthDay')}>
+      <SectionHeading title={formatDate(date, 'weekdayMonthDay')}>
         {date === today && <Badge tone="success" label={t('planner.today')} />}
-      </SectionHeader>
+      </SectionHeading>
       <RowGroup>
         {cells.map((cell) => (
           <CellRow

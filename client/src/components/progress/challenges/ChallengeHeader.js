@@ -1,7 +1,7 @@
 import { getProgressWeekEnd } from '@thyme-left/domain/progress';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useStoreValue';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 
 /** A section header with the time that this week's challenges have left. */
 export function ChallengeHeader({ title }) {
@@ -9,5 +9,5 @@ export function ChallengeHeader({ title }) {
   const today = useToday();
   const isLastDay = today === getProgressWeekEnd(today);
 
-  return <SectionHeader title={title} caption={t(`progress.challenges.${isLastDay ? 'endsToday' : 'endsSunday'}`)} />;
+  return <SectionHeading title={title} caption={t(`progress.challenges.${isLastDay ? 'endsToday' : 'endsSunday'}`)} />;
 }

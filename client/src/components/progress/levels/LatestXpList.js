@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../hooks/useStoreValue';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { XpRow } from './XpRow';
 
 const MAX_EVENT_COUNT = 5;
@@ -24,7 +24,7 @@ export function LatestXpList() {
 
   return (
     <>
-      <SectionHeader title={t('progress.xp.latest')} />
+      <SectionHeading title={t('progress.xp.latest')} />
       <RowGroup>
         {events.map(({ id, type, subject, points }) => (
           <XpRow

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { ExpiredFoodsRow } from './ExpiredFoodsRow';
 
 export function DiscardedFoodList({ recap }) {
@@ -14,7 +14,7 @@ export function DiscardedFoodList({ recap }) {
 
   return (
     <>
-      <SectionHeader title={t('progress.recap.discarded')} caption={formatEstimate(discardedValue)} />
+      <SectionHeading title={t('progress.recap.discarded')} caption={formatEstimate(discardedValue)} />
       <RowGroup>
         {discardedFoods.length === 0 && expiredFoods.length === 0 && (
           <ListRow emoji="🍃" title={t('progress.recap.noWasteTitle')} subtitle={t('progress.recap.noWasteMessage')} />

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../common/Card';
 import { HorizontalScroller } from '../../common/HorizontalScroller';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { StatGroup } from '../../common/StatGroup';
 import { FoodPillGroup } from '../../planner/FoodPillGroup';
 import { CookedMealTile } from './CookedMealTile';
@@ -30,7 +30,7 @@ export function RecapReport({ recap }) {
       <StatGroup stats={stats} />
       {usedFoods.length > 0 && (
         <>
-          <SectionHeader title={t('progress.recap.used')} />
+          <SectionHeading title={t('progress.recap.used')} />
           <Card>
             <FoodPillGroup tone="success" label={t('progress.recap.rescued')} items={rescuedFoods} />
             <FoodPillGroup tone="neutral" label={t('progress.recap.usedEarly')} items={otherFoods} />
@@ -39,7 +39,7 @@ export function RecapReport({ recap }) {
       )}
       {meals.length > 0 && (
         <>
-          <SectionHeader title={t('progress.recap.meals')} />
+          <SectionHeading title={t('progress.recap.meals')} />
           <Card>
             <HorizontalScroller key={recap.weekEnd}>
               {meals.map((cookEvent) => (

@@ -4,7 +4,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { formatRoundedMoney } from '../../../utils/shoppingText';
 import { ColumnChart } from '../../charts/ColumnChart';
 import { Card } from '../../common/Card';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { SegmentedControl } from '../../common/SegmentedControl';
 
 const COLOR_BY_FIELD = { usedValue: 'accent', discardedValue: 'warningGraphic', mealCount: 'carbs' };
@@ -20,7 +20,7 @@ export function RecapTrend({ weeks }) {
 
   return (
     <>
-      <SectionHeader title={t('progress.recap.trend')} />
+      <SectionHeading title={t('progress.recap.trend')} />
       <Card>
         <SegmentedControl
           label={t('progress.recap.trend')}

@@ -11,7 +11,7 @@ import { useToast } from '../../../hooks/useToast';
 import { Button } from '../../common/Button';
 import { FieldFrame } from '../../common/FieldFrame';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { IngredientFields } from './IngredientFields';
 import { PasteIngredientsSheet } from './PasteIngredientsSheet';
 import { useEditableRows } from './useEditableRows';
@@ -57,7 +57,7 @@ export function IngredientListFields({ control, getValues, setValue }) {
 
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('recipes.ingredients')}
         actionLabel={t('recipes.editor.paste.open')}
         onAction={() => setIsPasteSheetOpen(true)}

@@ -9,7 +9,7 @@ import { useServices } from '../../../hooks/useRuntime';
 import { FormTextField } from '../../common/FormTextField';
 import { Row } from '../../common/Row';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { ToggleRow } from '../../common/ToggleRow';
 import { NutritionEstimate } from './NutritionEstimate';
 
@@ -32,7 +32,7 @@ export function NutritionFields({ control, setValue }) {
 
   return (
     <>
-      <SectionHeader title={t('recipes.editor.nutrition.title')} />
+      <SectionHeading title={t('recipes.editor.nutrition.title')} />
       {!nutrition.isOverridden && <NutritionEstimate analysis={analysis} />}
       <RowGroup>
         <ToggleRow

@@ -5,7 +5,7 @@ import { playSelectionHaptic } from '../../../utils/haptics';
 import { Button } from '../../common/Button';
 import { FieldFrame } from '../../common/FieldFrame';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { StepFields } from './StepFields';
 import { useEditableRows } from './useEditableRows';
 
@@ -36,7 +36,7 @@ export function StepListFields({ control, getValues, setValue }) {
 
   return (
     <>
-      <SectionHeader title={t('recipes.steps')} />
+      <SectionHeading title={t('recipes.steps')} />
       <FieldFrame error={errorText}>
         <RowGroup>
           {fields.map((field, index) => (

@@ -6,7 +6,7 @@ import { AppText } from '../../common/AppText';
 import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Row';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 
 export const AllergenSection = memo(function AllergenSection({ recipe }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export const AllergenSection = memo(function AllergenSection({ recipe }) {
 
   return (
     <>
-      <SectionHeader title={t('recipes.view.allergens')} />
+      <SectionHeading title={t('recipes.view.allergens')} />
       <Card>
         {allergens.length > 0 && (
           <Row wraps>

@@ -2,7 +2,7 @@ import { MAX_SERVINGS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
 import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { Stepper } from '../../common/Stepper';
 import { IngredientStockRow } from './IngredientStockRow';
 
@@ -12,7 +12,7 @@ export function IngredientSection({ recipe, match, servings, onChangeServings })
 
   return (
     <>
-      <SectionHeader title={t('recipes.ingredients')}>
+      <SectionHeading title={t('recipes.ingredients')}>
         <Stepper
           label={t('recipes.view.servingsLabel')}
           value={servings}
@@ -21,7 +21,7 @@ export function IngredientSection({ recipe, match, servings, onChangeServings })
           max={MAX_SERVINGS}
           onChange={onChangeServings}
         />
-      </SectionHeader>
+      </SectionHeading>
       <RowGroup>
         {match.ingredients.map((entry, index) => (
           <IngredientStockRow key={index} entry={entry} recipe={recipe} />

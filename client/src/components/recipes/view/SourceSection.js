@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { SourceRow } from './SourceRow';
 
 /** The author, link and license of an online or imported recipe. */
@@ -14,7 +14,7 @@ export const SourceSection = memo(function SourceSection({ recipe: { creditText,
 
   return (
     <>
-      <SectionHeader title={t('recipes.view.source')} />
+      <SectionHeading title={t('recipes.view.source')} />
       <RowGroup>
         {hasOrigin && <SourceRow emoji="📖" title={creditText || t('recipes.view.unknownAuthor')} text={sourceUrl} />}
         {Boolean(license) && <SourceRow emoji="📜" title={t('recipes.view.license')} text={license} />}

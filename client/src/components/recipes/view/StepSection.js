@@ -6,7 +6,7 @@ import { createStylesHook } from '../../../hooks/useTheme';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Row';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 
 export const StepSection = memo(function StepSection({ steps }) {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export const StepSection = memo(function StepSection({ steps }) {
 
   return (
     <>
-      <SectionHeader title={t('recipes.steps')} />
+      <SectionHeading title={t('recipes.steps')} />
       <Card style={styles.card}>
         {steps.length === 0 && <AppText color="secondaryText">{t('recipes.view.noSteps')}</AppText>}
         {steps.map((step, index) => (

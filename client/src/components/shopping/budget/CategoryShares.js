@@ -7,7 +7,7 @@ import { Column } from '../../common/Column';
 import { LinearProgress } from '../../common/LinearProgress';
 import { PictureTile } from '../../common/PictureTile';
 import { Row } from '../../common/Row';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 
 /** A bar for the spending in each category, relative to the largest. */
 export function CategoryShares({ spending: { categories } }) {
@@ -15,7 +15,7 @@ export function CategoryShares({ spending: { categories } }) {
 
   return (
     <>
-      <SectionHeader title={t('shopping.spending.categories')} />
+      <SectionHeading title={t('shopping.spending.categories')} />
       <Card>
         {categories.map(({ category, spent }) => (
           <Row key={category} gap="md">

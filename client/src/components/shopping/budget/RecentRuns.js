@@ -5,7 +5,7 @@ import { useTextContext } from '../../../hooks/useShoppingLists';
 import { ListRow } from '../../common/ListRow';
 import { MenuSheet } from '../../common/MenuSheet';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 
 const MAX_RUN_COUNT = 5;
 
@@ -28,7 +28,7 @@ export function RecentRuns({ purchases }) {
   }
   return (
     <>
-      <SectionHeader title={t('shopping.budget.runs')} />
+      <SectionHeading title={t('shopping.budget.runs')} />
       <RowGroup>
         {runs.map((run) => (
           <ListRow

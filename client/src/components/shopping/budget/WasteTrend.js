@@ -5,7 +5,7 @@ import { TrendChart } from '../../charts/TrendChart';
 import { Card } from '../../common/Card';
 import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { useChartProps } from './useChartProps';
 
 const MAX_FOOD_COUNT = 3;
@@ -17,7 +17,7 @@ export function WasteTrend({ spending }) {
 
   return (
     <>
-      <SectionHeader title={t('shopping.spending.waste')} />
+      <SectionHeading title={t('shopping.spending.waste')} />
       <Card>
         {spending.wasted > 0 ? (
           <TrendChart label={t('shopping.spending.waste')} color="warningGraphic" {...chartProps} />

@@ -7,7 +7,7 @@ import { usePlanInput } from '../../../hooks/usePlanInput';
 import { Column } from '../../common/Column';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { Sheet } from '../../common/Sheet';
 import { StockRow } from './StockRow';
 
@@ -40,7 +40,7 @@ export const StockCheck = memo(function StockCheck({ planDates }) {
         >
           {LOCATIONS.filter((location) => stockByLocation[location]).map((location) => (
             <Column key={location}>
-              <SectionHeader title={t(`foods.locations.${location}`)} />
+              <SectionHeading title={t(`foods.locations.${location}`)} />
               {stockByLocation[location].map(({ item, qty }) => (
                 <StockRow key={item.id} item={item} requiredQty={qty} />
               ))}

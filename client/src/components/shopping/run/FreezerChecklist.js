@@ -6,7 +6,7 @@ import { useTextContext } from '../../../hooks/useShoppingLists';
 import { useToday } from '../../../hooks/useStoreValue';
 import { formatLineTitle } from '../../../utils/shoppingText';
 import { Column } from '../../common/Column';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { ToggleRow } from '../../common/ToggleRow';
 
 /** The lines that the plan freezes on arrival. Those of unfrozenItemIds are unchecked, and onToggle receives an item's id. */
@@ -28,7 +28,7 @@ export function FreezerChecklist({ lines, unfrozenItemIds, onToggle }) {
   }
   return (
     <Column>
-      <SectionHeader title={t('shopping.finish.freezeTitle')} />
+      <SectionHeading title={t('shopping.finish.freezeTitle')} />
       {frozenLines.map((line) => (
         <ToggleRow
           key={line.id}

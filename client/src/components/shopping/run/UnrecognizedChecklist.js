@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTextContext } from '../../../hooks/useShoppingLists';
 import { formatLineTitle } from '../../../utils/shoppingText';
 import { Column } from '../../common/Column';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { ToggleRow } from '../../common/ToggleRow';
 import { AISLE_PICTURES } from '../aislePictures';
 
@@ -19,7 +19,7 @@ export function UnrecognizedChecklist({ lines, nonFoodItemIds, onToggle }) {
 
   return (
     <Column>
-      <SectionHeader title={t('shopping.finish.unrecognizedTitle')} />
+      <SectionHeading title={t('shopping.finish.unrecognizedTitle')} />
       {unrecognizedLines.map((line) => (
         <ToggleRow
           key={line.id}

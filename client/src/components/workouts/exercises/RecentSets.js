@@ -5,7 +5,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useWorkoutText } from '../../../hooks/useWorkoutText';
 import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 
 /** A row for each workout of setLogs, latest first. */
 export function RecentSets({ setLogs }) {
@@ -17,7 +17,7 @@ export function RecentSets({ setLogs }) {
 
   return (
     <>
-      <SectionHeader title={t('workouts.exercise.recent')} />
+      <SectionHeading title={t('workouts.exercise.recent')} />
       <RowGroup>
         {setsByWorkout.map((sets) => {
           const { workoutId, date } = sets[0];

@@ -8,7 +8,7 @@ import { Card } from '../../common/Card';
 import { FieldFrame } from '../../common/FieldFrame';
 import { FormTextField } from '../../common/FormTextField';
 import { Icon } from '../../common/Icon';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { AddExercisesButton } from '../exercises/AddExercisesButton';
 import { ExerciseRow } from '../exercises/ExerciseRow';
 import { TargetSheet } from './TargetSheet';
@@ -26,7 +26,7 @@ export function ProgramDayFields({ control, index, onRemove }) {
 
   return (
     <>
-      <SectionHeader
+      <SectionHeading
         title={t('workouts.editor.day', { number })}
         actionLabel={onRemove && t('workouts.editor.removeDay')}
         onAction={onRemove}

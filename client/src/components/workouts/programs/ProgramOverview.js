@@ -6,7 +6,7 @@ import { AppText } from '../../common/AppText';
 import { BannerCard } from '../../common/BannerCard';
 import { Column } from '../../common/Column';
 import { RowGroup } from '../../common/RowGroup';
-import { SectionHeader } from '../../common/SectionHeader';
+import { SectionHeading } from '../../common/SectionHeading';
 import { ExerciseRow } from '../exercises/ExerciseRow';
 import { MuscleMap } from '../exercises/MuscleMap';
 import { getProgramPicture } from './programPicture';
@@ -28,7 +28,7 @@ export function ProgramOverview({ program }) {
       </BannerCard>
       {program.days.map((day, dayIndex) => (
         <Column key={dayIndex} gap="md">
-          <SectionHeader
+          <SectionHeading
             title={t('workouts.programs.numberedDay', { number: dayIndex + 1, name: day.name })}
             actionLabel={t('workouts.programs.startDay')}
             onAction={() => startWorkout({ ...day, programId: program.id, dayIndex })}

@@ -5,7 +5,7 @@ import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 /** A heading with a caption, a link or children at its right. */
-export function SectionHeader({ title, caption, actionLabel, onAction, style, children }) {
+export function SectionHeading({ title, caption, actionLabel, onAction, style, children }) {
   return (
     <Row wraps justify="space-between" style={[styles.header, style]}>
       <AppText role="heading" variant="section" style={styles.title}>
