@@ -1,4 +1,4 @@
-/** Invented products. Codes that start with 2 are reserved for use inside a store, so no real product has them. */
+/** Synthetic products. Codes that start with 2 are reserved for use inside a store, so no real product has them. */
 export const SAMPLE_PRODUCTS = [
   {
     code: '2000000000015',

@@ -12,7 +12,7 @@ import { createFakeSharing } from './fakeSharing';
 import { createFakeTokenStore } from './fakeTokenStore';
 import { createFakeWidget } from './fakeWidget';
 
-/** Returns the stand-ins that the preview and the tests share. With storage, their state survives a reload. */
+/** Returns the fakes that the preview and the tests share. With storage, their state survives a reload. */
 export function createFakeServices({ clock, apiUrl, storage }) {
   const networkMonitor = createFakeNetworkMonitor({ storage });
   const tokenStore = createFakeTokenStore({ storage });

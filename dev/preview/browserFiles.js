@@ -1,4 +1,4 @@
-/** Stands in for the phone's file picker with the browser's. */
+/** Replaces the phone's file picker with the browser's. */
 export function pickBrowserFile() {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -11,7 +11,7 @@ export function pickBrowserFile() {
   });
 }
 
-/** Stands in for the phone's share sheet with a download. */
+/** Replaces the phone's share sheet with a download. */
 export async function downloadTextFile({ fileName, text, mimeType }) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();

@@ -1,4 +1,4 @@
-// Starts Metro and the dev backend. If the backend cannot start, Metro goes on serving the on-device features.
+// Starts Metro and the dev backend. If the backend cannot start, Metro continues to serve the on-device features.
 import concurrently from 'concurrently';
 import { EXPO_ENVIRONMENT } from './runExpo.mjs';
 

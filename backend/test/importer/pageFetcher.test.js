@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { createPageFetcher } from '../../src/importer/createPageFetcher.js';
 
 // Every request in this file goes to one loopback server. The guard treats its address as private, unless a test
-// exempts it to let the server stand in for a public site.
+// exempts it to let the server simulate a public site.
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const PUBLIC_HOST = 'public.test';
 

@@ -18,7 +18,7 @@ export function createAccountActions(context) {
     await startSession(await apiClient.post('/auth/verify', { email, requestId, code }, { isAnonymous: true }));
   }
 
-  /** The same user resumes with their queue. Another user starts unlinked, so nothing is uploaded unasked. */
+  /** The same user resumes with their queue. Another user starts unlinked, so nothing is uploaded without consent. */
   async function startSession({ token, user }) {
     await tokenStore.setToken(token);
     await database.runTransaction(async (repositories) => {

@@ -6,7 +6,7 @@ export async function readRecipe(repositories, recipeId) {
   return recipe && analyzeRecipe(recipe);
 }
 
-/** Stores an online recipe outside My Recipes, so that other rows can refer to it. Any known recipe is left as it is. */
+/** Stores an online recipe outside My Recipes, so that other rows can refer to it. A known recipe is unchanged. */
 export async function storeRecipe(repositories, recipe) {
   if (!(await readRecipe(repositories, recipe.id))) {
     await repositories.recipes.save({ ...toRecipeRecord(recipe), isInMyRecipes: false });

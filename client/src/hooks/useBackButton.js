@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android's back button while mounted. The most recently mounted handler wins. */
+/** Handles Android's back button while mounted. The most recently mounted handler takes precedence. */
 export function useBackButton(onBack) {
   const handleBack = useEffectEvent(onBack);
 

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 800;
 
-/** Returns a downward drag gesture that calls onClose, and the style of the view that follows the finger. */
+/** Returns a downward drag gesture that calls onClose, and the style of the view that follows the drag. */
 export function useDragToClose(onClose) {
   const offset = useSharedValue(0);
   const dragGesture = Gesture.Pan()

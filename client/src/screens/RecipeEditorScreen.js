@@ -3,7 +3,7 @@ import { ExistingRecipeForm } from '../components/recipes/editor/ExistingRecipeF
 import { RecipeForm } from '../components/recipes/editor/RecipeForm';
 import { useProfile } from '../hooks/useStoreValue';
 
-/** Edits the recipe that has recipeId, or creates one from draft or from nothing. */
+/** Edits the recipe that has recipeId, or creates one from draft or from an empty form. */
 export function RecipeEditorScreen({ route }) {
   const { t } = useTranslation();
   const { recipeId, draft } = route.params ?? {};

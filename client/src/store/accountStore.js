@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 /** Holds what does not outlive the process. The account, entitlement, household and syncLink are in the device store. */
 export function createAccountStore() {
   return createStore(() => ({
-    /** What the user was doing when the paywall opened. */
+    /** The callback that was deferred when the paywall opened. */
     onUnlocked: null,
     /** The number of focused screens that show other members' changes as they happen. */
     liveScreenCount: 0,

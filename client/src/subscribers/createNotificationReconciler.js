@@ -17,7 +17,7 @@ export function createNotificationReconciler({ notifier, clock }) {
       await notifier.cancelAll();
     }
     for (const { id, date } of previousById?.values() ?? []) {
-      // One that is already due is left to arrive, since Android can deliver it late.
+      // One that is already due is not canceled, since Android can deliver it late.
       if (!requiredById.has(id) && date > clock.now()) {
         await notifier.cancel(id);
       }

@@ -30,7 +30,7 @@ export function startReminderSubscriber(runtime) {
     return services.notifier.configure(Object.fromEntries(channelNames));
   }
 
-  /** The recap is on by default, so it alone is no reason to ask. Android shows a grocery run as a notification. */
+  /** The recap is on by default, so it alone causes no prompt. Android shows a grocery run as a notification. */
   function needsPermission(reminders) {
     return (
       reminders.some(({ kind }) => kind !== 'recap') ||

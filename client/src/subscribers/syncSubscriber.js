@@ -77,7 +77,7 @@ export function startSyncSubscriber({ actions, database, stores }) {
   };
 }
 
-/** The random part keeps phones from retrying in step after an outage. */
+/** Jitter prevents simultaneous retries by many phones after an outage. */
 function getRetryDelay(error, failureCount) {
   const backoffMs = Math.min(MAX_RETRY_MS, FIRST_RETRY_MS * 2 ** (failureCount - 1));
   const requestedMs = (error.details?.retryAfterSeconds ?? 0) * 1000;

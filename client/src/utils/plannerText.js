@@ -11,7 +11,7 @@ function inflectItemName(item) {
   return inflectFoodName({ ...item, name: resolveFood(item)?.name ?? item.name }, { isPluralCount: item.qty > 1 });
 }
 
-/** Returns the functions that put cells, reasons and rotations into words. format is from createFormat. */
+/** Returns the functions that format cells, reasons and rotations. format is from createFormat. */
 export function createPlannerText({ t, format }) {
   const { formatDate, formatDateRange, formatList } = format;
 

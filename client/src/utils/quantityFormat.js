@@ -17,7 +17,7 @@ function formatDecimal(amount) {
 
 const isPluralAmount = (amount) => !SINGULAR_AMOUNT.test(formatFraction(amount));
 
-/** Returns the functions that word amounts, for i18next's t and a measurementSystem of 'us' or 'metric'. */
+/** Returns the functions that format amounts, for i18next's t and a measurementSystem of 'us' or 'metric'. */
 export function createQuantityFormat({ t, measurementSystem }) {
   function formatUnit(unit, count = 1) {
     return t(`units.${unit}`, { count: isPluralAmount(count) ? PLURAL_COUNT : 1, defaultValue: unit });

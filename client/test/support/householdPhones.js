@@ -1,7 +1,7 @@
 import { createPantryItem } from '@thyme-left/domain/pantry';
 import { createTestServices, saveRows, startTestRuntime } from './testRuntime';
 
-/** Starts a runtime without its subscribers, so that it syncs only when a test says so. */
+/** Starts a runtime without its subscribers, so that it syncs only when a test calls syncPhones. */
 export async function startPhone(services, profile) {
   const phone = await startTestRuntime({ services, profile });
   phone.stop();

@@ -11,7 +11,7 @@ export const FAULTS = [
 ];
 
 /**
- * Drives phones through operations, and records what a test needs to judge the outcome.
+ * Drives phones through operations, and records the data that the assertions read.
  * writes holds { phoneIndex, itemId, qty, replacedQty, pushedAt }. qty is unique, or undefined for a deletion.
  */
 export function createSyncSimulation(initialPhones) {
@@ -103,7 +103,7 @@ export function createSyncSimulation(initialPhones) {
     skewClock: ({ phoneIndex, skewSeconds }) => phones[phoneIndex].services.clock.advance({ seconds: skewSeconds }),
   };
 
-  /** Notes each write whose phone shows again the value that the write edited or deleted. */
+  /** Records each write whose phone shows again the value that the write edited or deleted. */
   function recordRevertedWrites() {
     const quantities = phones.map(getQuantities);
     writes

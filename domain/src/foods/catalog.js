@@ -11,7 +11,7 @@ export function listFoodNames(food) {
   return [food.name, food.pluralName, ...(food.aliases ?? [])];
 }
 
-/** Returns the ids of the ingredients that food can stand in for: its own, then each more general one. */
+/** Returns the ids of the ingredients that food satisfies: its own, then each more general one. */
 export function listSatisfiedFoodIds(food) {
   return food ? [food.id, ...listSatisfiedFoodIds(getFoodById(food.parentId))] : [];
 }

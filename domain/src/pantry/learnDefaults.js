@@ -17,7 +17,7 @@ const MAX_MEAT_SHELF_LIFE_RATIO = 3;
 export function findCorrections(item, foodDefaults) {
   const identity = pick(item, ['name', 'foodId']);
   const defaults = resolveItemDefaults(identity, foodDefaults);
-  // A cooked or frozen variant says nothing about the plain food, whose key it shares.
+  // A cooked or frozen variant must not change the defaults of the plain food, whose key it shares.
   if (inferDefaultsFromName(item, defaults.food) || (defaults.food && item.category === 'leftovers')) {
     return {};
   }

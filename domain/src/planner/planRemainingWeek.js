@@ -22,7 +22,7 @@ export function planRemainingWeek({ now, keepsPlannedMeals = false, ...input }) 
   const elapsedMeals = isCurrentWeek ? listElapsedMeals(now, profile.mealTimes) : [];
   const isKept = (slot) => keepsPlannedMeals || (slot.date === today && elapsedMeals.includes(slot.meal));
 
-  // The generator leaves locked slots and meals out alone, so temporary ones reserve the cells to keep.
+  // The generator preserves locked and eating-out slots, so temporary ones reserve the cells to keep.
   const lockedSlots = plan.slots.map((slot) => (isKept(slot) ? { ...slot, isLocked: true } : slot));
   const reservedSlots = elapsedMeals
     .map((meal) => createSlot({ date: today, meal, kind: 'eating_out', servings: 0 }))

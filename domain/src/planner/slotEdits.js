@@ -65,7 +65,7 @@ export function skipSlot(slots, pastSlot, today) {
 }
 
 /**
- * Gives each pending leftovers slot the recipe of its source. One whose source is gone, skipped, later or too old
+ * Gives each pending leftovers slot the recipe of its source. One whose source is absent, skipped, later or too old
  * becomes a meal that is cooked in its own slot, so that an edit of one cell never empties another. A leftovers
  * slot without a source is served from the pantry, and is unchanged.
  */

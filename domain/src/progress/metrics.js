@@ -4,7 +4,7 @@ import { isWeekend } from '../dates/calendarDate.js';
 const CUISINE_PREFIX = 'cuisine:';
 const MIN_BATCH_SERVINGS = 4;
 
-/** A week in which fewer foods were used says too little to count as free of waste. */
+/** A week in which fewer foods were used does not count as free of waste. */
 const MIN_WASTE_FREE_USES = 5;
 
 /**

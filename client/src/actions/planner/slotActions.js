@@ -19,7 +19,7 @@ export function createSlotActions({ database, stores }) {
   const getToday = () => stores.clock.getState().today;
   const getProfile = () => stores.profile.getState().profile;
 
-  /** Runs edit(slots) unless one of cells has become history, as when a household member has cooked it. */
+  /** Runs edit(slots) unless one of cells is no longer editable, as when a household member has cooked it. */
   function editCells(repositories, cells, edit) {
     const today = getToday();
     return editSlots(repositories, { today }, (slots) => {

@@ -22,7 +22,7 @@ export function createLineActions(context) {
     return runTransaction((repositories) => updateListItems(repositories, { listId, updateItems }, context));
   }
 
-  /** An item that another phone has removed meanwhile is left alone. */
+  /** An item that another phone has removed meanwhile is skipped. */
   function transformItem(itemId, transform) {
     return runTransaction(async (repositories) => {
       const items = await repositories.listItems.listByIds([itemId]);
@@ -30,7 +30,7 @@ export function createLineActions(context) {
     });
   }
 
-  /** Runs write(repositories, storedLine) with the current state of line, unless it is gone. */
+  /** Runs write(repositories, storedLine) with the current state of line, unless it was removed. */
   function writeLine(line, write) {
     return runTransaction(async (repositories) => {
       const [storedLine] = await readLines(repositories, [line]);

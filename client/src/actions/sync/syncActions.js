@@ -31,7 +31,7 @@ export function createSyncActions(context) {
     }
   }
 
-  /** Prompts with the paywall once for each lapse of Plus, and withdraws the prompt when Plus is back. */
+  /** Prompts with the paywall once for each lapse of Plus, and withdraws the prompt when Plus is active again. */
   async function setPlusRequired(link, isPlusRequired) {
     if (link.isPlusRequired !== isPlusRequired) {
       await runWhileLinked(database, link, async (repositories) => {

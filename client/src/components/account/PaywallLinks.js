@@ -10,7 +10,7 @@ import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { FailureNotice } from './FailureNotice';
 
-/** The ways to Plus other than a purchase, and the legal texts. */
+/** Links to the legal texts and to the alternatives to a purchase. */
 export function PaywallLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();

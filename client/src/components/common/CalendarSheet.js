@@ -81,6 +81,6 @@ export function CalendarSheet({ title, subtitle, value, minDate, maxDate, onSele
 
 const styles = StyleSheet.create({
   period: { flex: 1 },
-  // The height of a six-week month, so that the arrows stay under the thumb while paging.
+  // The height of a six-week month, so that the arrows keep their position while paging.
   page: { minHeight: 288 },
 });

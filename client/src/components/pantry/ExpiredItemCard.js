@@ -9,7 +9,7 @@ import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { ItemRow } from './ItemRow';
 
-/** An expired item with its three answers. High-risk food gets "Correct the date" instead of "Still good". */
+/** An expired item with its three actions. High-risk food gets "Correct the date" instead of "Still good". */
 export function ExpiredItemCard({ item, onCorrectDate }) {
   const { t } = useTranslation();
   const today = useToday();

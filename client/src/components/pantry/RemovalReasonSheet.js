@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { usePantryCommands } from '../../hooks/usePantryCommands';
 import { MenuSheet } from '../common/MenuSheet';
 
-/** Asks why an expired item is leaving, so that the recap counts it correctly. onRemove runs once it has left. */
+/** Asks why an expired item is removed, so that the recap counts it correctly. onRemove runs after the removal. */
 export function RemovalReasonSheet({ item, onRemove, onClose }) {
   const { t } = useTranslation();
   const commands = usePantryCommands();

@@ -8,7 +8,7 @@ import { useNewMilestones } from './useNewMilestones';
 
 const MAX_NAMED_ACHIEVEMENTS = 3;
 
-/** Celebrates a new level and new achievements until it is dismissed. It is inline, so it blocks no other control. */
+/** Announces a new level and new achievements until it is dismissed. It is inline, so it blocks no other control. */
 export function MilestoneCard() {
   const { t } = useTranslation();
   const { formatList } = useFormat();

@@ -9,7 +9,7 @@ import { subscribeToValue } from '../../subscribers/subscribeToValue';
 
 /**
  * Returns the unseen milestones, or null. They first appear when the screen gains the focus or a day is counted,
- * never after a tap on the screen itself, which would move its controls under the user's finger.
+ * never after a tap on the screen itself, which would shift its layout during an interaction.
  */
 export function useNewMilestones() {
   const { stores } = useRuntime();

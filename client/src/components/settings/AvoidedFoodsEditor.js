@@ -26,7 +26,7 @@ export function AvoidedFoodsEditor({ profile: { avoidedFoods }, onChange }) {
     }
   }
 
-  // A food that was typed but not added is kept when the user moves on, since it may be an allergy.
+  // A food that was typed but not added is kept when the user leaves the field, since it may be an allergy.
   const addOnUnmount = useEffectEvent(() => text !== '' && addTypedFoods());
   useEffect(() => () => addOnUnmount(), []);
 

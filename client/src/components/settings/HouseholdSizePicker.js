@@ -37,7 +37,7 @@ export function HouseholdSizePicker({ profile: { householdSize }, onChange }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // The fixed height keeps the stepper under the thumb while dishes are added.
+  // The fixed height keeps the stepper at one position while dishes are added.
   dishes: {
     height: 180,
     alignContent: 'center',

@@ -4,7 +4,7 @@ import { useGroceryRun, useRemainingCount } from '../../hooks/useShoppingLists';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 
-/** Leads back to the grocery run while one is in progress. */
+/** Links to the grocery run while one is in progress. */
 export function GroceryRunCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -101,7 +101,7 @@ function formatError({ key, text }, t) {
 
 const styles = StyleSheet.create({
   input: { minHeight: 0, alignSelf: 'center' },
-  // The reserved height keeps the field from jumping as the suggestions change.
+  // The reserved height prevents a layout shift as the suggestions change.
   suggestions: { minHeight: 320 },
   submit: { marginRight: -SPACE.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { Badge } from '../common/Badge';
 
-/** What to know before cooking a suggested recipe. explanation is the result of explainSuggestion. */
+/** The warnings for a suggested recipe. explanation is the result of explainSuggestion. */
 export function SuggestionWarnings({ recipe, explanation: { thawNames, expiredNames } }) {
   const { t } = useTranslation();
   const { formatList } = useFormat();

@@ -9,7 +9,7 @@ import { openTab } from '../../navigation/openTab';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 
-/** With meals planned and no stock, leads to the shopping list, or to the plan while that list is empty. */
+/** With meals planned and no stock, links to the shopping list, or to the plan while that list is empty. */
 export function UnshoppedPlanRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { TimerTray } from '../timers/TimerTray';
 
-/** Leads back to the workout in progress. It renders nothing when there is none. */
+/** Links to the workout in progress. It renders nothing when there is none. */
 export function ResumeWorkoutCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();

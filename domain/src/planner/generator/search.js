@@ -47,7 +47,7 @@ function listOpenCells(week) {
   return week.cells.filter((cell) => cell.isOpen);
 }
 
-/** Limits the search to the most promising candidates. Recent recipes join only if the others could run out. */
+/** Limits the search to the lowest-cost candidates. Recent recipes are included only if the others are too few. */
 function selectCandidates(cell, week) {
   const mealCandidates = week.candidates.filter((candidate) => fitsMeal(candidate.recipe, cell.meal));
   const unusedCandidates = mealCandidates.filter((candidate) => !candidate.isRecent);

@@ -19,7 +19,7 @@ import { Row } from '../../common/Row';
 import { CorrectDateSheet } from '../CorrectDateSheet';
 import { ItemActionTile } from './ItemActionTile';
 
-/** What can be done with a batch that is in stock. A tile that changes the date shows the result. */
+/** The actions for a batch that is in stock. A tile that changes the date shows the result. */
 export function ItemActions({ item, onRemove }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -8,7 +8,7 @@ import { ExpiringItemRecipes } from './ExpiringItemRecipes';
 import { NoMatchingItems } from './NoMatchingItems';
 import { DEFAULT_PANTRY_FILTERS } from './usePantryFilters';
 
-/** What follows the rows: the state for no results, recipes, the actions of the low view, or the quick-add grid. */
+/** The list's footer: the state for no results, recipes, the actions of the low view, or the quick-add grid. */
 export function PantryListFooter({ items, filters, onClearFilters }) {
   const { t } = useTranslation();
   const commands = usePantryCommands();

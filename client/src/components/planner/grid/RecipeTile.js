@@ -12,7 +12,7 @@ import { MIN_PICTURE_HEIGHT, useTileLayout } from './useTileLayout';
 const PICTURE_SIZE = 48;
 const MARK_POSITIONS = [{ right: 3 }, { left: 3 }];
 
-/** The face of a grid cell that has a recipe: its picture, its short title and its two most important marks. */
+/** The content of a grid cell that has a recipe: its picture, its short title and its two most important marks. */
 export function RecipeTile({ cell }) {
   const { t } = useTranslation();
   const { titleLineCount, captionHeight } = useTileLayout();

@@ -7,7 +7,7 @@ import { Icon } from '../../common/Icon';
 import { Picture } from '../../common/Picture';
 import { getVacantCellEmoji } from '../vacantCellEmoji';
 
-/** The face of a grid cell without a recipe: empty, eating out, or planned with a recipe that was deleted. */
+/** The content of a grid cell without a recipe: empty, eating out, or planned with a recipe that was deleted. */
 export function VacantTile({ cell }) {
   const styles = useStyles();
   const { formatCellContent } = usePlannerText();

@@ -14,7 +14,7 @@ import { MealExplanation } from './MealExplanation';
 import { MealHero } from './MealHero';
 import { ServingsRow } from './ServingsRow';
 
-/** A planned meal: why it is there, and everything that can be done with it. */
+/** The explanation and the actions of a planned meal. */
 export function MealSheet({ cell, hasLeftoverOptions, onOpenSheet, onClose }) {
   const { t } = useTranslation();
   const { formatCellContent, formatCellHeading } = usePlannerText();

@@ -12,7 +12,7 @@ import { Sheet } from '../../common/Sheet';
 
 const ROUTE_BY_NOTICE_TYPE = { noRecipes: 'DietSettings', tooFewRecipes: 'RecipeEditor', rotationSkipped: 'Rotations' };
 
-/** Explains each rule that the generator relaxed or could not meet, with a link to its remedy. */
+/** Explains each rule that the generator relaxed or could not meet, with a link to the screen that resolves it. */
 export function NoticeListSheet({ notices, input, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { usePlanEdits } from '../../../hooks/usePlanEdits';
 import { Banner } from './Banner';
 import { NoticeListSheet } from './NoticeListSheet';
 
-/** What needs attention in a week: conflicting meals, the generator's notices and rotations that are due. */
+/** The warnings of a week: conflicting meals, the generator's notices and rotations that are due. */
 export function WeekBanners({ input, cells, notices, onDismissNotices }) {
   const { t } = useTranslation();
   const { swapConflicts, planDueRotations } = usePlanEdits();

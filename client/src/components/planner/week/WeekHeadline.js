@@ -7,7 +7,7 @@ import { HeadlineCard } from '../HeadlineCard';
 import { HistoryFigures } from './HistoryFigures';
 import { PlanFigures } from './PlanFigures';
 
-/** The card above the grid: progress, an invitation to plan, or the week's figures. */
+/** The card above the grid: progress, a prompt to plan, or the week's figures. */
 export function WeekHeadline({ input, isGenerating }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

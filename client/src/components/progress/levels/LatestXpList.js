@@ -9,7 +9,7 @@ import { XpRow } from './XpRow';
 
 const MAX_EVENT_COUNT = 5;
 
-/** What earned XP most recently, this week or last. It is absent when nothing did. */
+/** The latest XP events of this week and last week. It renders nothing when there are none. */
 export function LatestXpList() {
   const { t } = useTranslation();
   const startDate = getProgressWeekStart(addDays(useToday(), -DAYS_PER_WEEK));

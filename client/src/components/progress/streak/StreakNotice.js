@@ -9,7 +9,7 @@ const APPEARANCE_BY_KIND = {
   restarted: { tone: 'warning', emoji: '🌱' },
 };
 
-/** Reports what opening the app today did to the streak, until it is dismissed or the next active day. */
+/** Reports how today's activity changed the streak, until it is dismissed or the next active day. */
 export function StreakNotice() {
   const { t } = useTranslation();
   const runAction = useRunAction();

@@ -6,7 +6,7 @@ import { useToday } from '../../../hooks/useStoreValue';
 import { Badge } from '../../common/Badge';
 import { ExpiryBadge } from '../../pantry/ExpiryBadge';
 
-/** States an ingredient's shortage, or what to know about the batch that covers it. */
+/** States an ingredient's shortage, or the status of the batch that covers it. */
 export function IngredientStockBadge({ entry: { ingredient, status, stockUses } }) {
   const { t } = useTranslation();
   const today = useToday();

@@ -15,7 +15,7 @@ import { StorageNotice } from './StorageNotice';
 
 const EDITOR_BY_NAME = { amount: AmountSheet, note: NoteSheet, pack: PackSheet };
 
-/** The details of the line with lineId, and the sheets that edit it. It closes once the line is gone. */
+/** The details of the line with lineId, and the sheets that edit it. It closes once the line is removed. */
 export function LineSheet({ lines, lineId, shoppingDate, onClose }) {
   const { t, format } = useTextContext();
   const runAction = useRunAction();

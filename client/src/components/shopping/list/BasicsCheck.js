@@ -7,10 +7,10 @@ import { ListRow } from '../../common/ListRow';
 import { RowGroup } from '../../common/RowGroup';
 import { BasicsSheet } from './BasicsSheet';
 
-/** Fewer lines than this are as quickly moved one by one. */
+/** Below this line count, a bulk move saves no taps. */
 const MIN_LINE_COUNT = 3;
 
-/** Leads to the oils, spices and other basics among lines that the user may own without having logged them. */
+/** Links to the oils, spices and other basics among lines that the user may own without having logged them. */
 export function BasicsCheck({ lines }) {
   const { t, format } = useTextContext();
   const pantryItems = usePantryItems();

@@ -11,7 +11,7 @@ import { SectionHeading } from '../../common/SectionHeading';
 import { Sheet } from '../../common/Sheet';
 import { StockRow } from './StockRow';
 
-/** Leads to the pantry stock that the meals on planDates rely on, where the user can report it as gone. */
+/** Links to the pantry stock that the meals on planDates rely on, where the user can report it as missing. */
 export const StockCheck = memo(function StockCheck({ planDates }) {
   const { t } = useTranslation();
   const input = usePlanInput();

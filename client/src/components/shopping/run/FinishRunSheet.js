@@ -18,7 +18,7 @@ import { createFormResolver } from '../../../utils/createFormResolver';
 import { FreezerChecklist } from './FreezerChecklist';
 import { UnrecognizedChecklist } from './UnrecognizedChecklist';
 
-/** The one confirmation that records the real total and puts the checked lines of a list away. */
+/** Confirms the end of a run, which records the paid total and moves the checked lines to the pantry. */
 export function FinishRunSheet({ listId, onFinished, onClose }) {
   const { t, format } = useTextContext();
   const { locale } = useServices();

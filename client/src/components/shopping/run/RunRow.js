@@ -16,7 +16,7 @@ import { LineText } from '../line/LineText';
 import { StorageBadge } from '../line/StorageBadge';
 import { useLineToggle } from '../line/useLineToggle';
 
-/** A large line for one hand: a tap anywhere checks it, except on its price, which calls onOpen(line). */
+/** A large row for line. A tap checks it, except on its price, which calls onOpen(line). */
 export const RunRow = memo(function RunRow({ line, onOpen }) {
   const textContext = useTextContext();
   const { t, format } = textContext;

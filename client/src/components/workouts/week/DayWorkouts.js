@@ -6,7 +6,7 @@ import { WorkoutSummaryCard } from '../history/WorkoutSummaryCard';
 import { RestDayCard } from './RestDayCard';
 import { StartWorkoutSection } from './StartWorkoutSection';
 
-/** The finished workouts of date, and the way to start or log one. */
+/** The finished workouts of date, and the controls that start or log one. */
 export function DayWorkouts({ date, workouts }) {
   const isToday = date === useToday();
   const hasActiveWorkout = useHasActiveWorkout();

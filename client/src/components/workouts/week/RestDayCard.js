@@ -6,7 +6,7 @@ import { useToday } from '../../../hooks/useStoreValue';
 import { EmptyState } from '../../common/EmptyState';
 import { MenuSheet } from '../../common/MenuSheet';
 
-/** A day other than today without a workout. A past one can be logged, from a day of program or from nothing. */
+/** A day other than today without a workout. A past one can be logged, from a day of program or as an empty workout. */
 export function RestDayCard({ date, program }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
