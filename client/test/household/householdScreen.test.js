@@ -5,6 +5,7 @@ import {
   getQuantities,
   getUser,
   saveItem,
+  startHousehold,
   startMemberPhone,
   startOwnerPhone,
   startSignedInPhone,
@@ -102,8 +103,7 @@ test("an open shopping list shows another member's tick", async () => {
 });
 
 test('a pulled item gets its expiry reminder', async () => {
-  const owner = await startOwnerPhone(backend);
-  const member = await startMemberPhone(backend, owner);
+  const { owner, member } = await startHousehold(backend);
   await saveItem(owner, 'milk');
   await syncPhones(owner);
 
@@ -126,8 +126,7 @@ describe('when the server refuses a sync', () => {
   });
 
   test('a 403 shows the paywall once', async () => {
-    const owner = await startOwnerPhone(backend);
-    const member = await startMemberPhone(backend, owner);
+    const { owner, member } = await startHousehold(backend);
     owner.services.billing.expireSubscription();
     await owner.actions.account.refreshEntitlement();
     const app = await renderSignedInApp(member);
@@ -140,8 +139,7 @@ describe('when the server refuses a sync', () => {
   });
 
   test('a removed member is told so and keeps their items', async () => {
-    const owner = await startOwnerPhone(backend);
-    const member = await startMemberPhone(backend, owner);
+    const { owner, member } = await startHousehold(backend);
     await saveItem(member, 'rice');
     await owner.actions.household.removeMember(getUser(member).id);
 

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { setUpTestBackend } from '../support/testBackend';
 import { updateLink } from '../../src/actions/sync/syncLink';
-import { getQuantities, saveItem, startMemberPhone, startOwnerPhone, syncPhones } from '../support/householdPhones';
+import { getQuantities, interceptNextResponse, saveItem, startHousehold, syncPhones } from '../support/householdPhones';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 
 const backend = setUpTestBackend();
 
+let owner;
 let member;
 beforeEach(async () => {
-  const owner = await startOwnerPhone(backend);
-  member = await startMemberPhone(backend, owner);
+  ({ owner, member } = await startHousehold(backend));
   await saveItem(owner, 'milk');
   await saveItem(owner, 'rice');
   await syncPhones(owner);
@@ -17,13 +17,9 @@ beforeEach(async () => {
 
 /** Syncs the member, with the milk's record changed as a newer release would have written it. */
 async function pullNewerRecord({ table = 'pantryItems', fields }) {
-  const { apiClient } = member.services;
-  const sendRequest = apiClient.get;
-  jest.spyOn(apiClient, 'get').mockImplementationOnce(async (...args) => {
-    const page = await sendRequest(...args);
+  interceptNextResponse(member, 'get', (page) => {
     const milkRecord = page.records.find(({ id }) => id === 'milk');
     Object.assign(milkRecord, { table, fields: { ...milkRecord.fields, ...fields } });
-    return page;
   });
   await syncPhones(member);
 }

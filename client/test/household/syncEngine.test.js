@@ -4,9 +4,9 @@ import {
   countEntries,
   deleteItem,
   getQuantities,
+  interceptNextResponse,
   saveItem,
-  startMemberPhone,
-  startOwnerPhone,
+  startHousehold,
   startPhone,
   syncPhones,
 } from '../support/householdPhones';
@@ -17,19 +17,8 @@ const backend = setUpTestBackend();
 let owner;
 let member;
 beforeEach(async () => {
-  owner = await startOwnerPhone(backend);
-  member = await startMemberPhone(backend, owner);
+  ({ owner, member } = await startHousehold(backend));
 });
-
-/** Runs change once, after the server has answered the phone's next request and before the phone sees the response. */
-function runDuringRequest({ services: { apiClient } }, method, change) {
-  const sendRequest = apiClient[method];
-  jest.spyOn(apiClient, method).mockImplementationOnce(async (...args) => {
-    const response = await sendRequest(...args);
-    await change();
-    return response;
-  });
-}
 
 function buildRecipe(id, stepCount) {
   return {
@@ -96,7 +85,7 @@ describe('the queue', () => {
 
   test('keeps an edit made while its earlier version is being pushed', async () => {
     await saveItem(owner, 'milk');
-    runDuringRequest(owner, 'post', () => saveItem(owner, 'milk', { qty: 2 }));
+    interceptNextResponse(owner, 'post', () => saveItem(owner, 'milk', { qty: 2 }));
 
     await syncPhones(owner, member);
 
@@ -107,7 +96,7 @@ describe('the queue', () => {
     await saveItem(owner, 'milk');
     await syncPhones(owner);
     member.services.clock.advance({ seconds: 5 });
-    runDuringRequest(member, 'get', () => saveItem(member, 'milk', { qty: 2 }));
+    interceptNextResponse(member, 'get', () => saveItem(member, 'milk', { qty: 2 }));
 
     await syncPhones(member, owner);
 
@@ -169,7 +158,7 @@ test.each([
 test('discards a pull that was in flight when the member left', async () => {
   await saveItem(owner, 'milk');
   await syncPhones(owner);
-  runDuringRequest(member, 'get', () => member.actions.household.leaveHousehold());
+  interceptNextResponse(member, 'get', () => member.actions.household.leaveHousehold());
 
   await syncPhones(member);
 

@@ -39,6 +39,22 @@ export async function startMemberPhone(backend, owner, options) {
   return phone;
 }
 
+/** Resolves to { owner, member }, two linked phones of a new household. */
+export async function startHousehold(backend) {
+  const owner = await startOwnerPhone(backend);
+  return { owner, member: await startMemberPhone(backend, owner) };
+}
+
+/** Awaits onResponse(response) once, after the server answers the phone's next request and before the phone reads it. */
+export function interceptNextResponse({ services: { apiClient } }, method, onResponse) {
+  const sendRequest = apiClient[method];
+  jest.spyOn(apiClient, method).mockImplementationOnce(async (...args) => {
+    const response = await sendRequest(...args);
+    await onResponse(response);
+    return response;
+  });
+}
+
 export async function syncPhones(...phones) {
   for (const phone of phones) {
     await phone.actions.household.synchronizeChanges();
