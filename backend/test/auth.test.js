@@ -107,7 +107,7 @@ describe('sign-in codes', () => {
     expect((await verifyCode({ ...credentials, [field]: value })).body.error.code).toBe('code_expired');
   });
 
-  test('accepts a resent code after the attempts ran out', async () => {
+  test('accepts a resent code after the attempts are exhausted', async () => {
     const credentials = await requestCode();
     await Promise.all(range(5).map(() => verifyCode(withIncorrectCode(credentials))));
 

@@ -45,11 +45,19 @@ describe('creating', () => {
 });
 
 describe('joining', () => {
-  test('accepts a code in lower case with a hyphen and lists the owner first', async () => {
+  test('accepts a code in lower case with a hyphen', async () => {
     const guest = await api.signInUser();
     const code = await createInviteCode(api, owner);
 
     const { body } = await sendJoin(api, guest, ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase());
+
+    expect(body.household.id).toBe(owner.householdId);
+  });
+
+  test('lists the owner first in the joined household', async () => {
+    const guest = await api.signInUser();
+
+    const { body } = await sendJoin(api, guest, await createInviteCode(api, owner));
 
     expect(body.household).toEqual({
       id: owner.householdId,

@@ -36,14 +36,18 @@ describe('configuration', () => {
     });
   });
 
-  test('listens on loopback and trusts no proxy by default', () => {
+  test.each([
+    ['host', '127.0.0.1'],
+    ['port', 4000],
+    ['trustedProxies', undefined],
+  ])('%s defaults to %s', (field, expectedValue) => {
     const config = readServerConfig({
       DATABASE_URL: api.databaseUrl,
       SMTP_URL: api.inbox.smtpUrl,
       MAIL_FROM: 'a@example.com',
     });
 
-    expect(config).toMatchObject({ host: '127.0.0.1', port: 4000, trustedProxies: undefined });
+    expect(config).toHaveProperty(field, expectedValue);
   });
 });
 

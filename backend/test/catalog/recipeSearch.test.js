@@ -78,11 +78,11 @@ test('ignores empty parameters', async () => {
   expect(await searchTitles({ q: '', cuisine: '', diet: '', maxMinutes: '', minProtein: '' })).toHaveLength(5);
 });
 
-test('reports the corrected query and the size of the catalog', async () => {
-  expect((await requestSearch({ q: 'chiken curry' })).body).toMatchObject({
-    correctedQuery: 'chicken curry',
-    catalogSize: 5,
-  });
+test.each([
+  ['correctedQuery', 'chicken curry'],
+  ['catalogSize', 5],
+])('reports %s as %j', async (field, expectedValue) => {
+  expect((await requestSearch({ q: 'chiken curry' })).body[field]).toBe(expectedValue);
 });
 
 test('pages from title matches into ingredient matches', async () => {

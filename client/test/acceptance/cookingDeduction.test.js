@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { RICE_RECIPE, findItem, listRows, seedRice, startRiceRuntime } from '../cooking/cookingSupport';
+import { RICE_RECIPE, findItem, listRows, seedRice, startRiceRuntime } from '../cooking/cookingFixtures';
 import { press, renderApp } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
-import { getShownRecipe } from '../cooking/surpriseSupport';
+import { getShownRecipe } from '../cooking/surpriseFixtures';
 import { press, renderApp, runInAct } from '../support/renderApp';
 import { TODAY, saveRows } from '../support/testRuntime';
 

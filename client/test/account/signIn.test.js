@@ -45,7 +45,7 @@ test('explains an invalid email', async () => {
   expect(await screen.findByText('Enter an email address, like name@example.com.')).toBeOnTheScreen();
 });
 
-test('says how many tries are left after a wrong code', async () => {
+test('reports the remaining attempts after an incorrect code', async () => {
   const app = await openCodeStep();
 
   await typeText('6-digit code', getLatestCode(app) === '000000' ? '000001' : '000000');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { press, renderApp } from '../support/renderApp';
-import { findItem, renderCooking } from './cookingSupport';
+import { findItem, renderCooking } from './cookingFixtures';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -60,7 +60,7 @@ test('a recipe without steps shows its ingredients and can be finished', async (
   expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
 });
 
-test('says so when there is no cook to resume', async () => {
+test('shows an empty state when there is no cook to resume', async () => {
   await renderApp({ route: 'Cooking' });
 
   expect(screen.getByText('Nothing on the stove')).toBeOnTheScreen();

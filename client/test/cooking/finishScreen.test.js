@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderApp } from '../support/renderApp';
-import { RICE_RECIPE, findItem, renderCooking, seedRice } from './cookingSupport';
+import { RICE_RECIPE, findItem, renderCooking, seedRice } from './cookingFixtures';
 
 const UNCONVERTIBLE_FIELDS = {
   ingredients: [...RICE_RECIPE.ingredients, { amount: 2, unit: 'tbsp', name: 'zorblax' }],

@@ -1,6 +1,6 @@
 import { COOKING_RECORD_SCHEMAS } from '@thyme-left/domain/cooking';
 import { TODAY, saveRows } from '../support/testRuntime';
-import { findItem, listRows, startRiceRuntime } from './cookingSupport';
+import { findItem, listRows, startRiceRuntime } from './cookingFixtures';
 
 const DINNER_ID = `${TODAY}:dinner`;
 const LEFTOVER_LUNCH = { date: '2027-01-12', meal: 'lunch', kind: 'leftovers', sourceSlotId: DINNER_ID };

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { press, renderApp } from '../support/renderApp';
 import { TODAY, saveRows } from '../support/testRuntime';
-import { listRows } from './cookingSupport';
-import { getShownRecipe } from './surpriseSupport';
+import { listRows } from './cookingFixtures';
+import { getShownRecipe } from './surpriseFixtures';
 
 async function openSurprise(options) {
   const app = await renderApp(options);

@@ -3,7 +3,7 @@ import { Vibration } from 'react-native';
 import { press, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices, startTestRuntime } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';
-import { renderCooking } from './cookingSupport';
+import { renderCooking } from './cookingFixtures';
 
 const listTimerBodies = (notifications) =>
   notifications.filter(({ id }) => id.startsWith('cookingTimer')).map(({ body }) => body);

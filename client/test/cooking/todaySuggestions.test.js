@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderApp, runInAct } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
-import { findItem, listRows, seedRice } from './cookingSupport';
+import { findItem, listRows, seedRice } from './cookingFixtures';
 
 const seedSpinach = ({ actions }) => actions.pantry.addItems([{ name: 'Spinach', expiresOn: '2027-01-12' }]);
 

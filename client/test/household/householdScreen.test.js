@@ -26,13 +26,21 @@ test('turning on sync passes through the paywall and asks before uploading', asy
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
 
-test('inviting shares a code and offers to share allergies', async () => {
+test('inviting shares a code', async () => {
   const app = await renderSignedInApp(await startOwnerPhone(backend), 'Household');
 
   await press('Invite someone');
   await press('Send invite');
 
   expect(app.services.sharing.getLastCall().text).toMatch(/ \w{4}-\w{4}$/);
+});
+
+test('inviting offers to share allergies, unchecked by default', async () => {
+  await renderSignedInApp(await startOwnerPhone(backend), 'Household');
+
+  await press('Invite someone');
+  await press('Send invite');
+
   expect(screen.getAllByRole('switch', { name: 'Share my allergies' }).at(-1)).not.toBeChecked();
 });
 
@@ -89,7 +97,7 @@ test('Settings shows that sync is offline, and how many changes wait', async () 
   expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
 });
 
-test("an open shopping list shows another member's tick", async () => {
+test('an open shopping list shows a line that another member checked', async () => {
   const owner = await startOwnerPhone(backend);
   await owner.actions.shopping.addFoods([{ name: 'Milk' }]);
   await syncPhones(owner);

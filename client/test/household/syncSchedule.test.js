@@ -76,7 +76,7 @@ test('doubles the delay after each failure, up to about 5 minutes', async () => 
   expect(await countPullsDuring(380_000)).toBeGreaterThan(0);
 });
 
-test('waits as long as a rate limit asks', async () => {
+test('waits for the retry delay of a rate limit', async () => {
   pullPage.mockRejectedValue(new ApiRequestError({ code: 'rate_limited', retryAfterSeconds: 40 }));
   await enableSync();
 

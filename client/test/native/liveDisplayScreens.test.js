@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { renderCooking } from '../cooking/cookingSupport';
+import { renderCooking } from '../cooking/cookingFixtures';
 import { press, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSlot } from '@thyme-left/domain/planner';
 import { noop } from 'es-toolkit';
-import { RICE_RECIPE, listRows } from '../cooking/cookingSupport';
+import { RICE_RECIPE, listRows } from '../cooking/cookingFixtures';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
 import { TODAY, saveRows } from '../support/testRuntime';
 

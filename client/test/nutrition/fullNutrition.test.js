@@ -9,10 +9,14 @@ const OMELET = { id: 'omelet', date: TODAY, meal: 'lunch', name: 'Omelet', servi
 const seedOmelet = (runtime) => saveRows(runtime, { foodLogs: [OMELET] });
 
 describe('without Plus', () => {
-  test('calories work and macros are locked', async () => {
-    const app = await renderApp({ route: 'Nutrition', seed: seedOmelet });
+  test('calories are shown', async () => {
+    await renderApp({ route: 'Nutrition', seed: seedOmelet });
     expect(await screen.findByLabelText('Calories: 400 of 2,000 kcal')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Protein: comes with Plus')).toBeOnTheScreen();
+  });
+
+  test('macros are locked', async () => {
+    const app = await renderApp({ route: 'Nutrition', seed: seedOmelet });
+    expect(await screen.findByLabelText('Protein: comes with Plus')).toBeOnTheScreen();
 
     await press('Unlock macros with Plus');
 

@@ -8,7 +8,7 @@ import {
 } from '@thyme-left/domain/nutrition';
 import { omit } from 'es-toolkit';
 import { findRecipe } from '../../src/store/recipeSelectors';
-import { listRows, startRiceRuntime } from '../cooking/cookingSupport';
+import { listRows, startRiceRuntime } from '../cooking/cookingFixtures';
 import { TODAY } from '../support/testRuntime';
 
 const DINNER_ID = `${TODAY}:dinner`;
@@ -76,7 +76,7 @@ test('editing and excluding a planned entry leave the plan unchanged', async () 
   expect(await listRows(runtime, 'planSlots')).toEqual(expectedSlots);
 });
 
-test('deleting the log of a cooked slot does not bring its planned serving back', async () => {
+test('deleting the log of a cooked slot does not restore its planned serving', async () => {
   const { runtime, cooking, nutrition } = await startWithPlannedDinner();
   await cooking.confirmSlot(DINNER_ID);
   const [log] = await listEntries(runtime);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { getShownRecipe } from '../cooking/surpriseFixtures';
 import { createOnlineRecipe, createResultPage, renderOnlineApp } from '../support/onlineFixtures';
-import { press } from '../support/renderApp';
+import { press, runInAct } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
 
 // No built-in recipe uses this food.
@@ -13,10 +14,17 @@ async function openSurprise(searchRecipes, profile) {
   await press('Surprise me for lunch');
 }
 
-test('searches for the expiring food only once the switch is on, and offers the result', async () => {
+test('sends nothing while online recipes are switched off', async () => {
+  const searchRecipes = jest.fn();
+
+  await openSurprise(searchRecipes);
+
+  expect(searchRecipes).not.toHaveBeenCalled();
+});
+
+test('offers an online recipe for the expiring food once the switch is on', async () => {
   const searchRecipes = jest.fn(() => createResultPage([createOnlineRecipe('Charred okra', EXPIRING_FOOD)]));
   await openSurprise(searchRecipes);
-  expect(searchRecipes).not.toHaveBeenCalled();
 
   await press('Include online recipes', 'switch');
   await press('Use it up', 'checkbox');
@@ -31,5 +39,25 @@ test('offers a local recipe without waiting for the search', async () => {
   await openSurprise(searchRecipes, { hasOnlineSurprises: true });
 
   expect(searchRecipes).toHaveBeenCalled();
+  expect(getShownRecipe()).toBeDefined();
   expect(screen.getByRole('button', { name: 'Cook' })).toBeOnTheScreen();
+});
+
+describe('a better online recipe that arrives later', () => {
+  beforeEach(async () => {
+    await openSurprise(() => createResultPage([createOnlineRecipe('Charred okra', EXPIRING_FOOD)]));
+    await press('Include online recipes', 'switch');
+    await runInAct(() => {});
+  });
+
+  test('does not replace the shown pick', () => {
+    expect(screen.queryByText('Charred okra')).toBeNull();
+  });
+
+  test('can be cooked as the next pick', async () => {
+    await press('Another');
+    await press('Cook');
+
+    expect(screen.getByText('Cook it.')).toBeOnTheScreen();
+  });
 });

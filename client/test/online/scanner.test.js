@@ -30,13 +30,20 @@ describe('one item', () => {
     ]);
   });
 
-  test('counts the repeated detections of one scan once, and sends no token', async () => {
+  test('counts the repeated detections of one scan once', async () => {
     const app = await openScanner();
     expect(screen.getByText('10 free scans left this month')).toBeOnTheScreen();
 
     await scanBarcode(app, PEANUT_BUTTER.barcode);
 
     expect(countScans(app)).toBe(1);
+  });
+
+  test('sends one lookup for a scan, without a token', async () => {
+    const app = await openScanner();
+
+    await scanBarcode(app, PEANUT_BUTTER.barcode);
+
     expect(app.services.apiClient.get.mock.calls).toMatchObject([
       [`/barcode/${PEANUT_BUTTER.barcode}`, { isAnonymous: true }],
     ]);
@@ -170,7 +177,7 @@ describe('the camera', () => {
     expect(await screen.findByText('Hold a barcode inside the frame')).toBeOnTheScreen();
   });
 
-  test('accepts a typed barcode when denied, once its check digit is right', async () => {
+  test('accepts a typed barcode when denied, once its check digit is valid', async () => {
     await openScanner({ seed: denyCamera });
     await press('Type a barcode');
 

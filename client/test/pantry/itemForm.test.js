@@ -200,10 +200,15 @@ test('edits an item without rounding its quantity', async () => {
 describe('a scanned draft', () => {
   const draft = { barcode: '5000112637922', name: 'Crunchy bites', qty: 250, unit: 'g', labelAllergens: ['peanuts'] };
 
-  test('shows its barcode and warns about an allergen on its label', async () => {
-    await renderApp({ route: 'ItemForm', params: { draft }, profile: { allergies: ['peanuts'] } });
+  test('shows its barcode', async () => {
+    await renderApp({ route: 'ItemForm', params: { draft } });
 
     expect(screen.getByText('Barcode 5000112637922')).toBeOnTheScreen();
+  });
+
+  test('warns about an allergen on its label', async () => {
+    await renderApp({ route: 'ItemForm', params: { draft }, profile: { allergies: ['peanuts'] } });
+
     expect(screen.getByText(/The label lists peanuts/)).toBeOnTheScreen();
   });
 

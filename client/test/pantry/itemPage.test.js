@@ -65,7 +65,7 @@ describe("an item's page", () => {
     expect(screen.getByText('Fri, Jan 15 · Dinner · After its date')).toBeOnTheScreen();
   });
 
-  test('says so when the item no longer exists', async () => {
+  test('shows an empty state when the item no longer exists', async () => {
     await renderPantry([], { route: 'PantryItem', params: { itemId: 'removed' } });
 
     expect(screen.getByText("That one's gone")).toBeOnTheScreen();

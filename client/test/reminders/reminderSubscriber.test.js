@@ -106,7 +106,7 @@ describe('a low-stock alert', () => {
     expect(runtime.notifier.listDelivered()).toHaveLength(2);
   });
 
-  test('is cancelled by Undo', async () => {
+  test('is canceled by Undo', async () => {
     const runtime = await startReminders([EGGS]);
     const { undo } = await runtime.pantry.consumeItems([{ itemId: 'Eggs' }]);
     await waitForReminders(runtime);
@@ -146,7 +146,7 @@ describe('the permission', () => {
     expect(await permissions.getStatus('notifications')).toBe(expectedStatus);
   });
 
-  test('brings the alerts back when it is granted in the system settings', async () => {
+  test('restores the alerts when it is granted in the system settings', async () => {
     const runtime = await startReminders([]);
     runtime.permissions.setStatus('notifications', 'denied');
     await runtime.pantry.addItem({ name: 'Milk' });

@@ -80,7 +80,7 @@ test('freezes the part that an opened pack would not last for', async () => {
   expect(readTitles(runtime)).toEqual([]);
 });
 
-test('keeps an item out of the freezer when the user says so', async () => {
+test('keeps an item out of the freezer when the user opts out', async () => {
   await shopDinner(runtime, ROAST, { dayIndex: 5 });
 
   await purchaseAllLines(runtime, { unfrozenItemIds: ['main:chicken_breast'] });

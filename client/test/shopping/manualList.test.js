@@ -76,7 +76,7 @@ describe('typed entries', () => {
     expect(readTitles(runtime)).toEqual([]);
   });
 
-  test('"I already have this" moves a line to the pantry for good', async () => {
+  test('"I already have this" moves a line to the pantry permanently', async () => {
     await shopDinner(runtime, PAELLA);
 
     await shopping.markLinesOwned([readLines(runtime)[0]]);

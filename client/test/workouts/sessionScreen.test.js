@@ -27,17 +27,23 @@ test('logs the previous weight and reps with one press and starts the rest timer
   expect(await screen.findByText('1:30')).toBeOnTheScreen();
 });
 
-test('extends and skips the rest timer', async () => {
-  const app = await renderSession();
+test('extends the rest timer', async () => {
+  await renderSession();
   await press(FIRST_SET, 'checkbox');
   await press('+15 s');
   expect(await screen.findByText('1:45')).toBeOnTheScreen();
+});
+
+test('skips the rest timer', async () => {
+  const app = await renderSession();
+  await press(FIRST_SET, 'checkbox');
 
   await press('Skip rest');
+
   expect(listTimers(app)).toEqual([]);
 });
 
-test('shows a message for a negative weight and for absurd reps, and logs nothing', async () => {
+test('rejects an out-of-range set with a message for each field', async () => {
   const app = await renderSession();
   await typeText(WEIGHT_FIELD, '-5');
   await typeText(`${FIRST_SET}, Reps`, '9999');
@@ -104,16 +110,22 @@ test('logs a timed set from the stopwatch without its start delay', async () => 
   expect(listSets(app)[0]).toMatchObject({ weight: 0, reps: null, seconds: 45, isLogged: true });
 });
 
-test('adds and removes a set', async () => {
+test('adds a set', async () => {
   const app = await renderSession();
   await press('Add set to Bench press');
   expect(listSets(app)).toHaveLength(3);
+});
+
+test('removes an added set', async () => {
+  const app = await renderSession();
+  await press('Add set to Bench press');
 
   await press('Remove set from Bench press');
+
   expect(listSets(app)).toHaveLength(2);
 });
 
-test('adds and removes an exercise', async () => {
+test('keeps an added exercise after the original one is removed', async () => {
   const app = await renderSession();
   await press('Add exercises');
   await typeText('Exercise or muscle', 'chinups');

@@ -82,13 +82,19 @@ describe('program editor', () => {
 });
 
 describe('exercise library', () => {
-  test('filters by muscle group and equipment and opens the instructions', async () => {
+  test('filters by muscle group and equipment', async () => {
     await renderApp({ route: 'ExerciseList' });
     await press('Legs', 'checkbox');
     await press('Kettlebell', 'checkbox');
     expect(await screen.findByText('1 exercise')).toBeOnTheScreen();
+  });
+
+  test('opens the instructions of an exercise', async () => {
+    await renderApp({ route: 'ExerciseList' });
+    await press('Kettlebell', 'checkbox');
 
     await press(/^Kettlebell swing/);
+
     expect(await screen.findByText(/^Snap your hips forward/)).toBeOnTheScreen();
   });
 
@@ -117,7 +123,7 @@ describe('correcting a set', () => {
     expect(await screen.findByText('110 lb × 5')).toBeOnTheScreen();
   });
 
-  test('shows a message for an absurd weight', async () => {
+  test('shows a message for an out-of-range weight', async () => {
     await submitCorrection('10500');
 
     expect(await screen.findByText(/^That's too heavy/)).toBeOnTheScreen();

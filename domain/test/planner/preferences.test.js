@@ -8,16 +8,18 @@ test('a like weighs 1.5 whatever the rating of its week', () => {
   expect(learnPreferences([createPlan(1, { feedback: 'like' })]).get('stew').weight).toBe(1.5);
 });
 
-test('a pass outranks a like, and lists the slots to clear to undo it', () => {
+describe('a recipe with a pass and a like', () => {
   const plans = [
     createPlan(null, { id: 'first', feedback: 'pass' }),
     createPlan(5, { id: 'second', feedback: 'like' }),
   ];
 
-  expect(learnPreferences(plans).get('stew')).toMatchObject({
-    feedback: 'pass',
-    weight: 0,
-    slotIds: ['first', 'second'],
+  test('counts as passed', () => {
+    expect(learnPreferences(plans).get('stew')).toMatchObject({ feedback: 'pass', weight: 0 });
+  });
+
+  test('lists the slots that hold its feedback', () => {
+    expect(learnPreferences(plans).get('stew').slotIds).toEqual(['first', 'second']);
   });
 });
 
