@@ -61,14 +61,14 @@ async function dropDatabase(databaseName) {
   await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
 
-/** Returns { databaseUrl, pool, drop } for a new, migrated database with a random name. */
+/** Returns { databaseUrl, pool, dropTemporaryDatabase } for a new, migrated database with a random name. */
 export async function createTemporaryDatabase() {
   const databaseName = `thyme_left_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await prepareDatabase(databaseName);
   const pool = createPool(databaseUrl);
-  async function drop() {
+  async function dropTemporaryDatabase() {
     await pool.end();
     await dropDatabase(databaseName);
   }
-  return { databaseUrl, pool, drop };
+  return { databaseUrl, pool, dropTemporaryDatabase };
 }

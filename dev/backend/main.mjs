@@ -17,8 +17,8 @@ const IS_DATABASE_TEMPORARY = process.env.TEMPORARY_DATABASE === '1';
 const SMTP_PORT = Number(process.env.SMTP_PORT ?? 0);
 
 async function prepareTemporaryDatabase() {
-  const { databaseUrl, drop } = await createTemporaryDatabase();
-  process.once('beforeExit', drop);
+  const { databaseUrl, dropTemporaryDatabase } = await createTemporaryDatabase();
+  process.once('beforeExit', dropTemporaryDatabase);
   return databaseUrl;
 }
 

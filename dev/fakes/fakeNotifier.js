@@ -7,16 +7,16 @@ export function createFakeNotifier({ clock, storage }) {
   let tapListener = null;
   let launchTapId = null;
 
-  function listOtherPending(id) {
+  function listOtherPendingNotifications(id) {
     return store.getState().pending.filter((notification) => notification.id !== id);
   }
 
   async function schedule(id, date, text) {
     const notification = { id, date: date.toISOString(), ...text };
-    store.setState({ pending: sortBy([...listOtherPending(id), notification], ['date', 'id']) });
+    store.setState({ pending: sortBy([...listOtherPendingNotifications(id), notification], ['date', 'id']) });
   }
 
-  function deliverWhere(isDue) {
+  function deliverDueNotifications(isDue) {
     const [dueNotifications, pending] = partition(store.getState().pending, isDue);
     store.setState(({ delivered }) => ({ pending, delivered: [...delivered, ...dueNotifications] }));
   }
@@ -37,15 +37,15 @@ export function createFakeNotifier({ clock, storage }) {
     };
   }
 
-  clock.subscribe(() => deliverWhere(({ date }) => new Date(date) <= clock.now()));
+  clock.subscribe(() => deliverDueNotifications(({ date }) => new Date(date) <= clock.now()));
 
   return {
     configure: async () => {},
     schedule,
-    cancel: async (id) => store.setState({ pending: listOtherPending(id) }),
+    cancel: async (id) => store.setState({ pending: listOtherPendingNotifications(id) }),
     cancelAll: async () => store.setState({ pending: [] }),
     subscribeToTaps,
-    fire: (id) => deliverWhere((notification) => notification.id === id),
+    fire: (id) => deliverDueNotifications((notification) => notification.id === id),
     tap,
     listPending: () => store.getState().pending,
     listDelivered: () => store.getState().delivered,

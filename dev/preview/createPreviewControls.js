@@ -29,9 +29,9 @@ export function createPreviewControls() {
 
   function waitForApp() {
     return new Promise((resolve) => {
-      const resolveIfReady = ({ app }) => app && resolve(app);
-      resolveIfReady(store.getState());
-      store.subscribe(resolveIfReady);
+      const resolveAppIfReady = ({ app }) => app && resolve(app);
+      resolveAppIfReady(store.getState());
+      store.subscribe(resolveAppIfReady);
     });
   }
 

@@ -2,7 +2,7 @@ import { addPantryBatches } from '@thyme-left/client/src/actions/pantryWrites';
 import { findRecipe } from '@thyme-left/client/src/store/recipeSelectors';
 import { addCookToFeedback, createCookEvent, createLeftoverDraft, createServingLog } from '@thyme-left/domain/cooking';
 import { toLocalInstant } from '@thyme-left/domain/dates';
-import { compareSlots, keepsWell } from '@thyme-left/domain/planner';
+import { compareSlots, isSuitableForLeftovers } from '@thyme-left/domain/planner';
 
 const RESCUED_COUNTS = [0, 1, 0, 2, 0];
 
@@ -18,7 +18,7 @@ export function seedCooking(runtime) {
   return runtime.database.runTransaction(async (repositories) => {
     const cookedSlots = (await repositories.planSlots.listAll()).filter((slot) => slot.status === 'cooked');
     const drafts = cookedSlots.sort(compareSlots).map(createDraft);
-    const { recipe, date } = drafts.findLast((draft) => keepsWell(draft.recipe));
+    const { recipe, date } = drafts.findLast((draft) => isSuitableForLeftovers(draft.recipe));
 
     await repositories.cookEvents.saveAll(drafts.map(createSampleEvent));
     await repositories.foodLogs.saveAll(

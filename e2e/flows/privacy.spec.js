@@ -22,7 +22,7 @@ const SCREENS_WITHOUT_INPUT = [
   'About',
 ];
 
-async function pressInOrder(page, names) {
+async function pressButtonsInOrder(page, names) {
   for (const name of names) {
     await press(page, name);
   }
@@ -30,18 +30,18 @@ async function pressInOrder(page, names) {
 
 const FREE_FEATURE_STEPS = {
   'add an item': async (page) => {
-    await pressInOrder(page, ['Add food', 'Add item']);
+    await pressButtonsInOrder(page, ['Add food', 'Add item']);
     await typeText(page, 'Name', 'Kiwi');
     await press(page, 'Save');
     await expect(page.getByRole('status')).toContainText('Kiwi');
   },
   'scan a product': async (page) => {
-    await pressInOrder(page, ['Add food', 'Scan']);
+    await pressButtonsInOrder(page, ['Add food', 'Scan']);
     await scanProduct(page, 'Whole milk');
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Whole milk');
   },
   'cook a Surprise pick': async (page) => {
-    await pressInOrder(page, [
+    await pressButtonsInOrder(page, [
       'Surprise me for lunch',
       'Another',
       'Cook',
@@ -54,23 +54,23 @@ const FREE_FEATURE_STEPS = {
   'search recipes': async (page) => {
     await press(page, 'Recipes', 'tab');
     await typeText(page, 'Recipe or ingredient', 'paella');
-    await pressInOrder(page, [/^Chicken and shrimp paella/, /^Add missing/]);
+    await pressButtonsInOrder(page, [/^Chicken and shrimp paella/, /^Add missing/]);
   },
   'plan by hand': async (page) => {
     await press(page, 'Planner', 'tab');
-    await pressInOrder(page, [/^Tuesday's dinner:/, 'Swap', /\d+ min/]);
+    await pressButtonsInOrder(page, [/^Tuesday's dinner:/, 'Swap', /\d+ min/]);
   },
   'do a grocery run': async (page) => {
-    await pressInOrder(page, [/^Shopping list/, 'Start run']);
+    await pressButtonsInOrder(page, [/^Shopping list/, 'Start run']);
     await expect(getVisibleText(page, /left to get/)).toBeVisible();
     await page.getByRole('checkbox', { checked: false }).first().click();
-    await pressInOrder(page, ['Finish run', 'Put it all away']);
+    await pressButtonsInOrder(page, ['Finish run', 'Put it all away']);
     await expect(page.getByRole('status')).toContainText('put away');
   },
   'log food': async (page) => {
-    await pressInOrder(page, [/^Calories:/, 'Add to snacks']);
+    await pressButtonsInOrder(page, [/^Calories:/, 'Add to snacks']);
     await typeText(page, 'Food or recipe', 'banana');
-    await pressInOrder(page, [/^Banana ?1 banana/, 'Add']);
+    await pressButtonsInOrder(page, [/^Banana ?1 banana/, 'Add']);
     await expect(page.getByRole('status')).toContainText('Added to snacks');
   },
   'log a set': async (page) => {

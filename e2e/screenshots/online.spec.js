@@ -9,7 +9,8 @@ const SCANNER = { scenario: 'empty', route: 'Scanner' };
 const SUBSCRIBER = { scenario: 'empty', hasPlus: true };
 const LONG_NAME = 'Slow-roasted heritage tomato and smoked garlic passata with basil, family bottle';
 
-const goOffline = (page) => page.evaluate(() => window.previewControls.getServices().networkMonitor.setOnline(false));
+const disconnectNetwork = (page) =>
+  page.evaluate(() => window.previewControls.getServices().networkMonitor.setOnline(false));
 const waitForText = (page, text) => getVisibleText(page, text).waitFor();
 
 async function openOnlineTab(page, expectedText = /recipes online$/) {
@@ -43,9 +44,9 @@ captureState('search-empty-catalog', SUBSCRIBER, async (page) => {
 });
 captureState('search-connection-lost', SUBSCRIBER, async (page) => {
   await openOnlineTab(page);
-  await goOffline(page);
+  await disconnectNetwork(page);
 });
-captureState('search-offline', ONLINE_TAB, goOffline);
+captureState('search-offline', ONLINE_TAB, disconnectNetwork);
 captureState('search-locked', ONLINE_TAB);
 captureState('search-signed-out', { ...ONLINE_TAB, hasPlus: true });
 
@@ -58,7 +59,7 @@ captureState('import-failed', IMPORT, async (page) => {
   await waitForText(page, "Couldn't read that page");
 });
 captureState('import-text', IMPORT, (page) => press(page, 'Pasted text', 'radio'));
-captureState('import-offline', IMPORT, goOffline);
+captureState('import-offline', IMPORT, disconnectNetwork);
 captureState('import-signed-out', IMPORT);
 captureState('import-locked', { ...IMPORT, hasPlus: false });
 

@@ -6,7 +6,7 @@ const PLANNER = { route: 'Planner' };
 const PLUS_PLANNER = { route: 'Planner', hasPlus: true };
 const LAST_WEEK = { route: 'Planner', params: { weekStart: '2027-01-04' } };
 
-function pressInOrder(...names) {
+function pressButtonsInOrder(...names) {
   return async (page) => {
     for (const name of names) {
       await press(page, name);
@@ -53,7 +53,7 @@ function markUnconfirmed(page) {
 
 async function generateStrictWeek(page) {
   await saveRows(page, 'shoppingLists', [{ id: 'main', budget: 15 }]);
-  await pressInOrder('Generate', 'Plan my week')(page);
+  await pressButtonsInOrder('Generate', 'Plan my week')(page);
   await getVisibleText(page, 'Details').waitFor();
 }
 
@@ -67,16 +67,16 @@ captureState('week-unusual-meals', PLANNER, planUnusualMeals);
 captureState('week-past', LAST_WEEK);
 captureState('week-past-empty', { ...LAST_WEEK, scenario: 'empty' });
 captureState('week-conflicts', PLANNER, (page) => saveRows(page, 'settings', [{ id: 'allergies', value: ['eggs'] }]));
-captureState('week-summary', PLANNER, pressInOrder(/from your pantry/));
-captureState('week-menu', { ...PLANNER, now: '2027-01-14T12:00' }, pressInOrder('Plan options'));
-captureState('week-share', PLANNER, pressInOrder('Plan options', 'Share this plan'));
+captureState('week-summary', PLANNER, pressButtonsInOrder(/from your pantry/));
+captureState('week-menu', { ...PLANNER, now: '2027-01-14T12:00' }, pressButtonsInOrder('Plan options'));
+captureState('week-share', PLANNER, pressButtonsInOrder('Plan options', 'Share this plan'));
 
-captureState('generate-options', PLUS_PLANNER, pressInOrder('Generate'));
+captureState('generate-options', PLUS_PLANNER, pressButtonsInOrder('Generate'));
 captureState('generate-progress', PLUS_PLANNER, async (page) => {
   await page.evaluate(() => {
     window.previewControls.getRuntime().actions.planner.generateWeek = () => new Promise(() => {});
   });
-  await pressInOrder('Generate', 'Plan my week')(page);
+  await pressButtonsInOrder('Generate', 'Plan my week')(page);
 });
 captureState('generate-strict-diet', STRICT_PLANNER, generateStrictWeek);
 captureState('generate-notices', STRICT_PLANNER, async (page) => {
@@ -84,7 +84,7 @@ captureState('generate-notices', STRICT_PLANNER, async (page) => {
   await press(page, 'Details');
 });
 
-captureState('meal', PLANNER, pressInOrder(/^Monday's dinner/));
+captureState('meal', PLANNER, pressButtonsInOrder(/^Monday's dinner/));
 captureState('meal-long-title', PLANNER, async (page) => {
   await planUnusualMeals(page);
   await press(page, /^Monday's dinner/);
@@ -97,23 +97,23 @@ captureState('meal-conflict', PLANNER, async (page) => {
   await saveRows(page, 'settings', [{ id: 'allergies', value: ['gluten'] }]);
   await press(page, /^Friday's dinner/);
 });
-captureState('meal-eating-out', PLANNER, pressInOrder(/^Saturday's dinner/));
-captureState('meal-made', LAST_WEEK, pressInOrder(/^Sunday's dinner/));
+captureState('meal-eating-out', PLANNER, pressButtonsInOrder(/^Saturday's dinner/));
+captureState('meal-made', LAST_WEEK, pressButtonsInOrder(/^Sunday's dinner/));
 captureState('meal-unconfirmed', LAST_WEEK, async (page) => {
   await markUnconfirmed(page);
   await press(page, /^Sunday's lunch/);
 });
-captureState('meal-swap', PLANNER, pressInOrder(/^Monday's dinner/, 'Swap'));
-captureState('meal-add', { ...PLANNER, scenario: 'empty' }, pressInOrder('Add a meal'));
-captureState('meal-move', PLANNER, pressInOrder(/^Monday's dinner/, 'Move'));
-captureState('meal-leftovers', PLANNER, pressInOrder(/^Tuesday's dinner/, 'Leftovers'));
-captureState('meal-pantry-leftovers', PLANNER, pressInOrder(/^Monday's dinner/, 'Leftovers'));
-captureState('meal-rotation', PLANNER, pressInOrder(/^Monday's dinner/, 'Repeat'));
+captureState('meal-swap', PLANNER, pressButtonsInOrder(/^Monday's dinner/, 'Swap'));
+captureState('meal-add', { ...PLANNER, scenario: 'empty' }, pressButtonsInOrder('Add a meal'));
+captureState('meal-move', PLANNER, pressButtonsInOrder(/^Monday's dinner/, 'Move'));
+captureState('meal-leftovers', PLANNER, pressButtonsInOrder(/^Tuesday's dinner/, 'Leftovers'));
+captureState('meal-pantry-leftovers', PLANNER, pressButtonsInOrder(/^Monday's dinner/, 'Leftovers'));
+captureState('meal-rotation', PLANNER, pressButtonsInOrder(/^Monday's dinner/, 'Repeat'));
 
 captureState(
   'add-to-plan',
   { route: 'RecipeView', params: { recipeId: 'ham_and_mushroom_pizza' }, scenario: 'empty' },
-  pressInOrder('Add to plan'),
+  pressButtonsInOrder('Add to plan'),
 );
 
 captureState('review', PLANNER, async (page) => {
@@ -126,7 +126,7 @@ captureState('tastes-empty', { route: 'LearnedTastes', scenario: 'empty' });
 captureState('rotations', { route: 'Rotations', profile: { allergies: ['eggs'] } });
 captureState('rotations-empty', { route: 'Rotations', scenario: 'empty' });
 captureState('saved-plan-name', PLANNER, async (page) => {
-  await pressInOrder('Plan options', 'Save this plan')(page);
+  await pressButtonsInOrder('Plan options', 'Save this plan')(page);
   await typeText(page, 'Plan name', 'Taco week');
 });
 captureState('saved-plans', { route: 'SavedPlans' }, (page) =>
@@ -136,6 +136,6 @@ captureState('saved-plans-empty', { route: 'SavedPlans', scenario: 'empty' });
 captureState(
   'saved-plan-preview',
   { route: 'SavedPlans', profile: { allergies: ['fish'] } },
-  pressInOrder('Use Cozy winter week'),
+  pressButtonsInOrder('Use Cozy winter week'),
 );
 captureState('today-cards', { height: 2000 }, planUnusualMeals);

@@ -5,7 +5,7 @@ import { REPOSITORY_DIRECTORY } from '../../dev/scripts/repositoryDirectory.mjs'
 import { loadScenario, navigate, openPreview } from './preview.js';
 
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'screenshots');
-const SETTLE_MS = 250;
+const STABILIZATION_DELAY_MS = 250;
 
 const ALL_VARIANTS = [
   { theme: 'light', width: 430, height: 900, textScale: 1, isAudited: true },
@@ -90,7 +90,7 @@ async function applyVariant(page, { theme, textScale, width, height }) {
     },
     { theme, textScale },
   );
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(STABILIZATION_DELAY_MS);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
 }
 

@@ -22,7 +22,7 @@ const KILOJOULES_PER_KCAL = 4.184;
 const MEASURED_YIELD =
   /^\D*[\d.,/ ½–-]+(?:k?g|grams?|ml|l|lit(?:er|re)s?|oz|ounces?|lbs?|cups?|pints?|quarts?|inch|cm)\b/i;
 
-function keepUpTo(value, maximum) {
+function rejectAboveMaximum(value, maximum) {
   return value !== null && value <= maximum ? value : null;
 }
 
@@ -44,21 +44,23 @@ function readServings(recipeYield) {
   const text = readLines(recipeYield)
     .find((line) => /\d/.test(line))
     ?.slice(0, MAX_TITLE_LENGTH);
-  return text && !MEASURED_YIELD.test(text) ? keepUpTo(Math.round(readNumber(text)) || null, MAX_SERVINGS) : null;
+  return text && !MEASURED_YIELD.test(text)
+    ? rejectAboveMaximum(Math.round(readNumber(text)) || null, MAX_SERVINGS)
+    : null;
 }
 
 function readTotalMinutes({ totalTime, prepTime, cookTime }) {
   const minutes = readMinutes(totalTime) ?? sumBy([prepTime, cookTime], (time) => readMinutes(time) ?? 0);
-  return keepUpTo(minutes || null, MAX_MINUTES);
+  return rejectAboveMaximum(minutes || null, MAX_MINUTES);
 }
 
 /** Returns the stated nutrition of a serving, or null unless the energy and all three macronutrients are stated. */
 function readNutrition(nutrition) {
   const [{ calories, proteinContent, carbohydrateContent, fatContent } = {}] = toArray(nutrition);
   const energyPerKcal = /^[\d., ]+kj/i.test(readText(calories)) ? KILOJOULES_PER_KCAL : 1;
-  const readGrams = (content) => keepUpTo(readNumber(content), MAX_MACRO_GRAMS);
+  const readGrams = (content) => rejectAboveMaximum(readNumber(content), MAX_MACRO_GRAMS);
   const values = {
-    kcal: keepUpTo(Math.round(readNumber(calories) / energyPerKcal) || null, MAX_CALORIES),
+    kcal: rejectAboveMaximum(Math.round(readNumber(calories) / energyPerKcal) || null, MAX_CALORIES),
     protein: readGrams(proteinContent),
     carbs: readGrams(carbohydrateContent),
     fat: readGrams(fatContent),

@@ -41,10 +41,10 @@ describe('GET /barcode/:code', () => {
   });
 
   test('responds 429 beyond the limit for one address', async () => {
-    const lookUp = () => api.sendRequest('GET', '/barcode/96385074', { remoteAddress: '192.0.2.1' });
-    await Promise.all(Array.from({ length: REQUESTS_PER_MINUTE }, lookUp));
+    const requestProduct = () => api.sendRequest('GET', '/barcode/96385074', { remoteAddress: '192.0.2.1' });
+    await Promise.all(Array.from({ length: REQUESTS_PER_MINUTE }, requestProduct));
 
-    expect((await lookUp()).status).toBe(429);
+    expect((await requestProduct()).status).toBe(429);
   });
 });
 

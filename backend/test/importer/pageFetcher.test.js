@@ -11,7 +11,7 @@ const PUBLIC_HOST = 'public.test';
 let server;
 let port;
 let requestedPaths;
-let respond;
+let sendResponse;
 
 function resolveToLoopback(_hostname, options, callback) {
   callback(null, options.all ? [{ address: LOOPBACK_ADDRESS, family: 4 }] : LOOPBACK_ADDRESS, 4);
@@ -24,10 +24,10 @@ function fetchAsPublicPage({ allowIPAddressList = [LOOPBACK_ADDRESS], ...limits 
 
 beforeEach(async () => {
   requestedPaths = [];
-  respond = (response) => response.end('page');
+  sendResponse = (response) => response.end('page');
   server = createServer((request, response) => {
     requestedPaths.push(request.url);
-    respond(response, request.url);
+    sendResponse(response, request.url);
   }).listen(0, LOOPBACK_ADDRESS);
   await once(server, 'listening');
   ({ port } = server.address());
@@ -54,7 +54,7 @@ test.each([
 
 test.each([LOOPBACK_ADDRESS, 'internal.test'])('refuses a redirect to the private host %s', async (host) => {
   const allowIPAddressList = [LOOPBACK_ADDRESS];
-  respond = (response) => {
+  sendResponse = (response) => {
     // The exemption covers the first request only.
     allowIPAddressList.pop();
     response.writeHead(302, { location: `http://${host}:${port}/private` }).end();
@@ -69,32 +69,33 @@ test('refuses a data URL', async () => {
 });
 
 test('refuses a redirect to a data URL', async () => {
-  respond = (response) => response.writeHead(302, { location: 'data:text/html,page' }).end();
+  sendResponse = (response) => response.writeHead(302, { location: 'data:text/html,page' }).end();
 
   await expect(fetchAsPublicPage()).rejects.toThrow(/protocol/i);
 });
 
 test('follows a public redirect and returns the final URL', async () => {
-  respond = (response, path) =>
+  sendResponse = (response, path) =>
     path === '/start' ? response.writeHead(301, { location: '/end' }).end() : response.end('page');
 
   expect(await fetchAsPublicPage()).toEqual({ html: 'page', url: `http://${PUBLIC_HOST}:${port}/end` });
 });
 
 test('stops a redirect loop', async () => {
-  respond = (response) => response.writeHead(302, { location: '/start' }).end();
+  sendResponse = (response) => response.writeHead(302, { location: '/start' }).end();
 
   await expect(fetchAsPublicPage()).rejects.toThrow('redirects');
 });
 
 test('aborts a body that never ends', async () => {
-  respond = (response) => response.write('<html>');
+  sendResponse = (response) => response.write('<html>');
 
   await expect(fetchAsPublicPage({ timeoutMs: 200 })).rejects.toThrow('timeoutMs=200');
 });
 
 test('applies maxBytes to the decompressed body', async () => {
-  respond = (response) => response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync('a'.repeat(50_000)));
+  sendResponse = (response) =>
+    response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync('a'.repeat(50_000)));
 
   await expect(fetchAsPublicPage({ maxBytes: 1000 })).rejects.toThrow('maxContentLength');
 });
@@ -103,7 +104,7 @@ test.each([
   ['text/html; charset=ISO-8859-1', 'latin1'],
   ['text/html', 'utf8'],
 ])('decodes a page of type "%s"', async (contentType, encoding) => {
-  respond = (response) => response.writeHead(200, { 'content-type': contentType }).end('crème', encoding);
+  sendResponse = (response) => response.writeHead(200, { 'content-type': contentType }).end('crème', encoding);
 
   expect((await fetchAsPublicPage()).html).toBe('crème');
 });

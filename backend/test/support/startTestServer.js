@@ -28,7 +28,7 @@ export function generateEmail() {
 
 /** Starts the production server on a temporary database and a loopback SMTP inbox. options go to createServer. */
 export async function startTestServer({ fetchPage, clock = createTestClock(), ...options } = {}) {
-  const { pool, databaseUrl, drop } = await createTemporaryDatabase();
+  const { pool, databaseUrl, dropTemporaryDatabase } = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();
   const mailer = createMailer({ smtpUrl: inbox.smtpUrl, mailFrom: 'hello@example.com' });
   const services = { pool, mailer, clock, fetchPage };
@@ -61,7 +61,7 @@ export async function startTestServer({ fetchPage, clock = createTestClock(), ..
   async function stop() {
     await server.close();
     await inbox.close();
-    await drop();
+    await dropTemporaryDatabase();
   }
 
   return {

@@ -36,7 +36,7 @@ export function JoinHouseholdScreen({ navigation }) {
   // The household is stored before the join has finished.
   const showsInviteForm = formState.isSubmitting || !household;
 
-  async function startSyncing(request) {
+  async function submitJoinRequest(request) {
     if ((await runRequest(request)) && navigation.isFocused()) {
       playSuccessHaptic();
       showToast({ message: t('household.join.done') });
@@ -45,9 +45,9 @@ export function JoinHouseholdScreen({ navigation }) {
   }
 
   const submitInvite = handleSubmit(({ code }) =>
-    startSyncing((actions) => actions.household.joinHousehold(code, choices)),
+    submitJoinRequest((actions) => actions.household.joinHousehold(code, choices)),
   );
-  const submitAsMember = () => startSyncing((actions) => actions.household.enableSync(household, choices));
+  const submitAsMember = () => submitJoinRequest((actions) => actions.household.enableSync(household, choices));
 
   if (!isSignedIn) {
     return (

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openDaily } from '../progress/progressFixtures';
+import { openAppDaily } from '../progress/progressFixtures';
 import { renderApp, runInAct } from '../support/renderApp';
 import { startTestRuntime } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';
 
 test('earns a freeze on day 7 and uses it to continue the streak after a missed day', async () => {
-  const { clock } = (await renderApp({ seed: (runtime) => openDaily(runtime, 5) })).services;
+  const { clock } = (await renderApp({ seed: (runtime) => openAppDaily(runtime, 5) })).services;
   expect(screen.getByLabelText('6-day streak, 0 freezes')).toBeOnTheScreen();
 
   await runInAct(() => clock.advance({ days: 1 }));
@@ -19,7 +19,7 @@ test('earns a freeze on day 7 and uses it to continue the streak after a missed 
 describe('with a streak of 3 on January 13 and the reminder on', () => {
   async function startRemindedStreak() {
     const runtime = await startTestRuntime({ now: '2027-01-11T12:00', profile: { reminder7pm: true } });
-    await openDaily(runtime, 2);
+    await openAppDaily(runtime, 2);
     await waitForReminders(runtime);
     return runtime;
   }
@@ -37,7 +37,7 @@ describe('with a streak of 3 on January 13 and the reminder on', () => {
 
   test('delivers none on a day on which the app was opened', async () => {
     const runtime = await startRemindedStreak();
-    await openDaily(runtime, 1);
+    await openAppDaily(runtime, 1);
     await waitForReminders(runtime);
     runtime.stop();
 

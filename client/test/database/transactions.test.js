@@ -85,7 +85,7 @@ test('keeps a tombstone for a removed row of a shared table', async () => {
 });
 
 describe('a transaction that fails midway', () => {
-  async function saveThenFail(repositories) {
+  async function saveRowAndThrow(repositories) {
     await repositories.shoppingLists.save({ id: 'party', name: 'Party' });
     throw new Error('disk full');
   }
@@ -93,7 +93,7 @@ describe('a transaction that fails midway', () => {
   test('stores nothing', async () => {
     const database = await openTestDatabase();
 
-    await expect(database.runTransaction(saveThenFail)).rejects.toThrow('disk full');
+    await expect(database.runTransaction(saveRowAndThrow)).rejects.toThrow('disk full');
 
     expect(await database.getList('party')).toBeNull();
   });
@@ -103,7 +103,7 @@ describe('a transaction that fails midway', () => {
     const listener = jest.fn();
     database.subscribe(listener);
 
-    await expect(database.runTransaction(saveThenFail)).rejects.toThrow('disk full');
+    await expect(database.runTransaction(saveRowAndThrow)).rejects.toThrow('disk full');
 
     expect(listener).not.toHaveBeenCalled();
   });
@@ -112,7 +112,7 @@ describe('a transaction that fails midway', () => {
     const database = await openTestDatabase();
 
     await Promise.allSettled([
-      database.runTransaction(saveThenFail),
+      database.runTransaction(saveRowAndThrow),
       database.saveList({ id: 'picnic', name: 'Picnic' }),
     ]);
 

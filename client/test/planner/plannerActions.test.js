@@ -118,21 +118,21 @@ describe('history', () => {
     createMealSlot('2024-03-05:breakfast', PANCAKES, { status: 'cooked' }),
   ];
 
-  async function restartWith(rows) {
+  async function restartWithRows(rows) {
     const { services, stop } = await startPlanner(rows);
     stop();
     return startTestRuntime({ services });
   }
 
   test('loads an old slot at start only if it has feedback', async () => {
-    const { stores } = await restartWith({ planSlots: OLD_SLOTS });
+    const { stores } = await restartWithRows({ planSlots: OLD_SLOTS });
 
     expect(stores.planner.getState().planSlots).toMatchObject([{ id: '2024-03-04:dinner' }]);
   });
 
   test('a pass from years ago still outranks a rotation', async () => {
     const rotation = { id: PIZZA.id, recipeId: PIZZA.id, meal: 'dinner', every: 'week', nextDate: '2027-01-15' };
-    const { actions } = await restartWith({ planSlots: OLD_SLOTS, rotations: [rotation] });
+    const { actions } = await restartWithRows({ planSlots: OLD_SLOTS, rotations: [rotation] });
 
     const { result } = await actions.planner.generateWeek(TODAY);
 

@@ -3,7 +3,7 @@ import { ACHIEVEMENTS, CHALLENGES, LEVELS } from '@thyme-left/domain/progress';
 import { PICTURES } from '../../src/constants/pictures';
 import { createI18n } from '../../src/locales/createI18n';
 import { press, renderApp, runInAct } from '../support/renderApp';
-import { addExpiringItems, cookRecipe, openDaily } from './progressFixtures';
+import { addExpiringItems, cookRecipe, openAppDaily } from './progressFixtures';
 
 /** Earns 110 XP: three rescues, their challenge and one meal. */
 async function seedSecondLevel(runtime) {
@@ -52,7 +52,7 @@ test.each([
 ])('shows $expectedCardCount undismissed level cards after $dayCount active days', async (example) => {
   async function seed(runtime) {
     await seedSecondLevel(runtime);
-    await openDaily(runtime, example.dayCount);
+    await openAppDaily(runtime, example.dayCount);
   }
 
   await renderApp({ seed });
@@ -103,7 +103,11 @@ test('shows the requirement of an achievement', async () => {
 });
 
 test('marks the active and frozen days of the previous month', async () => {
-  const app = await renderApp({ now: '2027-01-24T12:00', seed: (runtime) => openDaily(runtime, 6), route: 'Streak' });
+  const app = await renderApp({
+    now: '2027-01-24T12:00',
+    seed: (runtime) => openAppDaily(runtime, 6),
+    route: 'Streak',
+  });
   await runInAct(() => app.services.clock.advance({ days: 2 }));
   await screen.findByLabelText('Monday, February 1, active');
 

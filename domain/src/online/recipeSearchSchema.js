@@ -9,12 +9,12 @@ const MAX_PAGE_SIZE = 50;
 const MAX_FILTER_VALUE = 100_000;
 
 /** Treats an empty parameter, as in "?q=&cuisine=", as absent. */
-function optionalParameter(schema) {
+function createOptionalSchema(schema) {
   return z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
 }
 
 /** Accepts a repeated or comma-separated parameter, and "Gluten-free" for "gluten_free". */
-function idListParameter(ids) {
+function createIdListSchema(ids) {
   const splitIds = (value) =>
     String(value ?? '')
       .split(',')
@@ -23,17 +23,17 @@ function idListParameter(ids) {
   return z.preprocess(splitIds, z.array(z.enum(ids)).max(ids.length)).default([]);
 }
 
-const filterValueSchema = optionalParameter(z.coerce.number().min(0).max(MAX_FILTER_VALUE));
+const filterValueSchema = createOptionalSchema(z.coerce.number().min(0).max(MAX_FILTER_VALUE));
 
 /** The query string of GET /recipes. */
 export const recipeSearchSchema = z.object({
   q: z.string().max(MAX_QUERY_LENGTH).default(''),
-  cuisine: idListParameter(CUISINES),
-  diet: idListParameter(DIETARY_FILTER_IDS),
-  meal: idListParameter(MEALS),
+  cuisine: createIdListSchema(CUISINES),
+  diet: createIdListSchema(DIETARY_FILTER_IDS),
+  meal: createIdListSchema(MEALS),
   maxMinutes: filterValueSchema,
   maxCalories: filterValueSchema,
   minProtein: filterValueSchema,
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-  cursor: optionalParameter(z.string().regex(/^[01]-\d{1,9}$/)),
+  cursor: createOptionalSchema(z.string().regex(/^[01]-\d{1,9}$/)),
 });

@@ -75,7 +75,7 @@ export function moveBatch(item, location, today) {
 }
 
 /** Returns true if freezing item on date extends its shelf life: it freezes well, is in date and was not thawed before. */
-export function isWorthFreezing(item, date) {
+export function benefitsFromFreezing(item, date) {
   const freezesWell = item.category === 'leftovers' || Boolean(getStorageRules(item).freezesWell);
   return freezesWell && item.location !== 'freezer' && !item.thawedOn && !isExpired(item, date);
 }

@@ -9,7 +9,7 @@ export {
   getCookedServings,
   getSlotId,
   isPendingSlot,
-  keepsWell,
+  isSuitableForLeftovers,
   listLeftoverSlots,
 } from './slots.js';
 export { summarizePlan } from './summarizePlan.js';

@@ -67,6 +67,6 @@ export function getCookedServings(slot, slots, recipe) {
 }
 
 /** Returns true if recipe is good as next-day leftovers. Only built-in recipes are reliably tagged. */
-export function keepsWell(recipe) {
+export function isSuitableForLeftovers(recipe) {
   return recipe.source !== 'builtin' || recipe.tags.includes('keeps_well');
 }

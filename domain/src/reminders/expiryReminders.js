@@ -1,6 +1,6 @@
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { addDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
-import { isWorthFreezing } from '../pantry/batchTransitions.js';
+import { benefitsFromFreezing } from '../pantry/batchTransitions.js';
 import { compareForDisplay } from '../pantry/expiry.js';
 import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
 import { findRecipesUsingItem, listMealsNeedingItem } from '../pantry/itemRecipes.js';
@@ -44,7 +44,7 @@ export function buildExpiryReminders({ pantryItems, recipes, slots, profile, now
     const dueItems = listDistinctFoods(itemsByExpiry[date]);
     const upcomingItems = listDistinctFoods(itemsByExpiry[addDays(date, EXPIRY_WARNING_DAYS)]);
     const items = [...dueItems, ...upcomingItems];
-    const freezableItem = items.find((item) => isWorthFreezing(item, date));
+    const freezableItem = items.find((item) => benefitsFromFreezing(item, date));
     return createReminder({
       kind: 'expiry',
       key: date,

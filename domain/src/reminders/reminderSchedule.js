@@ -27,7 +27,7 @@ export function buildReminderSchedule({
   entitlement = null,
   timers = null,
 }) {
-  const reservedReminders = takeUpcoming(
+  const reservedReminders = takeUpcomingReminders(
     [
       ...buildTimerReminders({ timers: timers ?? [] }),
       ...buildTrialReminders({ entitlement }),
@@ -37,7 +37,7 @@ export function buildReminderSchedule({
     { now, maxCount: MAX_PENDING_REMINDERS },
   );
   const maxCount = MAX_PENDING_REMINDERS - reservedReminders.length;
-  const pantryReminders = takeUpcoming(
+  const pantryReminders = takeUpcomingReminders(
     [
       ...(profile.reminderExpiry ? buildExpiryReminders({ pantryItems, recipes, slots, profile, now, maxCount }) : []),
       ...(profile.reminderLowStock ? buildLowStockReminders({ pantryItems, now }) : []),
@@ -48,7 +48,7 @@ export function buildReminderSchedule({
   return [...reservedReminders, ...pantryReminders].sort(compareByDate);
 }
 
-function takeUpcoming(reminders, { now, maxCount }) {
+function takeUpcomingReminders(reminders, { now, maxCount }) {
   return reminders
     .filter((reminder) => reminder.date > now)
     .sort(compareByDate)

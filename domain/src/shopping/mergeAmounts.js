@@ -8,10 +8,11 @@ import { roundQuantity } from '../units/roundQuantity.js';
 export function mergeAmounts(quantities, { food, preferredUnit = null }) {
   const totals = preferredUnit ? [{ amount: 0, unit: preferredUnit }] : [];
   for (const { amount, unit } of quantities.filter((quantity) => quantity.amount > 0)) {
-    const convertTo = (targetUnit) => (targetUnit === unit ? amount : convertAmount(amount, unit, targetUnit, food));
-    const total = totals.find((candidate) => convertTo(candidate.unit) !== null);
+    const convertToUnit = (targetUnit) =>
+      targetUnit === unit ? amount : convertAmount(amount, unit, targetUnit, food);
+    const total = totals.find((candidate) => convertToUnit(candidate.unit) !== null);
     if (total) {
-      total.amount = roundQuantity(total.amount + convertTo(total.unit));
+      total.amount = roundQuantity(total.amount + convertToUnit(total.unit));
     } else {
       totals.push({ amount, unit });
     }

@@ -19,12 +19,12 @@ export function pickDailyIdea(recipes, input, { previousId = null, currentMeal =
     return null;
   }
   const compareIdeas = createIdeaComparator(previousId);
-  return findUrgentPlannedCandidate(candidates) ?? findFirstInOrder(candidates, compareIdeas);
+  return findUrgentPlannedCandidate(candidates) ?? findBestCandidate(candidates, compareIdeas);
 }
 
 /** Returns a meal that is planned for today and uses the most urgent food, or undefined. */
 function findUrgentPlannedCandidate(candidates) {
-  const mostUrgentCandidate = findFirstInOrder(candidates, compareByUrgency);
+  const mostUrgentCandidate = findBestCandidate(candidates, compareByUrgency);
   return candidates
     .filter(({ todaySlot, maxUrgency }) => todaySlot && maxUrgency > 0)
     .find((candidate) => compareByUrgency(candidate, mostUrgentCandidate) === 0);
@@ -46,6 +46,6 @@ function compareByUrgency(first, second) {
   return compareByExpiryToday(first, second) || second.maxUrgency - first.maxUrgency;
 }
 
-function findFirstInOrder(candidates, compare) {
+function findBestCandidate(candidates, compare) {
   return candidates.reduce((first, candidate) => (compare(candidate, first) < 0 ? candidate : first));
 }

@@ -21,9 +21,9 @@ describe('default dates', () => {
   });
 
   test('all leftovers are high risk and keep for at most 5 days', () => {
-    const isTooLenient = (food) => food.risk !== 'high' || food.shelfDays.fridge > 5;
+    const violatesLeftoverLimits = (food) => food.risk !== 'high' || food.shelfDays.fridge > 5;
 
-    expect(listIds((food) => food.category === 'leftovers' && isTooLenient(food))).toEqual([]);
+    expect(listIds((food) => food.category === 'leftovers' && violatesLeftoverLimits(food))).toEqual([]);
   });
 
   test('no high-risk food has a shelf life in the cupboard', () => {
@@ -31,9 +31,11 @@ describe('default dates', () => {
   });
 
   test('every opened can needs the fridge', () => {
-    const keepsInCupboard = (food) => getShelfDays(food, { location: 'cupboard', isOpened: true }) !== null;
+    const hasOpenedCupboardShelfLife = (food) => getShelfDays(food, { location: 'cupboard', isOpened: true }) !== null;
 
-    expect(listIds((food) => food.category === 'canned' && food.unit === 'can' && keepsInCupboard(food))).toEqual([]);
+    expect(
+      listIds((food) => food.category === 'canned' && food.unit === 'can' && hasOpenedCupboardShelfLife(food)),
+    ).toEqual([]);
   });
 
   test.each(['bread', 'bagel', 'rice', 'flour', 'olive_oil', 'honey'])('opened %s stays in the cupboard', (foodId) => {

@@ -1,4 +1,4 @@
-import { generateWeekPlan, keepsWell } from '../../src/planner/index.js';
+import { generateWeekPlan, isSuitableForLeftovers } from '../../src/planner/index.js';
 import { BUILT_IN_RECIPES } from '../../src/recipes/index.js';
 import {
   createDinner,
@@ -56,7 +56,7 @@ describe('leftovers', () => {
     for (const day of [0, 1, 2, 3, 4, 5]) {
       const dinner = getSlot(plan, day);
       expect(getSlot(plan, day + 1, 'lunch')).toMatchObject(createLeftoverLunch(dinner));
-      expect(keepsWell(getBuiltInRecipe(dinner))).toBe(true);
+      expect(isSuitableForLeftovers(getBuiltInRecipe(dinner))).toBe(true);
     }
   });
 

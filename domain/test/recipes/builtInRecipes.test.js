@@ -26,7 +26,7 @@ const listRecipeIds = (predicate) => BUILT_IN_RECIPES.filter(predicate).map((rec
 const countRecipes = (predicate) => listRecipeIds(predicate).length;
 const isBreakfast = (recipe) => recipe.meals.includes('breakfast');
 const isLunchOrDinner = (recipe) => recipe.meals.includes('lunch') || recipe.meals.includes('dinner');
-const usesAny = (recipe, foodIds) =>
+const usesAnyFood = (recipe, foodIds) =>
   recipe.ingredients.some(({ foodId, optional }) => !optional && foodIds.includes(foodId));
 
 function listIngredients(predicate) {
@@ -104,7 +104,7 @@ describe('every built-in recipe', () => {
         .match(/\b1\d\d°F/g)
         ?.some((temperature) => temperature >= minimum);
 
-    expect(listRecipeIds((recipe) => usesAny(recipe, foodIds) && !statesTemperature(recipe))).toEqual([]);
+    expect(listRecipeIds((recipe) => usesAnyFood(recipe, foodIds) && !statesTemperature(recipe))).toEqual([]);
   });
 });
 
@@ -146,12 +146,14 @@ describe('the built-in collection', () => {
     );
 
     test('has a recipe with avocado', () => {
-      expect(countRecipes((recipe) => recipe.meals.includes(meal) && usesAny(recipe, ['avocado']))).toBeGreaterThan(0);
+      expect(countRecipes((recipe) => recipe.meals.includes(meal) && usesAnyFood(recipe, ['avocado']))).toBeGreaterThan(
+        0,
+      );
     });
   });
 
   test('uses each common perishable in at least 4 recipes', () => {
-    const countUses = (name) => countRecipes((recipe) => usesAny(recipe, [findFood(name).id]));
+    const countUses = (name) => countRecipes((recipe) => usesAnyFood(recipe, [findFood(name).id]));
 
     expect(COMMON_PERISHABLES.filter((name) => countUses(name) < 4)).toEqual([]);
   });

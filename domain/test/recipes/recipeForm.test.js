@@ -121,22 +121,26 @@ describe('nutrition estimate', () => {
 });
 
 describe('records', () => {
-  function saveUnchanged(recipe, locale = LOCALE) {
+  function saveUneditedRecipe(recipe, locale = LOCALE) {
     return applyRecipeEdit(recipe, createRecipeFormSchema(locale).parse(toRecipeFormValues(recipe, locale)), ID_SOURCE);
   }
 
   test('an edit of a built-in recipe is a copy in My Recipes', () => {
-    expect(saveUnchanged(BUILT_IN_RECIPES[0])).toMatchObject({ id: 'new-id', source: 'user', isInMyRecipes: true });
+    expect(saveUneditedRecipe(BUILT_IN_RECIPES[0])).toMatchObject({
+      id: 'new-id',
+      source: 'user',
+      isInMyRecipes: true,
+    });
   });
 
   test('a copy of any built-in recipe has the same ingredients', () => {
-    const copies = BUILT_IN_RECIPES.map((recipe) => analyzeRecipe(saveUnchanged(recipe)));
+    const copies = BUILT_IN_RECIPES.map((recipe) => analyzeRecipe(saveUneditedRecipe(recipe)));
 
     expect(copies.map((copy) => copy.ingredients)).toEqual(BUILT_IN_RECIPES.map((recipe) => recipe.ingredients));
   });
 
   test('a copy for a metric user has no ounces or cups', () => {
-    const copy = saveUnchanged(BUILT_IN_RECIPES[0], { decimalSeparator: ',', measurementSystem: 'metric' });
+    const copy = saveUneditedRecipe(BUILT_IN_RECIPES[0], { decimalSeparator: ',', measurementSystem: 'metric' });
 
     expect(copy.ingredients.filter(({ unit }) => ['oz', 'cup'].includes(unit))).toEqual([]);
   });

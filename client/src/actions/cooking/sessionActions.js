@@ -4,7 +4,7 @@ import { readSession, removeSession, saveSession } from './sessionWrites';
 
 /** Each recipe has at most one session, and several recipes can be cooked at once. */
 export function createSessionActions({ database, services }) {
-  const markActive = (session) => ({ ...session, activeAt: services.clock.now().toISOString() });
+  const markSessionActive = (session) => ({ ...session, activeAt: services.clock.now().toISOString() });
 
   /** A session that recipe already has keeps its step, its timers and the fields that are not passed. */
   function startCook({ recipe, ...fields }) {
@@ -12,7 +12,7 @@ export function createSessionActions({ database, services }) {
       const newSession = { recipeId: recipe.id, servings: recipe.servings, slotId: null, meal: null, stepIndex: 0 };
       const session = (await readSession(repositories, recipe.id)) ?? newSession;
       await storeRecipe(repositories, recipe);
-      await saveSession(repositories, markActive({ ...session, ...omitBy(fields, isNil) }));
+      await saveSession(repositories, markSessionActive({ ...session, ...omitBy(fields, isNil) }));
     });
   }
 
@@ -21,7 +21,7 @@ export function createSessionActions({ database, services }) {
     return database.runTransaction(async (repositories) => {
       const session = await readSession(repositories, recipeId);
       if (session) {
-        await saveSession(repositories, markActive({ ...session, ...fields }));
+        await saveSession(repositories, markSessionActive({ ...session, ...fields }));
       }
     });
   }

@@ -8,7 +8,7 @@ import { ScreenBackground } from './ScreenBackground';
 import { TopBar } from './TopBar';
 
 // The distance from a focused field to the keyboard, which leaves room for the action bar and an error message.
-const KEYBOARD_CLEARANCE = 130;
+const KEYBOARD_OFFSET = 130;
 
 /**
  * The frame of every screen: background, top bar, padded scrolling content and the fixed buttons of footer.
@@ -38,7 +38,7 @@ export function Screen({
       <View style={styles.body}>
         {!isScrollable && children}
         {isScrollable && !hasInputs && <ScrollView {...scrollProps} />}
-        {isScrollable && hasInputs && <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />}
+        {isScrollable && hasInputs && <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} {...scrollProps} />}
       </View>
       {footer && <ActionBar isTransparent={hasTransparentBars}>{footer}</ActionBar>}
     </ScreenBackground>

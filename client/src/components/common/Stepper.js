@@ -21,7 +21,7 @@ export function Stepper({
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function changeBy(difference) {
+  function changeValueBy(difference) {
     playSelectionHaptic();
     onChange(Math.min(max, Math.max(min, value + difference)));
   }
@@ -33,7 +33,7 @@ export function Stepper({
         size={20}
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => changeBy(-step)}
+        onPress={() => changeValueBy(-step)}
       />
       <AppText aria-live="polite" variant={textVariant} align="center" maxScale={1.6} style={styles.value}>
         {valueText}
@@ -43,7 +43,7 @@ export function Stepper({
         size={20}
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => changeBy(step)}
+        onPress={() => changeValueBy(step)}
       />
     </View>
   );

@@ -5,13 +5,13 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { ListRow } from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const MAX_THUMB_OFFSET = 20;
 
 /** A list row that is one switch, so that the whole row is the touch target. */
 export function ToggleRow({ title, value, onChange, ...rowProps }) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [{ translateX: withTiming(value ? MAX_THUMB_OFFSET : 0, { duration: 150 }) }],
   }));
   const toggle = (
     <View style={[styles.track, value && styles.activeTrack]}>

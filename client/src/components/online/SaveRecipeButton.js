@@ -17,8 +17,8 @@ export function SaveRecipeButton({ recipe }) {
   const textKey = isSaved ? 'online.search.remove' : 'online.search.save';
 
   function toggleSaved() {
-    const action = ({ recipes }) => (isSaved ? recipes.deleteRecipe(recipe.id) : recipes.saveToMyRecipes(recipe));
-    runAction(action, { message: t(`${textKey}.done`), canUndo: true });
+    const toggleRecipe = ({ recipes }) => (isSaved ? recipes.deleteRecipe(recipe.id) : recipes.saveToMyRecipes(recipe));
+    runAction(toggleRecipe, { message: t(`${textKey}.done`), canUndo: true });
   }
 
   return (

@@ -7,7 +7,7 @@ export function RemovalReasonSheet({ item, onRemove, onClose }) {
   const { t } = useTranslation();
   const commands = usePantryCommands();
 
-  async function awaitRemoval(command) {
+  async function notifyOnSuccess(command) {
     if (await command) {
       onRemove?.();
     }
@@ -17,17 +17,17 @@ export function RemovalReasonSheet({ item, onRemove, onClose }) {
     {
       label: t('pantry.actions.used'),
       icon: 'restaurant-outline',
-      onPress: () => awaitRemoval(commands.finishItems([item], 'used')),
+      onPress: () => notifyOnSuccess(commands.finishItems([item], 'used')),
     },
     {
       label: t('pantry.actions.discarded'),
       icon: 'trash-outline',
-      onPress: () => awaitRemoval(commands.finishItems([item], 'discarded')),
+      onPress: () => notifyOnSuccess(commands.finishItems([item], 'discarded')),
     },
     {
       label: t('pantry.actions.mistake'),
       icon: 'arrow-undo-outline',
-      onPress: () => awaitRemoval(commands.deleteItems([item])),
+      onPress: () => notifyOnSuccess(commands.deleteItems([item])),
     },
   ];
   return <MenuSheet title={t('pantry.removalTitle')} subtitle={item.name} items={reasons} onClose={onClose} />;

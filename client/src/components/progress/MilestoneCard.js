@@ -21,11 +21,11 @@ export function MilestoneCard() {
   const { level, achievements, nextSeenMilestones } = milestones;
   const count = achievements.length;
   const names = formatList(listNames(achievements, t));
-  const dismiss = () => runAction((actions) => actions.progress.markMilestonesSeen(nextSeenMilestones));
+  const dismissMilestones = () => runAction((actions) => actions.progress.markMilestonesSeen(nextSeenMilestones));
 
   if (level) {
     const message = t('progress.milestones.levelMessage', { count, names });
-    return <LevelUpCard key={level.id} level={level} message={message} onDismiss={dismiss} />;
+    return <LevelUpCard key={level.id} level={level} message={message} onDismiss={dismissMilestones} />;
   }
   const textValues = { ...describeAchievement(achievements[0], t), count, names };
   return (
@@ -34,7 +34,7 @@ export function MilestoneCard() {
       emoji={achievements[0].picture}
       title={t('progress.milestones.achievementTitle', textValues)}
       message={t('progress.milestones.achievementMessage', textValues)}
-      onDismiss={dismiss}
+      onDismiss={dismissMilestones}
     />
   );
 }

@@ -3,7 +3,7 @@ import { addDays, getDaysBetween, listWeekDates } from '../../dates/calendarDate
 import { MEALS } from '../../recipes/constants.js';
 import { hasKnownConflict } from '../recipeExclusion.js';
 import { listDueRotations } from '../rotations.js';
-import { compareSlots, createSlot, getSlotId, isPendingSlot, keepsWell } from '../slots.js';
+import { compareSlots, createSlot, getSlotId, isPendingSlot, isSuitableForLeftovers } from '../slots.js';
 
 /**
  * Returns { slots, notices }: the week before the search, with its kept slots, rotations and leftover lunches.
@@ -85,6 +85,6 @@ function linkLeftoverLunch(slot, slotsById, { profile, today, getRecipe }) {
     return slot;
   }
   const recipe = getRecipe(dinner.recipeId);
-  const isSuitable = isOpenSlot(dinner) || (recipe !== null && keepsWell(recipe));
+  const isSuitable = isOpenSlot(dinner) || (recipe !== null && isSuitableForLeftovers(recipe));
   return isSuitable ? { ...slot, kind: 'leftovers', sourceSlotId: dinner.id } : slot;
 }

@@ -14,7 +14,7 @@ export function SelectionActions({ items, onFinish }) {
   const buttonProps = { grows: true, disabled: items.length === 0 };
   useBackButton(onFinish);
 
-  async function awaitCommand(command) {
+  async function finishOnSuccess(command) {
     if (await command) {
       onFinish();
     }
@@ -32,19 +32,19 @@ export function SelectionActions({ items, onFinish }) {
         {...buttonProps}
         variant="danger"
         label={t('pantry.selection.discard')}
-        onPress={() => awaitCommand(commands.finishItems(items, 'discarded'))}
+        onPress={() => finishOnSuccess(commands.finishItems(items, 'discarded'))}
       />
       <Button
         {...buttonProps}
         label={t('pantry.actions.use')}
-        onPress={() => awaitCommand(commands.consumeItems(items))}
+        onPress={() => finishOnSuccess(commands.consumeItems(items))}
       />
       {isMoving && (
         <OptionSheet
           title={t('pantry.selection.moveTitle', { count: items.length })}
           subtitle={t('pantry.selection.moveHint')}
           options={listLocationOptions(t)}
-          onSelect={(location) => awaitCommand(commands.moveItems(items, location))}
+          onSelect={(location) => finishOnSuccess(commands.moveItems(items, location))}
           onClose={() => setIsMoving(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import { keepsWell } from '@thyme-left/domain/planner';
+import { isSuitableForLeftovers } from '@thyme-left/domain/planner';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,7 +29,7 @@ export function LeftoverSourceList({ options, onSelectLeftovers, onSelectCell })
           cell={cell}
           subtitle={compact([
             formatCellHeading(cell),
-            !keepsWell(cell.recipe) && t('planner.leftovers.bestFresh'),
+            !isSuitableForLeftovers(cell.recipe) && t('planner.leftovers.bestFresh'),
           ]).join('\n')}
           onPress={() => onSelectCell(cell)}
           style={styles.row}

@@ -10,7 +10,7 @@ export function StockRow({ item, requiredQty }) {
   const { t, format } = useTextContext();
   const runAction = useRunAction();
 
-  function reportMissing() {
+  function reportMissingItem() {
     const message = ({ count }) => t('shopping.plan.shopped', { count });
     return runAction((actions) => actions.shopping.replaceMissingStock(item.id), { message, canUndo: true });
   }
@@ -28,7 +28,7 @@ export function StockRow({ item, requiredQty }) {
           variant="secondary"
           label={t('shopping.stock.out')}
           aria-label={t('shopping.stock.outOf', { name: item.name })}
-          onPress={reportMissing}
+          onPress={reportMissingItem}
         />
       }
       style={styles.row}
