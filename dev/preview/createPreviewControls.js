@@ -66,7 +66,7 @@ export function createPreviewControls() {
     reportReady: (app) => store.setState({ app }),
     getServices: () => store.getState().services,
     getRuntime: () => store.getState().app.runtime,
-    navigate: (routeName, params) => openRoute(store.getState().app.navigation, routeName, params),
+    navigateToRoute: (routeName, params) => openRoute(store.getState().app.navigation, routeName, params),
   };
 }
 

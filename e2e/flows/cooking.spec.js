@@ -1,17 +1,17 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, navigate, press, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, waitForApp } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
 
 test('cooks a Surprise pick and updates the pantry', async ({ page }) => {
   await startScenario(page);
 
-  await press(page, 'Surprise me for lunch');
+  await pressControl(page, 'Surprise me for lunch');
   await expect(getVisibleText(page, /Rescues your avocados?, which expires? today/)).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Cook', exact: true }).click();
-  await press(page, 'Leave cooking mode');
-  await press(page, /^I've finished cooking/);
+  await pressControl(page, 'Leave cooking mode');
+  await pressControl(page, /^I've finished cooking/);
   await expect(page.getByRole('checkbox', { name: /^Avocado/ })).toBeChecked();
-  await press(page, 'Finish and update pantry');
+  await pressControl(page, 'Finish and update pantry');
 
   await expect(getVisibleText(page, 'Logged, pantry updated')).toBeVisible();
   await expect(getVisibleText(page, 'Surprise me for lunch')).toBeVisible();
@@ -19,15 +19,15 @@ test('cooks a Surprise pick and updates the pantry', async ({ page }) => {
 
 test('resumes a swiped-to step and its running timer after a reload', async ({ page }) => {
   await startScenario(page, { scenario: 'empty' });
-  await navigate(page, 'RecipeView', { recipeId: 'chicken_and_shrimp_paella' });
-  await press(page, 'Cook');
-  await press(page, 'Start 6:00');
+  await navigateToRoute(page, 'RecipeView', { recipeId: 'chicken_and_shrimp_paella' });
+  await pressControl(page, 'Cook');
+  await pressControl(page, 'Start 6:00');
   await swipeLeft(page, getVisibleText(page, 'Season the chicken'));
   await expect(getVisibleText(page, 'Step 2 of 5')).toBeVisible();
 
   await page.reload();
   await waitForApp(page);
-  await navigate(page, 'Cooking');
+  await navigateToRoute(page, 'Cooking');
 
   await expect(getVisibleText(page, 'Step 2 of 5')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Chicken thighs? timer: [45]:\d\d/ })).toBeVisible();

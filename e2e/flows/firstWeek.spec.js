@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { getFoodById, listSatisfiedFoodIds } from '@thyme-left/domain/foods';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { addItemList, getItemRow, listPendingTitles } from '../support/pantry.js';
-import { getVisibleText, press, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, pressControl, startScenario, waitForApp } from '../support/preview.js';
 
 const MONDAY_MORNING = '2027-01-11T07:00';
 const CHICKEN_EXPIRY_DATE = '2027-01-13';
@@ -10,13 +10,13 @@ const GROCERIES =
   'milk, 12 eggs, bread, 500g chicken breast, spinach, 4 tomatoes, 3 onions, rice, cheddar, peanut butter';
 
 async function completeOnboarding(page) {
-  await press(page, 'Get started');
-  await press(page, 'Continue');
+  await pressControl(page, 'Get started');
+  await pressControl(page, 'Continue');
   await expect(getVisibleText(page, 'How do you eat?')).toBeVisible();
-  await press(page, 'Continue');
-  await press(page, 'Peanuts', 'checkbox');
-  await press(page, 'Continue');
-  await press(page, 'Open my kitchen');
+  await pressControl(page, 'Continue');
+  await pressControl(page, 'Peanuts', 'checkbox');
+  await pressControl(page, 'Continue');
+  await pressControl(page, 'Open my kitchen');
 }
 
 /** Resolves to the state that must persist, with rows sorted by id. */
@@ -57,30 +57,30 @@ test('a new user adds groceries, generates and shops a week, and keeps it all af
   await test.step('type ten groceries and see their days left', async () => {
     await addItemList(page, GROCERIES);
     await expect(page.getByRole('button', { name: 'Chicken breast 2 days left' })).toBeVisible();
-    await press(page, 'Pantry', 'tab');
+    await pressControl(page, 'Pantry', 'tab');
     await expect(page.getByPlaceholder('Search 10 items')).toBeVisible();
     await expect(getItemRow(page, 'Milk')).toContainText('7 days left');
   });
 
   await test.step('see the scheduled reminders', async () => {
-    await press(page, 'Open menu');
-    await press(page, 'Settings');
-    await press(page, /^Reminders/);
+    await pressControl(page, 'Open menu');
+    await pressControl(page, 'Settings');
+    await pressControl(page, /^Reminders/);
     await expect(getVisibleText(page, 'Use today: Chicken breast')).toBeVisible();
     await expect.poll(() => listPendingTitles(page)).toContain('Use today: Chicken breast');
-    await press(page, 'Back');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
+    await pressControl(page, 'Back');
   });
 
   await test.step('start the trial from the paywall', async () => {
-    await press(page, 'Planner', 'tab');
-    await press(page, 'Generate');
-    await press(page, 'Start 7-day free trial');
+    await pressControl(page, 'Planner', 'tab');
+    await pressControl(page, 'Generate');
+    await pressControl(page, 'Start 7-day free trial');
     await expect.poll(() => listPendingTitles(page)).toContain('Your free trial ends in 2 days');
   });
 
   await test.step('generate a week that uses the chicken before it expires and has no peanuts', async () => {
-    await press(page, 'Plan my week');
+    await pressControl(page, 'Plan my week');
     await expect(getVisibleText(page, 'Week planned')).toBeVisible();
     const meals = await listPlannedMeals(page);
     expect(meals).toHaveLength(21);
@@ -89,7 +89,7 @@ test('a new user adds groceries, generates and shops a week, and keeps it all af
   });
 
   await test.step('shop the week', async () => {
-    await press(page, 'Shop this week');
+    await pressControl(page, 'Shop this week');
     await expect(getVisibleText(page, /^About \$\d+/)).toBeVisible();
   });
 
@@ -102,7 +102,7 @@ test('a new user adds groceries, generates and shops a week, and keeps it all af
     await expect
       .poll(() => listPendingTitles(page))
       .toEqual(expect.arrayContaining(['Use today: Chicken breast', 'Your free trial ends in 2 days']));
-    await press(page, /^Shopping list/);
+    await pressControl(page, /^Shopping list/);
     await expect(getVisibleText(page, /^About \$\d+/)).toBeVisible();
   });
 });

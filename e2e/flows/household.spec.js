@@ -1,21 +1,28 @@
 import { expect, test } from '@playwright/test';
 import { generateEmail, readEmailedCode } from '../support/account.js';
-import { getVisibleText, navigate, press, startScenario, typeText, waitForApp } from '../support/preview.js';
+import {
+  getVisibleText,
+  navigateToRoute,
+  pressControl,
+  startScenario,
+  typeText,
+  waitForApp,
+} from '../support/preview.js';
 
 async function signInByEmail(page, email) {
-  await navigate(page, 'Household');
-  await press(page, 'Sign in to get started');
+  await navigateToRoute(page, 'Household');
+  await pressControl(page, 'Sign in to get started');
   await typeText(page, 'Email', email);
-  await press(page, 'Email me a code');
+  await pressControl(page, 'Email me a code');
   await getVisibleText(page, 'Check your email').waitFor();
   await typeText(page, '6-digit code', await readEmailedCode(page, email));
 }
 
 async function addListItems(page, text) {
-  await press(page, /^Add( something)?$/);
+  await pressControl(page, /^Add( something)?$/);
   await typeText(page, 'What do you need?', text);
-  await press(page, 'Add to the list');
-  await press(page, 'Close');
+  await pressControl(page, 'Add to the list');
+  await pressControl(page, 'Close');
 }
 
 function getListItem(page, name) {
@@ -34,23 +41,23 @@ test('two phones sign in by email, share a household, edit offline and converge'
 
   const inviteCode = await test.step('the owner subscribes, turns on sync and invites', async () => {
     await signInByEmail(owner, generateEmail('owner'));
-    await press(owner, 'Turn on sync');
-    await press(owner, 'Start 7-day free trial');
-    await press(owner, 'Upload and sync');
-    await press(owner, 'Invite someone');
+    await pressControl(owner, 'Turn on sync');
+    await pressControl(owner, 'Start 7-day free trial');
+    await pressControl(owner, 'Upload and sync');
+    await pressControl(owner, 'Invite someone');
     return getVisibleText(owner, /^\w{4}-\w{4}$/).textContent();
   });
 
   await test.step('the member joins', async () => {
     await signInByEmail(member, generateEmail('member'));
-    await press(member, 'Join with an invite');
+    await pressControl(member, 'Join with an invite');
     await typeText(member, 'Invite code', inviteCode);
-    await press(member, 'Join household');
+    await pressControl(member, 'Join household');
     await expect(getVisibleText(member, 'Up to date')).toBeVisible();
   });
 
   await test.step("an open list shows the other phone's changes", async () => {
-    await Promise.all(phones.map((page) => navigate(page, 'Shopping')));
+    await Promise.all(phones.map((page) => navigateToRoute(page, 'Shopping')));
     await addListItems(owner, 'milk, rice');
     await getListItem(member, 'rice').click();
     await expect(getListItem(owner, 'rice')).toBeChecked();
@@ -64,7 +71,7 @@ test('two phones sign in by email, share a household, edit offline and converge'
     await expect(getListItem(member, 'milk')).toBeChecked();
     await member.goto('/');
     await waitForApp(member);
-    await navigate(member, 'Shopping');
+    await navigateToRoute(member, 'Shopping');
     await expect(getListItem(owner, 'milk')).not.toBeChecked();
   });
 

@@ -1,14 +1,14 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, press, startScenario, typeText, waitForApp } from '../support/preview.js';
+import { getVisibleText, pressControl, startScenario, typeText, waitForApp } from '../support/preview.js';
 
 test('logs two bananas from the rings on Today and keeps them after a reload', async ({ page }) => {
   await startScenario(page, { scenario: 'empty' });
-  await press(page, /^Calories: 0 of/);
-  await press(page, 'Add to snacks');
+  await pressControl(page, /^Calories: 0 of/);
+  await pressControl(page, 'Add to snacks');
   await typeText(page, 'Food or recipe', 'bana');
-  await press(page, /^Banana ?1 banana/);
-  await press(page, 'Increase Amount (bananas)');
-  await press(page, 'Add');
+  await pressControl(page, /^Banana ?1 banana/);
+  await pressControl(page, 'Increase Amount (bananas)');
+  await pressControl(page, 'Add');
   await expect(getVisibleText(page, 'Added to snacks')).toBeVisible();
 
   await page.reload();

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { signIn } from '../support/account.js';
 import { scanProduct } from '../support/online.js';
-import { getVisibleText, navigate, press, startScenario } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario } from '../support/preview.js';
 
 async function openOnlineTab(page) {
   await startScenario(page, { scenario: 'empty', hasPlus: true });
   await signIn(page);
-  await navigate(page, 'Recipes', { tab: 'online' });
+  await navigateToRoute(page, 'Recipes', { tab: 'online' });
 }
 
 test('finds an online recipe despite a typo and saves it to My Recipes', async ({ page }) => {
@@ -14,8 +14,8 @@ test('finds an online recipe despite a typo and saves it to My Recipes', async (
 
   await page.getByLabel('Recipe or ingredient').fill('chiken orzo');
   await expect(getVisibleText(page, 'Showing results for “chicken orzo”')).toBeVisible();
-  await press(page, 'Save Lemon chicken with orzo to My Recipes');
-  await press(page, 'My Recipes', 'radio');
+  await pressControl(page, 'Save Lemon chicken with orzo to My Recipes');
+  await pressControl(page, 'My Recipes', 'radio');
 
   await expect(getVisibleText(page, 'Lemon chicken with orzo')).toBeVisible();
 });
@@ -31,14 +31,14 @@ test('requests the next page at the end of the list', async ({ page }) => {
 
 test('scans a bag of products into the pantry', async ({ page }) => {
   await startScenario(page, { scenario: 'empty' });
-  await navigate(page, 'Scanner');
-  await press(page, 'Whole bag', 'radio');
+  await navigateToRoute(page, 'Scanner');
+  await pressControl(page, 'Whole bag', 'radio');
 
   for (const productName of ['Whole milk', 'Free-range eggs']) {
     await scanProduct(page, productName);
     await expect(getVisibleText(page, productName)).toBeVisible();
   }
-  await press(page, 'Put 2 away');
+  await pressControl(page, 'Put 2 away');
 
   await expect(getVisibleText(page, 'Dairy and eggs')).toBeVisible();
 });

@@ -1,20 +1,20 @@
 import { expect, test } from '@playwright/test';
 import { addItemList, getItemRow, listPendingTitles } from '../support/pantry.js';
-import { getVisibleText, navigate, press, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, waitForApp } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
 
 test.beforeEach(({ page }) => startScenario(page, { scenario: 'empty' }));
 
 test('typed groceries get dates and reminders, and survive a restart', async ({ page }) => {
-  await press(page, 'Add your first item');
+  await pressControl(page, 'Add your first item');
   await page.getByRole('textbox', { name: 'Name' }).pressSequentially('mil');
-  await press(page, 'Milk');
-  await press(page, 'Save');
+  await pressControl(page, 'Milk');
+  await pressControl(page, 'Save');
   await addItemList(page, '6 eggs, 2 cans black beans, 500g chicken');
 
   await page.reload();
   await waitForApp(page);
-  await navigate(page, 'Pantry');
+  await navigateToRoute(page, 'Pantry');
 
   await expect(getItemRow(page, 'Milk')).toContainText('7 days left');
   await expect(getItemRow(page, 'Black beans')).toContainText('2 cans · Cupboard');
@@ -25,11 +25,11 @@ test('typed groceries get dates and reminders, and survive a restart', async ({ 
 
 test('a swipe uses part of an item', async ({ page }) => {
   await addItemList(page, '500g rice');
-  await navigate(page, 'Pantry');
+  await navigateToRoute(page, 'Pantry');
 
   await swipeLeft(page, getItemRow(page, 'Rice'));
-  await press(page, 'Use');
-  await press(page, 'Half');
+  await pressControl(page, 'Use');
+  await pressControl(page, 'Half');
 
   await expect(getItemRow(page, 'Rice')).toContainText('250 g');
   await getItemRow(page, 'Rice').click();
@@ -38,12 +38,12 @@ test('a swipe uses part of an item', async ({ page }) => {
 
 test('a swipe deletes an item with its reminders, and Undo restores both', async ({ page }) => {
   await addItemList(page, 'milk, cheddar');
-  await navigate(page, 'Pantry');
+  await navigateToRoute(page, 'Pantry');
 
   await swipeLeft(page, getItemRow(page, 'Milk'));
-  await press(page, 'Delete');
+  await pressControl(page, 'Delete');
   await expect.poll(() => listPendingTitles(page)).not.toContain('Use today: Milk');
-  await press(page, 'Undo');
+  await pressControl(page, 'Undo');
 
   await expect(getItemRow(page, 'Milk')).toBeVisible();
   await expect.poll(() => listPendingTitles(page)).toContain('Use today: Milk');
@@ -58,7 +58,7 @@ test('a tapped reminder opens the item, where freezing it moves its date', async
     clock.advance({ days: 2 });
     notifier.tap(notifier.listDelivered()[0].id);
   });
-  await press(page, /^Freeze/);
+  await pressControl(page, /^Freeze/);
 
   await expect(getVisibleText(page, '9 months left')).toBeVisible();
 });
@@ -67,10 +67,10 @@ test('after two weeks away, one tap for each expired item brings the pantry up t
   await addItemList(page, 'milk, spinach, bananas, rice');
   await page.evaluate(() => window.previewControls.getServices().clock.advance({ days: 14 }));
 
-  await press(page, /^3 to check/);
-  await press(page, 'Threw it away, Milk');
-  await press(page, 'Used it, Spinach');
-  await press(page, 'Still good, Bananas');
+  await pressControl(page, /^3 to check/);
+  await pressControl(page, 'Threw it away, Milk');
+  await pressControl(page, 'Used it, Spinach');
+  await pressControl(page, 'Still good, Bananas');
 
   await expect(getVisibleText(page, 'All caught up')).toBeVisible();
 });

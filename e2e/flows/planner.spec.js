@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, navigate, press, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, waitForApp } from '../support/preview.js';
 
 // The preview has no status bar or home bar, which take 47 and 34 points of a 390 × 844 phone.
 const PHONE_CONTENT_SIZE = { width: 390, height: 844 - 47 - 34 };
@@ -18,7 +18,7 @@ async function readCellTitle(page, cellName) {
 
 async function openPlanner(page, options) {
   await startScenario(page, options);
-  await navigate(page, 'Planner');
+  await navigateToRoute(page, 'Planner');
 }
 
 test('the whole week, its figures and its buttons fit one screen', async ({ page }) => {
@@ -31,16 +31,16 @@ test('the whole week, its figures and its buttons fit one screen', async ({ page
 
 test('a subscriber generates a week, keeps it over a restart and shops for it', async ({ page }) => {
   await openPlanner(page, { scenario: 'empty', hasPlus: true });
-  await press(page, 'Generate');
-  await press(page, 'Plan my week');
+  await pressControl(page, 'Generate');
+  await pressControl(page, 'Plan my week');
   await expect(getVisibleText(page, 'Week planned')).toBeVisible();
   const dinnerTitle = await readCellTitle(page, "Friday's dinner");
 
   await page.reload();
   await waitForApp(page);
-  await navigate(page, 'Planner');
+  await navigateToRoute(page, 'Planner');
   await expect(getCell(page, "Friday's dinner")).toContainText(dinnerTitle);
-  await press(page, 'Shop this week');
+  await pressControl(page, 'Shop this week');
 
   await expect(getVisibleText(page, /^About \$\d+/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { scanProduct } from '../support/online.js';
-import { getVisibleText, navigate, press, startScenario, typeText } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, typeText } from '../support/preview.js';
 
 const SCREENS_WITHOUT_INPUT = [
   'Pantry',
@@ -24,7 +24,7 @@ const SCREENS_WITHOUT_INPUT = [
 
 async function pressButtonsInOrder(page, names) {
   for (const name of names) {
-    await press(page, name);
+    await pressControl(page, name);
   }
 }
 
@@ -32,7 +32,7 @@ const FREE_FEATURE_STEPS = {
   'add an item': async (page) => {
     await pressButtonsInOrder(page, ['Add food', 'Add item']);
     await typeText(page, 'Name', 'Kiwi');
-    await press(page, 'Save');
+    await pressControl(page, 'Save');
     await expect(page.getByRole('status')).toContainText('Kiwi');
   },
   'scan a product': async (page) => {
@@ -52,12 +52,12 @@ const FREE_FEATURE_STEPS = {
     await expect(getVisibleText(page, 'Surprise me for lunch')).toBeVisible();
   },
   'search recipes': async (page) => {
-    await press(page, 'Recipes', 'tab');
+    await pressControl(page, 'Recipes', 'tab');
     await typeText(page, 'Recipe or ingredient', 'paella');
     await pressButtonsInOrder(page, [/^Chicken and shrimp paella/, /^Add missing/]);
   },
   'plan by hand': async (page) => {
-    await press(page, 'Planner', 'tab');
+    await pressControl(page, 'Planner', 'tab');
     await pressButtonsInOrder(page, [/^Tuesday's dinner:/, 'Swap', /\d+ min/]);
   },
   'do a grocery run': async (page) => {
@@ -74,17 +74,17 @@ const FREE_FEATURE_STEPS = {
     await expect(page.getByRole('status')).toContainText('Added to snacks');
   },
   'log a set': async (page) => {
-    await navigate(page, 'Workouts');
-    await press(page, 'Start workout');
-    await press(page, 'Bench press, set 1', 'checkbox');
+    await navigateToRoute(page, 'Workouts');
+    await pressControl(page, 'Start workout');
+    await pressControl(page, 'Bench press, set 1', 'checkbox');
   },
   'export a backup': async (page) => {
-    await navigate(page, 'Backup');
-    await Promise.all([page.waitForEvent('download'), press(page, 'Export backup')]);
+    await navigateToRoute(page, 'Backup');
+    await Promise.all([page.waitForEvent('download'), pressControl(page, 'Export backup')]);
   },
   'open every other screen': async (page) => {
     for (const routeName of SCREENS_WITHOUT_INPUT) {
-      await navigate(page, routeName);
+      await navigateToRoute(page, routeName);
       await expect(page.getByRole('heading').first()).toBeVisible();
     }
   },
@@ -101,7 +101,7 @@ test('the free features send no request other than an anonymous barcode lookup',
   await startScenario(page, { profile: { isErrorLogEnabled: true } });
 
   for (const [title, runStep] of Object.entries(FREE_FEATURE_STEPS)) {
-    await navigate(page, 'Today');
+    await navigateToRoute(page, 'Today');
     await test.step(title, () => runStep(page));
   }
 

@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { addDays } from '@thyme-left/domain/dates';
-import { getVisibleText, navigate, press, startScenario, typeText, waitForApp } from '../support/preview.js';
+import {
+  getVisibleText,
+  navigateToRoute,
+  pressControl,
+  startScenario,
+  typeText,
+  waitForApp,
+} from '../support/preview.js';
 
 const MONDAY = '2027-01-11';
 const BEFORE_BREAKFAST = 'T07:00';
@@ -10,7 +17,7 @@ const MEALS = ['breakfast', 'lunch', 'dinner'];
 const CONFIRM_LABEL = /Made it|Ate it/;
 
 async function cookMeal(page, mealName) {
-  await press(page, new RegExp(`^${mealName}:`));
+  await pressControl(page, new RegExp(`^${mealName}:`));
   const mealSheet = page.getByRole('dialog');
   await expect(mealSheet).toContainText(CONFIRM_LABEL);
   await expect(mealSheet).not.toContainText(/To buy:|servings? short/);
@@ -23,40 +30,40 @@ test('a generated week is shopped in one run and cooked with nothing missing', a
   await startScenario(page, { scenario: 'empty', hasPlus: true, now: MONDAY + BEFORE_BREAKFAST });
 
   await test.step('plan the week', async () => {
-    await navigate(page, 'Planner');
-    await press(page, 'Generate');
-    await press(page, 'Plan my week');
+    await navigateToRoute(page, 'Planner');
+    await pressControl(page, 'Generate');
+    await pressControl(page, 'Plan my week');
     await expect(getVisibleText(page, 'Week planned')).toBeVisible();
-    await press(page, /^Monday's dinner:/);
+    await pressControl(page, /^Monday's dinner:/);
     await expect(page.getByRole('dialog')).toContainText('To buy:');
-    await press(page, 'Close');
+    await pressControl(page, 'Close');
   });
 
   await test.step('check every line of the run', async () => {
-    await press(page, 'Shop this week');
-    await press(page, 'Start run');
+    await pressControl(page, 'Shop this week');
+    await pressControl(page, 'Start run');
     await expect(getVisibleText(page, /^\d+ left to get/)).toBeVisible();
     await page.getByRole('checkbox').first().click();
     await expect(getVisibleText(page, /^1 of \d+ in your cart/)).toBeVisible();
-    await press(page, 'More options');
-    await press(page, 'Check off everything');
+    await pressControl(page, 'More options');
+    await pressControl(page, 'Check off everything');
     await expect(getVisibleText(page, "That's everything")).toBeVisible();
   });
 
   await test.step('finish the run after a restart', async () => {
     await page.goto('/');
     await waitForApp(page);
-    await press(page, /^Grocery run in progress/);
-    await press(page, 'Finish run');
+    await pressControl(page, /^Grocery run in progress/);
+    await pressControl(page, 'Finish run');
     await typeText(page, 'What did you pay?', '148.20');
-    await press(page, 'Put it all away');
+    await pressControl(page, 'Put it all away');
     await expect(getVisibleText(page, /^\d+ items put away/)).toBeVisible();
-    await navigate(page, 'Budget');
+    await navigateToRoute(page, 'Budget');
     await expect(getVisibleText(page, '$148.20')).toBeVisible();
   });
 
   await test.step('cook each meal on its day', async () => {
-    await navigate(page, 'Planner');
+    await navigateToRoute(page, 'Planner');
     for (const [dayIndex, weekday] of WEEKDAYS.entries()) {
       const morning = addDays(MONDAY, dayIndex) + BEFORE_BREAKFAST;
       await page.evaluate((now) => window.previewControls.getServices().clock.setNow(now), morning);

@@ -1,6 +1,6 @@
 import { signIn } from '../support/account.js';
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, press, typeText } from '../support/preview.js';
+import { getVisibleText, pressControl, typeText } from '../support/preview.js';
 
 function captureRoute(name, route, options, prepare) {
   captureState(name, { scenario: 'empty', route, ...options }, prepare);
@@ -16,7 +16,7 @@ function stubPostRequests(page, error) {
 async function submitEmail(page, error) {
   await stubPostRequests(page, error);
   await typeText(page, 'Email', 'ada.lovelace@example.com');
-  await press(page, 'Email me a code');
+  await pressControl(page, 'Email me a code');
 }
 
 async function submitCode(page, error) {
@@ -29,13 +29,15 @@ captureRoute('paywall', 'Paywall', { params: { feature: 'learningPlanner' } });
 captureRoute('paywall-full', 'Paywall', { height: 1800 });
 captureRoute('paywall-refused', 'Paywall', { params: { feature: 'unlimitedScans' } }, async (page) => {
   await page.evaluate(() => window.previewControls.getServices().billing.setRefusing(true));
-  await press(page, 'Start 7-day free trial');
+  await pressControl(page, 'Start 7-day free trial');
 });
 captureRoute('paywall-owned', 'Paywall', { hasPlus: true });
 
 captureRoute('subscription-free', 'Subscription');
 captureRoute('subscription-trial', 'Subscription', { hasPlus: true });
-captureRoute('subscription-canceled', 'Subscription', { hasPlus: true }, (page) => press(page, /Manage or cancel/));
+captureRoute('subscription-canceled', 'Subscription', { hasPlus: true }, (page) =>
+  pressControl(page, /Manage or cancel/),
+);
 captureRoute('terms', 'Terms');
 
 captureRoute('sign-in', 'SignIn');
@@ -53,6 +55,6 @@ captureRoute('account-signed-out', 'Account');
 captureRoute('account-signed-in', 'Account', {}, (page) => signIn(page));
 captureRoute('account-delete', 'Account', {}, async (page) => {
   await signIn(page);
-  await press(page, 'Delete account');
+  await pressControl(page, 'Delete account');
   await getVisibleText(page, 'Delete for good').waitFor();
 });

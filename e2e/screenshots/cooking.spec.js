@@ -1,6 +1,6 @@
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { captureState } from '../support/captureState.js';
-import { navigate, press } from '../support/preview.js';
+import { navigateToRoute, pressControl } from '../support/preview.js';
 
 const PAELLA = BUILT_IN_RECIPES.find(({ id }) => id === 'chicken_and_shrimp_paella');
 const RELISH_RECIPE = {
@@ -25,14 +25,14 @@ async function startCook(page, { recipe = PAELLA, stepIndex = 0 } = {}) {
     },
     { recipe, stepIndex },
   );
-  await navigate(page, 'Cooking');
+  await navigateToRoute(page, 'Cooking');
 }
 
 async function startTwoTimers(page) {
   await startCook(page);
-  await press(page, 'Start 6:00');
-  await press(page, 'Next step');
-  await press(page, 'Start 3:00');
+  await pressControl(page, 'Start 6:00');
+  await pressControl(page, 'Next step');
+  await pressControl(page, 'Start 3:00');
 }
 
 function advanceClock(page, duration) {
@@ -48,22 +48,22 @@ function addItems(page, drafts) {
 async function openUnmeasuredFinish(page) {
   await addItems(page, [{ name: "Rosalind's secret", unit: 'jar' }]);
   await startCook(page, { recipe: RELISH_RECIPE });
-  await press(page, 'Finish');
+  await pressControl(page, 'Finish');
 }
 
-const openSurprise = (page) => press(page, /^Surprise me/);
+const openSurprise = (page) => pressControl(page, /^Surprise me/);
 
 captureState('today', {});
 captureState('today-resume', {}, async (page) => {
   await addItems(page, [{ name: RELISH_RECIPE.title, category: 'leftovers', expiresOn: '2027-01-11' }]);
   await startTwoTimers(page);
   await advanceClock(page, { minutes: 4 });
-  await press(page, 'Leave cooking mode');
-  await press(page, /^Come back/);
+  await pressControl(page, 'Leave cooking mode');
+  await pressControl(page, /^Come back/);
 });
 captureState('surprise', { now: '2027-01-11T17:30' }, async (page) => {
   await openSurprise(page);
-  await press(page, 'Use it up', 'checkbox');
+  await pressControl(page, 'Use it up', 'checkbox');
 });
 captureState('surprise-warnings', { scenario: 'empty', hasPlus: true, height: 1100 }, async (page) => {
   await addItems(page, [
@@ -84,7 +84,7 @@ captureState('surprise-skipped', { scenario: 'empty' }, async (page) => {
 captureState('step', {}, (page) => startCook(page));
 captureState('step-timer', {}, async (page) => {
   await startCook(page, { stepIndex: 2 });
-  await press(page, 'Start 13:00');
+  await pressControl(page, 'Start 13:00');
   await advanceClock(page, { minutes: 4 });
 });
 captureState('step-timer-ended', {}, async (page) => {
@@ -94,7 +94,7 @@ captureState('step-timer-ended', {}, async (page) => {
 captureState('step-missing', {}, (page) => startCook(page, { recipe: RELISH_RECIPE }));
 captureState('timer-sheet', {}, async (page) => {
   await startTwoTimers(page);
-  await press(page, /^Chicken thighs? timer/);
+  await pressControl(page, /^Chicken thighs? timer/);
 });
 for (const [name, label] of Object.entries({
   'add-timer': 'Add a timer',
@@ -103,21 +103,21 @@ for (const [name, label] of Object.entries({
 })) {
   captureState(name, {}, async (page) => {
     await startCook(page);
-    await press(page, label);
+    await pressControl(page, label);
   });
 }
 captureState('finish', { height: 1200 }, async (page) => {
   await startCook(page, { stepIndex: 4 });
-  await press(page, 'Finish');
+  await pressControl(page, 'Finish');
 });
 captureState('finish-unmeasured', {}, openUnmeasuredFinish);
 captureState('finish-amount', {}, async (page) => {
   await openUnmeasuredFinish(page);
-  await press(page, 'Finish and update pantry');
+  await pressControl(page, 'Finish and update pantry');
 });
 captureState('no-cook', { scenario: 'empty', route: 'Cooking' });
 captureState('step-muted', {}, async (page) => {
   await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('notifications', 'denied'));
   await startCook(page, { stepIndex: 2 });
-  await press(page, 'Start 13:00');
+  await pressControl(page, 'Start 13:00');
 });

@@ -1,6 +1,6 @@
 import { generateEmail, signIn } from '../support/account.js';
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, navigate, press, typeText } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, typeText } from '../support/preview.js';
 
 const HOUSEHOLD = { scenario: 'empty', route: 'Household', hasPlus: true };
 const JOIN = { route: 'JoinHousehold' };
@@ -42,18 +42,18 @@ captureState('signed-out', HOUSEHOLD);
 captureState('setup', HOUSEHOLD, (page) => signIn(page));
 captureState('create', HOUSEHOLD, async (page) => {
   await signIn(page);
-  await press(page, 'Turn on sync');
+  await pressControl(page, 'Turn on sync');
 });
 captureState('synced', { ...HOUSEHOLD, height: 1300 }, createHousehold);
 captureState('settings-rows', { ...HOUSEHOLD, route: 'Settings' }, createHousehold);
 captureState('invite', HOUSEHOLD, async (page) => {
   await createHousehold(page);
-  await press(page, 'Invite someone');
+  await pressControl(page, 'Invite someone');
   await getVisibleText(page, 'Send invite').waitFor();
 });
 captureState('remove-member', HOUSEHOLD, async (page) => {
   await createHousehold(page);
-  await press(page, /^Remove maximiliana/);
+  await pressControl(page, /^Remove maximiliana/);
 });
 captureState('offline', HOUSEHOLD, async (page) => {
   await createHousehold(page);
@@ -68,7 +68,7 @@ captureState('failed', HOUSEHOLD, async (page) => {
   await page.evaluate(() => {
     window.previewControls.getServices().apiClient.get = () => Promise.reject(new Error('unreachable'));
   });
-  await press(page, 'Sync now');
+  await pressControl(page, 'Sync now');
 });
 captureState('plus-required', HOUSEHOLD, (page) => syncAfterDeleting(page, '/dev/subscription'));
 captureState('session-expired', HOUSEHOLD, (page) => syncAfterDeleting(page, '/auth/session'));
@@ -81,14 +81,14 @@ captureState('join', JOIN, (page) => signIn(page));
 captureState('join-answered', { ...JOIN, height: 1700 }, async (page) => {
   await signIn(page);
   await typeText(page, 'Invite code', 'AAAA-2345');
-  await press(page, /^Use only/, 'radio');
-  await press(page, 'Yes', 'radio');
-  await press(page, 'Join household');
+  await pressControl(page, /^Use only/, 'radio');
+  await pressControl(page, 'Yes', 'radio');
+  await pressControl(page, 'Join household');
   await page.getByRole('alert').waitFor();
 });
 captureState('second-phone', HOUSEHOLD, async (page) => {
   await signIn(page);
   await page.evaluate(() => window.previewControls.getServices().apiClient.post('/household'));
   await getVisibleText(page, 'Your household is waiting').waitFor();
-  await navigate(page, 'JoinHousehold');
+  await navigateToRoute(page, 'JoinHousehold');
 });

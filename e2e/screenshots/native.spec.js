@@ -1,6 +1,6 @@
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { captureState } from '../support/captureState.js';
-import { navigate, press } from '../support/preview.js';
+import { navigateToRoute, pressControl } from '../support/preview.js';
 
 const PAELLA = BUILT_IN_RECIPES.find(({ id }) => id === 'chicken_and_shrimp_paella');
 
@@ -10,7 +10,7 @@ captureState('exact-alarms-denied', {}, async (page) => {
     services.liveDisplay.setExactAlarmPermission(false);
     await actions.cooking.startCook({ recipe });
   }, PAELLA);
-  await navigate(page, 'Cooking');
-  await press(page, 'Start 6:00');
+  await navigateToRoute(page, 'Cooking');
+  await pressControl(page, 'Start 6:00');
   await page.getByRole('button', { name: 'Allow alarms' }).waitFor();
 });

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { press, typeText } from '../support/preview.js';
+import { pressControl, typeText } from '../support/preview.js';
 
 const TODAY = '2027-01-11';
 const LONG_NAME = 'Aunt Wilhelmina’s twice-baked sourdough bread pudding with salted butter caramel';
@@ -25,27 +25,27 @@ captureState('day', { ...DAY_LOG, height: 1400 });
 captureState('day-first-use', { route: 'Nutrition', scenario: 'empty', height: 1100 });
 captureState('day-over-goal', { ...DAY_LOG, height: 1800 }, async (page) => {
   await saveSnacks(page, [{ name: LONG_NAME, kcal: 1900 }, { name: 'Leftover stew' }]);
-  await press(page, /Planned · /);
-  await press(page, 'Not eating this');
+  await pressControl(page, /Planned · /);
+  await pressControl(page, 'Not eating this');
 });
-captureState('entry-planned', DAY_LOG, (page) => press(page, /Planned · /));
+captureState('entry-planned', DAY_LOG, (page) => pressControl(page, /Planned · /));
 
 captureState('search', { ...SEARCH, height: 1700 });
 captureState('search-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'rice'));
 captureState('search-no-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'Kouign-amann'));
-captureState('search-no-recents', EMPTY_SEARCH, (page) => press(page, 'Recent', 'radio'));
-captureState('entry-food', EMPTY_SEARCH, (page) => press(page, /^Banana ?1 banana/));
+captureState('search-no-recents', EMPTY_SEARCH, (page) => pressControl(page, 'Recent', 'radio'));
+captureState('entry-food', EMPTY_SEARCH, (page) => pressControl(page, /^Banana ?1 banana/));
 captureState('entry-plain-errors', EMPTY_SEARCH, async (page) => {
-  await press(page, 'Just calories');
+  await pressControl(page, 'Just calories');
   await typeText(page, 'Calories', '-200');
   await typeText(page, 'Fat', '5000');
-  await press(page, 'Add');
+  await pressControl(page, 'Add');
 });
 
 captureState('trends-week', TRENDS);
 captureState('trends-quarter', TRENDS, async (page) => {
-  await press(page, '3 months', 'radio');
-  await press(page, 'Protein', 'radio');
+  await pressControl(page, '3 months', 'radio');
+  await pressControl(page, 'Protein', 'radio');
 });
 captureState('trends-first-use', { ...TRENDS, scenario: 'empty' });
 captureState('trends-locked', { route: 'NutritionTrends', scenario: 'empty' });
@@ -53,5 +53,5 @@ captureState('trends-locked', { route: 'NutritionTrends', scenario: 'empty' });
 captureState('goals', GOALS);
 captureState('goals-errors', GOALS, async (page) => {
   await typeText(page, 'Calories a day', '50');
-  await press(page, 'Save goals');
+  await pressControl(page, 'Save goals');
 });

@@ -1,7 +1,7 @@
 import { signIn } from '../support/account.js';
 import { captureState } from '../support/captureState.js';
 import { mockResponse, scanProduct } from '../support/online.js';
-import { getVisibleText, navigate, press, typeText } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, typeText } from '../support/preview.js';
 
 const ONLINE_TAB = { scenario: 'empty', route: 'Recipes', params: { tab: 'online' } };
 const IMPORT = { scenario: 'empty', hasPlus: true, route: 'RecipeImport' };
@@ -15,7 +15,7 @@ const waitForText = (page, text) => getVisibleText(page, text).waitFor();
 
 async function openOnlineTab(page, expectedText = /recipes online$/) {
   await signIn(page);
-  await navigate(page, ONLINE_TAB.route, ONLINE_TAB.params);
+  await navigateToRoute(page, ONLINE_TAB.route, ONLINE_TAB.params);
   await waitForText(page, expectedText);
 }
 
@@ -55,19 +55,19 @@ captureState('import-failed', IMPORT, async (page) => {
   await signIn(page);
   await mockResponse(page, '/import', { status: 422, json: { error: { code: 'import_failed' } } });
   await typeText(page, 'Recipe link', 'https://recipes.invalid/leek-soup');
-  await press(page, 'Get the recipe');
+  await pressControl(page, 'Get the recipe');
   await waitForText(page, "Couldn't read that page");
 });
-captureState('import-text', IMPORT, (page) => press(page, 'Pasted text', 'radio'));
+captureState('import-text', IMPORT, (page) => pressControl(page, 'Pasted text', 'radio'));
 captureState('import-offline', IMPORT, disconnectNetwork);
 captureState('import-signed-out', IMPORT);
 captureState('import-locked', { ...IMPORT, hasPlus: false });
 
 captureState('scanner', SCANNER);
-captureState('scanner-empty-bag', { ...SCANNER, hasPlus: true }, (page) => press(page, 'Whole bag', 'radio'));
+captureState('scanner-empty-bag', { ...SCANNER, hasPlus: true }, (page) => pressControl(page, 'Whole bag', 'radio'));
 captureState('scanner-bag', { ...SCANNER, profile: { allergies: ['peanuts'] }, height: 1000 }, async (page) => {
-  await press(page, 'Whole bag', 'radio');
-  await press(page, 'Turn on the light');
+  await pressControl(page, 'Whole bag', 'radio');
+  await pressControl(page, 'Turn on the light');
   await page.evaluate(
     (name) => window.previewControls.getRuntime().actions.online.addToBag({ barcode: '1', name }),
     LONG_NAME,
@@ -79,16 +79,16 @@ captureState('scanner-bag', { ...SCANNER, profile: { allergies: ['peanuts'] }, h
 });
 captureState('scanner-denied', { scenario: 'empty' }, async (page) => {
   await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('camera', 'denied'));
-  await navigate(page, 'Scanner');
+  await navigateToRoute(page, 'Scanner');
 });
 captureState('scanner-failed', SCANNER, async (page) => {
-  await press(page, 'Turn on the light');
+  await pressControl(page, 'Turn on the light');
   await page.evaluate(() => window.previewControls.getServices().barcodeScanner.failCamera());
 });
 captureState('scanner-typed', SCANNER, async (page) => {
-  await press(page, 'Type a barcode');
+  await pressControl(page, 'Type a barcode');
   await typeText(page, 'Barcode number', '2000000000016');
-  await press(page, 'Look it up');
+  await pressControl(page, 'Look it up');
 });
 captureState('scan-found', { ...SCANNER, profile: { allergies: ['peanuts'] } }, async (page) => {
   await scanProduct(page, 'Crunchy peanut butter');

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { navigate, press, typeText } from '../support/preview.js';
+import { navigateToRoute, pressControl, typeText } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
 
 const LONG_NAME = "Grandma Rosalind's slow-roasted heirloom vegetable relish, from the second batch";
@@ -22,7 +22,7 @@ function addItems(page, drafts) {
 
 async function openItem(page, name, routeName = 'PantryItem') {
   const items = await page.evaluate(() => window.previewControls.getRuntime().stores.pantry.getState().pantryItems);
-  await navigate(page, routeName, { itemId: items.find((item) => item.name === name).id });
+  await navigateToRoute(page, routeName, { itemId: items.find((item) => item.name === name).id });
 }
 
 function denyNotifications(page) {
@@ -34,8 +34,8 @@ function denyNotifications(page) {
 }
 
 captureState('today-grid', { scenario: 'empty', height: 1000 }, async (page) => {
-  await press(page, 'Milk', 'checkbox');
-  await press(page, 'Bread', 'checkbox');
+  await pressControl(page, 'Milk', 'checkbox');
+  await pressControl(page, 'Bread', 'checkbox');
 });
 captureState('today-few-foods', { scenario: 'empty', height: 1000 }, (page) => addItems(page, [{ name: 'Spinach' }]));
 captureState('today-plan-without-stock', { height: 1200 }, (page) =>
@@ -59,28 +59,28 @@ captureState('list-no-results', PANTRY, (page) => typeText(page, /^Search/, 'Saf
 captureState('list-nothing-soon', { ...PANTRY, params: { view: 'soon', location: 'freezer' } });
 captureState('list-swipe', PANTRY, (page) => swipeLeft(page, page.getByRole('button', { name: /^Avocado/ })));
 captureState('list-selection', PANTRY, async (page) => {
-  await press(page, 'Select');
-  await press(page, /^Avocado/, 'checkbox');
-  await press(page, /^Chicken breast/, 'checkbox');
+  await pressControl(page, 'Select');
+  await pressControl(page, /^Avocado/, 'checkbox');
+  await pressControl(page, /^Chicken breast/, 'checkbox');
 });
 
 captureState('form-empty', FORM);
 captureState('form', FORM, (page) => typeText(page, 'Name', 'Milk'));
 captureState('form-corrected', { ...FORM, profile: { allergies: ['peanuts'] }, height: 1200 }, async (page) => {
   await typeText(page, 'Name', 'Peanut butter');
-  await press(page, 'Increase Quantity');
-  await press(page, 'Fridge', 'radio');
+  await pressControl(page, 'Increase Quantity');
+  await pressControl(page, 'Fridge', 'radio');
 });
 captureState('form-errors', FORM, async (page) => {
   await typeText(page, 'Name', `${LONG_NAME}!`);
   await typeText(page, 'Quantity', 'abc');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
 });
 captureState('form-edit', {}, (page) => openItem(page, 'Eggs', 'ItemForm'));
-captureState('form-unit', FORM, (page) => press(page, /^Unit/));
-captureState('form-calendar', FORM, (page) => press(page, /^Expires/));
+captureState('form-unit', FORM, (page) => pressControl(page, /^Unit/));
+captureState('form-calendar', FORM, (page) => pressControl(page, /^Expires/));
 captureState('form-low-stock', { ...FORM, params: { draft: { name: 'Eggs' } } }, (page) =>
-  press(page, /^Tell me when/),
+  pressControl(page, /^Tell me when/),
 );
 
 captureState('several-empty', ADD_SEVERAL);
@@ -89,7 +89,7 @@ captureState('several', ADD_SEVERAL, (page) =>
 );
 captureState('several-edit', ADD_SEVERAL, async (page) => {
   await typeText(page, 'What did you get?', '500g chicken');
-  await press(page, /^Chicken/);
+  await pressControl(page, /^Chicken/);
 });
 captureState('several-too-long', ADD_SEVERAL, (page) => typeText(page, 'What did you get?', 'milk, '.repeat(201)));
 
@@ -102,12 +102,12 @@ captureState('item-expired', { scenario: 'empty' }, async (page) => {
 });
 captureState('item-use', {}, async (page) => {
   await openItem(page, 'Chicken stock');
-  await press(page, 'Use');
+  await pressControl(page, 'Use');
 });
 captureState('item-removal-reason', { scenario: 'empty' }, async (page) => {
   await addItems(page, EXPIRED_DRAFTS);
   await openItem(page, 'Kale');
-  await press(page, 'Delete');
+  await pressControl(page, 'Delete');
 });
 captureState('item-missing', { scenario: 'empty', route: 'PantryItem', params: { itemId: 'removed' } });
 

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, press, typeText } from '../support/preview.js';
+import { getVisibleText, pressControl, typeText } from '../support/preview.js';
 
 const LONG_TITLE = 'Grandma Rosalind’s slow-roasted Sunday vegetables with herby dumplings and gravy';
 const PLANNER = { route: 'Planner' };
@@ -9,7 +9,7 @@ const LAST_WEEK = { route: 'Planner', params: { weekStart: '2027-01-04' } };
 function pressButtonsInOrder(...names) {
   return async (page) => {
     for (const name of names) {
-      await press(page, name);
+      await pressControl(page, name);
     }
   };
 }
@@ -81,27 +81,27 @@ captureState('generate-progress', PLUS_PLANNER, async (page) => {
 captureState('generate-strict-diet', STRICT_PLANNER, generateStrictWeek);
 captureState('generate-notices', STRICT_PLANNER, async (page) => {
   await generateStrictWeek(page);
-  await press(page, 'Details');
+  await pressControl(page, 'Details');
 });
 
 captureState('meal', PLANNER, pressButtonsInOrder(/^Monday's dinner/));
 captureState('meal-long-title', PLANNER, async (page) => {
   await planUnusualMeals(page);
-  await press(page, /^Monday's dinner/);
+  await pressControl(page, /^Monday's dinner/);
 });
 captureState('meal-deleted-recipe', PLANNER, async (page) => {
   await planUnusualMeals(page);
-  await press(page, /^Wednesday's dinner/);
+  await pressControl(page, /^Wednesday's dinner/);
 });
 captureState('meal-conflict', PLANNER, async (page) => {
   await saveRows(page, 'settings', [{ id: 'allergies', value: ['gluten'] }]);
-  await press(page, /^Friday's dinner/);
+  await pressControl(page, /^Friday's dinner/);
 });
 captureState('meal-eating-out', PLANNER, pressButtonsInOrder(/^Saturday's dinner/));
 captureState('meal-made', LAST_WEEK, pressButtonsInOrder(/^Sunday's dinner/));
 captureState('meal-unconfirmed', LAST_WEEK, async (page) => {
   await markUnconfirmed(page);
-  await press(page, /^Sunday's lunch/);
+  await pressControl(page, /^Sunday's lunch/);
 });
 captureState('meal-swap', PLANNER, pressButtonsInOrder(/^Monday's dinner/, 'Swap'));
 captureState('meal-add', { ...PLANNER, scenario: 'empty' }, pressButtonsInOrder('Add a meal'));
@@ -118,9 +118,11 @@ captureState(
 
 captureState('review', PLANNER, async (page) => {
   await markUnconfirmed(page);
-  await press(page, 'Shop this week');
+  await pressControl(page, 'Shop this week');
 });
-captureState('rate-week', { route: 'RateWeek', params: LAST_WEEK.params }, (page) => press(page, '4 stars', 'radio'));
+captureState('rate-week', { route: 'RateWeek', params: LAST_WEEK.params }, (page) =>
+  pressControl(page, '4 stars', 'radio'),
+);
 captureState('tastes', { route: 'LearnedTastes' });
 captureState('tastes-empty', { route: 'LearnedTastes', scenario: 'empty' });
 captureState('rotations', { route: 'Rotations', profile: { allergies: ['eggs'] } });

@@ -1,12 +1,12 @@
 import { captureState } from '../support/captureState.js';
-import { press } from '../support/preview.js';
+import { pressControl } from '../support/preview.js';
 
 const ERROR_LOG = { scenario: 'empty', route: 'ErrorLog' };
 const ENABLED_ERROR_LOG = { ...ERROR_LOG, profile: { isErrorLogEnabled: true } };
 
 async function pickBackupFile(page, file) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(page, 'Restore a backup');
+  await pressControl(page, 'Restore a backup');
   await (await fileChooser).setFiles(file);
   await page.getByRole('dialog').waitFor();
 }
@@ -23,19 +23,19 @@ captureState('error-log-empty', ENABLED_ERROR_LOG);
 captureState('error-log', ENABLED_ERROR_LOG, raiseError);
 captureState('error-log-report', ENABLED_ERROR_LOG, async (page) => {
   await raiseError(page);
-  await press(page, /disk is full/);
+  await pressControl(page, /disk is full/);
 });
 
 captureState('backup', { scenario: 'empty', route: 'Backup' });
 captureState('backup-restore', { route: 'Backup' }, async (page) => {
   const download = page.waitForEvent('download');
-  await press(page, 'Export backup');
+  await pressControl(page, 'Export backup');
   await pickBackupFile(page, await (await download).path());
 });
 captureState('backup-foreign-file', { scenario: 'empty', route: 'Backup' }, (page) =>
   pickBackupFile(page, { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from('milk, eggs') }),
 );
-captureState('backup-erase', { scenario: 'empty', route: 'Backup' }, (page) => press(page, /^Erase everything/));
+captureState('backup-erase', { scenario: 'empty', route: 'Backup' }, (page) => pressControl(page, /^Erase everything/));
 
 captureState('about', { scenario: 'empty', route: 'About', height: 1100 });
 captureState('licenses', { scenario: 'empty', route: 'Licenses' });

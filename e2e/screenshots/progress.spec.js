@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, navigate, press } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl } from '../support/preview.js';
 
 const LONG_NAME = 'Grandma Rosalind’s slow-roasted heirloom tomato and caramelized onion relish jar';
 
@@ -27,14 +27,14 @@ async function recordLongNames(page) {
     await pantry.finishItems(['used'], 'used');
     await pantry.finishItems(['discarded'], 'discarded');
   }, LONG_NAME);
-  await navigate(page, 'Recap');
+  await navigateToRoute(page, 'Recap');
 }
 
 captureState('progress', { route: 'Progress', height: 1500 });
 captureState('progress-first-use', { scenario: 'empty', route: 'Progress', height: 1300 });
 captureState('levels', { route: 'Levels', height: 1500 });
 captureState('achievements', { route: 'Achievements', height: 1600 });
-captureState('achievement-earned', { route: 'Achievements' }, (page) => press(page, 'First Sizzle, Earned'));
+captureState('achievement-earned', { route: 'Achievements' }, (page) => pressControl(page, 'First Sizzle, Earned'));
 captureState('streak', { route: 'Streak', height: 1000 }, (page) => advanceDays(page, 2));
 
 captureState('today-freeze-used', {}, async (page) => {

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { press, typeText } from '../support/preview.js';
+import { pressControl, typeText } from '../support/preview.js';
 
 const LONG_PRESS_MS = 700;
 const BUILT_IN_ID = 'chicken_and_avocado_salad';
@@ -36,38 +36,38 @@ function hideRecipe(page) {
 
 captureState('list', BUILT_IN_TAB);
 captureState('list-what-can-i-make', { ...BUILT_IN_TAB, profile: { diets: ['vegetarian'] } }, (page) =>
-  press(page, 'What can I make?', 'checkbox'),
+  pressControl(page, 'What can I make?', 'checkbox'),
 );
 captureState('list-no-results', { ...BUILT_IN_TAB, scenario: 'empty' }, (page) =>
   typeText(page, 'Recipe or ingredient', 'xylophone'),
 );
 captureState('list-no-favorites', { ...BUILT_IN_TAB, scenario: 'empty' }, (page) =>
-  press(page, 'Favorites', 'checkbox'),
+  pressControl(page, 'Favorites', 'checkbox'),
 );
 captureState('list-hidden', { ...BUILT_IN_TAB, scenario: 'empty' }, async (page) => {
   await hideRecipe(page);
-  await press(page, 'Hidden (1)');
+  await pressControl(page, 'Hidden (1)');
 });
 captureState('mine', { ...MY_RECIPES_TAB, height: 1200 });
 captureState('mine-empty', { ...MY_RECIPES_TAB, scenario: 'empty' });
 captureState('mine-menu', MY_RECIPES_TAB, (page) => openCardMenu(page, 'Sunday tomato soup'));
 captureState('mine-delete', MY_RECIPES_TAB, async (page) => {
   await openCardMenu(page, 'Sunday tomato soup');
-  await press(page, 'Delete');
+  await pressControl(page, 'Delete');
 });
 
 captureState('filters-free', { ...BUILT_IN_TAB, scenario: 'empty', height: 1150 }, async (page) => {
-  await press(page, 'Filters');
-  await press(page, 'Dinner', 'checkbox');
-  await press(page, '30 min', 'checkbox');
+  await pressControl(page, 'Filters');
+  await pressControl(page, 'Dinner', 'checkbox');
+  await pressControl(page, '30 min', 'checkbox');
 });
 captureState('filters-plus', { ...BUILT_IN_TAB, scenario: 'empty', hasPlus: true }, async (page) => {
-  await press(page, 'Filters');
-  await press(page, 'No nightshades', 'checkbox');
+  await pressControl(page, 'Filters');
+  await pressControl(page, 'No nightshades', 'checkbox');
 });
 
 captureState('picker', { route: 'Rotations' }, async (page) => {
-  await press(page, 'Add a rotation');
+  await pressControl(page, 'Add a rotation');
   await typeText(page, 'Recipe or ingredient', 'chicken');
 });
 
@@ -90,7 +90,7 @@ captureState('page-online', {
   height: 1450,
 });
 captureState('page-menu', { scenario: 'empty', route: 'RecipeView', params: { recipeId: BUILT_IN_ID } }, (page) =>
-  press(page, 'More options'),
+  pressControl(page, 'More options'),
 );
 captureState('page-not-found', { scenario: 'empty', route: 'RecipeView', params: { recipeId: 'deleted' } });
 
@@ -98,16 +98,16 @@ captureState('editor-new', { ...NEW_RECIPE_EDITOR, height: 1400 });
 captureState('editor-errors', { ...NEW_RECIPE_EDITOR, height: 1600 }, async (page) => {
   await typeText(page, 'Servings', '0');
   await typeText(page, 'Amount of ingredient 1', 'lots');
-  await press(page, 'Enter my own figures', 'switch');
-  await press(page, 'Save recipe');
+  await pressControl(page, 'Enter my own figures', 'switch');
+  await pressControl(page, 'Save recipe');
 });
 captureState('editor-paste', NEW_RECIPE_EDITOR, async (page) => {
-  await press(page, 'Paste a list');
+  await pressControl(page, 'Paste a list');
   await typeText(page, 'One ingredient a line', '2 cups flour\n3 eggs\n1 1/2 cups milk');
 });
 captureState('editor-camera-denied', NEW_RECIPE_EDITOR, async (page) => {
   await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('camera', 'denied'));
-  await press(page, 'Add a photo');
-  await press(page, 'Take a photo');
+  await pressControl(page, 'Add a photo');
+  await pressControl(page, 'Take a photo');
 });
 captureState('editor-existing', { route: 'RecipeEditor', params: { recipeId: 'sample_lentil_dal' }, height: 2200 });

@@ -1,10 +1,10 @@
 import { captureState } from '../support/captureState.js';
-import { press, typeText } from '../support/preview.js';
+import { pressControl, typeText } from '../support/preview.js';
 
 async function openOnboardingStep(page, stepNumber) {
-  await press(page, 'Get started');
+  await pressControl(page, 'Get started');
   for (let step = 1; step < stepNumber; step += 1) {
-    await press(page, 'Continue');
+    await pressControl(page, 'Continue');
   }
 }
 
@@ -15,18 +15,18 @@ captureState('onboarding-diets', { scenario: 'fresh', profile: { diets: ['vegeta
 );
 captureState('onboarding-allergies', { scenario: 'fresh' }, async (page) => {
   await openOnboardingStep(page, 3);
-  await press(page, 'Peanuts', 'checkbox');
+  await pressControl(page, 'Peanuts', 'checkbox');
   await typeText(page, 'Other foods to avoid', 'Mushrooms, kiwi');
-  await press(page, 'Add');
+  await pressControl(page, 'Add');
 });
 captureState('onboarding-meal-times', { scenario: 'fresh' }, (page) => openOnboardingStep(page, 4));
 
 captureState('today-empty', { scenario: 'empty' });
 captureState('today', { height: 1400 });
-captureState('add-menu', {}, (page) => press(page, 'Add food'));
-captureState('side-menu', {}, (page) => press(page, 'Open menu'));
+captureState('add-menu', {}, (page) => pressControl(page, 'Add food'));
+captureState('side-menu', {}, (page) => pressControl(page, 'Open menu'));
 
 captureState('settings', { scenario: 'empty', route: 'Settings', height: 1200 });
-captureState('settings-units', { scenario: 'empty', route: 'Settings' }, (page) => press(page, /^Units/));
+captureState('settings-units', { scenario: 'empty', route: 'Settings' }, (page) => pressControl(page, /^Units/));
 captureState('settings-diet', { scenario: 'empty', route: 'DietSettings', profile: { allergies: ['peanuts'] } });
 captureState('settings-meals', { scenario: 'empty', route: 'MealSettings', profile: { householdSize: 12 } });

@@ -1,24 +1,24 @@
 import { captureState } from '../support/captureState.js';
-import { press, typeText } from '../support/preview.js';
+import { pressControl, typeText } from '../support/preview.js';
 
 const LONG_NAME = 'Those extra large compostable kitchen caddy liners with the tie handles Sam likes'.slice(0, 80);
 const LIST = { route: 'Shopping' };
 const EMPTY_LIST = { route: 'Shopping', scenario: 'empty' };
 
 async function chooseMenuItem(page, name) {
-  await press(page, 'More options');
-  await press(page, name);
+  await pressControl(page, 'More options');
+  await pressControl(page, name);
 }
 
 async function addText(page, text) {
-  await press(page, 'Add something');
+  await pressControl(page, 'Add something');
   await typeText(page, 'What do you need?', text);
-  await press(page, 'Add to the list');
+  await pressControl(page, 'Add to the list');
 }
 
 /** Opens a run in which the first checkedCount items are checked. */
 async function startRun(page, checkedCount) {
-  await press(page, 'Start run');
+  await pressControl(page, 'Start run');
   await page.evaluate(async (count) => {
     const { actions, stores } = window.previewControls.getRuntime();
     for (const item of stores.shopping.getState().listItems.slice(0, count)) {
@@ -28,7 +28,7 @@ async function startRun(page, checkedCount) {
 }
 
 function openPlannedLine(page) {
-  return press(page, /· you need/);
+  return pressControl(page, /· you need/);
 }
 
 captureState('list', LIST);
@@ -44,31 +44,31 @@ captureState('list-outdated', LIST, (page) =>
 captureState('list-long-names', EMPTY_LIST, async (page) => {
   await chooseMenuItem(page, 'New list');
   await typeText(page, 'List name', LONG_NAME);
-  await press(page, 'Create list');
+  await pressControl(page, 'Create list');
   await addText(page, `${LONG_NAME}, 12 eggs, 500 g ground beef`);
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
 });
-captureState('menu', LIST, (page) => press(page, 'More options'));
-captureState('add', LIST, (page) => press(page, 'Add'));
+captureState('menu', LIST, (page) => pressControl(page, 'More options'));
+captureState('add', LIST, (page) => pressControl(page, 'Add'));
 captureState('add-suggestions', LIST, async (page) => {
-  await press(page, 'Add');
+  await pressControl(page, 'Add');
   await typeText(page, 'What do you need?', '2 toma');
 });
 captureState('add-error', EMPTY_LIST, (page) => addText(page, 'milk, 0 lemons'));
 captureState('line', LIST, openPlannedLine);
 captureState('line-pack', LIST, async (page) => {
   await openPlannedLine(page);
-  await press(page, /^Price and pack size/);
+  await pressControl(page, /^Price and pack size/);
 });
-captureState('stock-check', LIST, (page) => press(page, /^Check you still have/));
+captureState('stock-check', LIST, (page) => pressControl(page, /^Check you still have/));
 captureState('basics', LIST, async (page) => {
-  await press(page, /^Already have the basics/);
+  await pressControl(page, /^Already have the basics/);
   await page.getByRole('dialog').getByRole('checkbox').first().click();
 });
 captureState('templates', LIST, async (page) => {
   await chooseMenuItem(page, 'Save as a template');
   await typeText(page, 'Template name', 'Big shop');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await chooseMenuItem(page, 'Use a template');
 });
 captureState('aisles', { scenario: 'empty', route: 'AisleOrder' });
@@ -79,17 +79,17 @@ captureState('run-complete', LIST, async (page) => {
 });
 captureState('run-finish', LIST, async (page) => {
   await startRun(page, -2);
-  await press(page, 'Finish run');
+  await pressControl(page, 'Finish run');
 });
 captureState('run-finish-non-food', EMPTY_LIST, async (page) => {
   await addText(page, `milk, paper towels, kombu relish, ${LONG_NAME}`);
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
   await startRun(page, Infinity);
-  await press(page, 'Finish run');
+  await pressControl(page, 'Finish run');
 });
 captureState('run-none', { scenario: 'empty', route: 'GroceryRun' });
 captureState('budget', { route: 'Budget', hasPlus: true, height: 2100 });
-captureState('budget-months', { route: 'Budget', hasPlus: true }, (page) => press(page, 'By month', 'radio'));
+captureState('budget-months', { route: 'Budget', hasPlus: true }, (page) => pressControl(page, 'By month', 'radio'));
 captureState('budget-locked', { route: 'Budget' });
 captureState('budget-empty', { scenario: 'empty', route: 'Budget', hasPlus: true });
-captureState('budget-edit', { route: 'Budget' }, (page) => press(page, /^Weekly budget/));
+captureState('budget-edit', { route: 'Budget' }, (page) => pressControl(page, /^Weekly budget/));

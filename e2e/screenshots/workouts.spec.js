@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { press, typeText } from '../support/preview.js';
+import { pressControl, typeText } from '../support/preview.js';
 
 const LONG_NAME = 'Early morning strength and conditioning circuit for the garage gym before school';
 const LONG_PROGRAM = {
@@ -21,15 +21,15 @@ const NO_HISTORY = { scenario: 'empty', route: 'Workouts' };
 const LATEST_LOG = { route: 'WorkoutLog', params: { workoutId: 'workout-2027-01-09' } };
 
 async function logFirstSet(page, weightText = '137.5') {
-  await press(page, 'Start workout');
+  await pressControl(page, 'Start workout');
   await typeText(page, 'Bench press, set 1, Weight (lb)', weightText);
-  await press(page, 'Bench press, set 1', 'checkbox');
+  await pressControl(page, 'Bench press, set 1', 'checkbox');
 }
 
 async function openFinishSheet(page) {
   await logFirstSet(page);
-  await press(page, 'Skip rest');
-  await press(page, 'Finish workout');
+  await pressControl(page, 'Skip rest');
+  await pressControl(page, 'Finish workout');
 }
 
 function followLongProgram(page) {
@@ -42,46 +42,46 @@ function followLongProgram(page) {
 
 async function startLongProgram(page) {
   await followLongProgram(page);
-  await press(page, 'Start workout');
+  await pressControl(page, 'Start workout');
 }
 
 captureState('week-first-use', NO_HISTORY);
 captureState('week-next-workout', { ...WORKOUTS, height: 1100 });
 captureState('week-long-name', NO_HISTORY, followLongProgram);
-captureState('week-past', WORKOUTS, (page) => press(page, 'Previous week'));
-captureState('week-rest-day', NO_HISTORY, (page) => press(page, 'Previous week'));
+captureState('week-past', WORKOUTS, (page) => pressControl(page, 'Previous week'));
+captureState('week-rest-day', NO_HISTORY, (page) => pressControl(page, 'Previous week'));
 captureState('week-resume', NO_HISTORY, async (page) => {
   await startLongProgram(page);
-  await press(page, 'Plank, set 1', 'checkbox');
-  await press(page, 'Close');
+  await pressControl(page, 'Plank, set 1', 'checkbox');
+  await pressControl(page, 'Close');
 });
-captureState('settings', NO_HISTORY, (page) => press(page, 'Units and rest'));
+captureState('settings', NO_HISTORY, (page) => pressControl(page, 'Units and rest'));
 
 captureState('session-resting', WORKOUTS, logFirstSet);
 captureState('session-invalid-weight', WORKOUTS, (page) => logFirstSet(page, '9000'));
 captureState('session-timed', NO_HISTORY, startLongProgram);
 captureState('session-stopwatch', NO_HISTORY, async (page) => {
   await startLongProgram(page);
-  await press(page, 'Time Plank, set 1');
+  await pressControl(page, 'Time Plank, set 1');
 });
-captureState('session-empty', NO_HISTORY, (page) => press(page, 'Empty workout'));
+captureState('session-empty', NO_HISTORY, (page) => pressControl(page, 'Empty workout'));
 captureState('session-add-exercises', NO_HISTORY, async (page) => {
-  await press(page, 'Empty workout');
-  await press(page, 'Add exercises');
-  await press(page, /^Arnold press/, 'checkbox');
+  await pressControl(page, 'Empty workout');
+  await pressControl(page, 'Add exercises');
+  await pressControl(page, /^Arnold press/, 'checkbox');
 });
 captureState('session-finish', WORKOUTS, openFinishSheet);
 captureState('session-none', { ...NO_HISTORY, route: 'WorkoutSession' });
 
 captureState('log-summary', WORKOUTS, async (page) => {
   await openFinishSheet(page);
-  await press(page, 'Finish');
+  await pressControl(page, 'Finish');
 });
 captureState('log-past', { ...LATEST_LOG, height: 1100 });
 captureState('log-correction', LATEST_LOG, async (page) => {
-  await press(page, /^Correct Back squat, set 1/);
+  await pressControl(page, /^Correct Back squat, set 1/);
   await typeText(page, 'Reps', '-8');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
 });
 captureState('history', { route: 'PastWorkouts' });
 captureState('history-empty', { ...NO_HISTORY, route: 'PastWorkouts' });
@@ -98,9 +98,11 @@ captureState('exercise-progress', { route: 'ExerciseView', params: { exerciseId:
 captureState('program-list', { ...NO_HISTORY, route: 'ProgramList' }, followLongProgram);
 captureState('program-view', { ...NO_HISTORY, route: 'ProgramView', params: { programId: 'bodyweight' } });
 captureState('program-editor', { ...NO_HISTORY, route: 'ProgramEditor', params: { draft: LONG_PROGRAM } });
-captureState('program-editor-errors', { ...NO_HISTORY, route: 'ProgramEditor' }, (page) => press(page, 'Save program'));
+captureState('program-editor-errors', { ...NO_HISTORY, route: 'ProgramEditor' }, (page) =>
+  pressControl(page, 'Save program'),
+);
 captureState(
   'program-editor-target',
   { ...NO_HISTORY, route: 'ProgramEditor', params: { draft: LONG_PROGRAM } },
-  (page) => press(page, /^Plank/),
+  (page) => pressControl(page, /^Plank/),
 );

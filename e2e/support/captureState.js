@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../../dev/scripts/repositoryDirectory.mjs';
-import { loadScenario, navigate, openPreview } from './preview.js';
+import { loadScenario, navigateToRoute, openPreview } from './preview.js';
 
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'screenshots');
 const STABILIZATION_DELAY_MS = 250;
@@ -46,7 +46,7 @@ export function captureState(name, { route, params, height, ...scenarioOptions }
     await page.setViewportSize({ width: VARIANTS[0].width, height: height ?? VARIANTS[0].height });
     await loadScenario(page, scenarioOptions);
     if (route) {
-      await navigate(page, route, params);
+      await navigateToRoute(page, route, params);
     }
     await prepare?.(page);
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { press, typeText } from './preview.js';
+import { pressControl, typeText } from './preview.js';
 
 export function listPendingTitles(page) {
   return page.evaluate(() =>
@@ -15,9 +15,9 @@ export function getItemRow(page, name) {
 }
 
 export async function addItemList(page, text) {
-  await press(page, 'Add food');
-  await press(page, /^Add several/);
+  await pressControl(page, 'Add food');
+  await pressControl(page, /^Add several/);
   await typeText(page, 'What did you get?', text);
-  await press(page, /^Add \d+ items?$/);
+  await pressControl(page, /^Add \d+ items?$/);
   await expect(page.getByRole('textbox', { name: 'What did you get?' })).toBeHidden();
 }

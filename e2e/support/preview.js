@@ -30,12 +30,12 @@ export async function startScenario(page, options) {
   await loadScenario(page, options);
 }
 
-export function navigate(page, routeName, params) {
-  return page.evaluate((route) => window.previewControls.navigate(...route), [routeName, params]);
+export function navigateToRoute(page, routeName, params) {
+  return page.evaluate((route) => window.previewControls.navigateToRoute(...route), [routeName, params]);
 }
 
 /** A string name must match exactly. */
-export function press(page, name, role = 'button') {
+export function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).first().click();
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderOnlineApp, setOnline } from '../support/onlineFixtures';
-import { press, typeText } from '../support/renderApp';
+import { pressControl, typeText } from '../support/renderApp';
 
 test.each([
   ['a free user', {}],
@@ -9,12 +9,12 @@ test.each([
   const app = await renderOnlineApp({ ...account, route: 'Recipes' });
   await setOnline(app, false);
 
-  await press('Online', 'radio');
+  await pressControl('Online', 'radio');
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
 
-  await app.navigate('Pantry');
-  await app.navigate('ItemForm');
+  await app.navigateToRoute('Pantry');
+  await app.navigateToRoute('ItemForm');
   await typeText('Name', 'Milk');
-  await press('Save');
+  await pressControl('Save');
   expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ name: 'Milk' }]);
 });

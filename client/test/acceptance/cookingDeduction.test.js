@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { RICE_RECIPE, findItem, listRows, seedRice, startRiceRuntime } from '../cooking/cookingFixtures';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
 
 test('cooking 4 servings of a recipe for 2 with 200 g of rice leaves 100 g of 500 g', async () => {
-  const app = await renderApp({ seed: seedRice, route: 'RecipeView', params: { recipeId: RICE_RECIPE.id } });
+  const app = await renderApp({ seedData: seedRice, route: 'RecipeView', params: { recipeId: RICE_RECIPE.id } });
 
-  await press('Increase servings');
-  await press('Increase servings');
-  await press('Cook');
-  await press('Next step');
-  await press('Finish');
-  await press('Finish and update pantry');
-  await app.navigate('Pantry');
+  await pressControl('Increase servings');
+  await pressControl('Increase servings');
+  await pressControl('Cook');
+  await pressControl('Next step');
+  await pressControl('Finish');
+  await pressControl('Finish and update pantry');
+  await app.navigateToRoute('Pantry');
 
   expect(await screen.findByText(/^100 g/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { listItems } from '../support/pantryFixtures';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 import { setTimeZone } from '../support/timeZone';
 
 // Outside UTC, the clocks change in the night between today and tomorrow.
@@ -20,7 +20,7 @@ describe.each(CASES)('in %s on %s', (timeZone, today, tomorrow, nextWeek) => {
   async function renderSpinachTile(time) {
     const app = await renderApp({
       now: `${today}T${time}`,
-      seed: ({ actions }) => actions.pantry.addItem({ name: 'Spinach', expiresOn: tomorrow }),
+      seedData: ({ actions }) => actions.pantry.addItem({ name: 'Spinach', expiresOn: tomorrow }),
     });
     return { app, tile: within(screen.getByRole('button', { name: 'Spinach' })) };
   }
@@ -30,9 +30,9 @@ describe.each(CASES)('in %s on %s', (timeZone, today, tomorrow, nextWeek) => {
     async (time) => {
       const app = await renderApp({ now: `${today}T${time}` });
 
-      await press('Add your first item');
+      await pressControl('Add your first item');
       await typeText('Name', 'Milk');
-      await press('Save');
+      await pressControl('Save');
 
       expect(listItems(app)).toMatchObject([{ name: 'Milk', category: 'dairy', unit: 'carton', expiresOn: nextWeek }]);
     },

@@ -4,7 +4,8 @@ import { PEANUT_BUTTER, renderOnlineApp, scanBarcode, UNKNOWN_BARCODE } from '..
 test('shows the paywall when a free user scans after 10 scans in a month', async () => {
   const app = await renderOnlineApp({
     route: 'Scanner',
-    seed: ({ actions }) => Promise.all(Array.from({ length: 10 }, () => actions.online.lookUpBarcode(UNKNOWN_BARCODE))),
+    seedData: ({ actions }) =>
+      Promise.all(Array.from({ length: 10 }, () => actions.online.lookUpBarcode(UNKNOWN_BARCODE))),
   });
   expect(screen.getByText('No free scans left this month')).toBeOnTheScreen();
 

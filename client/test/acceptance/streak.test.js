@@ -5,7 +5,7 @@ import { startTestRuntime } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';
 
 test('earns a freeze on day 7 and uses it to continue the streak after a missed day', async () => {
-  const { clock } = (await renderApp({ seed: (runtime) => openAppDaily(runtime, 5) })).services;
+  const { clock } = (await renderApp({ seedData: (runtime) => openAppDaily(runtime, 5) })).services;
   expect(screen.getByLabelText('6-day streak, 0 freezes')).toBeOnTheScreen();
 
   await runInAct(() => clock.advance({ days: 1 }));

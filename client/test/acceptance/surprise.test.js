@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { getShownRecipe } from '../cooking/surpriseFixtures';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { TODAY, saveRows } from '../support/testRuntime';
 
 const hasAvocado = (recipe) => recipe.ingredients.some(({ foodId }) => foodId === 'avocado');
@@ -19,9 +19,9 @@ test.each([
   ['lunch', '12:00'],
   ['dinner', '18:00'],
 ])('Surprise rescues an avocado that expires today for %s, after a long cooking history', async (meal, time) => {
-  await renderApp({ now: `${TODAY}T${time}`, seed: seedAvocadoAndHistory });
+  await renderApp({ now: `${TODAY}T${time}`, seedData: seedAvocadoAndHistory });
 
-  await press(`Surprise me for ${meal}`);
+  await pressControl(`Surprise me for ${meal}`);
 
   expect(hasAvocado(getShownRecipe())).toBe(true);
   expect(getShownRecipe().meals).toContain(meal);
@@ -32,9 +32,9 @@ test('adding a tree nut allergy to a peanut allergy replaces the pick at once wi
   const drafts = ['Walnuts', 'Peanut butter'].map((name) => ({ name, expiresOn: TODAY }));
   const app = await renderApp({
     profile: { allergies: ['peanuts'] },
-    seed: ({ actions }) => actions.pantry.addItems(drafts),
+    seedData: ({ actions }) => actions.pantry.addItems(drafts),
   });
-  await press('Surprise me for lunch');
+  await pressControl('Surprise me for lunch');
   expect(getShownRecipe().allergens).toContain('tree_nuts');
 
   await runInAct(() => app.actions.settings.updateProfile({ allergies: ['peanuts', 'tree_nuts'] }));

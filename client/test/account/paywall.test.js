@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { FEATURE_EMOJIS } from '../../src/constants/plus';
 import accountTexts from '../../src/locales/en/account.json';
 import { createBilling } from '../../src/services/billing';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
 
 const START_TRIAL = 'Start 7-day free trial';
@@ -22,7 +22,7 @@ describe('the paywall', () => {
   test('dates the reminder and the first charge of the selected plan', async () => {
     await renderApp({ now: '2027-01-11T12:00', route: 'Paywall' });
 
-    await press(/Monthly/, 'radio');
+    await pressControl(/Monthly/, 'radio');
 
     expect(screen.getByText('Sat, Jan 16')).toBeOnTheScreen();
     expect(screen.getByText('Mon, Jan 18')).toBeOnTheScreen();
@@ -31,21 +31,21 @@ describe('the paywall', () => {
 
   test('starts the trial of the selected plan and returns to the previous screen', async () => {
     const app = await renderApp({ route: 'Subscription' });
-    await press('See plans');
+    await pressControl('See plans');
 
-    await press(/Monthly/, 'radio');
-    await press(START_TRIAL);
+    await pressControl(/Monthly/, 'radio');
+    await pressControl(START_TRIAL);
 
     expect(await screen.findByText('Trial ends Jan 18, 2027')).toBeOnTheScreen();
     expect(getEntitlement(app)).toMatchObject({ active: true, plan: 'monthly' });
   });
 
   test('offers no second trial after Plus has ended', async () => {
-    const app = await renderApp({ hasPlus: true, seed: ({ services }) => services.billing.expireSubscription() });
-    await app.navigate('Paywall');
+    const app = await renderApp({ hasPlus: true, seedData: ({ services }) => services.billing.expireSubscription() });
+    await app.navigateToRoute('Paywall');
     expect(screen.queryByText('How your trial works')).not.toBeOnTheScreen();
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expect(getEntitlement(app)).toMatchObject({ active: true, trialEndsAt: null });
   });
@@ -54,8 +54,8 @@ describe('the paywall', () => {
     const app = await renderApp({ route: 'Paywall' });
     const purchase = jest.spyOn(app.services.billing, 'purchase').mockReturnValue(new Promise(noop));
 
-    await press(START_TRIAL);
-    await press(START_TRIAL);
+    await pressControl(START_TRIAL);
+    await pressControl(START_TRIAL);
 
     expect(screen.getByRole('button', { name: START_TRIAL })).toBeBusy();
     expect(purchase).toHaveBeenCalledTimes(1);
@@ -65,7 +65,7 @@ describe('the paywall', () => {
     const app = await renderApp({ route: 'Paywall' });
     app.services.billing.setRefusing(true);
 
-    await press(START_TRIAL);
+    await pressControl(START_TRIAL);
 
     expect(await screen.findByText(/The store didn't complete that/)).toBeOnTheScreen();
     expect(getEntitlement(app).active).toBe(false);
@@ -74,7 +74,7 @@ describe('the paywall', () => {
   test('explains that the production build has no store', async () => {
     await renderApp({ services: { ...createTestServices(), billing: createBilling() }, route: 'Paywall' });
 
-    await press(START_TRIAL);
+    await pressControl(START_TRIAL);
 
     expect(await screen.findByText(/Plus can't be bought in this version/)).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('the paywall', () => {
     const app = await renderApp({ route: 'Paywall' });
     await app.services.billing.purchase('yearly');
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(await screen.findByText('Welcome to Plus')).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('the paywall', () => {
   test('says when there is nothing to restore', async () => {
     await renderApp({ route: 'Paywall' });
 
-    await press('Restore purchase');
+    await pressControl('Restore purchase');
 
     expect(await screen.findByText("We didn't find a purchase to restore.")).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('the subscription screen', () => {
   test('keeps a canceled Plus until its period ends', async () => {
     const app = await renderApp({ hasPlus: true, route: 'Subscription' });
 
-    await press(/Manage or cancel/);
+    await pressControl(/Manage or cancel/);
     expect(await screen.findByText('Yours until Jan 18, 2027')).toBeOnTheScreen();
 
     await runInAct(() => app.services.clock.advance({ days: 7 }));

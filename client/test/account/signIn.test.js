@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { generateEmail, getLatestCode, setUpTestBackend } from '../support/testBackend';
 import { ApiRequestError } from '../../src/services/apiClient';
 import { startSignedInPhone } from '../support/householdPhones';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 import { createTestServices, startTestRuntime } from '../support/testRuntime';
 
@@ -14,7 +14,7 @@ function openSignIn() {
 
 async function submitEmail(email = generateEmail()) {
   await typeText('Email', email);
-  await press('Email me a code');
+  await pressControl('Email me a code');
 }
 
 async function openCodeStep(email) {
@@ -60,7 +60,7 @@ test('signs in with a new code after the first has expired', async () => {
   await typeText('6-digit code', getLatestCode(app));
   await screen.findByText('That code has expired. Send a new one.');
 
-  await press('Send a new code');
+  await pressControl('Send a new code');
   await screen.findByText('New code sent');
   await typeText('6-digit code', getLatestCode(app));
 
@@ -86,8 +86,8 @@ test.each([
   const headers = { Authorization: `Bearer ${await services.tokenStore.getToken()}` };
   await renderSignedInApp({ services }, 'Account');
 
-  await press(label);
-  await press(confirmLabel);
+  await pressControl(label);
+  await pressControl(confirmLabel);
 
   expect(await screen.findByText('No account needed')).toBeOnTheScreen();
   expect(await services.tokenStore.getToken()).toBeNull();

@@ -31,12 +31,12 @@ export async function startRiceRuntime(slots = []) {
 
 /** Opens cooking mode for 4 servings of RICE_RECIPE with recipeFields. */
 export function renderCooking({ recipeFields, pantryDrafts = [], ...options } = {}) {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     const recipe = await seedRice(runtime, recipeFields);
     await runtime.actions.pantry.addItems(pantryDrafts);
     await runtime.actions.cooking.startCook({ recipe, servings: 4 });
   }
-  return renderApp({ seed, route: 'Cooking', ...options });
+  return renderApp({ seedData, route: 'Cooking', ...options });
 }
 
 export function findItem(runtime, name) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { findItem, renderCooking } from './cookingFixtures';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -9,7 +9,7 @@ test("shows only the current step's ingredients, at the chosen servings", async 
   await renderCooking();
   expect(screen.getByText('400 g rice')).toBeOnTheScreen();
 
-  await press('Next step');
+  await pressControl('Next step');
 
   expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
   expect(screen.queryByText('400 g rice')).toBeNull();
@@ -24,30 +24,30 @@ test('keeps the screen awake', async () => {
 test('rescales the step when the servings change during the cook', async () => {
   await renderCooking();
 
-  await press('Ingredients and steps');
-  await press('Decrease servings');
-  await press('Close');
+  await pressControl('Ingredients and steps');
+  await pressControl('Decrease servings');
+  await pressControl('Close');
 
   expect(screen.getByText('300 g rice')).toBeOnTheScreen();
 });
 
 test('resumes at the same step from Today after a restart', async () => {
   const { services } = await renderCooking();
-  await press('Next step');
+  await pressControl('Next step');
   screen.unmount();
   await renderApp({ services });
 
-  await press(/Resume at step 2/);
+  await pressControl(/Resume at step 2/);
 
   expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
 });
 
 test('stopping removes the cook and its timers and deducts nothing', async () => {
   const app = await renderCooking();
-  await press('Start 10:00');
+  await pressControl('Start 10:00');
 
-  await press('Leave cooking mode');
-  await press(/^Stop cooking/);
+  await pressControl('Leave cooking mode');
+  await pressControl(/^Stop cooking/);
 
   expect(app.stores.device.getState()).toMatchObject({ cookSessions: [], timers: [] });
   expect(findItem(app, 'Rice').qty).toBe(500);

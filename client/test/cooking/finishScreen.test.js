@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { RICE_RECIPE, findItem, renderCooking, seedRice } from './cookingFixtures';
 
 const UNCONVERTIBLE_FIELDS = {
@@ -9,8 +9,8 @@ const UNKNOWN_FOOD_JAR = { name: 'Zorblax', qty: 1, unit: 'jar' };
 
 async function openFinishScreen(options) {
   const app = await renderCooking(options);
-  await press('Next step');
-  await press('Finish');
+  await pressControl('Next step');
+  await pressControl('Finish');
   return app;
 }
 
@@ -24,9 +24,9 @@ test('shows what will leave the pantry before anything does', async () => {
 test('deducts an adjusted amount', async () => {
   const app = await openFinishScreen();
 
-  await press('Change the amount of Rice');
-  await press(/^Half/);
-  await press('Finish and update pantry');
+  await pressControl('Change the amount of Rice');
+  await pressControl(/^Half/);
+  await pressControl('Finish and update pantry');
 
   expect(findItem(app, 'Rice').qty).toBe(250);
 });
@@ -34,8 +34,8 @@ test('deducts an adjusted amount', async () => {
 test('does not deduct an unchecked item', async () => {
   const app = await openFinishScreen();
 
-  await press(/^Rice/, 'checkbox');
-  await press('Finish and update pantry');
+  await pressControl(/^Rice/, 'checkbox');
+  await pressControl('Finish and update pantry');
 
   expect(findItem(app, 'Rice').qty).toBe(500);
 });
@@ -43,35 +43,35 @@ test('does not deduct an unchecked item', async () => {
 test('stores the chosen leftovers in the chosen location', async () => {
   const app = await openFinishScreen();
 
-  await press('Increase leftover servings');
-  await press('Freezer', 'radio');
-  await press('Finish and update pantry');
+  await pressControl('Increase leftover servings');
+  await pressControl('Freezer', 'radio');
+  await pressControl('Finish and update pantry');
 
   expect(findItem(app, 'Rice bowl')).toMatchObject({ qty: 3, location: 'freezer' });
 });
 
 test('Undo restores the pantry and the cook in progress', async () => {
   const app = await openFinishScreen();
-  await press('Finish and update pantry');
+  await pressControl('Finish and update pantry');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(findItem(app, 'Rice').qty).toBe(500);
   expect(screen.getByText('Resume at step 2')).toBeOnTheScreen();
 });
 
 test('"Made it" asks how much was used where the units cannot be converted', async () => {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     await seedRice(runtime, UNCONVERTIBLE_FIELDS);
     await runtime.actions.pantry.addItems([UNKNOWN_FOOD_JAR]);
   }
-  const app = await renderApp({ seed, route: 'RecipeView', params: { recipeId: RICE_RECIPE.id } });
-  await press('Made it');
-  await press('Finish and update pantry');
+  const app = await renderApp({ seedData, route: 'RecipeView', params: { recipeId: RICE_RECIPE.id } });
+  await pressControl('Made it');
+  await pressControl('Finish and update pantry');
   expect(findItem(app, 'Rice').qty).toBe(500);
 
-  await press(/^Half/);
-  await press('Finish and update pantry');
+  await pressControl(/^Half/);
+  await pressControl('Finish and update pantry');
 
   expect(findItem(app, 'Zorblax').qty).toBe(0.5);
   expect(findItem(app, 'Rice').qty).toBe(300);
@@ -80,9 +80,9 @@ test('"Made it" asks how much was used where the units cannot be converted', asy
 test('an item whose amount is unknown can be left in the pantry', async () => {
   const app = await openFinishScreen({ recipeFields: UNCONVERTIBLE_FIELDS, pantryDrafts: [UNKNOWN_FOOD_JAR] });
 
-  await press(/^Zorblax/, 'checkbox');
-  await press("Don't take any out");
-  await press('Finish and update pantry');
+  await pressControl(/^Zorblax/, 'checkbox');
+  await pressControl("Don't take any out");
+  await pressControl('Finish and update pantry');
 
   expect(findItem(app, 'Zorblax').qty).toBe(1);
   expect(findItem(app, 'Rice').qty).toBe(100);
@@ -90,10 +90,10 @@ test('an item whose amount is unknown can be left in the pantry', async () => {
 
 test('warns that finishing stops a running timer', async () => {
   await renderCooking();
-  await press('Next step');
-  await press('Start 5:00');
+  await pressControl('Next step');
+  await pressControl('Start 5:00');
 
-  await press('Finish');
+  await pressControl('Finish');
 
   expect(screen.getByText('A timer is still running. Finishing now stops it.')).toBeOnTheScreen();
 });

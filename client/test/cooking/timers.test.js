@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices, startTestRuntime } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';
 import { renderCooking } from './cookingFixtures';
@@ -15,7 +15,7 @@ async function advanceMinutes({ services }, minutes) {
 
 test('a timer ends with a notification', async () => {
   const app = await renderCooking();
-  await press('Start 10:00');
+  await pressControl('Start 10:00');
 
   await advanceMinutes(app, 10);
 
@@ -25,12 +25,12 @@ test('a timer ends with a notification', async () => {
 
 test('a paused timer keeps its time and sends no notification', async () => {
   const app = await renderCooking();
-  await press('Start 10:00');
-  await press('+1 min');
-  await press('Pause');
+  await pressControl('Start 10:00');
+  await pressControl('+1 min');
+  await pressControl('Pause');
 
   await advanceMinutes(app, 30);
-  await press('Resume');
+  await pressControl('Resume');
 
   expect(screen.getByText('11:00')).toBeOnTheScreen();
   expect(listTimerBodies(app.services.notifier.listDelivered())).toEqual([]);
@@ -38,9 +38,9 @@ test('a paused timer keeps its time and sends no notification', async () => {
 
 test('timers of several steps keep running across a restart', async () => {
   const { services } = await renderCooking();
-  await press('Start 10:00');
-  await press('Next step');
-  await press('Start 5:00');
+  await pressControl('Start 10:00');
+  await pressControl('Next step');
+  await pressControl('Start 5:00');
   screen.unmount();
   services.clock.advance({ minutes: 2 });
 
@@ -54,9 +54,9 @@ test('timers of several steps keep running across a restart', async () => {
 test('starts a timer that the step does not state', async () => {
   await renderCooking();
 
-  await press('Add a timer');
-  await press('3 min', 'checkbox');
-  await press('Start 3:00');
+  await pressControl('Add a timer');
+  await pressControl('3 min', 'checkbox');
+  await pressControl('Start 3:00');
 
   expect(screen.getByLabelText('Step 1 timer: 3:00')).toBeOnTheScreen();
 });
@@ -76,11 +76,11 @@ test('vibrates and shows a toast at the end when notifications are denied', asyn
 
 test("an earlier step's timer can be canceled from the current step", async () => {
   const app = await renderCooking();
-  await press('Start 10:00');
-  await press('Next step');
+  await pressControl('Start 10:00');
+  await pressControl('Next step');
 
-  await press('Rice timer: 10:00');
-  await press('Cancel timer');
+  await pressControl('Rice timer: 10:00');
+  await pressControl('Cancel timer');
   await advanceMinutes(app, 10);
 
   expect(listTimerBodies(app.services.notifier.listDelivered())).toEqual([]);

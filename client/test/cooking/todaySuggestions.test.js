@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
 import { findItem, listRows, seedRice } from './cookingFixtures';
 
 const seedSpinach = ({ actions }) => actions.pantry.addItems([{ name: 'Spinach', expiresOn: '2027-01-12' }]);
 
 test('the daily idea follows the most urgent food', async () => {
-  const app = await renderApp({ seed: seedSpinach });
+  const app = await renderApp({ seedData: seedSpinach });
   expect(screen.getByText('Rescues your spinach')).toBeOnTheScreen();
 
   await runInAct(() => app.actions.pantry.addItems([{ name: 'Cod', expiresOn: TODAY }]));
@@ -15,7 +15,7 @@ test('the daily idea follows the most urgent food', async () => {
 });
 
 test('the daily idea stays the same in the evening, after a purchase and a restart', async () => {
-  const app = await renderApp({ seed: seedSpinach });
+  const app = await renderApp({ seedData: seedSpinach });
   const morningId = app.stores.device.getState().dailyIdea[TODAY];
   screen.unmount();
   app.services.clock.advance({ hours: 7 });
@@ -23,20 +23,20 @@ test('the daily idea stays the same in the evening, after a purchase and a resta
 
   const restartedApp = await renderApp({
     services: app.services,
-    seed: ({ actions }) => actions.pantry.addItems(drafts),
+    seedData: ({ actions }) => actions.pantry.addItems(drafts),
   });
 
   expect(restartedApp.stores.device.getState().dailyIdea).toEqual({ [TODAY]: morningId });
 });
 
 test('one tap eats and logs a serving of leftovers', async () => {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     const { id, title } = await seedRice(runtime);
     await runtime.actions.pantry.addItems([{ name: title, recipeId: id, qty: 2 }]);
   }
-  const app = await renderApp({ seed });
+  const app = await renderApp({ seedData });
 
-  await press('Eat a serving of Rice bowl');
+  await pressControl('Eat a serving of Rice bowl');
 
   expect(findItem(app, 'Rice bowl').qty).toBe(1);
   expect(await listRows(app, 'foodLogs')).toMatchObject([{ name: 'Rice bowl', servings: 1, kcal: 360 }]);
@@ -44,10 +44,10 @@ test('one tap eats and logs a serving of leftovers', async () => {
 
 test('asks for the amount of leftovers that are not counted in servings', async () => {
   const draft = { name: 'Leftover stew', qty: 600, unit: 'g', expiresOn: TODAY };
-  const app = await renderApp({ seed: ({ actions }) => actions.pantry.addItems([draft]) });
+  const app = await renderApp({ seedData: ({ actions }) => actions.pantry.addItems([draft]) });
 
-  await press('Eat a serving of Leftover stew');
-  await press(/^Half/);
+  await pressControl('Eat a serving of Leftover stew');
+  await pressControl(/^Half/);
 
   expect(findItem(app, 'Leftover stew').qty).toBe(300);
   expect(await listRows(app, 'foodLogs')).toMatchObject([{ name: 'Leftover stew', kcal: null }]);

@@ -11,7 +11,7 @@ import {
   startSignedInPhone,
   syncPhones,
 } from '../support/householdPhones';
-import { press, runInAct, typeText } from '../support/renderApp';
+import { pressControl, runInAct, typeText } from '../support/renderApp';
 import { renderSignedInApp } from '../support/renderSignedInApp';
 
 const backend = setUpTestBackend();
@@ -19,9 +19,9 @@ const backend = setUpTestBackend();
 test('turning on sync passes through the paywall and asks before uploading', async () => {
   await renderSignedInApp(await startSignedInPhone(backend), 'Household');
 
-  await press('Turn on sync');
-  await press('Start 7-day free trial');
-  await press('Upload and sync');
+  await pressControl('Turn on sync');
+  await pressControl('Start 7-day free trial');
+  await pressControl('Upload and sync');
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
@@ -29,8 +29,8 @@ test('turning on sync passes through the paywall and asks before uploading', asy
 test('inviting shares a code', async () => {
   const app = await renderSignedInApp(await startOwnerPhone(backend), 'Household');
 
-  await press('Invite someone');
-  await press('Send invite');
+  await pressControl('Invite someone');
+  await pressControl('Send invite');
 
   expect(app.services.sharing.getLastCall().text).toMatch(/ \w{4}-\w{4}$/);
 });
@@ -38,8 +38,8 @@ test('inviting shares a code', async () => {
 test('inviting offers to share allergies, unchecked by default', async () => {
   await renderSignedInApp(await startOwnerPhone(backend), 'Household');
 
-  await press('Invite someone');
-  await press('Send invite');
+  await pressControl('Invite someone');
+  await pressControl('Send invite');
 
   expect(screen.getAllByRole('switch', { name: 'Share my allergies' }).at(-1)).not.toBeChecked();
 });
@@ -51,11 +51,11 @@ test("joining asks about allergies and brings the household's items and Plus", a
   const { code } = await owner.actions.household.createInvite();
   const app = await renderSignedInApp(await startSignedInPhone(backend), 'Household');
 
-  await press('Join with an invite');
+  await pressControl('Join with an invite');
   await typeText('Invite code', code.toLowerCase());
-  await press('Yes', 'radio');
-  await press('Sesame', 'checkbox');
-  await press('Join household');
+  await pressControl('Yes', 'radio');
+  await pressControl('Sesame', 'checkbox');
+  await pressControl('Join household');
 
   await waitFor(() => expect(getQuantities(app)).toEqual({ milk: 1 }));
   await waitFor(() => expect(app.stores.device.getState().entitlement.source).toBe('household'));
@@ -68,8 +68,8 @@ test('an unknown invite shows an error and removes nothing from the phone', asyn
   const app = await renderSignedInApp(guest, 'JoinHousehold');
 
   await typeText('Invite code', 'AAAA-AAAA');
-  await press(/Use only the household's/, 'radio');
-  await press('Join household');
+  await pressControl(/Use only the household's/, 'radio');
+  await pressControl('Join household');
 
   expect(await screen.findByText(/That invite is wrong, used or expired/)).toBeOnTheScreen();
   expect(getQuantities(app)).toEqual({ rice: 1 });
@@ -80,8 +80,8 @@ test('the owner removes a member after confirming', async () => {
   const { email } = getUser(await startMemberPhone(backend, owner));
   await renderSignedInApp(owner, 'Household');
 
-  await press(`Remove ${email}`);
-  await press('Remove');
+  await pressControl(`Remove ${email}`);
+  await pressControl('Remove');
 
   expect(await screen.findByText('Just you')).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ test('Settings shows that sync is offline, and how many changes wait', async () 
   await saveItem(owner, 'milk');
   await renderSignedInApp(owner, 'Settings');
 
-  await press(/You're offline/);
+  await pressControl(/You're offline/);
 
   expect(await screen.findByText('1 change waiting')).toBeOnTheScreen();
 });
@@ -127,7 +127,7 @@ describe('when the server refuses a sync', () => {
     await owner.services.apiClient.delete('/auth/session');
     const app = await renderSignedInApp(owner);
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(await screen.findByLabelText('Email')).toHaveDisplayValue(getUser(owner).email);
     expect(await countEntries(app, 'queued')).toBe(1);
@@ -140,7 +140,7 @@ describe('when the server refuses a sync', () => {
     const app = await renderSignedInApp(member);
     await screen.findByText('How your trial works');
 
-    await press('Close');
+    await pressControl('Close');
     await runInAct(() => syncPhones(app));
 
     expect(screen.queryByText('How your trial works')).not.toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderCooking } from '../cooking/cookingFixtures';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';
 import { RUN_CONTENT, createTimeline, createTimerContent } from './nativeFixtures';
@@ -10,7 +10,7 @@ async function startTimerWithoutExactAlarms() {
   const services = createTestServices();
   services.liveDisplay.setExactAlarmPermission(false);
   await renderCooking({ services });
-  await press('Start 10:00');
+  await pressControl('Start 10:00');
   await runInAct(() => waitForReminders({ services }));
   return services;
 }
@@ -54,7 +54,7 @@ test('granting exact alarms schedules the running timer again and removes the no
   const { notifier } = await startTimerWithoutExactAlarms();
   const schedule = jest.spyOn(notifier, 'schedule');
 
-  await press('Allow alarms');
+  await pressControl('Allow alarms');
 
   await waitFor(() => expect(screen.queryByText('Allow alarms')).not.toBeOnTheScreen());
   expect(schedule).toHaveBeenCalledWith(expect.stringMatching(/^cookingTimer/), expect.any(Date), expect.anything());

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createSlot } from '@thyme-left/domain/planner';
 import { noop } from 'es-toolkit';
 import { RICE_RECIPE, listRows } from '../cooking/cookingFixtures';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 import { TODAY, saveRows } from '../support/testRuntime';
 
 const LATTE = { id: 'latte', date: TODAY, meal: 'breakfast', name: 'Latte', servings: 1, kcal: 150 };
@@ -12,26 +12,26 @@ const PLANNED_DINNER = {
 };
 
 function openDayLog(rows = {}) {
-  return renderApp({ route: 'Nutrition', seed: (runtime) => saveRows(runtime, rows) });
+  return renderApp({ route: 'Nutrition', seedData: (runtime) => saveRows(runtime, rows) });
 }
 
 function openSearch(rows = {}) {
   const params = { date: TODAY, meal: 'lunch' };
-  return renderApp({ route: 'LogFood', params, seed: (runtime) => saveRows(runtime, rows) });
+  return renderApp({ route: 'LogFood', params, seedData: (runtime) => saveRows(runtime, rows) });
 }
 
 const findRing = (name) => screen.findByRole('img', { name });
 
 test('adds a catalog portion to the day and meal being viewed', async () => {
   const app = await openDayLog();
-  await press('Wednesday, January 13', 'radio');
-  await press('Add to snacks');
-  await press('1 banana · 105 kcal');
-  await press('100 g', 'radio');
+  await pressControl('Wednesday, January 13', 'radio');
+  await pressControl('Add to snacks');
+  await pressControl('1 banana · 105 kcal');
+  await pressControl('100 g', 'radio');
   await typeText('Amount (g)', '200');
 
-  await press('Add');
-  await press('Done');
+  await pressControl('Add');
+  await pressControl('Done');
 
   expect(await findRing('Calories: 178 of 2,000 kcal')).toBeOnTheScreen();
   expect(await listRows(app, 'foodLogs')).toMatchObject([{ date: '2027-01-13', meal: 'snack', foodId: 'banana' }]);
@@ -39,10 +39,10 @@ test('adds a catalog portion to the day and meal being viewed', async () => {
 
 test('adds one serving of a recipe that a search finds', async () => {
   const app = await openSearch({ recipes: [RICE_RECIPE] });
-  await press('Recipes', 'radio');
+  await pressControl('Recipes', 'radio');
   await typeText('Food or recipe', 'rice bowl');
 
-  await press('Add Rice bowl');
+  await pressControl('Add Rice bowl');
 
   expect(await listRows(app, 'foodLogs')).toMatchObject([{ recipeId: RICE_RECIPE.id, servings: 1, kcal: 360 }]);
 });
@@ -50,31 +50,31 @@ test('adds one serving of a recipe that a search finds', async () => {
 test('adds a recent entry again in one tap', async () => {
   const app = await openSearch({ foodLogs: [LATTE] });
 
-  await press('Add Latte');
+  await pressControl('Add Latte');
 
   expect(await listRows(app, 'foodLogs')).toMatchObject([LATTE, { name: 'Latte', meal: 'lunch', kcal: 150 }]);
 });
 
 test('shows a message at the field for negative calories, and saves the correction', async () => {
   const app = await openSearch();
-  await press('Just calories');
+  await pressControl('Just calories');
   await typeText('Calories', '-200');
-  await press('Add');
+  await pressControl('Add');
   expect(await screen.findByText('Enter calories from 0 to 10,000.')).toBeOnTheScreen();
 
   await typeText('Calories', '200');
-  await press('Add');
+  await pressControl('Add');
 
   expect(await listRows(app, 'foodLogs')).toMatchObject([{ name: 'Quick calories', kcal: 200, protein: null }]);
 });
 
 test('edits the calories and the meal of an entry', async () => {
   const app = await openDayLog({ foodLogs: [LATTE] });
-  await press(/^Latte/);
+  await pressControl(/^Latte/);
   await typeText('Calories', '2100');
-  await press('Snacks', 'radio');
+  await pressControl('Snacks', 'radio');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('100 over')).toBeOnTheScreen();
   expect(await listRows(app, 'foodLogs')).toMatchObject([{ id: 'latte', meal: 'snack', kcal: 2100 }]);
@@ -82,30 +82,30 @@ test('edits the calories and the meal of an entry', async () => {
 
 test('deletes an entry and restores it with Undo', async () => {
   await openDayLog({ foodLogs: [LATTE] });
-  await press(/^Latte/);
-  await press('Delete');
+  await pressControl(/^Latte/);
+  await pressControl('Delete');
   expect(await screen.findByText('2,000 left')).toBeOnTheScreen();
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByText('1,850 left')).toBeOnTheScreen();
 });
 
 test('excludes a planned meal and restores it', async () => {
   await openDayLog(PLANNED_DINNER);
-  await press('Planned · 1 serving · 360 kcal');
-  await press('Not eating this');
+  await pressControl('Planned · 1 serving · 360 kcal');
+  await pressControl('Not eating this');
   expect(await screen.findByText('2,000 left')).toBeOnTheScreen();
 
-  await press('Put Rice bowl back');
+  await pressControl('Put Rice bowl back');
 
   expect(await screen.findByText('Includes 360 kcal planned')).toBeOnTheScreen();
 });
 
 test('Today and the day log show the same total', async () => {
-  const app = await renderApp({ seed: (runtime) => saveRows(runtime, { ...PLANNED_DINNER, foodLogs: [LATTE] }) });
+  const app = await renderApp({ seedData: (runtime) => saveRows(runtime, { ...PLANNED_DINNER, foodLogs: [LATTE] }) });
 
-  await press(/Calories: 510 of 2,000 kcal/);
+  await pressControl(/Calories: 510 of 2,000 kcal/);
 
   expect(app.navigation.getCurrentRoute().name).toBe('Nutrition');
   expect(await findRing('Calories: 510 of 2,000 kcal')).toBeOnTheScreen();

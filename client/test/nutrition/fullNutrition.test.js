@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '@thyme-left/domain/dates';
 import { range } from 'es-toolkit';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { spyOnRowReads } from '../support/spyOnRowReads';
 import { TODAY, saveRows } from '../support/testRuntime';
 
@@ -10,15 +10,15 @@ const seedOmelet = (runtime) => saveRows(runtime, { foodLogs: [OMELET] });
 
 describe('without Plus', () => {
   test('calories are shown', async () => {
-    await renderApp({ route: 'Nutrition', seed: seedOmelet });
+    await renderApp({ route: 'Nutrition', seedData: seedOmelet });
     expect(await screen.findByLabelText('Calories: 400 of 2,000 kcal')).toBeOnTheScreen();
   });
 
   test('macros are locked', async () => {
-    const app = await renderApp({ route: 'Nutrition', seed: seedOmelet });
+    const app = await renderApp({ route: 'Nutrition', seedData: seedOmelet });
     expect(await screen.findByLabelText('Protein: comes with Plus')).toBeOnTheScreen();
 
-    await press('Unlock macros with Plus');
+    await pressControl('Unlock macros with Plus');
 
     expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { feature: 'fullNutrition' } });
   });
@@ -32,7 +32,7 @@ describe('without Plus', () => {
 
 describe('with Plus', () => {
   test('the rings show known macros and mark unknown ones', async () => {
-    await renderApp({ route: 'Nutrition', hasPlus: true, seed: seedOmelet });
+    await renderApp({ route: 'Nutrition', hasPlus: true, seedData: seedOmelet });
 
     expect(await screen.findByLabelText('Protein: 25 of 100 g')).toBeOnTheScreen();
     expect(screen.getByLabelText('Fat unknown')).toBeOnTheScreen();
@@ -40,12 +40,12 @@ describe('with Plus', () => {
 
   test('macro goals follow the calorie goal until the user types grams', async () => {
     const app = await renderApp({ route: 'NutritionGoals', hasPlus: true });
-    await press(/^High protein/, 'radio');
+    await pressControl(/^High protein/, 'radio');
     await typeText('Calories a day', '2400');
     await typeText('Fat', '90');
     await typeText('Calories a day', '2500');
 
-    await press('Save goals');
+    await pressControl('Save goals');
 
     expect(app.stores.profile.getState().profile).toMatchObject({
       kcalGoal: 2500,
@@ -60,7 +60,7 @@ describe('with five years of history', () => {
     id: `log${offset}`,
     date: addDays(TODAY, offset),
   }));
-  const seed = ({ database }) =>
+  const seedData = ({ database }) =>
     database.runTransaction((repositories) => repositories.foodLogs.saveAll(foodLogs), { hooks: [] });
 
   test.each([
@@ -68,11 +68,11 @@ describe('with five years of history', () => {
     ['NutritionTrends', 7, 'Daily average'],
     ['LogFood', 150, 'Omelet'],
   ])('%s reads %d logs', async (route, expectedRowCount, visibleText) => {
-    const app = await renderApp({ hasPlus: true, seed });
+    const app = await renderApp({ hasPlus: true, seedData });
     await screen.findByText('1,600 left');
     const countReadRows = await spyOnRowReads(app.services);
 
-    await app.navigate(route, { date: TODAY, meal: 'lunch' });
+    await app.navigateToRoute(route, { date: TODAY, meal: 'lunch' });
     await screen.findByText(visibleText);
 
     expect(await countReadRows('foodLogs')).toBe(expectedRowCount);

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { getShownRecipe } from '../cooking/surpriseFixtures';
 import { createOnlineRecipe, createResultPage, renderOnlineApp } from '../support/onlineFixtures';
-import { press, runInAct } from '../support/renderApp';
+import { pressControl, runInAct } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
 
 // No built-in recipe uses this food.
 const EXPIRING_FOOD = 'okra';
 
 async function openSurprise(searchRecipes, profile) {
-  const seed = ({ actions }) =>
+  const seedData = ({ actions }) =>
     actions.pantry.addItems([{ name: EXPIRING_FOOD, qty: 300, unit: 'g', expiresOn: TODAY }]);
-  await renderOnlineApp({ searchRecipes, profile, seed, hasPlus: true, isSignedIn: true });
-  await press('Surprise me for lunch');
+  await renderOnlineApp({ searchRecipes, profile, seedData, hasPlus: true, isSignedIn: true });
+  await pressControl('Surprise me for lunch');
 }
 
 test('sends nothing while online recipes are switched off', async () => {
@@ -26,8 +26,8 @@ test('offers an online recipe for the expiring food once the switch is on', asyn
   const searchRecipes = jest.fn(() => createResultPage([createOnlineRecipe('Charred okra', EXPIRING_FOOD)]));
   await openSurprise(searchRecipes);
 
-  await press('Include online recipes', 'switch');
-  await press('Use it up', 'checkbox');
+  await pressControl('Include online recipes', 'switch');
+  await pressControl('Use it up', 'checkbox');
 
   expect(searchRecipes.mock.calls).toEqual([[{ q: EXPIRING_FOOD, meal: 'lunch' }]]);
   expect(await screen.findByText('Charred okra')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ test('offers a local recipe without waiting for the search', async () => {
 describe('a better online recipe that arrives later', () => {
   beforeEach(async () => {
     await openSurprise(() => createResultPage([createOnlineRecipe('Charred okra', EXPIRING_FOOD)]));
-    await press('Include online recipes', 'switch');
+    await pressControl('Include online recipes', 'switch');
     await runInAct(() => {});
   });
 
@@ -55,8 +55,8 @@ describe('a better online recipe that arrives later', () => {
   });
 
   test('can be cooked as the next pick', async () => {
-    await press('Another');
-    await press('Cook');
+    await pressControl('Another');
+    await pressControl('Cook');
 
     expect(screen.getByText('Cook it.')).toBeOnTheScreen();
   });

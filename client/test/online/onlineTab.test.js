@@ -6,7 +6,7 @@ import {
   renderOnlineApp,
   setOnline,
 } from '../support/onlineFixtures';
-import { press, typeText } from '../support/renderApp';
+import { pressControl, typeText } from '../support/renderApp';
 
 const PILAF = createOnlineRecipe('Pilaf');
 const SATAY = createOnlineRecipe('Satay', 'peanuts');
@@ -23,9 +23,9 @@ function openOnlineTab(searchRecipes, options) {
 }
 
 test('lists results with their pantry match and the size of the catalog', async () => {
-  const seed = ({ actions }) => actions.pantry.addItems([{ name: 'Rice', qty: 500, unit: 'g' }]);
+  const seedData = ({ actions }) => actions.pantry.addItems([{ name: 'Rice', qty: 500, unit: 'g' }]);
 
-  await openOnlineTab(() => createResultPage([PILAF]), { seed });
+  await openOnlineTab(() => createResultPage([PILAF]), { seedData });
 
   expect(await screen.findByText('4,004 recipes online')).toBeOnTheScreen();
   expect(await screen.findByText('100%')).toBeOnTheScreen();
@@ -34,7 +34,7 @@ test('lists results with their pantry match and the size of the catalog', async 
 test('shows the credit and license on the page of a result', async () => {
   await openOnlineTab(() => createResultPage([{ ...PILAF, license: 'CC BY-SA 4.0' }]));
 
-  await press(/^Pilaf/);
+  await pressControl(/^Pilaf/);
 
   expect(await screen.findByText(/Example Kitchen/)).toBeOnTheScreen();
   expect(screen.getByText('CC BY-SA 4.0')).toBeOnTheScreen();
@@ -43,9 +43,9 @@ test('shows the credit and license on the page of a result', async () => {
 test('leads to the built-in recipes when offline', async () => {
   const app = await renderOnlineApp({ route: 'Recipes', params: { tab: 'builtin' } });
   await setOnline(app, false);
-  await press('Online', 'radio');
+  await pressControl('Online', 'radio');
 
-  await press('Browse built-in recipes');
+  await pressControl('Browse built-in recipes');
 
   expect(screen.getByRole('radio', { name: 'Built-in' })).toBeChecked();
 });
@@ -90,7 +90,7 @@ test('keeps the loaded results when the next page fails', async () => {
 test('saves a result to My Recipes', async () => {
   const app = await openOnlineTab(() => createResultPage([PILAF]));
 
-  await press('Save Pilaf to My Recipes');
+  await pressControl('Save Pilaf to My Recipes');
 
   expect(app.stores.recipes.getState().recipes).toMatchObject([
     { id: PILAF.id, isInMyRecipes: true, creditText: 'Example Kitchen' },
@@ -103,14 +103,14 @@ test('loads the results on a retry after an error', async () => {
     .mockImplementationOnce(() => rejectRequest('internal_error'));
   await openOnlineTab(searchRecipes);
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Pilaf')).toBeOnTheScreen();
 });
 
 test('loads the results when the connection returns', async () => {
-  const seed = ({ services }) => services.networkMonitor.setOnline(false);
-  const app = await openOnlineTab(() => createResultPage([PILAF]), { seed });
+  const seedData = ({ services }) => services.networkMonitor.setOnline(false);
+  const app = await openOnlineTab(() => createResultPage([PILAF]), { seedData });
 
   await setOnline(app, true);
 
@@ -130,7 +130,7 @@ test.each([
   const searchRecipes = jest.fn();
   const app = await openOnlineTab(searchRecipes, options);
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   await waitFor(() => expect(app.navigation.getCurrentRoute().name).toBe(expectedRoute));
   expect(searchRecipes).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOnlineRecipe, rejectRequest, renderOnlineApp, setOnline } from '../support/onlineFixtures';
-import { press, typeText } from '../support/renderApp';
+import { pressControl, typeText } from '../support/renderApp';
 
 const PAGE_URL = 'https://example.com/pilaf';
 const NUTRITION = { kcal: 400, protein: 9, carbs: 70, fat: 8 };
@@ -11,7 +11,7 @@ function openImport(options) {
 
 async function submitField(label, text) {
   await typeText(label, text);
-  await press('Get the recipe');
+  await pressControl('Get the recipe');
 }
 
 test('pre-fills the editor from a link, and saves the recipe with its source', async () => {
@@ -21,7 +21,7 @@ test('pre-fills the editor from a link, and saves the recipe with its source', a
 
   await submitField('Recipe link', 'example.com/pilaf');
   await screen.findByDisplayValue('Pilaf');
-  await press(/^Save/);
+  await pressControl(/^Save/);
 
   expect(app.stores.recipes.getState().recipes).toMatchObject([{ ...draft, sourceUrl: PAGE_URL }]);
 });
@@ -31,7 +31,7 @@ test('offers pasting the text after a page fails', async () => {
 
   await submitField('Recipe link', PAGE_URL);
   expect(await screen.findByText("Couldn't read that page")).toBeOnTheScreen();
-  await press('Paste the text instead');
+  await pressControl('Paste the text instead');
   await submitField('Recipe text', 'Plain pilaf\n1 cup rice\nBoil the rice until tender.');
 
   expect(await screen.findByDisplayValue('Plain pilaf')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('fills the link from the clipboard', async () => {
   const app = await openImport();
   await app.services.sharing.copyText(PAGE_URL);
 
-  await press('Paste');
+  await pressControl('Paste');
 
   expect(screen.getByDisplayValue(PAGE_URL)).toBeOnTheScreen();
 });
@@ -56,11 +56,11 @@ test('rejects text that is not a link', async () => {
 
 test('keeps pasted text that has no ingredients, and asks before discarding it', async () => {
   await openImport();
-  await press('Pasted text', 'radio');
+  await pressControl('Pasted text', 'radio');
 
   await submitField('Recipe text', 'Lovely');
   expect(screen.getByText(/couldn't find any ingredients/)).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

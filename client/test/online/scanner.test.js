@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RESCAN_DELAY_MS } from '../../src/hooks/useBarcodeScanning';
 import { PEANUT_BUTTER, renderOnlineApp, scanBarcode, setOnline, UNKNOWN_BARCODE } from '../support/onlineFixtures';
-import { press, runInAct, typeText } from '../support/renderApp';
+import { pressControl, runInAct, typeText } from '../support/renderApp';
 
 const openScanner = (options) => renderOnlineApp({ route: 'Scanner', ...options });
 const listItems = (app) => app.stores.pantry.getState().pantryItems;
@@ -14,7 +14,7 @@ describe('one item', () => {
 
     await scanBarcode(app, '04252614', 'upc_e');
     expect(screen.getByText(/Open Food Facts/)).toBeOnTheScreen();
-    await press('Save');
+    await pressControl('Save');
 
     expect(listItems(app)).toMatchObject([
       {
@@ -59,9 +59,9 @@ describe('one item', () => {
     const app = await openScanner();
     await scanBarcode(app, UNKNOWN_BARCODE);
     await typeText('Name', 'Farm honey');
-    await press('Save');
+    await pressControl('Save');
 
-    await app.navigate('Scanner');
+    await app.navigateToRoute('Scanner');
     await scanBarcode(app, UNKNOWN_BARCODE);
 
     expect(screen.getByDisplayValue('Farm honey')).toBeOnTheScreen();
@@ -78,10 +78,10 @@ describe('one item', () => {
   });
 
   test('does not limit a subscriber', async () => {
-    const seed = ({ actions }) =>
+    const seedData = ({ actions }) =>
       Promise.all(Array.from({ length: 10 }, () => actions.online.lookUpBarcode(UNKNOWN_BARCODE)));
 
-    await scanBarcode(await openScanner({ hasPlus: true, seed }), PEANUT_BUTTER.barcode);
+    await scanBarcode(await openScanner({ hasPlus: true, seedData }), PEANUT_BUTTER.barcode);
 
     expect(screen.getByDisplayValue('Crunchy spread')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('one item', () => {
 describe('a whole bag', () => {
   async function scanIntoBag() {
     const app = await openScanner();
-    await press('Whole bag', 'radio');
+    await pressControl('Whole bag', 'radio');
     await scanBarcode(app, PEANUT_BUTTER.barcode);
     return app;
   }
@@ -100,7 +100,7 @@ describe('a whole bag', () => {
     await advanceClock(app, RESCAN_DELAY_MS * 2);
     await scanBarcode(app, PEANUT_BUTTER.barcode);
 
-    await press('Put 2 away');
+    await pressControl('Put 2 away');
 
     expect(listItems(app)).toMatchObject([{ qty: 340 }, { qty: 340 }]);
     expect(app.stores.device.getState().scannedBag).toEqual([]);
@@ -120,8 +120,8 @@ describe('a whole bag', () => {
   test('keeps the bag after the scanner closes', async () => {
     const app = await scanIntoBag();
 
-    await press('Back');
-    await app.navigate('Scanner');
+    await pressControl('Back');
+    await app.navigateToRoute('Scanner');
 
     expect(screen.getByText('Crunchy spread')).toBeOnTheScreen();
   });
@@ -130,7 +130,7 @@ describe('a whole bag', () => {
     await scanBarcode(await scanIntoBag(), UNKNOWN_BARCODE);
 
     await typeText('Name', 'Farm honey');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: 'Put it away' })).toBeOnTheScreen();
   });
@@ -138,9 +138,9 @@ describe('a whole bag', () => {
   test('restores a removed product on Undo', async () => {
     await scanIntoBag();
 
-    await press('Decrease Crunchy spread');
+    await pressControl('Decrease Crunchy spread');
     expect(screen.queryByText('Crunchy spread')).toBeNull();
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('Crunchy spread')).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('the camera', () => {
   test('turns on the torch', async () => {
     const app = await openScanner();
 
-    await press('Turn on the light');
+    await pressControl('Turn on the light');
 
     expect(app.services.barcodeScanner.store.getState().camera.isTorchOn).toBe(true);
   });
@@ -161,15 +161,15 @@ describe('the camera', () => {
     const app = await openScanner();
     await runInAct(app.services.barcodeScanner.failCamera);
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(app.services.barcodeScanner.store.getState().camera).not.toBeNull();
   });
 
   test('opens the system settings when denied, and starts once allowed there', async () => {
-    const app = await openScanner({ seed: denyCamera });
+    const app = await openScanner({ seedData: denyCamera });
 
-    await press('Open settings');
+    await pressControl('Open settings');
     app.services.permissions.setStatus('camera', 'granted');
     await advanceClock(app, 1000);
 
@@ -178,14 +178,14 @@ describe('the camera', () => {
   });
 
   test('accepts a typed barcode when denied, once its check digit is valid', async () => {
-    await openScanner({ seed: denyCamera });
-    await press('Type a barcode');
+    await openScanner({ seedData: denyCamera });
+    await pressControl('Type a barcode');
 
     await typeText('Barcode number', '0 42100 00526 5');
-    await press('Look it up');
+    await pressControl('Look it up');
     expect(screen.getByText(/don't make a barcode/)).toBeOnTheScreen();
     await typeText('Barcode number', '0 42100 00526 4');
-    await press('Look it up');
+    await pressControl('Look it up');
 
     expect(await screen.findByDisplayValue('Crunchy spread')).toBeOnTheScreen();
   });

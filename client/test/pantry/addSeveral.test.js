@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listItems, renderPantry } from '../support/pantryFixtures';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 
 const LIST_LABEL = 'What did you get?';
 
@@ -14,7 +14,7 @@ describe('Add several', () => {
   test('saves every parsed row at once', async () => {
     const app = await typeList('milk, 6 eggs, 2 cans black beans, 500g chicken');
 
-    await press('Add 4 items');
+    await pressControl('Add 4 items');
 
     expect(listItems(app)).toMatchObject([
       { name: 'Milk', qty: 1, unit: 'carton', expiresOn: '2027-01-18' },
@@ -26,20 +26,20 @@ describe('Add several', () => {
 
   test('keeps edits and removals while the user types on', async () => {
     const app = await typeList('milk, bread');
-    await press('Remove Milk');
-    await press(/^Bread/);
-    await press('Freezer', 'radio');
-    await press('Done');
+    await pressControl('Remove Milk');
+    await pressControl(/^Bread/);
+    await pressControl('Freezer', 'radio');
+    await pressControl('Done');
 
     await typeText(LIST_LABEL, 'rice, milk, bread');
-    await press('Add 2 items');
+    await pressControl('Add 2 items');
 
     expect(listItems(app)).toMatchObject([{ name: 'Rice' }, { name: 'Bread', location: 'freezer' }]);
   });
 
   test('shows a removed row again when its text is typed again', async () => {
     await typeList('milk');
-    await press('Remove Milk');
+    await pressControl('Remove Milk');
 
     await typeText(LIST_LABEL, '');
     await typeText(LIST_LABEL, 'milk');
@@ -50,7 +50,7 @@ describe('Add several', () => {
   test('opens an invalid row for correction instead of saving', async () => {
     const app = await typeList('milk, 0 eggs');
 
-    await press('Add 2 items');
+    await pressControl('Add 2 items');
 
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('0');
     expect(listItems(app)).toEqual([]);
@@ -59,7 +59,7 @@ describe('Add several', () => {
   test('saves 200 rows', async () => {
     const app = await typeList('milk\n'.repeat(200));
 
-    await press('Add 200 items');
+    await pressControl('Add 200 items');
 
     expect(listItems(app)).toHaveLength(200);
   });
@@ -75,9 +75,9 @@ describe('the grid of common foods', () => {
   test('adds the ticked foods with their defaults', async () => {
     const app = await renderApp();
 
-    await press('Milk', 'checkbox');
-    await press('Bread', 'checkbox');
-    await press(/^Add 2/);
+    await pressControl('Milk', 'checkbox');
+    await pressControl('Bread', 'checkbox');
+    await pressControl(/^Add 2/);
 
     expect(listItems(app)).toMatchObject([{ name: 'Milk', expiresOn: '2027-01-18' }, { name: 'Bread' }]);
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listItems, renderPantry } from '../support/pantryFixtures';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 
 const QUANTITY_MESSAGE = 'Enter a number above 0, like 2 or 1.5.';
 
@@ -21,8 +21,8 @@ async function failWritesTo({ services }, tableName) {
 test('adds a known food with a few letters, one tap and Save', async () => {
   const app = await openForm('spin');
 
-  await press('Spinach');
-  await press('Save');
+  await pressControl('Spinach');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([
     { name: 'Spinach', category: 'produce', location: 'fridge', unit: 'bag', isExpiryEstimated: true },
@@ -32,11 +32,11 @@ test('adds a known food with a few letters, one tap and Save', async () => {
 test('keeps the fields that the user changed when the name changes', async () => {
   const app = await openForm('Rice');
   await typeText('Quantity', '1,5');
-  await press('Freezer', 'radio');
-  await press('3 days', 'radio');
+  await pressControl('Freezer', 'radio');
+  await pressControl('3 days', 'radio');
 
   await typeText('Name', 'Milk');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ unit: 'carton', qty: 1.5, location: 'freezer', expiresOn: '2027-01-14' }]);
 });
@@ -50,9 +50,9 @@ test('says when the reminders will come', async () => {
 test('counts the shelf life from the day of an earlier purchase', async () => {
   const app = await openForm('Milk');
 
-  await press(/^Bought/);
-  await press('8');
-  await press('Save');
+  await pressControl(/^Bought/);
+  await pressControl('8');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ expiresOn: '2027-01-15' }]);
 });
@@ -60,23 +60,23 @@ test('counts the shelf life from the day of an earlier purchase', async () => {
 test('saves a past date from the calendar', async () => {
   const app = await openForm('Milk');
 
-  await press(/^Expires/);
-  await press('Tuesday, January 5', 'radio');
-  await press('Save');
+  await pressControl(/^Expires/);
+  await pressControl('Tuesday, January 5', 'radio');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ expiresOn: '2027-01-05', isExpiryEstimated: false }]);
 });
 
 test('reaches a date in another year through the month picker', async () => {
   const app = await openForm('Rice');
-  await press('1 week', 'checkbox');
+  await pressControl('1 week', 'checkbox');
 
-  await press(/^Expires/);
-  await press('January 2027');
-  await press('Next year');
-  await press('March 2028', 'radio');
-  await press('Friday, March 31', 'radio');
-  await press('Save');
+  await pressControl(/^Expires/);
+  await pressControl('January 2027');
+  await pressControl('Next year');
+  await pressControl('March 2028', 'radio');
+  await pressControl('Friday, March 31', 'radio');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ expiresOn: '2028-03-31' }]);
 });
@@ -84,10 +84,10 @@ test('reaches a date in another year through the month picker', async () => {
 test('saves a low-stock threshold', async () => {
   const app = await openForm('Eggs');
 
-  await press(/^Tell me when it runs low/);
+  await pressControl(/^Tell me when it runs low/);
   await typeText('Running low at (items)', '3');
-  await press('Done');
-  await press('Save');
+  await pressControl('Done');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ lowThreshold: 3 }]);
 });
@@ -102,7 +102,7 @@ test.each([
   const app = await openForm('Milk');
 
   await typeText(label, text);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByLabelText(label)).toHaveProp('value', text);
@@ -111,11 +111,11 @@ test.each([
 
 test('starts the next item from its own defaults after "Save and add more"', async () => {
   const app = await openForm('Bread');
-  await press('Freezer', 'radio');
+  await pressControl('Freezer', 'radio');
 
-  await press('Save and add more');
+  await pressControl('Save and add more');
   await typeText('Name', 'Milk');
-  await press('Save');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([
     { name: 'Bread', location: 'freezer' },
@@ -125,15 +125,15 @@ test('starts the next item from its own defaults after "Save and add more"', asy
 
 describe('a correction', () => {
   async function addMilkAgain() {
-    await press('Save and add more');
+    await pressControl('Save and add more');
     await typeText('Name', 'milk');
-    await press('Save');
+    await pressControl('Save');
   }
 
   test('becomes the default of the next purchase', async () => {
     const app = await openForm('Milk');
     await typeText('Quantity', '2');
-    await press('1 month', 'radio');
+    await pressControl('1 month', 'radio');
 
     await addMilkAgain();
 
@@ -143,7 +143,7 @@ describe('a correction', () => {
   test('applies once when remembering is switched off', async () => {
     const app = await openForm('Milk');
     await typeText('Quantity', '2');
-    await press('Remember for next time', 'switch');
+    await pressControl('Remember for next time', 'switch');
 
     await addMilkAgain();
 
@@ -154,7 +154,7 @@ describe('a correction', () => {
 test("suggests the user's own food the next time", async () => {
   await openForm('Zorblax spread');
 
-  await press('Save and add more');
+  await pressControl('Save and add more');
   await typeText('Name', 'zor');
 
   expect(screen.getByRole('button', { name: 'Zorblax spread' })).toBeOnTheScreen();
@@ -173,7 +173,7 @@ test('changes nothing and keeps the input when a write fails midway', async () =
   const app = await openForm('Milk');
   await failWritesTo(app, 'pantryEvents');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await app.database.runQuery((repositories) => repositories.pantryItems.listAll())).toEqual([]);
   expect(screen.getByText(/That didn't save/)).toBeOnTheScreen();
@@ -183,7 +183,7 @@ test('changes nothing and keeps the input when a write fails midway', async () =
 test('asks before discarding what was typed', async () => {
   await openForm('Milk');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -191,8 +191,8 @@ test('asks before discarding what was typed', async () => {
 test('edits an item without rounding its quantity', async () => {
   const app = await renderPantry([{ name: 'Milk', qty: 1 / 3 }], { route: 'ItemForm', params: { itemId: 'Milk' } });
 
-  await press('None', 'radio');
-  await press('Save');
+  await pressControl('None', 'radio');
+  await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ qty: expect.closeTo(1 / 3, 12), expiresOn: null }]);
 });
@@ -215,7 +215,7 @@ describe('a scanned draft', () => {
   test('keeps all its fields when saved', async () => {
     const app = await renderApp({ route: 'ItemForm', params: { draft } });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(listItems(app)).toMatchObject([draft]);
   });

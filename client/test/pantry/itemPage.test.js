@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createSlot } from '@thyme-left/domain/planner';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { listItems, listRemovalEvents, renderPantry } from '../support/pantryFixtures';
-import { press, runInAct } from '../support/renderApp';
+import { pressControl, runInAct } from '../support/renderApp';
 import { saveRows, TODAY } from '../support/testRuntime';
 
 function openItem(draft, otherDrafts = []) {
@@ -13,7 +13,7 @@ describe("an item's page", () => {
   test('lists the opened pack as a batch of its own', async () => {
     await openItem({ name: 'Black beans', qty: 3 });
 
-    await press('Mark opened');
+    await pressControl('Mark opened');
 
     expect(screen.getByRole('radio', { name: '1 can' })).toHaveTextContent(/Fridge · Opened/);
     expect(screen.getByRole('radio', { name: '2 cans' })).toHaveTextContent(/Cupboard/);
@@ -22,8 +22,8 @@ describe("an item's page", () => {
   test('offers to thaw an item once it is frozen', async () => {
     const app = await openItem({ name: 'Salmon' });
 
-    await press('Freeze');
-    await press('Thaw');
+    await pressControl('Freeze');
+    await pressControl('Thaw');
 
     expect(listItems(app)).toMatchObject([{ location: 'fridge', thawedOn: TODAY }]);
   });
@@ -31,8 +31,8 @@ describe("an item's page", () => {
   test('shows the next batch when one is used up', async () => {
     await openItem({ name: 'Milk', daysLeft: 1 }, [{ id: 'second', name: 'Milk', daysLeft: 9 }]);
 
-    await press('Use');
-    await press('All of it');
+    await pressControl('Use');
+    await pressControl('All of it');
 
     expect(screen.getByText('9 days left')).toBeOnTheScreen();
   });
@@ -40,7 +40,7 @@ describe("an item's page", () => {
   test('records an item that was thrown away and closes', async () => {
     const app = await openItem({ name: 'Salmon' });
 
-    await press('Threw it away');
+    await pressControl('Threw it away');
 
     expect(await listRemovalEvents(app)).toMatchObject([{ name: 'Salmon', type: 'discarded' }]);
     expect(app.navigation.getCurrentRoute().name).toBe('Today');
@@ -77,16 +77,16 @@ describe('the review of expired items', () => {
 
   async function openReview() {
     const app = await renderPantry(EXPIRED_DRAFTS, { route: 'Today' });
-    await press('3 to check');
+    await pressControl('3 to check');
     return app;
   }
 
   test('clears each item in one tap', async () => {
     const app = await openReview();
 
-    await press('Still good, Carrots');
-    await press('Used it, Kale');
-    await press('Threw it away, Salmon');
+    await pressControl('Still good, Carrots');
+    await pressControl('Used it, Kale');
+    await pressControl('Threw it away, Salmon');
 
     expect(screen.getByText('All caught up')).toBeOnTheScreen();
     expect(listItems(app)).toMatchObject([{ name: 'Carrots', expiresOn: '2027-01-14' }]);
@@ -96,8 +96,8 @@ describe('the review of expired items', () => {
     const app = await openReview();
     expect(screen.queryByRole('button', { name: 'Still good, Salmon' })).toBeNull();
 
-    await press('Correct the date, Salmon');
-    await press('20');
+    await pressControl('Correct the date, Salmon');
+    await pressControl('20');
 
     expect(listItems(app).at(-1)).toMatchObject({ name: 'Salmon', expiresOn: '2027-01-20' });
   });
@@ -105,7 +105,7 @@ describe('the review of expired items', () => {
   test('throws everything away at once', async () => {
     const app = await openReview();
 
-    await press('Throw away all 3');
+    await pressControl('Throw away all 3');
 
     expect(await listRemovalEvents(app)).toHaveLength(3);
   });

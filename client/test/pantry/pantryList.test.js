@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { ItemRow } from '../../src/components/pantry/ItemRow';
 import { listItems, listRemovalEvents, renderPantry, runRowAction } from '../support/pantryFixtures';
-import { press, runInAct, typeText } from '../support/renderApp';
+import { pressControl, runInAct, typeText } from '../support/renderApp';
 
 // The real component, wrapped so that its renders can be counted.
 jest.mock('../../src/components/pantry/ItemRow', () => ({
@@ -38,7 +38,7 @@ test.each([
 ])('narrows the list to %s', async (label, role, expectedNames) => {
   await renderPantry(DRAFTS);
 
-  await press(label, role);
+  await pressControl(label, role);
 
   expect(listRowNames().sort()).toEqual(expectedNames);
 });
@@ -47,7 +47,7 @@ test('offers to add a food that the search does not find', async () => {
   await renderPantry(DRAFTS);
 
   await typeText('Search 4 items', 'Saffron');
-  await press('Add it');
+  await pressControl('Add it');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Saffron');
 });
@@ -56,7 +56,7 @@ test('uses half of an item', async () => {
   const app = await renderPantry(DRAFTS);
 
   await runRowAction('Rice', 'use');
-  await press('Half');
+  await pressControl('Half');
 
   expect(screen.getByText('250 g · Cupboard · Opened')).toBeOnTheScreen();
   expect(await listRemovalEvents(app)).toMatchObject([{ type: 'used', qty: 250 }]);
@@ -67,9 +67,9 @@ test('converts a used amount to the unit of the item', async () => {
   await runRowAction('Rice', 'use');
 
   await typeText('Or an amount', '0,1');
-  await press(/^Unit/);
-  await press('kg', 'radio');
-  await press('Use this amount');
+  await pressControl(/^Unit/);
+  await pressControl('kg', 'radio');
+  await pressControl('Use this amount');
 
   expect(findItem(app, 'Rice').qty).toBe(400);
 });
@@ -77,9 +77,9 @@ test('converts a used amount to the unit of the item', async () => {
 test('flags a used-up item as Out and adds it to the list in one tap', async () => {
   const app = await renderPantry(DRAFTS);
   await runRowAction('Milk', 'use');
-  await press('All of it');
+  await pressControl('All of it');
 
-  await press('Add to list, Milk');
+  await pressControl('Add to list, Milk');
 
   expect(screen.getByText('Out')).toBeOnTheScreen();
   expect(app.stores.shopping.getState().listItems).toMatchObject([{ foodId: 'milk' }]);
@@ -96,7 +96,7 @@ test('restores a deleted item with Undo', async () => {
   await runRowAction('Milk', 'delete');
   expect(listRowNames()).not.toContain('Milk');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(listRowNames()).toContain('Milk');
 });
@@ -109,7 +109,7 @@ test.each([
   const app = await renderPantry([{ name: 'Milk', daysLeft: -1 }]);
 
   await runRowAction('Milk', 'delete');
-  await press(answer);
+  await pressControl(answer);
 
   expect(listItems(app)).toEqual([]);
   expect(await listRemovalEvents(app)).toMatchObject(expectedEvents);
@@ -118,17 +118,17 @@ test.each([
 describe('selected items', () => {
   async function selectMilkAndSalmon() {
     const app = await renderPantry(DRAFTS);
-    await press('Select');
-    await press('Milk', 'checkbox');
-    await press('Salmon', 'checkbox');
+    await pressControl('Select');
+    await pressControl('Milk', 'checkbox');
+    await pressControl('Salmon', 'checkbox');
     return app;
   }
 
   test('move together', async () => {
     const app = await selectMilkAndSalmon();
 
-    await press('Move');
-    await press('Freezer', 'radio');
+    await pressControl('Move');
+    await pressControl('Freezer', 'radio');
 
     expect(listItems(app).map((item) => item.location)).toEqual(['fridge', 'freezer', 'cupboard', 'freezer']);
   });
@@ -139,7 +139,7 @@ describe('selected items', () => {
   ])('are recorded by "%s" as %s', async (label, type) => {
     const app = await selectMilkAndSalmon();
 
-    await press(label);
+    await pressControl(label);
 
     expect(await listRemovalEvents(app)).toMatchObject([
       { name: 'Milk', type },

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, runInAct, typeText } from '../support/renderApp';
+import { pressControl, runInAct, typeText } from '../support/renderApp';
 import { LAST_WEEK, PIZZA, PLAIN_RICE, createMealSlot, getRiceGrams, getSlot, renderPlanner } from './plannerFixtures';
 
 const RICE_DINNER = createMealSlot('2027-01-11:dinner', PLAIN_RICE);
@@ -10,17 +10,17 @@ const RICE_LEFTOVERS = createMealSlot('2027-01-12:lunch', PLAIN_RICE, {
 
 async function openRiceDinner(planSlots = [RICE_DINNER]) {
   const app = await renderPlanner({ planSlots });
-  await press(/^Monday's dinner/);
+  await pressControl(/^Monday's dinner/);
   return app;
 }
 
 test('a free user plans a meal from My Recipes by search', async () => {
   await renderPlanner();
 
-  await press("Tuesday's dinner: Nothing planned");
-  await press('Search');
+  await pressControl("Tuesday's dinner: Nothing planned");
+  await pressControl('Search');
   await typeText('Recipe or ingredient', 'plain rice');
-  await press(/^Plain rice/);
+  await pressControl(/^Plain rice/);
 
   expect(await screen.findByRole('button', { name: "Tuesday's dinner: Plain rice" })).toBeOnTheScreen();
 });
@@ -35,9 +35,9 @@ test('Swap offers one of My Recipes with its reason', async () => {
     app.actions.pantry.addItems([{ name: 'Duck breast', qty: 400, unit: 'g', expiresOn: '2027-01-12' }]),
   );
 
-  await press(/^Monday's dinner/);
-  await press('Swap');
-  await press(/Rescues your duck breast/);
+  await pressControl(/^Monday's dinner/);
+  await pressControl('Swap');
+  await pressControl(/Rescues your duck breast/);
 
   expect(getSlot(app, RICE_DINNER.id).recipeId).toBe(PLAIN_RICE.id);
 });
@@ -56,7 +56,7 @@ test.each([
 ])('%s updates the slot', async (buttonName, expectedFields) => {
   const app = await openRiceDinner();
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(getSlot(app, RICE_DINNER.id)).toMatchObject(expectedFields);
 });
@@ -64,9 +64,9 @@ test.each([
 test('Move takes a meal to the next week', async () => {
   const app = await openRiceDinner();
 
-  await press('Move');
-  await press('Next week');
-  await press(/^Friday's lunch/);
+  await pressControl('Move');
+  await pressControl('Next week');
+  await pressControl(/^Friday's lunch/);
 
   expect(app.stores.planner.getState().planSlots).toMatchObject([{ id: '2027-01-22:lunch', recipeId: PLAIN_RICE.id }]);
 });
@@ -74,9 +74,9 @@ test('Move takes a meal to the next week', async () => {
 test('Clear can be undone', async () => {
   const app = await openRiceDinner();
 
-  await press('Clear');
+  await pressControl('Clear');
   expect(getSlot(app, RICE_DINNER.id)).toBeUndefined();
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(getSlot(app, RICE_DINNER.id)).toMatchObject(RICE_DINNER);
 });
@@ -84,8 +84,8 @@ test('Clear can be undone', async () => {
 test('Leftovers links a later meal to the dinner', async () => {
   const app = await openRiceDinner();
 
-  await press('Leftovers');
-  await press(/Lunch · Tue, Jan 12/);
+  await pressControl('Leftovers');
+  await pressControl(/Lunch · Tue, Jan 12/);
 
   expect(getSlot(app, RICE_LEFTOVERS.id)).toMatchObject(RICE_LEFTOVERS);
 });
@@ -93,9 +93,9 @@ test('Leftovers links a later meal to the dinner', async () => {
 test('a dinner and its leftovers are deducted once', async () => {
   const app = await openRiceDinner([RICE_DINNER, RICE_LEFTOVERS]);
 
-  await press('Made it');
-  await press(/^Tuesday's lunch/);
-  await press('Ate it');
+  await pressControl('Made it');
+  await pressControl(/^Tuesday's lunch/);
+  await pressControl('Ate it');
 
   expect(getSlot(app, RICE_LEFTOVERS.id).status).toBe('cooked');
   expect(getRiceGrams(app)).toBe(100);
@@ -105,11 +105,11 @@ test('leftovers in the pantry are planned in an empty cell and deducted when eat
   const app = await renderPlanner();
   await runInAct(() => app.actions.pantry.addItems([{ name: PIZZA.title, recipeId: PIZZA.id, qty: 3 }]));
 
-  await press("Tuesday's lunch: Nothing planned");
-  await press('Leftovers');
-  await press(/3 servings in your pantry/);
-  await press(/^Tuesday's lunch/);
-  await press('Ate it');
+  await pressControl("Tuesday's lunch: Nothing planned");
+  await pressControl('Leftovers');
+  await pressControl(/3 servings in your pantry/);
+  await pressControl(/^Tuesday's lunch/);
+  await pressControl('Ate it');
 
   expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ qty: 500 }, { recipeId: PIZZA.id, qty: 1 }]);
 });
@@ -117,7 +117,7 @@ test('leftovers in the pantry are planned in an empty cell and deducted when eat
 test('Cook opens cooking mode with the servings of the leftovers too', async () => {
   const app = await openRiceDinner([RICE_DINNER, RICE_LEFTOVERS]);
 
-  await press('Cook');
+  await pressControl('Cook');
 
   expect(app.navigation.getCurrentRoute().name).toBe('Cooking');
   expect(app.stores.device.getState().cookSessions).toMatchObject([{ servings: 4, slotId: RICE_DINNER.id }]);
@@ -127,9 +127,9 @@ test('a missed meal can be planned again', async () => {
   const planSlots = [createMealSlot('2027-01-10:dinner', PLAIN_RICE)];
   const app = await renderPlanner({ planSlots }, { params: { weekStart: LAST_WEEK } });
 
-  await press(/^Sunday's dinner/);
-  await press('Plan again');
-  await press(/^Tuesday's dinner/);
+  await pressControl(/^Sunday's dinner/);
+  await pressControl('Plan again');
+  await pressControl(/^Tuesday's dinner/);
 
   expect(app.stores.planner.getState().planSlots).toMatchObject([
     { id: '2027-01-10:dinner', status: 'skipped' },
@@ -142,7 +142,7 @@ test('a new allergy flags a planned meal, and one tap swaps it', async () => {
   await runInAct(() => app.actions.settings.updateProfile({ allergies: ['milk'] }));
   expect(screen.getByRole('button', { name: /^Wednesday's dinner.*Not a fit/ })).toBeOnTheScreen();
 
-  await press('Swap it');
+  await pressControl('Swap it');
 
   expect(getSlot(app, '2027-01-13:dinner').recipeId).not.toBe(PIZZA.id);
   expect(screen.queryByRole('button', { name: /Not a fit/ })).toBeNull();
@@ -159,7 +159,7 @@ test('deleting a recipe leaves its planned meal intact', async () => {
 test('a meal whose recipe is missing offers another', async () => {
   await openRiceDinner([createMealSlot(RICE_DINNER.id, { id: 'missing' })]);
 
-  await press('Choose a meal');
+  await pressControl('Choose a meal');
 
   expect(screen.getByText("Swap Monday's dinner")).toBeOnTheScreen();
 });
@@ -167,7 +167,7 @@ test('a meal whose recipe is missing offers another', async () => {
 test("Today confirms today's meal in one tap", async () => {
   const app = await renderPlanner({ planSlots: [RICE_DINNER] }, { route: 'Today' });
 
-  await press('Made it: Plain rice');
+  await pressControl('Made it: Plain rice');
 
   expect(getRiceGrams(app)).toBe(300);
 });

@@ -35,9 +35,9 @@ export function getRiceGrams({ stores }) {
 
 /** Opens the planner with rows, PLAIN_RICE in My Recipes and 500 g of rice in the pantry. */
 export function renderPlanner(rows, options) {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     await runtime.actions.pantry.addItems([{ name: 'Rice', qty: 500, unit: 'g', purchasedOn: '2027-01-01' }]);
     await saveRows(runtime, { recipes: [PLAIN_RICE], ...rows });
   }
-  return renderApp({ route: 'Planner', seed, ...options });
+  return renderApp({ route: 'Planner', seedData, ...options });
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, runInAct, typeText } from '../support/renderApp';
+import { pressControl, runInAct, typeText } from '../support/renderApp';
 import { LAST_WEEK, NEXT_WEEK, PIZZA, PLAIN_RICE, createMealSlot, getSlot, renderPlanner } from './plannerFixtures';
 
 describe('rating', () => {
@@ -8,8 +8,8 @@ describe('rating', () => {
   test('Today asks about the week that ended, then about each meal', async () => {
     const app = await renderPlanner({ planSlots: [cookedSlot] }, { route: 'Today' });
 
-    await press('4 stars', 'radio');
-    await press('Pass on Plain rice', 'checkbox');
+    await pressControl('4 stars', 'radio');
+    await pressControl('Pass on Plain rice', 'checkbox');
 
     expect(app.stores.planner.getState().mealPlans).toMatchObject([{ weekStart: LAST_WEEK, rating: 4 }]);
     expect(getSlot(app, cookedSlot.id).feedback).toBe('pass');
@@ -18,7 +18,7 @@ describe('rating', () => {
   test('the prompt can be dismissed', async () => {
     await renderPlanner({ planSlots: [cookedSlot] }, { route: 'Today' });
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(screen.queryByText("How was last week's plan?")).toBeNull();
   });
@@ -26,7 +26,7 @@ describe('rating', () => {
   test('Your tastes undoes a pass', async () => {
     const app = await renderPlanner({ planSlots: [{ ...cookedSlot, feedback: 'pass' }] }, { route: 'LearnedTastes' });
 
-    await press('Forget Plain rice');
+    await pressControl('Forget Plain rice');
 
     expect(getSlot(app, cookedSlot.id).feedback).toBe('none');
   });
@@ -35,7 +35,7 @@ describe('rating', () => {
     const mealPlans = [{ id: `week:${LAST_WEEK}`, status: 'active', weekStart: LAST_WEEK, rating: 2 }];
     await renderPlanner({ mealPlans }, { route: 'LearnedTastes' });
 
-    await press('Forget Jan 4 – 10');
+    await pressControl('Forget Jan 4 – 10');
 
     expect(screen.getByText('Nothing learned yet')).toBeOnTheScreen();
   });
@@ -45,11 +45,11 @@ describe('saved plans', () => {
   async function saveWeekAsWinter() {
     const planSlots = [createMealSlot('2027-01-12:dinner', PLAIN_RICE), createMealSlot('2027-01-15:dinner', PIZZA)];
     const app = await renderPlanner({ planSlots });
-    await press('Plan options');
-    await press('Save this plan');
+    await pressControl('Plan options');
+    await pressControl('Save this plan');
     await typeText('Plan name', ' Winter ');
-    await press('Save');
-    await app.navigate('SavedPlans', { weekStart: NEXT_WEEK });
+    await pressControl('Save');
+    await app.navigateToRoute('SavedPlans', { weekStart: NEXT_WEEK });
     return app;
   }
 
@@ -57,9 +57,9 @@ describe('saved plans', () => {
     const app = await saveWeekAsWinter();
     await runInAct(() => app.actions.settings.updateProfile({ allergies: ['milk'] }));
 
-    await press('Use Winter');
+    await pressControl('Use Winter');
     expect(screen.getByText(`Left out for your diet or allergies: ${PIZZA.title}.`)).toBeOnTheScreen();
-    await press('Plan 1 meal');
+    await pressControl('Plan 1 meal');
 
     expect(await screen.findByText('Jan 18 – 24')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: "Tuesday's dinner: Plain rice" })).toBeOnTheScreen();
@@ -69,10 +69,10 @@ describe('saved plans', () => {
   test('a saved plan can be renamed', async () => {
     await saveWeekAsWinter();
 
-    await press('Options for Winter');
-    await press('Rename');
+    await pressControl('Options for Winter');
+    await pressControl('Rename');
     await typeText('Plan name', 'January');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByRole('heading', { name: 'January' })).toBeOnTheScreen();
   });
@@ -80,8 +80,8 @@ describe('saved plans', () => {
   test('deleting the last saved plan shows the empty state', async () => {
     await saveWeekAsWinter();
 
-    await press('Options for Winter');
-    await press('Delete');
+    await pressControl('Options for Winter');
+    await pressControl('Delete');
 
     expect(screen.getByText('No saved plans yet')).toBeOnTheScreen();
   });
@@ -99,10 +99,10 @@ describe('rotations', () => {
   test('Repeat starts a rotation from the planned meal', async () => {
     const app = await renderPlanner({ planSlots: [createMealSlot('2027-01-12:lunch', PLAIN_RICE)] });
 
-    await press(/^Tuesday's lunch/);
-    await press('Repeat');
-    await press('Every other week', 'radio');
-    await press('Save');
+    await pressControl(/^Tuesday's lunch/);
+    await pressControl('Repeat');
+    await pressControl('Every other week', 'radio');
+    await pressControl('Save');
 
     expect(app.stores.planner.getState().rotations).toMatchObject([
       { meal: 'lunch', every: 'two_weeks', nextDate: '2027-01-12' },
@@ -113,7 +113,7 @@ describe('rotations', () => {
   test('a free user adds a due rotation in one tap', async () => {
     await renderPlanner({ rotations: [rotation] });
 
-    await press('Add it');
+    await pressControl('Add it');
 
     expect(screen.getByRole('button', { name: "Friday's dinner: Plain rice, On rotation" })).toBeOnTheScreen();
   });
@@ -122,9 +122,9 @@ describe('rotations', () => {
     const rotations = [{ ...rotation, every: 'month', nextDate: '2027-01-31' }];
     const app = await renderPlanner({ rotations }, { route: 'Rotations', now: '2027-02-10T12:00' });
 
-    await press(/^Plain rice/);
-    await press('Lunch', 'radio');
-    await press('Save');
+    await pressControl(/^Plain rice/);
+    await pressControl('Lunch', 'radio');
+    await pressControl('Save');
 
     expect(app.stores.planner.getState().rotations).toMatchObject([{ meal: 'lunch', nextDate: '2027-01-31' }]);
   });
@@ -132,8 +132,8 @@ describe('rotations', () => {
   test('Stop repeating removes the rotation', async () => {
     const app = await renderPlanner({ rotations: [rotation] }, { route: 'Rotations' });
 
-    await press(/^Plain rice/);
-    await press('Stop repeating');
+    await pressControl(/^Plain rice/);
+    await pressControl('Stop repeating');
 
     expect(app.stores.planner.getState().rotations).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
   NEXT_WEEK,
   PANCAKES,
@@ -27,7 +27,7 @@ describe('Generate', () => {
   test('opens the paywall for a free user', async () => {
     const app = await renderPlanner();
 
-    await press('Generate');
+    await pressControl('Generate');
 
     expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { feature: 'learningPlanner' } });
   });
@@ -35,9 +35,9 @@ describe('Generate', () => {
   test('plans only the chosen meals, with lunches from dinners', async () => {
     const app = await renderPlanner({}, PLUS_NEXT_WEEK);
 
-    await press('Generate');
-    await press('Breakfast', 'checkbox');
-    await press('Dinners make lunches', 'switch');
+    await pressControl('Generate');
+    await pressControl('Breakfast', 'checkbox');
+    await pressControl('Dinners make lunches', 'switch');
     await submitGeneration();
 
     expect(app.stores.planner.getState().planSlots).toHaveLength(14);
@@ -47,8 +47,8 @@ describe('Generate', () => {
   test('requires at least one meal', async () => {
     await renderPlanner({}, { ...PLUS_NEXT_WEEK, profile: { plannedMeals: ['dinner'] } });
 
-    await press('Generate');
-    await press('Dinner', 'checkbox');
+    await pressControl('Generate');
+    await pressControl('Dinner', 'checkbox');
 
     expect(screen.getByText('Choose at least one meal.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Plan my week' })).toBeDisabled();
@@ -57,7 +57,7 @@ describe('Generate', () => {
   test('keeps the meals that were chosen by hand', async () => {
     const app = await renderPlanner({ planSlots: [createMealSlot('2027-01-20:dinner', PANCAKES)] }, PLUS_NEXT_WEEK);
 
-    await press('Generate');
+    await pressControl('Generate');
     await submitGeneration();
 
     expect(getSlot(app, '2027-01-20:dinner').recipeId).toBe(PANCAKES.id);
@@ -72,7 +72,7 @@ describe('Generate', () => {
       return generateWeek(...parameters);
     });
 
-    await press('Generate');
+    await pressControl('Generate');
     await submitGeneration();
 
     expect(wasProgressShown).toBe(true);
@@ -85,10 +85,10 @@ describe('Generate', () => {
       rotations: [{ id: PIZZA.id, recipeId: PIZZA.id, meal: 'dinner', every: 'week', nextDate: '2027-01-22' }],
     };
     await renderPlanner(rows, { ...PLUS_NEXT_WEEK, profile: { diets: ['vegan'] } });
-    await press('Generate');
+    await pressControl('Generate');
     await submitGeneration();
 
-    await press('Details');
+    await pressControl('Details');
 
     expect(screen.getByText(/your budget leaves \$5\./)).toBeOnTheScreen();
     expect(screen.getByText(new RegExp(`^Tuesday's breakfast was ${PANCAKES.title}`))).toBeOnTheScreen();
@@ -97,10 +97,10 @@ describe('Generate', () => {
 
   test("plans within what the week's purchases leave of the budget", async () => {
     await renderPlanner(SPENT_BUDGET_ROWS, { hasPlus: true });
-    await press('Generate');
+    await pressControl('Generate');
     await submitGeneration();
 
-    await press('Details');
+    await pressControl('Details');
 
     expect(screen.getByText(/your budget leaves \$0\./)).toBeOnTheScreen();
   });
@@ -114,10 +114,10 @@ describe('Generate', () => {
       recipeFeedback: BUILT_IN_RECIPES.map(({ id }) => ({ id, isHidden: true })),
     };
     await renderPlanner(rows, { ...PLUS_NEXT_WEEK, profile: { plannedMeals: ['dinner'], weeknightMaxMinutes: 30 } });
-    await press('Generate');
+    await pressControl('Generate');
     await submitGeneration();
 
-    await press('Details');
+    await pressControl('Details');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -129,10 +129,10 @@ describe('Generate', () => {
       avoidedFoods: ['salt', 'coconut milk'],
     };
     await renderPlanner({}, { ...PLUS_NEXT_WEEK, profile });
-    await press('Generate');
+    await pressControl('Generate');
     await submitGeneration();
 
-    await press('Details');
+    await pressControl('Details');
 
     expect(screen.getByText(/meals are empty because no recipe/)).toBeOnTheScreen();
   });
@@ -144,9 +144,9 @@ describe('the review of unconfirmed meals', () => {
   test('deducts a meal that was made before the list is written', async () => {
     const app = await renderPlanner({ planSlots });
 
-    await press('Shop this week');
-    await press('Made it: Plain rice');
-    await press('Continue');
+    await pressControl('Shop this week');
+    await pressControl('Made it: Plain rice');
+    await pressControl('Continue');
 
     expect(getRiceGrams(app)).toBe(300);
     expect(app.navigation.getCurrentRoute().name).toBe('Shopping');
@@ -154,11 +154,11 @@ describe('the review of unconfirmed meals', () => {
 
   test('confirms all meals in one tap, with one undo', async () => {
     const app = await renderPlanner({ planSlots: [...planSlots, createMealSlot('2027-01-08:dinner', PLAIN_RICE)] });
-    await press('Shop this week');
+    await pressControl('Shop this week');
 
-    await press('Made them all');
+    await pressControl('Made them all');
     expect(getRiceGrams(app)).toBe(100);
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getRiceGrams(app)).toBe(500);
   });
@@ -167,9 +167,9 @@ describe('the review of unconfirmed meals', () => {
     const dinner = createMealSlot('2027-01-09:dinner', PLAIN_RICE);
     const lunch = createMealSlot('2027-01-10:lunch', PLAIN_RICE, { kind: 'leftovers', sourceSlotId: dinner.id });
     const app = await renderPlanner({ planSlots: [dinner, lunch, createMealSlot('2027-01-13:dinner', PIZZA)] });
-    await press('Shop this week');
+    await pressControl('Shop this week');
 
-    await press('Made them all');
+    await pressControl('Made them all');
 
     expect(app.stores.pantry.getState().pantryItems.filter((item) => item.qty > 0)).toMatchObject([{ qty: 100 }]);
   });
@@ -177,8 +177,8 @@ describe('the review of unconfirmed meals', () => {
   test('deducts nothing for a meal that was not made', async () => {
     const app = await renderPlanner({ planSlots });
 
-    await press('Shop this week');
-    await press("Didn't: Plain rice");
+    await pressControl('Shop this week');
+    await pressControl("Didn't: Plain rice");
 
     expect(getSlot(app, '2027-01-10:dinner').status).toBe('skipped');
     expect(getRiceGrams(app)).toBe(500);
@@ -186,11 +186,11 @@ describe('the review of unconfirmed meals', () => {
 
   test('is not repeated on the day that it was skipped', async () => {
     await renderPlanner({ planSlots }, { hasPlus: true });
-    await press('Generate');
-    await press('Skip for now');
-    await press('Close');
+    await pressControl('Generate');
+    await pressControl('Skip for now');
+    await pressControl('Close');
 
-    await press('Generate');
+    await pressControl('Generate');
 
     expect(screen.getByText('Generate your week')).toBeOnTheScreen();
   });
@@ -209,11 +209,11 @@ test("the figures give the amount by which the week's purchases and cost exceed 
 test('a later shopping day removes the need to freeze', async () => {
   const recipes = [{ ...PLAIN_RICE, ingredients: [{ name: 'chicken breast', amount: 400, unit: 'g' }] }];
   await renderPlanner({ recipes, planSlots: [createMealSlot('2027-01-17:dinner', PLAIN_RICE)] });
-  await press(/from your pantry/);
+  await pressControl(/from your pantry/);
   expect(screen.getByText('Freeze when you get home')).toBeOnTheScreen();
 
-  await press(/^Shopping day/);
-  await press('16');
+  await pressControl(/^Shopping day/);
+  await pressControl('16');
 
   expect(screen.getByText('Sat, Jan 16')).toBeOnTheScreen();
   expect(screen.queryByText('Freeze when you get home')).toBeNull();
@@ -223,7 +223,7 @@ test('lists the days from today on at large text, and earlier ones on request', 
   await renderPlanner({}, { now: '2027-01-14T12:00', profile: { textScale: 2 } });
   expect(screen.queryByRole('heading', { name: 'Mon, Jan 11' })).toBeNull();
 
-  await press('Show earlier days');
+  await pressControl('Show earlier days');
 
   expect(screen.getByRole('heading', { name: 'Mon, Jan 11' })).toBeOnTheScreen();
 });
@@ -246,9 +246,9 @@ describe('sharing', () => {
   async function sharePlan(title, buttonName) {
     const planSlots = [createMealSlot('2027-01-12:dinner', PLAIN_RICE)];
     const { services } = await renderPlanner({ recipes: [{ ...PLAIN_RICE, title }], planSlots });
-    await press('Plan options');
-    await press('Share this plan');
-    await press(buttonName);
+    await pressControl('Plan options');
+    await pressControl('Share this plan');
+    await pressControl(buttonName);
     return services.sharing.getLastCall();
   }
 

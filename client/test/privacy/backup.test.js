@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BACKUP_TABLES } from '@thyme-left/domain/backup';
 import { difference } from 'es-toolkit';
 import { seedScenario } from '../../../dev/scenarios';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { createTestServices, saveRows, startTestRuntime } from '../support/testRuntime';
 
 const PARTY_LIST = { id: 'party', name: 'Party' };
@@ -26,7 +26,7 @@ function listShoppingListNames(runtime) {
 }
 
 function renderBackupScreen() {
-  return renderApp({ route: 'Backup', seed: (runtime) => saveRows(runtime, { shoppingLists: [PARTY_LIST] }) });
+  return renderApp({ route: 'Backup', seedData: (runtime) => saveRows(runtime, { shoppingLists: [PARTY_LIST] }) });
 }
 
 test('backs up every table that holds what the user entered', async () => {
@@ -54,8 +54,8 @@ test('replaces the rows on the phone once the restore is confirmed', async () =>
   const app = await renderBackupScreen();
   app.services.fileSystem.setPickedFile({ text: await exportBackupText(oldPhone) });
 
-  await press('Restore a backup');
-  await press('Restore');
+  await pressControl('Restore a backup');
+  await pressControl('Restore');
 
   expect(listShoppingListNames(app)).toEqual(['Camping']);
 });
@@ -80,7 +80,7 @@ test.each([
   const app = await renderBackupScreen();
   app.services.fileSystem.setPickedFile(file);
 
-  await press('Restore a backup');
+  await pressControl('Restore a backup');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(listShoppingListNames(app)).toEqual(['Party']);
@@ -89,8 +89,8 @@ test.each([
 test('returns to the welcome screen after erasing everything', async () => {
   await renderBackupScreen();
 
-  await press(/^Erase everything/);
-  await press('Erase');
+  await pressControl(/^Erase everything/);
+  await pressControl('Erase');
 
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });

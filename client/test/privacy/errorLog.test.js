@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { startTestRuntime } from '../support/testRuntime';
 
 const OPTED_IN = { profile: { isErrorLogEnabled: true } };
@@ -19,7 +19,7 @@ test('records nothing by default', async () => {
 
 test('shows an uncaught error once the user has opted in', async () => {
   const app = await renderApp({ route: 'ErrorLog' });
-  await press('Keep a log of errors', 'switch');
+  await pressControl('Keep a log of errors', 'switch');
 
   await runInAct(() => app.services.errorMonitor.raiseError(new TypeError('qty is undefined')));
 

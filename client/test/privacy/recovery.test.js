@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
 
 function renderAppWithFailedOpen() {
@@ -13,7 +13,7 @@ function renderAppWithFailedOpen() {
 test('opens the app when a second attempt succeeds', async () => {
   renderAppWithFailedOpen();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });
@@ -21,7 +21,7 @@ test('opens the app when a second attempt succeeds', async () => {
 test('offers a copy of the database that failed to open', async () => {
   const services = renderAppWithFailedOpen();
 
-  await press('Save a copy of my data');
+  await pressControl('Save a copy of my data');
 
   expect(services.fileSystem.store.getState().databaseShareCount).toBe(1);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ACHIEVEMENTS, CHALLENGES, LEVELS } from '@thyme-left/domain/progress';
 import { PICTURES } from '../../src/constants/pictures';
 import { createI18n } from '../../src/locales/createI18n';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { addExpiringItems, cookRecipe, openAppDaily } from './progressFixtures';
 
 /** Earns 110 XP: three rescues, their challenge and one meal. */
@@ -37,11 +37,11 @@ test('advances the challenge on Today after each cook', async () => {
 });
 
 test('shows a new level on Today until it is dismissed', async () => {
-  await renderApp({ seed: seedSecondLevel });
+  await renderApp({ seedData: seedSecondLevel });
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen();
   expect(screen.getByText('You also earned First Rescue, First Sizzle and Bullseye.')).toBeOnTheScreen();
 
-  await press('Yes, chef!');
+  await pressControl('Yes, chef!');
 
   expect(screen.queryByText('You reached level 2')).toBeNull();
 });
@@ -50,12 +50,12 @@ test.each([
   { dayCount: 1, expectedCardCount: 1 },
   { dayCount: 2, expectedCardCount: 0 },
 ])('shows $expectedCardCount undismissed level cards after $dayCount active days', async (example) => {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     await seedSecondLevel(runtime);
     await openAppDaily(runtime, example.dayCount);
   }
 
-  await renderApp({ seed });
+  await renderApp({ seedData });
 
   expect(screen.queryAllByText('You reached level 2')).toHaveLength(example.expectedCardCount);
 });
@@ -65,8 +65,8 @@ test('shows an achievement that is earned on Today only after Today regains the 
   await runInAct(() => cookRecipe(app));
   expect(screen.queryByText('You earned First Sizzle')).toBeNull();
 
-  await app.navigate('Streak');
-  await press('Back');
+  await app.navigateToRoute('Streak');
+  await pressControl('Back');
 
   expect(screen.getByText('You earned First Sizzle')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('removes the notice of a new achievement when its action is undone', async 
   await runInAct(async () => {
     outcome = await cookRecipe(app);
   });
-  await app.navigate('Progress');
+  await app.navigateToRoute('Progress');
   expect(screen.getByText('You earned First Sizzle')).toBeOnTheScreen();
 
   await runInAct(outcome.undo);
@@ -86,18 +86,18 @@ test('removes the notice of a new achievement when its action is undone', async 
 });
 
 test('lists the latest XP from the level card', async () => {
-  await renderApp({ seed: seedSecondLevel, route: 'Progress' });
+  await renderApp({ seedData: seedSecondLevel, route: 'Progress' });
 
-  await press(/Level 2 · 110 XP/);
+  await pressControl(/Level 2 · 110 XP/);
 
   expect(await screen.findByText('Challenge complete')).toBeOnTheScreen();
   expect(screen.getAllByText('Rescued')).toHaveLength(3);
 });
 
 test('shows the requirement of an achievement', async () => {
-  await renderApp({ seed: seedSecondLevel, route: 'Achievements' });
+  await renderApp({ seedData: seedSecondLevel, route: 'Achievements' });
 
-  await press('Ripe on Time, 3 of 25');
+  await pressControl('Ripe on Time, 3 of 25');
 
   expect(screen.getByText('Use 25 foods that are about to expire')).toBeOnTheScreen();
 });
@@ -105,13 +105,13 @@ test('shows the requirement of an achievement', async () => {
 test('marks the active and frozen days of the previous month', async () => {
   const app = await renderApp({
     now: '2027-01-24T12:00',
-    seed: (runtime) => openAppDaily(runtime, 6),
+    seedData: (runtime) => openAppDaily(runtime, 6),
     route: 'Streak',
   });
   await runInAct(() => app.services.clock.advance({ days: 2 }));
   await screen.findByLabelText('Monday, February 1, active');
 
-  await press('Previous month');
+  await pressControl('Previous month');
 
   expect(await screen.findByLabelText('Sunday, January 31, covered by a freeze')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/January \d+, active$/)).toHaveLength(7);
@@ -121,7 +121,7 @@ test('marks the active and frozen days of the previous month', async () => {
 test('turns on the 7 PM reminder from the streak screen', async () => {
   const { stores } = await renderApp({ route: 'Streak' });
 
-  await press('Keep my streak', 'switch');
+  await pressControl('Keep my streak', 'switch');
 
   expect(stores.profile.getState().profile.reminder7pm).toBe(true);
 });

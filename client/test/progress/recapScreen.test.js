@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { waitForReminders } from '../support/waitForReminders';
 import { addExpiringItems, cookRecipe } from './progressFixtures';
 
@@ -15,7 +15,7 @@ function renderAfterWeek(instant, options) {
     runtime.stop();
     runtime.services.clock.setNow(instant);
   }
-  return renderApp({ seed: seedWeek, ...options });
+  return renderApp({ seedData: seedWeek, ...options });
 }
 
 test('shows the recap from Sunday at 18:00', async () => {
@@ -41,9 +41,9 @@ test('opens the recap from its notification', async () => {
 test('offers the recap on Today until it is opened, although the app was closed on Sunday', async () => {
   await renderAfterWeek('2027-01-20T09:00');
 
-  await press(new RegExp(SUMMARY));
+  await pressControl(new RegExp(SUMMARY));
   await screen.findByText('Rescued just in time');
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Your challenge')).toBeOnTheScreen();
   expect(screen.queryByText(SUMMARY)).toBeNull();
@@ -53,7 +53,7 @@ test('keeps past recaps available, back to the first week', async () => {
   await renderAfterWeek('2027-01-26T09:00', { route: 'Recap' });
   expect(await screen.findByText('A quiet week')).toBeOnTheScreen();
 
-  await press('Previous week');
+  await pressControl('Previous week');
 
   expect(await screen.findByText('Avocado')).toBeOnTheScreen();
   expect(screen.getByLabelText('Previous week')).toBeDisabled();
@@ -62,29 +62,29 @@ test('keeps past recaps available, back to the first week', async () => {
 test('shares the summary as text', async () => {
   const { services } = await renderAfterWeek('2027-01-18T09:00', { route: 'Recap' });
 
-  await press('Share my week');
+  await pressControl('Share my week');
 
   expect(services.sharing.getLastCall().text).toContain(`Jan 11 – 17: ${SUMMARY}`);
 });
 
 describe('with an expired item in stock', () => {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     await addExpiringItems(runtime, ['Avocado', 'Salmon']);
     await runtime.actions.pantry.finishItems(['Avocado'], 'used');
     runtime.services.clock.setNow('2027-01-17T18:00');
   }
 
   test('does not call the week free of waste', async () => {
-    await renderApp({ seed, route: 'Recap' });
+    await renderApp({ seedData, route: 'Recap' });
 
     expect(await screen.findByRole('heading', { name: 'Your week in food' })).toBeOnTheScreen();
     expect(screen.queryByText('Not a crumb')).toBeNull();
   });
 
   test('opens the review of expired items', async () => {
-    const { navigation } = await renderApp({ seed, route: 'Recap' });
+    const { navigation } = await renderApp({ seedData, route: 'Recap' });
 
-    await press(/1 food went past its date/);
+    await pressControl(/1 food went past its date/);
 
     expect(navigation.getCurrentRoute().name).toBe('ExpiredReview');
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_PHOTO_DATA_URI } from '../../../dev/fakes/fakePhotoPicker';
-import { press, renderApp, typeText } from '../support/renderApp';
-import { BUILT_IN_ID, RICE_RECIPE, createSeed, listStoredRecipes } from './recipeFixtures';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { BUILT_IN_ID, RICE_RECIPE, createDataSeeder, listStoredRecipes } from './recipeFixtures';
 
 async function openNewRecipe() {
   const app = await renderApp({ route: 'RecipeEditor' });
@@ -10,12 +10,12 @@ async function openNewRecipe() {
 }
 
 function openStoredRecipe(fields) {
-  const seed = createSeed({ recipes: [{ ...RICE_RECIPE, ...fields }] });
-  return renderApp({ seed, route: 'RecipeEditor', params: { recipeId: RICE_RECIPE.id } });
+  const seedData = createDataSeeder({ recipes: [{ ...RICE_RECIPE, ...fields }] });
+  return renderApp({ seedData, route: 'RecipeEditor', params: { recipeId: RICE_RECIPE.id } });
 }
 
 async function saveRecipe(app) {
-  await press('Save recipe');
+  await pressControl('Save recipe');
   await screen.findByText('Saved to My Recipes');
   return listStoredRecipes(app)[0];
 }
@@ -24,8 +24,8 @@ test('saves a new recipe and opens its page', async () => {
   const app = await openNewRecipe();
   await typeText('Ingredient 1', 'flour');
   await typeText('Amount of ingredient 1', '1 1/2');
-  await press(/^Unit of ingredient 1/);
-  await press('cup', 'radio');
+  await pressControl(/^Unit of ingredient 1/);
+  await pressControl('cup', 'radio');
 
   const recipe = await saveRecipe(app);
 
@@ -36,7 +36,7 @@ test('saves a new recipe and opens its page', async () => {
 test('shows each error beside its field and stores nothing', async () => {
   const app = await renderApp({ route: 'RecipeEditor' });
 
-  await press('Save recipe');
+  await pressControl('Save recipe');
 
   expect(await screen.findByText('Give your recipe a title.')).toBeOnTheScreen();
   expect(screen.getByText('Add at least one ingredient.')).toBeOnTheScreen();
@@ -45,7 +45,7 @@ test('shows each error beside its field and stores nothing', async () => {
 
 test('clears the missing-ingredient error once one is typed', async () => {
   await openNewRecipe();
-  await press('Save recipe');
+  await pressControl('Save recipe');
 
   await typeText('Ingredient 1', 'flour');
 
@@ -71,9 +71,9 @@ test('a typed line break stays inside its step', async () => {
 test('a list pasted into the sheet fills the rows', async () => {
   await openNewRecipe();
 
-  await press('Paste a list');
+  await pressControl('Paste a list');
   await typeText('One ingredient a line', '- 2 cups flour\n\n- 3 eggs');
-  await press('Add 2 ingredients');
+  await pressControl('Add 2 ingredients');
 
   expect(screen.getByLabelText('Ingredient 1')).toHaveDisplayValue('flour');
   expect(screen.getByLabelText('Amount of ingredient 2')).toHaveDisplayValue('3');
@@ -91,8 +91,8 @@ test('a list pasted into a name field fills the rows', async () => {
 test('Undo restores a removed ingredient at its index', async () => {
   await openStoredRecipe();
 
-  await press('Remove ingredient 2');
-  await press('Undo');
+  await pressControl('Remove ingredient 2');
+  await pressControl('Undo');
 
   expect(screen.getByLabelText('Ingredient 2')).toHaveDisplayValue('lemon');
 });
@@ -100,7 +100,7 @@ test('Undo restores a removed ingredient at its index', async () => {
 test('reorders steps', async () => {
   const app = await openStoredRecipe({ steps: ['Serve.', 'Boil.'] });
 
-  await press('Move step 2 up');
+  await pressControl('Move step 2 up');
 
   expect(await saveRecipe(app)).toMatchObject({ id: 'rice', steps: ['Boil.', 'Serve.'] });
 });
@@ -108,7 +108,7 @@ test('reorders steps', async () => {
 test('an override starts from the estimated nutrition', async () => {
   const app = await openStoredRecipe();
 
-  await press('Enter my own figures', 'switch');
+  await pressControl('Enter my own figures', 'switch');
   await typeText('Calories a serving', '300');
 
   const { nutritionPerServing } = await saveRecipe(app);
@@ -136,8 +136,8 @@ test('an imported draft keeps its credit', async () => {
 test('asks before leaving with unsaved changes', async () => {
   await openNewRecipe();
 
-  await press('Back');
-  await press('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pancakes');
 });
@@ -146,7 +146,7 @@ test('leaves without asking when nothing changed', async () => {
   const app = await openStoredRecipe();
   await screen.findByLabelText('Title');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(app.navigation.getCurrentRoute().name).toBe('Today');
 });
@@ -156,7 +156,7 @@ test('keeps the input when saving fails', async () => {
   jest.spyOn(app.actions.recipes, 'saveRecipe').mockRejectedValue(new Error('disk is full'));
   await typeText('Title', 'Lime rice');
 
-  await press('Save recipe');
+  await pressControl('Save recipe');
 
   expect(await screen.findByText(/That didn't save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lime rice');
@@ -164,8 +164,8 @@ test('keeps the input when saving fails', async () => {
 
 test('stores a photo outside the synced recipe row', async () => {
   const app = await openStoredRecipe();
-  await press('Add a photo');
-  await press('Choose from your photos');
+  await pressControl('Add a photo');
+  await pressControl('Choose from your photos');
 
   const recipe = await saveRecipe(app);
 
@@ -178,8 +178,8 @@ test('refuses a photo above the size limit', async () => {
   const app = await openStoredRecipe();
   jest.spyOn(app.services.photoPicker, 'pickPhoto').mockResolvedValue(`data:image/jpeg;base64,${'A'.repeat(700_000)}`);
 
-  await press('Add a photo');
-  await press('Take a photo');
+  await pressControl('Add a photo');
+  await pressControl('Take a photo');
 
   expect(screen.getByText('That photo is too large. Try another one.')).toBeOnTheScreen();
 });

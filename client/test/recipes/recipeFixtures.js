@@ -24,8 +24,8 @@ export const ONLINE_RECIPE = createRecipeRow(
   },
 );
 
-/** Returns a seed that stores rowsByTable and adds pantryDrafts to the pantry. */
-export function createSeed({ pantryDrafts = [], ...rowsByTable }) {
+/** Returns a seedData callback that stores rowsByTable and adds pantryDrafts to the pantry. */
+export function createDataSeeder({ pantryDrafts = [], ...rowsByTable }) {
   return async (runtime) => {
     await saveRows(runtime, rowsByTable);
     await runtime.actions.pantry.addItems(pantryDrafts);

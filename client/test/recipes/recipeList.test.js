@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
-import { createRecipeRow, createSeed, listTexts } from './recipeFixtures';
+import { createRecipeRow, createDataSeeder, listTexts } from './recipeFixtures';
 
 const BUILT_IN_TITLE = 'Chicken and avocado salad';
 const OWN_TITLE = /^My (?!Recipes)/;
 
 function openMyRecipes(options) {
-  const seed = createSeed({
+  const seedData = createDataSeeder({
     recipes: [
       createRecipeRow('pasta', 'My pasta', ['200 g pasta'], { minutes: 15 }),
       createRecipeRow('guacamole', 'My guacamole', ['1 avocado', '1 lime'], { minutes: 10, meals: ['lunch'] }),
@@ -18,7 +18,7 @@ function openMyRecipes(options) {
       { name: 'avocado', expiresOn: TODAY },
     ],
   });
-  return renderApp({ seed, route: 'Recipes', params: { tab: 'mine' }, ...options });
+  return renderApp({ seedData, route: 'Recipes', params: { tab: 'mine' }, ...options });
 }
 
 function searchBuiltInRecipes(options) {
@@ -34,7 +34,7 @@ test('lists the recipe that rescues expiring food first', async () => {
 test('"What can I make?" names the missing ingredients', async () => {
   await openMyRecipes();
 
-  await press('What can I make?', 'checkbox');
+  await pressControl('What can I make?', 'checkbox');
 
   expect(screen.getByText('You still need lime')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('finds a recipe by a misspelled ingredient', async () => {
 test('the Favorites chip keeps only favorites', async () => {
   await openMyRecipes();
 
-  await press('Favorites', 'checkbox');
+  await pressControl('Favorites', 'checkbox');
 
   expect(listTexts(OWN_TITLE)).toEqual(['My pasta']);
 });
@@ -58,10 +58,10 @@ test('the Favorites chip keeps only favorites', async () => {
 test('filters narrow together', async () => {
   await openMyRecipes();
 
-  await press('Filters');
-  await press('15 min', 'checkbox');
-  await press('Dinner', 'checkbox');
-  await press('Show 1 recipe');
+  await pressControl('Filters');
+  await pressControl('15 min', 'checkbox');
+  await pressControl('Dinner', 'checkbox');
+  await pressControl('Show 1 recipe');
 
   expect(listTexts(OWN_TITLE)).toEqual(['My pasta']);
 });
@@ -69,8 +69,8 @@ test('filters narrow together', async () => {
 test('a free user is offered Plus instead of the dietary filters', async () => {
   const app = await openMyRecipes();
 
-  await press('Filters');
-  await press('See Plus');
+  await pressControl('Filters');
+  await pressControl('See Plus');
 
   expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { feature: 'dietaryFilters' } });
 });
@@ -78,9 +78,9 @@ test('a free user is offered Plus instead of the dietary filters', async () => {
 test('a subscriber filters by diet', async () => {
   await openMyRecipes({ hasPlus: true });
 
-  await press('Filters');
-  await press('Gluten-free', 'checkbox');
-  await press('Show 1 recipe');
+  await pressControl('Filters');
+  await pressControl('Gluten-free', 'checkbox');
+  await pressControl('Show 1 recipe');
 
   expect(listTexts(OWN_TITLE)).toEqual(['My guacamole']);
 });
@@ -89,7 +89,7 @@ test('leaves out a built-in recipe that conflicts with the diet until asked', as
   await searchBuiltInRecipes({ profile: { diets: ['vegetarian'] } });
   expect(screen.queryByText(BUILT_IN_TITLE)).not.toBeOnTheScreen();
 
-  await press('Show');
+  await pressControl('Show');
 
   expect(screen.getByRole('button', { name: BUILT_IN_TITLE })).toHaveTextContent(/Check first/);
 });
@@ -98,11 +98,11 @@ test('a hidden built-in recipe can be shown again', async () => {
   await searchBuiltInRecipes();
   const card = await screen.findByRole('button', { name: BUILT_IN_TITLE });
   fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'longpress' } });
-  await press('Hide');
+  await pressControl('Hide');
   expect(screen.queryByText(BUILT_IN_TITLE)).not.toBeOnTheScreen();
 
-  await press('Hidden (1)');
-  await press(`Show ${BUILT_IN_TITLE} again`);
+  await pressControl('Hidden (1)');
+  await pressControl(`Show ${BUILT_IN_TITLE} again`);
 
   expect(screen.getByRole('button', { name: BUILT_IN_TITLE })).toBeOnTheScreen();
 });

@@ -1,13 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { TODAY } from '../support/testRuntime';
-import { ONLINE_RECIPE, RICE_RECIPE, createRecipeRow, createSeed, listStoredRecipes } from './recipeFixtures';
+import { ONLINE_RECIPE, RICE_RECIPE, createRecipeRow, createDataSeeder, listStoredRecipes } from './recipeFixtures';
 
 const UNKNOWN_RECIPE = createRecipeRow('unknown', 'Secret stew', ['2 tbsp secret mix']);
 
 async function openRecipe(recipe, { params, planSlots = [], ...options } = {}) {
-  const seed = createSeed({ recipes: [recipe], planSlots, pantryDrafts: [{ name: 'rice', qty: 250, unit: 'g' }] });
-  const app = await renderApp({ seed, route: 'RecipeView', params: { recipeId: recipe.id, ...params }, ...options });
+  const seedData = createDataSeeder({
+    recipes: [recipe],
+    planSlots,
+    pantryDrafts: [{ name: 'rice', qty: 250, unit: 'g' }],
+  });
+  const app = await renderApp({
+    seedData,
+    route: 'RecipeView',
+    params: { recipeId: recipe.id, ...params },
+    ...options,
+  });
   await runInAct(app.database.waitUntilIdle);
   return app;
 }
@@ -19,7 +28,7 @@ function openOnlineRecipe(options) {
 test('scales amounts as fractions while the nutrition of a serving stays fixed', async () => {
   await openRecipe({ ...RICE_RECIPE, nutritionPerServing: { kcal: 410 } });
 
-  await press('Increase servings');
+  await pressControl('Increase servings');
 
   expect(screen.getByText('¾ cup milk')).toBeOnTheScreen();
   expect(screen.getByText('1½ lemons')).toBeOnTheScreen();
@@ -30,7 +39,7 @@ test('an owned ingredient becomes not enough at more servings', async () => {
   await openRecipe(RICE_RECIPE);
   expect(screen.getByLabelText('In your pantry')).toBeOnTheScreen();
 
-  await press('Increase servings');
+  await pressControl('Increase servings');
 
   expect(screen.getByText('You need 50 g more')).toBeOnTheScreen();
 });
@@ -38,7 +47,7 @@ test('an owned ingredient becomes not enough at more servings', async () => {
 test('adds only the missing ingredients to the list in one tap', async () => {
   const app = await openRecipe(RICE_RECIPE);
 
-  await press('Add missing to list');
+  await pressControl('Add missing to list');
 
   expect(
     app.stores.shopping
@@ -59,8 +68,8 @@ test('opens a planned meal at its servings', async () => {
 test('Cook starts cooking mode with the chosen servings', async () => {
   const app = await openRecipe(RICE_RECIPE);
 
-  await press('Increase servings');
-  await press('Cook');
+  await pressControl('Increase servings');
+  await pressControl('Cook');
 
   expect(app.navigation.getCurrentRoute().name).toBe('Cooking');
   expect(app.stores.device.getState().cookSessions).toMatchObject([{ recipeId: 'rice', servings: 3 }]);
@@ -69,7 +78,7 @@ test('Cook starts cooking mode with the chosen servings', async () => {
 test('"Made it" deducts the ingredients', async () => {
   const app = await openRecipe(RICE_RECIPE);
 
-  await press('Made it');
+  await pressControl('Made it');
 
   expect(app.stores.pantry.getState().pantryItems).toMatchObject([{ qty: 50 }]);
 });
@@ -77,7 +86,7 @@ test('"Made it" deducts the ingredients', async () => {
 test('says that the recipe was made today', async () => {
   await openRecipe(RICE_RECIPE);
 
-  await press('Made it');
+  await pressControl('Made it');
 
   expect(screen.getByText(/^You made this today/)).toBeOnTheScreen();
 });
@@ -86,7 +95,7 @@ test('resumes a cook in progress with its servings and planned meal', async () =
   const app = await openRecipe(RICE_RECIPE);
   await runInAct(() => app.actions.cooking.startCook({ recipe: RICE_RECIPE, servings: 5, slotId: 'slot' }));
 
-  await press('Resume');
+  await pressControl('Resume');
 
   expect(app.stores.device.getState().cookSessions).toMatchObject([{ servings: 5, slotId: 'slot' }]);
 });
@@ -94,8 +103,8 @@ test('resumes a cook in progress with its servings and planned meal', async () =
 test('adds the recipe to the tapped meal of the plan', async () => {
   const app = await openRecipe(RICE_RECIPE);
 
-  await press('Add to plan');
-  await press(/^Tuesday.*dinner/i);
+  await pressControl('Add to plan');
+  await pressControl(/^Tuesday.*dinner/i);
 
   expect(app.stores.planner.getState().planSlots).toMatchObject([
     { recipeId: 'rice', date: '2027-01-12', meal: 'dinner' },
@@ -105,8 +114,8 @@ test('adds the recipe to the tapped meal of the plan', async () => {
 test('puts the recipe on rotation', async () => {
   const app = await openRecipe(RICE_RECIPE);
 
-  await press('Rotation');
-  await press('Save');
+  await pressControl('Rotation');
+  await pressControl('Save');
 
   expect(app.stores.planner.getState().rotations).toMatchObject([{ recipeId: 'rice' }]);
 });
@@ -133,7 +142,7 @@ test('warns about an allergen of the profile', async () => {
 test('credits an online recipe and links to its source', async () => {
   const app = await openOnlineRecipe();
 
-  await press('Example Cookbook', 'link');
+  await pressControl('Example Cookbook', 'link');
 
   expect(screen.getByText('CC BY-SA 4.0')).toBeOnTheScreen();
   expect(app.services.sharing.getLastCall()).toEqual({ method: 'openUrl', url: ONLINE_RECIPE.sourceUrl });
@@ -142,7 +151,7 @@ test('credits an online recipe and links to its source', async () => {
 test('saves an online recipe to My Recipes', async () => {
   const app = await openOnlineRecipe();
 
-  await press('Save to My Recipes');
+  await pressControl('Save to My Recipes');
   await runInAct(app.database.waitUntilIdle);
 
   expect(listStoredRecipes(app)).toMatchObject([{ id: 'online_1', isInMyRecipes: true, license: 'CC BY-SA 4.0' }]);
@@ -151,9 +160,9 @@ test('saves an online recipe to My Recipes', async () => {
 test('deleting from the menu leaves the page', async () => {
   const app = await openRecipe(RICE_RECIPE);
 
-  await press('More options');
-  await press('Delete');
-  await press('Delete');
+  await pressControl('More options');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   expect(app.navigation.getCurrentRoute().name).toBe('Today');
 });

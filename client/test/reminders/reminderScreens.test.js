@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderPantry } from '../support/pantryFixtures';
-import { press, runInAct } from '../support/renderApp';
+import { pressControl, runInAct } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
 import { waitForReminders } from '../support/waitForReminders';
 
@@ -53,8 +53,8 @@ describe('a notification tap', () => {
     const app = await renderPantry([MILK]);
     await runInAct(() => app.services.notifier.tap('expiry:2027-01-12'));
 
-    await press('Today', 'tab');
-    await press('Pantry', 'tab');
+    await pressControl('Today', 'tab');
+    await pressControl('Pantry', 'tab');
 
     expect(screen.getByRole('checkbox', { name: 'Use soon' })).not.toBeChecked();
   });
@@ -62,7 +62,7 @@ describe('a notification tap', () => {
   test('replaces the filters that the user had chosen, each time', async () => {
     const app = await renderPantry([MILK]);
     await runInAct(() => app.services.notifier.tap('expiry:2027-01-12'));
-    await press('Freezer', 'radio');
+    await pressControl('Freezer', 'radio');
 
     await runInAct(() => app.services.notifier.tap('expiry:2027-01-13'));
 
@@ -82,7 +82,7 @@ describe('reminder settings', () => {
   test('cancel the reminders of a kind that is switched off', async () => {
     const app = await renderPantry([MILK], { route: 'ReminderSettings' });
 
-    await press('Expiry alerts', 'switch');
+    await pressControl('Expiry alerts', 'switch');
     await runInAct(() => waitForReminders(app));
 
     expect(screen.queryByText('Use today: Milk')).toBeNull();
@@ -97,7 +97,7 @@ test.each(['Today', 'Settings', 'ReminderSettings'])(
     services.permissions.setStatus('notifications', 'denied');
     await renderPantry([MILK], { services, route });
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(services.permissions.store.getState().openSettingsCount).toBe(1);
   },

@@ -1,22 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 async function startOnboarding() {
   const app = await renderApp({ profile: { isOnboarded: false } });
-  await press('Get started');
+  await pressControl('Get started');
   return app;
 }
 
 test('stores the answers of each step', async () => {
   const app = await startOnboarding();
 
-  await press('Increase household size');
-  await press('Continue');
-  await press('Vegetarian', 'checkbox');
-  await press('Continue');
-  await press('Peanuts', 'checkbox');
-  await press('Continue');
-  await press('Increase Dinner time');
+  await pressControl('Increase household size');
+  await pressControl('Continue');
+  await pressControl('Vegetarian', 'checkbox');
+  await pressControl('Continue');
+  await pressControl('Peanuts', 'checkbox');
+  await pressControl('Continue');
+  await pressControl('Increase Dinner time');
 
   expect(app.stores.profile.getState().profile).toMatchObject({
     householdSize: 3,
@@ -29,21 +29,21 @@ test('stores the answers of each step', async () => {
 test('leads to Today without an account', async () => {
   await startOnboarding();
 
-  await press('Continue');
-  await press('Continue');
-  await press('Continue');
-  await press('Open my kitchen');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Open my kitchen');
 
   expect(await screen.findByRole('button', { name: 'Add your first item' })).toBeOnTheScreen();
 });
 
 test('keeps a food to avoid that was typed but not added', async () => {
   const app = await startOnboarding();
-  await press('Continue');
-  await press('Continue');
+  await pressControl('Continue');
+  await pressControl('Continue');
 
   await typeText('Other foods to avoid', 'Kiwi');
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(app.stores.profile.getState().profile.avoidedFoods).toEqual(['kiwi']);
 });
@@ -51,7 +51,7 @@ test('keeps a food to avoid that was typed but not added', async () => {
 test('stops the household size at 12', async () => {
   await renderApp({ profile: { isOnboarded: false, householdSize: 12 } });
 
-  await press('Get started');
+  await pressControl('Get started');
 
   expect(screen.getByRole('button', { name: 'Increase household size' })).toBeDisabled();
 });

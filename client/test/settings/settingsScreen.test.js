@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { DARK_THEME } from '../../src/constants/theme';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 test('applies the dark appearance at once', async () => {
   await renderApp({ route: 'Settings' });
 
-  await press(/^Appearance/);
-  await press('Dark', 'radio');
+  await pressControl(/^Appearance/);
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByText('Preferences')).toHaveStyle({ color: DARK_THEME.colors.text });
 });
@@ -14,8 +14,8 @@ test('applies the dark appearance at once', async () => {
 test('doubles body text at the largest text size', async () => {
   await renderApp({ route: 'Settings' });
 
-  await press(/^Text size/);
-  await press('Largest', 'radio');
+  await pressControl(/^Text size/);
+  await pressControl('Largest', 'radio');
 
   expect(screen.getByText('Largest')).toHaveStyle({ fontSize: 30 });
 });
@@ -24,7 +24,7 @@ test('refuses a food to avoid that has 81 characters', async () => {
   await renderApp({ route: 'DietSettings' });
 
   await typeText('Other foods to avoid', 'x'.repeat(81));
-  await press('Add');
+  await pressControl('Add');
 
   expect(screen.getByText('Keep the name to 80 characters or fewer.')).toBeOnTheScreen();
 });

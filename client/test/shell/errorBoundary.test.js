@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Text } from 'react-native';
 import { ErrorBoundary } from '../../src/components/shell/ErrorBoundary';
 import { createI18n } from '../../src/locales/createI18n';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 
 const RENDER_ERROR = new Error('render failed');
 
@@ -34,7 +34,7 @@ test('renders the content again on Try again', async () => {
   const { Content } = renderFailingContent();
   Content.mockImplementation(() => <Text>Recovered</Text>);
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 import { saveRows } from '../support/testRuntime';
 import { createRecipe, planDinner, readPantry, readPurchases, readTitles, shopDinner } from './shoppingFixtures';
 
@@ -13,31 +13,31 @@ async function addManualEntries({ actions }) {
 }
 
 function renderList(options) {
-  return renderApp({ route: 'Shopping', seed: addManualEntries, ...options });
+  return renderApp({ route: 'Shopping', seedData: addManualEntries, ...options });
 }
 
 async function chooseMenuItem(name) {
-  await press('More options');
-  await press(name);
+  await pressControl('More options');
+  await pressControl(name);
 }
 
 describe('quick add', () => {
   test('a suggestion keeps the typed amount', async () => {
-    const app = await renderList({ seed: null });
-    await press('Add something');
+    const app = await renderList({ seedData: null });
+    await pressControl('Add something');
 
     await typeText('What do you need?', '3 avoc');
-    await press('Add Avocados');
+    await pressControl('Add Avocados');
 
     expect(readTitles(app)).toEqual(['3 avocados']);
   });
 
   test('an invalid entry is named, and the text stays', async () => {
-    const app = await renderList({ seed: null });
-    await press('Add something');
+    const app = await renderList({ seedData: null });
+    await pressControl('Add something');
 
     await typeText('What do you need?', 'milk, 0 lemons');
-    await press('Add to the list');
+    await pressControl('Add to the list');
 
     expect(screen.getByText(/^“0 lemons”/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('milk, 0 lemons')).toBeOnTheScreen();
@@ -45,9 +45,11 @@ describe('quick add', () => {
   });
 
   test('a low staple is offered until it is listed', async () => {
-    await renderList({ seed: ({ actions }) => actions.pantry.addItems([{ name: 'Eggs', qty: 2, lowThreshold: 4 }]) });
+    await renderList({
+      seedData: ({ actions }) => actions.pantry.addItems([{ name: 'Eggs', qty: 2, lowThreshold: 4 }]),
+    });
 
-    await press('Add Eggs');
+    await pressControl('Add Eggs');
 
     expect(screen.getByText('1 carton eggs')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add Eggs' })).toBeNull();
@@ -56,41 +58,41 @@ describe('quick add', () => {
 
 describe('the plan', () => {
   test('a changed plan is offered as an update', async () => {
-    const app = await renderList({ seed: (runtime) => shopDinner(runtime, PILAF) });
+    const app = await renderList({ seedData: (runtime) => shopDinner(runtime, PILAF) });
     expect(screen.queryByText('Update list')).toBeNull();
     await runInAct(() => planDinner(app, LEMON_TART));
     expect(screen.getByText(/^1 to add and 1 to remove/)).toBeOnTheScreen();
 
-    await press('Update list');
+    await pressControl('Update list');
 
     expect(readTitles(app)).toEqual(['2 lemons']);
     expect(screen.queryByText('Update list')).toBeNull();
   });
 
   test('an update first asks about unconfirmed meals', async () => {
-    const app = await renderList({ seed: (runtime) => shopDinner(runtime, PILAF) });
+    const app = await renderList({ seedData: (runtime) => shopDinner(runtime, PILAF) });
     await runInAct(() => planDinner(app, PILAF, { dayIndex: -1 }));
     await runInAct(() => planDinner(app, LEMON_TART));
 
-    await press('Update list');
+    await pressControl('Update list');
 
     expect(screen.getByText('Did you make these?')).toBeOnTheScreen();
   });
 
   test('a meal a week or more away is named with its date', async () => {
-    await renderList({ now: '2027-01-16T10:00', seed: (runtime) => planDinner(runtime, PILAF, { dayIndex: 12 }) });
+    await renderList({ now: '2027-01-16T10:00', seedData: (runtime) => planDinner(runtime, PILAF, { dayIndex: 12 }) });
 
-    await press('Add next week');
+    await pressControl('Add next week');
 
     expect(screen.getByText(/Pilaf Jan 23/)).toBeOnTheScreen();
   });
 
   test("next week's lines are dated from its shopping day when this week needs nothing", async () => {
-    async function seed(runtime) {
+    async function seedData(runtime) {
       await planDinner(runtime, createRecipe('Roast', [[1, 'pack', 'chicken breast']]), { dayIndex: 8 });
       await runtime.actions.shopping.shopWeeks(['2027-01-11', '2027-01-18']);
     }
-    const app = await renderList({ now: '2027-01-16T10:00', seed });
+    const app = await renderList({ now: '2027-01-16T10:00', seedData });
     expect(screen.getByText('Freeze at home')).toBeOnTheScreen();
 
     await runInAct(() => app.actions.planner.setShoppingDate('2027-01-18', '2027-01-18'));
@@ -99,9 +101,9 @@ describe('the plan', () => {
   });
 
   test('the coming week is offered on Saturday', async () => {
-    await renderList({ now: '2027-01-16T10:00', seed: (runtime) => planDinner(runtime, PILAF, { dayIndex: 8 }) });
+    await renderList({ now: '2027-01-16T10:00', seedData: (runtime) => planDinner(runtime, PILAF, { dayIndex: 8 }) });
 
-    await press('Add next week');
+    await pressControl('Add next week');
 
     expect(screen.getByText(/Pilaf Tue/)).toBeOnTheScreen();
   });
@@ -116,16 +118,16 @@ describe('the basics', () => {
   ]);
 
   async function openBasics() {
-    const app = await renderList({ seed: (runtime) => shopDinner(runtime, CURRY) });
-    await press(/^Already have the basics/);
+    const app = await renderList({ seedData: (runtime) => shopDinner(runtime, CURRY) });
+    await pressControl(/^Already have the basics/);
     return app;
   }
 
   test('a selected one moves to the pantry without a purchase', async () => {
     const app = await openBasics();
 
-    await press('Cumin', 'checkbox');
-    await press('I have this one');
+    await pressControl('Cumin', 'checkbox');
+    await pressControl('I have this one');
 
     expect(readPantry(app)).toMatchObject([{ name: 'Cumin' }]);
     expect(await readPurchases(app)).toEqual([]);
@@ -134,14 +136,14 @@ describe('the basics', () => {
   test('selecting all leaves only the perishables on the list', async () => {
     const app = await openBasics();
 
-    await press('Select all');
-    await press('I have these 3');
+    await pressControl('Select all');
+    await pressControl('I have these 3');
 
     expect(readTitles(app)).toEqual(['1 lemon']);
   });
 
   test('are not offered when the pantry flags them as out', async () => {
-    const app = await renderList({ seed: (runtime) => shopDinner(runtime, CURRY) });
+    const app = await renderList({ seedData: (runtime) => shopDinner(runtime, CURRY) });
 
     await runInAct(async () => {
       await app.actions.pantry.addItems([{ name: 'Cumin' }]);
@@ -162,13 +164,13 @@ describe('prices and the budget', () => {
   }
 
   test("this week's purchases count against the weekly budget", async () => {
-    await renderList({ seed: (runtime) => seedSpentBudget(runtime, []) });
+    await renderList({ seedData: (runtime) => seedSpentBudget(runtime, []) });
 
     expect(await screen.findByText('$12 over budget')).toBeOnTheScreen();
   });
 
   test('a list for next week has the whole budget', async () => {
-    await renderList({ seed: (runtime) => seedSpentBudget(runtime, ['2027-01-18']) });
+    await renderList({ seedData: (runtime) => seedSpentBudget(runtime, ['2027-01-18']) });
 
     expect(screen.getByText('$58 under budget')).toBeOnTheScreen();
   });
@@ -176,20 +178,20 @@ describe('prices and the budget', () => {
   test('the estimate counts unpriced lines and is compared with a typed budget', async () => {
     await renderList();
 
-    await press(/About \$42 \+ 1 unpriced/);
+    await pressControl(/About \$42 \+ 1 unpriced/);
     await typeText('Weekly budget', '$30');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('$12 over budget')).toBeOnTheScreen();
   });
 
   test('editing only the price keeps the exact pack size', async () => {
     const app = await renderList();
-    await press(/1 carton milk/);
-    await press(/Price and pack size/);
+    await pressControl(/1 carton milk/);
+    await pressControl(/Price and pack size/);
 
     await typeText('Price per carton', '2,50');
-    await press('Save');
+    await pressControl('Save');
 
     expect(app.stores.shopping.getState().packSizes).toContainEqual(
       expect.objectContaining({ id: 'milk', size: 946, price: 2.5 }),
@@ -201,7 +203,7 @@ describe('prices and the budget', () => {
     [false, 0],
   ])('with hasPlus=%s, %i spending charts are shown', async (hasPlus, expectedCount) => {
     const purchases = [{ id: 'run:dairy', runId: 'run', date: '2027-01-11', category: 'dairy', total: 25 }];
-    await renderApp({ route: 'Budget', hasPlus, seed: (runtime) => saveRows(runtime, { purchases }) });
+    await renderApp({ route: 'Budget', hasPlus, seedData: (runtime) => saveRows(runtime, { purchases }) });
 
     await screen.findByText(hasPlus ? 'Where it goes' : 'Spent this week');
 
@@ -241,7 +243,7 @@ describe('the menu', () => {
     const app = await renderList();
     await chooseMenuItem('Aisle order');
 
-    await press('Move Bakery up');
+    await pressControl('Move Bakery up');
 
     expect(app.stores.profile.getState().profile.aisleOrder.slice(0, 3)).toEqual(['bakery', 'produce', 'deli']);
   });
@@ -250,10 +252,10 @@ describe('the menu', () => {
     const app = await renderList();
     await chooseMenuItem('New list');
     await typeText('List name', 'Party');
-    await press('Create list');
+    await pressControl('Create list');
 
-    await press('Use a template');
-    await press(/Taco night/);
+    await pressControl('Use a template');
+    await pressControl(/Taco night/);
 
     expect(screen.getByText('2 avocados')).toBeOnTheScreen();
     expect(readTitles(app)).toHaveLength(3);
@@ -263,14 +265,14 @@ describe('the menu', () => {
 describe('the grocery run', () => {
   async function checkLemonsInRun() {
     const app = await renderList();
-    await press('Start run');
-    await press('2 lemons', 'checkbox');
+    await pressControl('Start run');
+    await pressControl('2 lemons', 'checkbox');
     return app;
   }
 
   test('shows progress and a running total', async () => {
     await checkLemonsInRun();
-    await press('1 carton milk', 'checkbox');
+    await pressControl('1 carton milk', 'checkbox');
 
     expect(screen.getByText('1 left to get')).toBeOnTheScreen();
     expect(screen.getByText('$42.00')).toBeOnTheScreen();
@@ -279,9 +281,9 @@ describe('the grocery run', () => {
   test('one confirmation records the total and fills the pantry', async () => {
     const app = await checkLemonsInRun();
 
-    await press('Finish run');
+    await pressControl('Finish run');
     await typeText('What did you pay?', '2.35');
-    await press('Put it all away');
+    await pressControl('Put it all away');
 
     expect(readPantry(app)).toMatchObject([{ name: 'Lemons', qty: 2 }]);
     expect(await readPurchases(app)).toMatchObject([{ category: 'produce', total: 2.35 }]);
@@ -292,9 +294,9 @@ describe('the grocery run', () => {
     const app = await checkLemonsInRun();
     await chooseMenuItem('Check off everything');
 
-    await press('Finish run');
-    await press('<b>zorb</b>', 'switch');
-    await press('Put it all away');
+    await pressControl('Finish run');
+    await pressControl('<b>zorb</b>', 'switch');
+    await pressControl('Put it all away');
 
     expect(readPantry(app).map((item) => item.name)).toEqual(['Lemons', 'Milk']);
   });
@@ -302,9 +304,9 @@ describe('the grocery run', () => {
   test('an unreadable total changes nothing', async () => {
     const app = await checkLemonsInRun();
 
-    await press('Finish run');
+    await pressControl('Finish run');
     await typeText('What did you pay?', 'lots');
-    await press('Put it all away');
+    await pressControl('Put it all away');
 
     expect(screen.getByText('Enter an amount, such as 4.50.')).toBeOnTheScreen();
     expect(readPantry(app)).toEqual([]);
@@ -313,7 +315,7 @@ describe('the grocery run', () => {
   test('a link to a run that has ended leads to the list', async () => {
     await renderList({ route: 'GroceryRun' });
 
-    await press('Open your list');
+    await pressControl('Open your list');
 
     expect(await screen.findByText('2 lemons')).toBeOnTheScreen();
   });

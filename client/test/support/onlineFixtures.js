@@ -62,7 +62,7 @@ export async function renderOnlineApp({ searchRecipes, importRecipe, isSignedIn 
     );
   }
   if (route) {
-    await app.navigate(route, params);
+    await app.navigateToRoute(route, params);
   }
   return app;
 }

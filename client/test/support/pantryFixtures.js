@@ -10,7 +10,7 @@ export function renderPantry(drafts, options) {
     expiresOn: daysLeft === undefined ? null : addDays(TODAY, daysLeft),
     ...draft,
   }));
-  return renderApp({ route: 'Pantry', seed: ({ actions }) => actions.pantry.addItems(completeDrafts), ...options });
+  return renderApp({ route: 'Pantry', seedData: ({ actions }) => actions.pantry.addItems(completeDrafts), ...options });
 }
 
 export function listItems({ stores }) {

@@ -4,15 +4,15 @@ import { App } from '../../src/App';
 import { createTestServices, startTestRuntime } from './testRuntime';
 
 /**
- * Stores profile and whatever seed(runtime) writes, then starts the whole app on that data and opens route.
- * Resolves to the app's runtime with navigation and navigate(route, params).
+ * Stores profile and whatever seedData(runtime) writes, then starts the whole app on that data and opens route.
+ * Resolves to the app's runtime with navigation and navigateToRoute(route, params).
  */
 export async function renderApp({
   now,
   services = createTestServices({ now }),
   profile,
   hasPlus = false,
-  seed,
+  seedData,
   route,
   params,
 } = {}) {
@@ -20,7 +20,7 @@ export async function renderApp({
     await services.billing.purchase('yearly');
   }
   const seedRuntime = await startTestRuntime({ services, profile });
-  await seed?.(seedRuntime);
+  await seedData?.(seedRuntime);
   seedRuntime.stop();
   await seedRuntime.database.waitUntilIdle();
 
@@ -32,9 +32,9 @@ export async function renderApp({
     throw error;
   }
 
-  const navigate = (routeName, routeParams) => runInAct(() => openRoute(navigation, routeName, routeParams));
-  await (route ? navigate(route, params) : runInAct(() => {}));
-  return { ...runtime, navigation, navigate };
+  const navigateToRoute = (routeName, routeParams) => runInAct(() => openRoute(navigation, routeName, routeParams));
+  await (route ? navigateToRoute(route, params) : runInAct(() => {}));
+  return { ...runtime, navigation, navigateToRoute };
 }
 
 /** Runs a change from outside the user interface, and renders the database work that it starts. */
@@ -45,7 +45,7 @@ export function runInAct(change) {
   });
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   const element = await screen.findByRole(role, { name });
   await runInAct(() => {
     fireEvent.press(element);

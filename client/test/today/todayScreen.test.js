@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getSlotId } from '@thyme-left/domain/planner';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { renderPantry } from '../support/pantryFixtures';
-import { press, renderApp, runInAct } from '../support/renderApp';
+import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices, saveRows, TODAY } from '../support/testRuntime';
 
 const DINNER_SLOT = {
@@ -43,13 +43,13 @@ test.each([
   ['Shopping', [{ name: 'Milk' }]],
 ])('a plan without stock leads to %s when the shopping list is %j', async (expectedRouteName, listedFoods) => {
   const app = await renderApp({
-    seed: async (runtime) => {
+    seedData: async (runtime) => {
       await saveRows(runtime, { planSlots: [DINNER_SLOT] });
       await runtime.actions.shopping.addFoods(listedFoods);
     },
   });
 
-  await press('Shop for your planned meal');
+  await pressControl('Shop for your planned meal');
 
   expect(app.navigation.getCurrentRoute().name).toBe(expectedRouteName);
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderApp, runInAct, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
 import { getActiveWorkout, listTimers, saveWorkouts } from './workoutFixtures';
 
@@ -7,21 +7,21 @@ const FIRST_SET = 'Bench press, set 1';
 const WEIGHT_FIELD = `${FIRST_SET}, Weight (lb)`;
 
 function renderSession({ exerciseId = 'bench_press', ...options } = {}) {
-  async function seed(runtime) {
+  async function seedData(runtime) {
     await saveWorkouts(runtime, { '2027-01-08': [{ weight: 135 }] });
     await runtime.actions.workouts.startWorkout({
       name: 'Push',
       targets: [{ exerciseId, setCount: 2, targetCount: 20 }],
     });
   }
-  return renderApp({ route: 'WorkoutSession', seed, ...options });
+  return renderApp({ route: 'WorkoutSession', seedData, ...options });
 }
 
 const listSets = (app) => getActiveWorkout(app).entries[0].sets;
 
 test('logs the previous weight and reps with one press and starts the rest timer', async () => {
   const app = await renderSession();
-  await press(FIRST_SET, 'checkbox');
+  await pressControl(FIRST_SET, 'checkbox');
 
   expect(listSets(app)[0]).toMatchObject({ weight: 135, reps: 5, isLogged: true });
   expect(await screen.findByText('1:30')).toBeOnTheScreen();
@@ -29,16 +29,16 @@ test('logs the previous weight and reps with one press and starts the rest timer
 
 test('extends the rest timer', async () => {
   await renderSession();
-  await press(FIRST_SET, 'checkbox');
-  await press('+15 s');
+  await pressControl(FIRST_SET, 'checkbox');
+  await pressControl('+15 s');
   expect(await screen.findByText('1:45')).toBeOnTheScreen();
 });
 
 test('skips the rest timer', async () => {
   const app = await renderSession();
-  await press(FIRST_SET, 'checkbox');
+  await pressControl(FIRST_SET, 'checkbox');
 
-  await press('Skip rest');
+  await pressControl('Skip rest');
 
   expect(listTimers(app)).toEqual([]);
 });
@@ -47,7 +47,7 @@ test('rejects an out-of-range set with a message for each field', async () => {
   const app = await renderSession();
   await typeText(WEIGHT_FIELD, '-5');
   await typeText(`${FIRST_SET}, Reps`, '9999');
-  await press(FIRST_SET, 'checkbox');
+  await pressControl(FIRST_SET, 'checkbox');
 
   expect(screen.getByText("A weight can't be negative.")).toBeOnTheScreen();
   expect(screen.getByText("That's too many. The most is 500 reps.")).toBeOnTheScreen();
@@ -64,11 +64,11 @@ test('stores a typed weight when its field loses the focus', async () => {
 
 test('clears the message for a missing weight when an earlier set supplies it', async () => {
   await renderSession({ exerciseId: 'back_squat' });
-  await press('Back squat, set 2', 'checkbox');
+  await pressControl('Back squat, set 2', 'checkbox');
   expect(screen.getByText('Enter the weight you lifted.')).toBeOnTheScreen();
 
   await typeText('Back squat, set 1, Weight (lb)', '95');
-  await press('Back squat, set 1', 'checkbox');
+  await pressControl('Back squat, set 1', 'checkbox');
 
   expect(screen.queryByText('Enter the weight you lifted.')).toBeNull();
 });
@@ -79,22 +79,22 @@ test.each([
 ])('dates a workout with $description $expectedDate when it resumes 3 days later', async (example) => {
   const app = await renderSession();
   for (const setLabel of example.earlierSets) {
-    await press(setLabel, 'checkbox');
+    await pressControl(setLabel, 'checkbox');
   }
   await runInAct(() => app.services.clock.advance({ days: 3 }));
 
-  await press('Bench press, set 2', 'checkbox');
+  await pressControl('Bench press, set 2', 'checkbox');
 
   expect(getActiveWorkout(app).date).toBe(example.expectedDate);
 });
 
 test('logs the exact previous weight after a switch to kilograms', async () => {
   const app = await renderSession();
-  await press('More options');
-  await press('Units and rest');
-  await press('Kilograms', 'radio');
-  await press('Done');
-  await press(FIRST_SET, 'checkbox');
+  await pressControl('More options');
+  await pressControl('Units and rest');
+  await pressControl('Kilograms', 'radio');
+  await pressControl('Done');
+  await pressControl(FIRST_SET, 'checkbox');
 
   expect(screen.getByLabelText(`${FIRST_SET}, Weight (kg)`)).toHaveDisplayValue('61.2');
   expect(listSets(app)[0]).toMatchObject({ weight: 135, weightUnit: 'lb', isLogged: true });
@@ -102,37 +102,37 @@ test('logs the exact previous weight after a switch to kilograms', async () => {
 
 test('logs a timed set from the stopwatch without its start delay', async () => {
   const app = await renderSession({ exerciseId: 'plank' });
-  await press('Time Plank, set 1');
+  await pressControl('Time Plank, set 1');
   await runInAct(() => app.services.clock.advance({ seconds: 48 }));
   await screen.findByText('0:45');
-  await press('Stop and log');
+  await pressControl('Stop and log');
 
   expect(listSets(app)[0]).toMatchObject({ weight: 0, reps: null, seconds: 45, isLogged: true });
 });
 
 test('adds a set', async () => {
   const app = await renderSession();
-  await press('Add set to Bench press');
+  await pressControl('Add set to Bench press');
   expect(listSets(app)).toHaveLength(3);
 });
 
 test('removes an added set', async () => {
   const app = await renderSession();
-  await press('Add set to Bench press');
+  await pressControl('Add set to Bench press');
 
-  await press('Remove set from Bench press');
+  await pressControl('Remove set from Bench press');
 
   expect(listSets(app)).toHaveLength(2);
 });
 
 test('keeps an added exercise after the original one is removed', async () => {
   const app = await renderSession();
-  await press('Add exercises');
+  await pressControl('Add exercises');
   await typeText('Exercise or muscle', 'chinups');
-  await press(/^Chin-up/, 'checkbox');
-  await press('Add 1 exercise');
-  await press('Options for Bench press');
-  await press('Remove exercise');
+  await pressControl(/^Chin-up/, 'checkbox');
+  await pressControl('Add 1 exercise');
+  await pressControl('Options for Bench press');
+  await pressControl('Remove exercise');
 
   expect(getActiveWorkout(app).entries).toMatchObject([{ exerciseId: 'chin_up' }]);
 });
@@ -140,18 +140,18 @@ test('keeps an added exercise after the original one is removed', async () => {
 test('announces a record when it is logged and in the summary', async () => {
   await renderSession();
   await typeText(WEIGHT_FIELD, '140');
-  await press(FIRST_SET, 'checkbox');
+  await pressControl(FIRST_SET, 'checkbox');
   expect(await screen.findByText('New personal record!')).toBeOnTheScreen();
 
-  await press('Bench press, set 2', 'checkbox');
-  await press('Finish workout');
-  await press('Finish');
+  await pressControl('Bench press, set 2', 'checkbox');
+  await pressControl('Finish workout');
+  await pressControl('Finish');
   expect(await screen.findByText('You set a personal record.')).toBeOnTheScreen();
 });
 
 test('resumes from Today after a restart', async () => {
   await renderSession({ route: 'Today' });
-  await press(/Resume your workout/);
+  await pressControl(/Resume your workout/);
 
   expect(await screen.findByLabelText(WEIGHT_FIELD)).toHaveDisplayValue('135');
 });

@@ -3,14 +3,17 @@ import { addDays } from '@thyme-left/domain/dates';
 import { MUSCLES } from '@thyme-left/domain/workouts';
 import { range } from 'es-toolkit';
 import { CLOSE_UP_BY_MUSCLE, MUSCLE_PATHS_BY_SIDE } from '../../src/components/workouts/exercises/bodyPaths';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
 import { spyOnRowReads } from '../support/spyOnRowReads';
 import { TODAY } from '../support/testRuntime';
 import { getActiveWorkout, listRows, saveWorkouts } from './workoutFixtures';
 
 describe('week', () => {
   test('shows seven days and marks the one with a workout', async () => {
-    await renderApp({ route: 'Workouts', seed: (runtime) => saveWorkouts(runtime, { [TODAY]: [{ weight: 100 }] }) });
+    await renderApp({
+      route: 'Workouts',
+      seedData: (runtime) => saveWorkouts(runtime, { [TODAY]: [{ weight: 100 }] }),
+    });
 
     expect(await screen.findByRole('radio', { name: 'Monday, January 11, workout logged' })).toBeChecked();
     expect(screen.getAllByRole('radio')).toHaveLength(7);
@@ -18,24 +21,24 @@ describe('week', () => {
 
   test('offers the next day of the followed program after a workout', async () => {
     await renderApp({ route: 'Workouts' });
-    await press('Choose a program');
-    await press(/^Bodyweight/);
-    await press('Follow this program');
-    await press('Start workout');
-    await press('Push-up, set 1', 'checkbox');
-    await press('Skip rest');
-    await press('Finish workout');
-    await press('Finish');
-    await press('Done');
+    await pressControl('Choose a program');
+    await pressControl(/^Bodyweight/);
+    await pressControl('Follow this program');
+    await pressControl('Start workout');
+    await pressControl('Push-up, set 1', 'checkbox');
+    await pressControl('Skip rest');
+    await pressControl('Finish workout');
+    await pressControl('Finish');
+    await pressControl('Done');
 
     expect(await screen.findByRole('heading', { name: 'Balance' })).toBeOnTheScreen();
   });
 
   test('starts a backdated workout from a past day', async () => {
     const app = await renderApp({ route: 'Workouts' });
-    await press('Previous week');
-    await press('Wednesday, January 6', 'radio');
-    await press('Log a workout');
+    await pressControl('Previous week');
+    await pressControl('Wednesday, January 6', 'radio');
+    await pressControl('Log a workout');
 
     expect(getActiveWorkout(app)).toMatchObject({ date: '2027-01-06', isBackdated: true });
   });
@@ -46,13 +49,13 @@ describe('program editor', () => {
     const app = await renderApp({ route: 'ProgramEditor' });
     await typeText('Program name', ' Garage gym ');
     await typeText('Name of day 1', 'Shoulders');
-    await press('Add exercises');
-    await press(/^Arnold press/, 'checkbox');
-    await press('Add 1 exercise');
-    await press(/^Arnold press/);
-    await press('Increase Sets');
-    await press('Done');
-    await press('Save program');
+    await pressControl('Add exercises');
+    await pressControl(/^Arnold press/, 'checkbox');
+    await pressControl('Add 1 exercise');
+    await pressControl(/^Arnold press/);
+    await pressControl('Increase Sets');
+    await pressControl('Done');
+    await pressControl('Save program');
 
     expect(await screen.findByRole('button', { name: 'Follow this program' })).toBeOnTheScreen();
     expect(await listRows(app, 'workoutPrograms')).toMatchObject([
@@ -62,10 +65,10 @@ describe('program editor', () => {
 
   test('saves an edited copy of a built-in program', async () => {
     const app = await renderApp({ route: 'ProgramView', params: { programId: 'full_body' } });
-    await press('More options');
-    await press('Copy and change');
+    await pressControl('More options');
+    await pressControl('Copy and change');
     await typeText('Program name', 'My full body');
-    await press('Save program');
+    await pressControl('Save program');
 
     expect(await screen.findByRole('heading', { name: 'My full body' })).toBeOnTheScreen();
     expect(await listRows(app, 'workoutPrograms')).toMatchObject([
@@ -75,7 +78,7 @@ describe('program editor', () => {
 
   test('rejects a day without exercises', async () => {
     await renderApp({ route: 'ProgramEditor' });
-    await press('Save program');
+    await pressControl('Save program');
 
     expect(await screen.findByText('Add at least one exercise to this day.')).toBeOnTheScreen();
   });
@@ -84,16 +87,16 @@ describe('program editor', () => {
 describe('exercise library', () => {
   test('filters by muscle group and equipment', async () => {
     await renderApp({ route: 'ExerciseList' });
-    await press('Legs', 'checkbox');
-    await press('Kettlebell', 'checkbox');
+    await pressControl('Legs', 'checkbox');
+    await pressControl('Kettlebell', 'checkbox');
     expect(await screen.findByText('1 exercise')).toBeOnTheScreen();
   });
 
   test('opens the instructions of an exercise', async () => {
     await renderApp({ route: 'ExerciseList' });
-    await press('Kettlebell', 'checkbox');
+    await pressControl('Kettlebell', 'checkbox');
 
-    await press(/^Kettlebell swing/);
+    await pressControl(/^Kettlebell swing/);
 
     expect(await screen.findByText(/^Snap your hips forward/)).toBeOnTheScreen();
   });
@@ -107,18 +110,18 @@ describe('exercise library', () => {
 
 describe('correcting a set', () => {
   async function submitCorrection(weightText) {
-    const seed = (runtime) =>
+    const seedData = (runtime) =>
       saveWorkouts(runtime, { '2027-01-04': [{ weight: 1050 }], '2027-01-08': [{ weight: 110 }] });
-    const app = await renderApp({ route: 'WorkoutLog', params: { workoutId: '2027-01-04' }, seed });
-    await press(/^Correct Bench press, set 1/);
+    const app = await renderApp({ route: 'WorkoutLog', params: { workoutId: '2027-01-04' }, seedData });
+    await pressControl(/^Correct Bench press, set 1/);
     await typeText('Weight (lb)', weightText);
-    await press('Save');
+    await pressControl('Save');
     return app;
   }
 
   test('shows the recomputed record', async () => {
     const app = await submitCorrection('105');
-    await app.navigate('PersonalRecords');
+    await app.navigateToRoute('PersonalRecords');
 
     expect(await screen.findByText('110 lb × 5')).toBeOnTheScreen();
   });
@@ -133,7 +136,7 @@ describe('correcting a set', () => {
 describe('with five years of history', () => {
   const WORKOUT_COUNT = 913;
 
-  function seed(runtime) {
+  function seedData(runtime) {
     const entries = range(WORKOUT_COUNT).map((index) => [addDays(TODAY, -2 * index), [{ weight: 1000 - index }]]);
     return saveWorkouts(runtime, Object.fromEntries(entries));
   }
@@ -150,9 +153,9 @@ describe('with five years of history', () => {
       maxCount: 12,
     },
   ])('$route reads the sets of at most $maxCount workouts', async ({ route, params, text, maxCount }) => {
-    const app = await renderApp({ seed });
+    const app = await renderApp({ seedData });
     const countReadRows = await spyOnRowReads(app.services);
-    await app.navigate(route, params);
+    await app.navigateToRoute(route, params);
     await screen.findByText(text);
 
     const rowCounts = await Promise.all(['workouts', 'setLogs', 'personalRecords'].map(countReadRows));
