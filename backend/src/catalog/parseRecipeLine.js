@@ -67,6 +67,7 @@ export function parseRecipeLine(line) {
     externalId,
     ...draft,
     source: 'online',
+    meals: draft.meals ?? [],
     ...(draft.servings === null ? UNKNOWN_YIELD : { tags: [] }),
   };
   const analyzedRecipe = analyzeRecipe(recipe);

@@ -1,5 +1,5 @@
 import { pickBy } from 'es-toolkit';
-import { mapSchemaRecipe } from './mapSchemaRecipe.js';
+import { mapSchemaRecipe, readTotalMinutes } from './mapSchemaRecipe.js';
 import { parseHtml } from './parseHtml.js';
 import { readHeadedRecipe } from './readHeadedRecipe.js';
 import { readJsonLdRecipes } from './readJsonLd.js';
@@ -7,12 +7,16 @@ import { readMicrodataRecipes } from './readMicrodata.js';
 import { readPageMetadata } from './readPageMetadata.js';
 import { readLines, toArray } from './schemaValues.js';
 
+/** The properties that are read from the visible text of a page when its markup lacks them. */
+const VISIBLE_PROPERTIES = ['recipeIngredient', 'recipeInstructions', 'recipeYield', 'totalTime'];
+
 /** Returns the properties of recipe that have a value, so that an empty one does not hide another source's. */
 function pickStatedProperties(recipe) {
   const properties = {
     ...recipe,
+    totalTime: readTotalMinutes(recipe),
     recipeIngredient: readLines(recipe.recipeIngredient ?? recipe.ingredients),
-    recipeInstructions: readLines(recipe.recipeInstructions),
+    recipeInstructions: readLines(recipe.recipeInstructions).filter((line) => /\p{L}/u.test(line)),
   };
   return pickBy(properties, (value) => toArray(value).some((entry) => entry !== ''));
 }
@@ -33,7 +37,7 @@ export function extractRecipe(html, url) {
     ...selectMainRecipe(readMicrodataRecipes(page)),
     ...selectMainRecipe(readJsonLdRecipes(page)),
   };
-  const isComplete = markedUpRecipe.recipeIngredient && markedUpRecipe.recipeInstructions;
+  const isComplete = VISIBLE_PROPERTIES.every((property) => property in markedUpRecipe);
   const headedRecipe = isComplete ? {} : readHeadedRecipe(page);
   return mapSchemaRecipe({ ...readPageMetadata(page), ...headedRecipe, ...markedUpRecipe, url });
 }

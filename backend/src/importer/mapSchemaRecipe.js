@@ -12,7 +12,8 @@ import {
   MAX_TOTAL_STEP_LENGTH,
 } from '@thyme-left/domain/recipes';
 import { sumBy } from 'es-toolkit';
-import { classifyCuisine, classifyMeals } from './classifyRecipe.js';
+import { classifyCuisine } from './classifyCuisine.js';
+import { classifyMeals } from './classifyMeals.js';
 import { RecipeImportError } from './RecipeImportError.js';
 import { readLines, readMinutes, readNumber, readText, readUrl, toArray } from './schemaValues.js';
 
@@ -21,13 +22,14 @@ const KILOJOULES_PER_KCAL = 4.184;
 /** Matches a yield whose first number is a size, not a count: "500 g", "2 cups", "a 9-inch pie". */
 const MEASURED_YIELD =
   /^\D*[\d.,/ ½–-]+(?:k?g|grams?|ml|l|lit(?:er|re)s?|oz|ounces?|lbs?|cups?|pints?|quarts?|inch|cm)\b/i;
+const DOZEN_YIELD = /^\D*[\d.,/ ½–-]+dozen/i;
+const COUNT_PER_DOZEN = 12;
 
 function rejectAboveMaximum(value, maximum) {
   return value !== null && value <= maximum ? value : null;
 }
 
-function readBoundedLines(recipe, property, { maxCount, maxLength }) {
-  const lines = readLines(recipe[property]);
+function assertLineLimits(lines, { property, maxCount, maxLength }) {
   if (lines.length > maxCount) {
     throw new RecipeImportError(`${property} has ${lines.length} lines, more than maxCount=${maxCount}`);
   }
@@ -37,19 +39,37 @@ function readBoundedLines(recipe, property, { maxCount, maxLength }) {
   if (sumBy(lines, (line) => line.length) > MAX_TOTAL_STEP_LENGTH) {
     throw new RecipeImportError(`${property} is longer than maxTotalLength=${MAX_TOTAL_STEP_LENGTH}`);
   }
-  return lines;
+}
+
+function readIngredients(recipeIngredient) {
+  const lines = readLines(recipeIngredient);
+  assertLineLimits(lines, {
+    property: 'recipeIngredient',
+    maxCount: MAX_INGREDIENT_COUNT,
+    maxLength: MAX_INGREDIENT_LENGTH,
+  });
+  return parseIngredientLines(lines);
+}
+
+function readSteps(recipeInstructions) {
+  const steps = parseStepLines(readLines(recipeInstructions));
+  assertLineLimits(steps, { property: 'recipeInstructions', maxCount: MAX_STEP_COUNT, maxLength: MAX_STEP_LENGTH });
+  return steps;
 }
 
 function readServings(recipeYield) {
-  const text = readLines(recipeYield)
-    .find((line) => /\d/.test(line))
-    ?.slice(0, MAX_TITLE_LENGTH);
-  return text && !MEASURED_YIELD.test(text)
-    ? rejectAboveMaximum(Math.round(readNumber(text)) || null, MAX_SERVINGS)
-    : null;
+  const lines = readLines(recipeYield).map((line) => line.slice(0, MAX_TITLE_LENGTH));
+  // Publishers repeat a yield without its noun: ["2", "2 dozen"].
+  const dozenText = lines.find((line) => DOZEN_YIELD.test(line));
+  const text = dozenText ?? lines.find((line) => /\d/.test(line));
+  if (!text || MEASURED_YIELD.test(text)) {
+    return null;
+  }
+  const count = readNumber(text) * (dozenText ? COUNT_PER_DOZEN : 1);
+  return rejectAboveMaximum(Math.round(count) || null, MAX_SERVINGS);
 }
 
-function readTotalMinutes({ totalTime, prepTime, cookTime }) {
+export function readTotalMinutes({ totalTime, prepTime, cookTime }) {
   const minutes = readMinutes(totalTime) ?? sumBy([prepTime, cookTime], (time) => readMinutes(time) ?? 0);
   return rejectAboveMaximum(minutes || null, MAX_MINUTES);
 }
@@ -83,12 +103,7 @@ function readSource(recipe) {
  */
 export function mapSchemaRecipe(recipe) {
   const title = readText(recipe.name)?.slice(0, MAX_TITLE_LENGTH).toWellFormed();
-  const ingredients = parseIngredientLines(
-    readBoundedLines(recipe, 'recipeIngredient', {
-      maxCount: MAX_INGREDIENT_COUNT,
-      maxLength: MAX_INGREDIENT_LENGTH,
-    }),
-  );
+  const ingredients = readIngredients(recipe.recipeIngredient);
   if (!title || ingredients.length === 0) {
     throw new RecipeImportError(`${title ? 'recipeIngredient' : 'name'} is missing or empty`);
   }
@@ -101,12 +116,10 @@ export function mapSchemaRecipe(recipe) {
     minutes: readTotalMinutes(recipe),
     servings: readServings(recipe.recipeYield),
     cuisine: classifyCuisine(readLines(recipe.recipeCuisine).join(', ') || category),
-    meals: classifyMeals({ category, title }),
+    meals: classifyMeals({ category, title, ingredients }),
     imageUrl: readUrl(recipe.image, source.sourceUrl ?? undefined),
     ingredients,
-    steps: parseStepLines(
-      readBoundedLines(recipe, 'recipeInstructions', { maxCount: MAX_STEP_COUNT, maxLength: MAX_STEP_LENGTH }),
-    ),
+    steps: readSteps(recipe.recipeInstructions),
     nutritionPerServing: readNutrition(recipe.nutrition),
     ...source,
   };

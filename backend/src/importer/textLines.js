@@ -14,6 +14,8 @@ const BLOCK_TAGS = new Set(
 );
 const LIST_ITEM_TAGS = new Set(['li', 'tr']);
 const LINE_BREAKS_OUTSIDE_TAG = /\n+(?![^<>]{0,500}>)/g;
+/** The extra character in "Â½" and "Â°", which a publisher encoded as UTF-8 twice. */
+const DOUBLE_ENCODING_PREFIX = /Â(?=[°®¼-¾])/g;
 const HTML_TAG = /<\/?[a-z][^<>]*>/i;
 
 /** Collapses white space and removes the characters that PostgreSQL cannot store: NUL and lone surrogates. */
@@ -68,7 +70,7 @@ export function listTextLines(node) {
 
 /** Returns the plain lines of a string that may contain tags and entities, which publishers often escape twice. */
 export function splitPlainLines(markup) {
-  const text = decodeHTML(decodeHTML(markup));
+  const text = decodeHTML(decodeHTML(markup)).replace(DOUBLE_ENCODING_PREFIX, '');
   if (HTML_TAG.test(text)) {
     return listTextLines(parseHtml(text.replaceAll(LINE_BREAKS_OUTSIDE_TAG, '<br>')).root).map((line) => line.text);
   }

@@ -14,6 +14,12 @@ function extractTexts(html) {
 }
 
 describe('JSON-LD', () => {
+  test('takes the time and servings that the markup lacks from the visible text', () => {
+    const html = `${createJsonLdPage(createSchemaRecipe({ totalTime: 'PT0M' }))}<p>Ready in 1:15 h</p><p>Serves 4</p>`;
+
+    expect(extractRecipe(html, PAGE_URL)).toMatchObject({ minutes: 75, servings: 4 });
+  });
+
   test('finds the recipe in a graph and resolves its references', () => {
     const graph = [
       { '@type': 'ImageObject', '@id': '#photo', url: 'https://example.com/soup.jpg' },

@@ -18,14 +18,16 @@ beforeEach(() => {
 });
 afterAll(() => api.stop());
 
-test.each(['https://example.com/soup', ' example.com/soup ', 'Try this! https://example.com/soup so good'])(
-  'returns the draft of "%s"',
-  async (url) => {
-    const { body } = await requestImport(url);
+test.each([
+  'https://example.com/soup',
+  ' example.com/soup ',
+  'Try this! https://example.com/soup so good',
+  'See https://example.com/soup.',
+])('returns the draft of "%s"', async (url) => {
+  const { body } = await requestImport(url);
 
-    expect(body).toMatchObject({ source: 'imported', title: 'Leek soup', sourceUrl: 'https://example.com/soup' });
-  },
-);
+  expect(body).toMatchObject({ source: 'imported', title: 'Leek soup', sourceUrl: 'https://example.com/soup' });
+});
 
 test.each(['', 'leek soup', 'ftp://example.com/soup', 'data:text/html,page'])(
   'responds 400 to the url "%s"',

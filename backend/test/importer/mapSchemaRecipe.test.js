@@ -16,6 +16,14 @@ test('parses each ingredient and keeps its original line', () => {
   });
 });
 
+test.each([
+  ['1Â¼ cups cream', { amount: 1.25, unit: 'cup', name: 'cream' }],
+  ['2 12- ounce cans evaporated milk', { amount: 2, unit: 'can', name: 'evaporated milk' }],
+  ['1 cup soy milk (see notes))', { amount: 1, unit: 'cup', name: 'soy milk' }],
+])('parses the malformed ingredient "%s"', (line, expectedIngredient) => {
+  expect(mapRecipe({ recipeIngredient: [line] }).ingredients).toMatchObject([expectedIngredient]);
+});
+
 test('leaves unstated values null', () => {
   expect(mapRecipe()).toMatchObject({
     minutes: null,
@@ -30,6 +38,7 @@ test.each([
   [{ totalTime: 'PT1H30M' }, 90],
   [{ totalTime: 'P0DT0H20M0.000S' }, 20],
   [{ totalTime: '1 hour 5 minutes' }, 65],
+  [{ totalTime: '1h30' }, 90],
   [{ totalTime: 25 }, 25],
   [{ totalTime: 'PT0M', prepTime: 'PT10M', cookTime: 'PT15M' }, 25],
   [{ totalTime: 'PT' }, null],
@@ -41,6 +50,7 @@ test.each([
   [4, 4],
   ['Serves 6–8', 6],
   [['12', '12 muffins'], 12],
+  [['2', '2 dozen'], 24],
   ['500 g', null],
   ['a 9-inch pie', null],
   ['0', null],
@@ -90,6 +100,14 @@ test.each([
   [{ name: 'Chicken with mushroom sauce' }, ['lunch', 'dinner']],
   [{ name: 'Oat pancakes' }, ['breakfast']],
   [{ name: 'Rice pudding', recipeCategory: 'Desserts' }, []],
+  [{ recipeCategory: ['Appetizer', 'Main course'] }, ['lunch', 'dinner']],
+  [{ name: 'Oatmeal cookies' }, []],
+  [{ name: 'Chicken stock' }, []],
+  [{ name: 'Soy sauce chicken' }, ['lunch', 'dinner']],
+  [{ name: 'Thai fish cakes' }, ['lunch', 'dinner']],
+  [{ name: 'Cottage pie', recipeIngredient: ['500 g ground beef', '1 tsp sugar'] }, ['lunch', 'dinner']],
+  [{ name: 'Apple pie', recipeIngredient: ['6 apples', '1 cup sugar'] }, []],
+  [{ name: 'Ratatouille', recipeIngredient: ['2 aubergines'] }, null],
 ])('classifies %j as %j', (overrides, expectedMeals) => {
   expect(mapRecipe(overrides).meals).toEqual(expectedMeals);
 });

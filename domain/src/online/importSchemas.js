@@ -7,7 +7,7 @@ const MAX_PASTED_TEXT_LENGTH = 20_000;
 
 /** Returns the link in text that was typed without a scheme or shared with a message around it. */
 function extractLink(text) {
-  const link = /https?:\/\/[^\s<>"]+/i.exec(text)?.[0];
+  const link = /https?:\/\/[^\s<>"]*[^\s<>".,;!]/i.exec(text)?.[0];
   return link ?? (/^[a-z]+:(?!\d)/i.test(text) ? text : `https://${text}`);
 }
 

@@ -1,11 +1,6 @@
+import { parseStepLines } from './parseStepLines.js';
 import { findMinutes, findServings } from './recipeFacts.js';
-import {
-  hasLeadingAmount,
-  isInstructionLine,
-  parseIngredientLines,
-  parseStepLines,
-  stripListMarker,
-} from './recipeText.js';
+import { hasLeadingAmount, isInstructionLine, parseIngredientLines, stripListMarker } from './recipeText.js';
 import { getSectionType } from './sectionHeadings.js';
 
 const MAX_FACT_LINE_LENGTH = 80;

@@ -1,6 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import { MINUTES_PER_HOUR } from '../dates/timeUnits.js';
 
+/** "1:15 h" and "1h15". */
+const HOURS_AND_BARE_MINUTES = /\b(\d{1,2})(?::(\d\d) ?h[a-z]*|h(\d\d)\b(?! ?m))/i;
 const HOURS = /(\d{1,3}(?:[.,]\d{1,2})?) ?(½|1\/2)? ?(?:h|hrs?|hours?|heures?|horas?|std|stunden?|uur)(?![a-z])/i;
 const MINUTES = /(\d{1,4}) ?(?:m|min[a-z]*)(?![a-z])/i;
 const SERVINGS =
@@ -10,7 +12,8 @@ const PREPARATION_TIME = /\bprep(?:aration)?(?: time)?\W{0,3}(\d[^\n|,c]{0,20})/
 const COOKING_TIME = /\bcook(?:ing)?(?: time|:)\W{0,3}(\d[^\n|,p]{0,20})/i;
 
 /** Returns the minutes in text such as "1 hour 20 mins", or null when it states none. */
-export function parseDurationText(text) {
+export function parseDurationText(durationText) {
+  const text = durationText.replace(HOURS_AND_BARE_MINUTES, '$1 h $2$3 min');
   const [, wholeHours = '0', halfHour] = HOURS.exec(text) ?? [];
   const hours = Number(wholeHours.replace(',', '.')) + (halfHour ? 0.5 : 0);
   const minutes = Number(MINUTES.exec(text)?.[1] ?? 0);

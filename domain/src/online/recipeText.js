@@ -34,7 +34,6 @@ export function parseIngredientLines(lines) {
     .map(parseIngredient);
 }
 
-/** Returns the steps without their list markers and numbers. */
-export function parseStepLines(lines) {
-  return lines.map((line) => stripListMarker(line).replace(STEP_NUMBER, '')).filter(Boolean);
+export function stripStepMarker(line) {
+  return stripListMarker(line).replace(STEP_NUMBER, '');
 }

@@ -15,9 +15,9 @@ export function countActiveFilters(filters) {
   return Object.values(filters).flatMap((value) => value ?? []).length;
 }
 
-/** A recipe that lists no meals fits DEFAULT_MEALS. */
+/** A recipe whose meals are unknown fits DEFAULT_MEALS. An empty list, as a dessert or drink has, fits no meal. */
 export function fitsMeal(recipe, meal) {
-  return (recipe.meals?.length > 0 ? recipe.meals : DEFAULT_MEALS).includes(meal);
+  return (recipe.meals ?? DEFAULT_MEALS).includes(meal);
 }
 
 /**

@@ -96,7 +96,7 @@ export function createRecipeFormSchema(locale) {
       .max(MAX_TITLE_LENGTH, 'recipes.errors.titleTooLong'),
     minutes: createMinutesTextSchema(locale),
     servings: createServingsTextSchema(locale),
-    meals: z.array(z.enum(MEALS)).min(1, 'recipes.errors.mealRequired'),
+    meals: z.array(z.enum(MEALS)),
     cuisine: z.string().nullable(),
     imageUrl: z.string().nullable(),
     photoDataUri: photoDataUriSchema.nullable(),

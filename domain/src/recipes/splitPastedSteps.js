@@ -1,4 +1,4 @@
-import { parseStepLines } from '../online/recipeText.js';
+import { parseStepLines } from '../online/parseStepLines.js';
 
 /** Returns one step for each line of text if a paste added lines to previousText, and otherwise [text]. */
 export function splitPastedSteps(text, previousText) {

@@ -15,6 +15,8 @@ const ALTERNATIVE_LIST = `((?:, ${ALTERNATIVE}){1,3}),?(?= or [a-z -]+ (?:${SHAR
 
 /** Rewrite rules, applied in order, that leave one unit directly after the amount. Parentheses become the note. */
 export const MEASURE_RULES = [
+  // "12- ounce can"
+  createRule(`(\\d)- (?=${MEASURE})`, '$1-'),
   // "2 x 500g pasta" is a total; "2 x 400g tins" and "4 x 150g salmon fillets" are counts.
   createRule(
     `^(\\d+) ?[x×] ?(${NUMBER})(?= ?${MEASURE} (?!${UNIT})(?!.*${CUT_OF_MEAT}))`,

@@ -31,7 +31,7 @@ function extractParentheses(text) {
     notes.push(note);
     return ' ';
   });
-  return { notes, remainder: trimPunctuation(remainder) };
+  return { notes, remainder: trimPunctuation(remainder.replaceAll(')', '')) };
 }
 
 /** Splits off the leading amount. The library delimits it; its own value is rounded to 2 decimals (1/8 to 0.13). */

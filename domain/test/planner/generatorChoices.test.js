@@ -84,7 +84,7 @@ describe('My Recipes', () => {
     [2, 'item', 'zorblat'],
     [null, null, 'olive oil'],
   ];
-  const unknownRecipe = createRecipe('own', ingredients, { minutes: null, meals: [] });
+  const unknownRecipe = createRecipe('own', ingredients, { minutes: null, meals: undefined });
 
   test('rescues an unknown food with a recipe that has no time, meals or nutrition', () => {
     const pantryItems = [createItem('zorblat', 2, 'item', { expiresOn: getDate(1) })];
@@ -92,6 +92,10 @@ describe('My Recipes', () => {
     const plan = generateWeekPlan(createInput({ recipes: [...BUILT_IN_RECIPES, unknownRecipe], pantryItems }));
 
     expect(plan.slots.find((slot) => slot.recipeId === 'own').day).toBeLessThanOrEqual(1);
+  });
+
+  test('does not plan a recipe with an empty meal list', () => {
+    expect(generateDinners({ recipes: [createRecipe('dessert', ingredients, { meals: [] })] }).slots).toEqual([]);
   });
 
   test('does not suggest an unrecognized ingredient to someone with an allergy', () => {

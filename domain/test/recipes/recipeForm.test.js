@@ -81,7 +81,6 @@ describe('validation', () => {
     ['servingsInvalid', { servings: '' }],
     ['servingsInvalid', { servings: '2.5' }],
     ['servingsInvalid', { servings: '101' }],
-    ['mealRequired', { meals: [] }],
     ['ingredientRequired', { ingredients: [EMPTY_INGREDIENT_ROW] }],
     ['amountInvalid', { ingredients: [createRow({ amount: '-1', text: 'rice' })] }],
     ['amountInvalid', { ingredients: [createRow({ amount: '0', text: 'rice' })] }],
@@ -92,6 +91,12 @@ describe('validation', () => {
     ['photoTooLarge', { photoDataUri: `data:image/jpeg;base64,${'A'.repeat(700_000)}` }],
   ])('reports %s', (errorKey, values) => {
     expect(parseForm(values).error.issues[0].message).toBe(`recipes.errors.${errorKey}`);
+  });
+
+  test('keeps the empty meal list of a dessert', () => {
+    const { meals } = toRecipeFormValues({ title: 'Brownies', meals: [] }, LOCALE);
+
+    expect(parseForm({ meals }).data.meals).toEqual([]);
   });
 
   test('reads a time in hours and minutes', () => {

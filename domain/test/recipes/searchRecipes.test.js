@@ -66,12 +66,12 @@ describe('filterRecipes', () => {
     createRecipe('Omelet', ['4 eggs'], { meals: ['breakfast'], cuisine: 'french', minutes: 10 }),
     createRecipe('Steak', ['1 lb sirloin steak'], { meals: ['dinner'], cuisine: 'french', minutes: 30 }),
     createRecipe('Pasta', ['400 g pasta'], { meals: ['dinner'], cuisine: 'italian', minutes: 15 }),
-    createRecipe('Unknown', ['1 secret mix'], { meals: [], minutes: null }),
+    createRecipe('Unknown', ['1 secret mix'], { meals: null, minutes: null }),
   ];
 
   test.each([
     ['either of two cuisines', { cuisines: ['french', 'italian'] }, ['Omelet', 'Steak', 'Pasta']],
-    ['a recipe without meals as a dinner', { meals: ['dinner'] }, ['Steak', 'Pasta', 'Unknown']],
+    ['a recipe with unknown meals as a dinner', { meals: ['dinner'] }, ['Steak', 'Pasta', 'Unknown']],
     ['only known times within the limit', { maxMinutes: 15 }, ['Omelet', 'Pasta']],
     ['only known calories within the limit', { maxCalories: 200 }, ['Omelet']],
     ['only known protein above the limit', { minProtein: 40 }, ['Steak']],

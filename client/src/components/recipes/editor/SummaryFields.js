@@ -12,7 +12,7 @@ import { MealChips } from '../MealChips';
 export function SummaryFields({ control }) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const { field: mealsField, fieldState: mealsState } = useController({ control, name: 'meals' });
+  const { field: mealsField } = useController({ control, name: 'meals' });
   const { field: cuisineField } = useController({ control, name: 'cuisine' });
   const cuisineOptions = [
     { value: null, label: t('recipes.editor.noCuisine') },
@@ -39,7 +39,10 @@ export function SummaryFields({ control }) {
           />
         ))}
       </Row>
-      <FieldFrame label={t('recipes.editor.meals')} error={mealsState.error && t(mealsState.error.message)}>
+      <FieldFrame
+        label={t('recipes.editor.meals')}
+        hint={mealsField.value.length === 0 && t('recipes.editor.noMealsHint')}
+      >
         <MealChips selectedMeals={mealsField.value} onChange={mealsField.onChange} />
       </FieldFrame>
       <SelectField
