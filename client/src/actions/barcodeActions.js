@@ -24,15 +24,15 @@ export function createBarcodeActions(context) {
   }
 
   /**
-   * Resolves to { status, product, draft }. status is 'found', 'remembered', 'notFound', 'offline' or 'unavailable';
-   * the last two do not count toward the month's scans.
+   * Resolves to { status, product, draft }. status is 'found', 'remembered', 'notFound', 'offline' or 'unavailable'.
+   * A lookup that the backend does not answer does not count toward the month's scans.
    */
   async function lookUpBarcode(barcode) {
     const { product, status: lookupStatus } = await fetchProduct(barcode);
     const { result: scan } = await database.runTransaction(async (repositories) => {
       const rememberedProduct = await repositories.rememberedProducts.getById(barcode);
       const status = rememberedProduct ? 'remembered' : lookupStatus;
-      if (!UNCOUNTED_STATUSES.includes(status)) {
+      if (!UNCOUNTED_STATUSES.includes(lookupStatus)) {
         const scanUsage = await readDeviceValue(repositories, 'scanUsage');
         await saveDeviceValue(repositories, 'scanUsage', recordScan(scanUsage, createDomainContext(context).today));
       }

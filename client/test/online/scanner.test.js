@@ -77,6 +77,19 @@ describe('one item', () => {
     expect(countScans(app)).toBe(0);
   });
 
+  test('does not count an offline scan of a remembered product', async () => {
+    const app = await openScanner();
+    await scanBarcode(app, PEANUT_BUTTER.barcode);
+    await pressControl('Save');
+    await setOnline(app, false);
+
+    await app.navigateToRoute('Scanner');
+    await scanBarcode(app, PEANUT_BUTTER.barcode);
+
+    expect(screen.getByDisplayValue(PEANUT_BUTTER.name)).toBeOnTheScreen();
+    expect(countScans(app)).toBe(1);
+  });
+
   test('does not limit a subscriber', async () => {
     const seedData = ({ actions }) =>
       Promise.all(Array.from({ length: 10 }, () => actions.online.lookUpBarcode(UNKNOWN_BARCODE)));
