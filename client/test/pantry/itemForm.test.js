@@ -69,7 +69,7 @@ test('saves a past date from the calendar', async () => {
 
 test('reaches a date in another year through the month picker', async () => {
   const app = await openForm('Rice');
-  await pressControl('1 week', 'checkbox');
+  await pressControl('1 week', 'radio');
 
   await pressControl(/^Expires/);
   await pressControl('January 2027');
