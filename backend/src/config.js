@@ -34,7 +34,9 @@ export function readServerConfig(environment) {
   };
 }
 
-/** Treats an empty variable as unset. The error names each invalid variable but not its value, which may be a secret. */
+/**
+ * Treats an empty variable as unset. The error names each invalid variable but not its value, which may be a secret.
+ */
 function parseEnvironment(schema, environment) {
   const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')));
   if (!result.success) {

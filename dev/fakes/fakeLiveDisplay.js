@@ -1,6 +1,8 @@
 import { createFakeStore } from './createFakeStore';
 
-/** Records the latest content of the grocery run and of the timers. Opening the alarm settings grants the permission. */
+/**
+ * Records the latest content of the grocery run and of the timers. Opening the alarm settings grants the permission.
+ */
 export function createFakeLiveDisplay({ clock }) {
   const store = createFakeStore('liveDisplay', { runContent: null, timerContent: null, canScheduleExactAlarms: true });
   let tapListener = null;

@@ -28,7 +28,8 @@ function parseMetricQuantity(text) {
   const [, leadingCount, amountText, ...unitGroups] = match;
   const trailingCount = unitGroups.pop();
   const { unit, factor } = METRIC_UNITS[unitGroups.findIndex(Boolean)];
-  // No pack weighs 1,500 kg or 1.500 g: a separator is decimal before a large unit, and groups thousands before a small one.
+  // No pack weighs 1,500 kg or 1.500 g: a separator is decimal before a large unit, and groups thousands before a small
+  // one.
   const amount =
     factor > 1 ? Number(amountText.replace(',', '.')) : parseAmount(amountText.replace(/\.(?=\d{3}$)/, ''));
   return { size: amount * factor * (leadingCount ?? trailingCount ?? 1), unit };

@@ -1,7 +1,10 @@
 import { assertFeature } from '../handler/entitlementHandler.js';
 import { authenticateToken } from '../handler/sessionHandler.js';
 
-/** Sets request.session, or responds with 401. As a preParsing hook it runs after the rate limit and before the body is read. */
+/**
+ * Sets request.session, or responds with 401. As a preParsing hook it runs after the rate limit and before the body is
+ * read.
+ */
 export async function requireSession(request) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   request.session = await authenticateToken(request.server.services, token);

@@ -54,7 +54,9 @@ function findIngredientMeals(ingredients) {
   return SWEETENER.test(names) && !SAVORY_SEASONING.test(names) ? [] : null;
 }
 
-/** Returns the meals of a recipe, as findMeals does, by its publisher's category, else its title, else its ingredients. */
+/**
+ * Returns the meals of a recipe, as findMeals does, by its publisher's category, else its title, else its ingredients.
+ */
 export function classifyMeals({ category, title, ingredients }) {
   return findMeals(category.toLowerCase()) ?? findTitleMeals(title.toLowerCase()) ?? findIngredientMeals(ingredients);
 }

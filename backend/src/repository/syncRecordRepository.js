@@ -28,7 +28,10 @@ export async function upsertRecords(database, householdId, records) {
   });
 }
 
-/** Returns { records, cursor, hasMore } for the revisions after since. The page ends with the record that reaches maxBytes. */
+/**
+ * Returns { records, cursor, hasMore } for the revisions after since. The page ends with the record that reaches
+ * maxBytes.
+ */
 export async function listRecordsSince(database, householdId, { since, maxRecords, maxBytes }) {
   const { rows } = await database.query({
     name: 'listRecordsSince',

@@ -6,7 +6,9 @@ const IMPORT_TIMEOUT_MS = 20_000;
 export function createOnlineActions(context) {
   const { services } = context;
 
-  /** Resolves to one page of GET /recipes. filters has fields of NO_RECIPE_FILTERS. Nothing from the profile is sent. */
+  /**
+   * Resolves to one page of GET /recipes. filters has fields of NO_RECIPE_FILTERS. Nothing from the profile is sent.
+   */
   function searchRecipes({ query, filters: { cuisines, diets, meals, ...limits }, cursor, signal }) {
     const params = { q: query, cuisine: cuisines?.join(), diet: diets?.join(), meal: meals?.join(), ...limits, cursor };
     return services.apiClient.get('/recipes', { params, signal });

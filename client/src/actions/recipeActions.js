@@ -2,7 +2,9 @@ import { applyRecipeEdit } from '@thyme-left/domain/recipes';
 import { storeRecipe } from './recipeWrites';
 
 export function createRecipeActions({ database, services }) {
-  /** Stores the editor's output. baseRecipe is the recipe or draft that it opened with. The result is the recipe's id. */
+  /**
+   * Stores the editor's output. baseRecipe is the recipe or draft that it opened with. The result is the recipe's id.
+   */
   function saveRecipe({ photoDataUri, ...fields }, baseRecipe = {}) {
     return database.runTransaction(async (repositories) => {
       const record = applyRecipeEdit(baseRecipe, fields, services);

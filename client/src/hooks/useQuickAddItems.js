@@ -8,7 +8,9 @@ import { useProfile, useToday } from './useStoreValue';
 const HISTORY_DAYS = 180;
 const MAX_FREQUENT_FOOD_COUNT = 24;
 
-/** Returns drafts of the foods that the household buys most, then common ones, without those that the profile excludes. */
+/**
+ * Returns drafts of the foods that the household buys most, then common ones, without those that the profile excludes.
+ */
 export function useQuickAddItems() {
   const profile = useProfile();
   const startDate = addDays(useToday(), -HISTORY_DAYS);

@@ -55,7 +55,9 @@ export function useCustomPrograms() {
   });
 }
 
-/** The data is the built-in or custom program with isBuiltIn and nextDayIndex, or null when programId does not exist. */
+/**
+ * The data is the built-in or custom program with isBuiltIn and nextDayIndex, or null when programId does not exist.
+ */
 export function useProgram(programId) {
   return useDatabaseQuery({
     key: ['workoutProgram', programId],

@@ -3,7 +3,9 @@ import { CameraView } from 'expo-camera';
 
 const SCANNER_SETTINGS = { barcodeTypes: BARCODE_TYPES };
 
-/** Calls onDetect({ code, barcodeType }) for every frame that shows a barcode, and onError if the camera cannot start. */
+/**
+ * Calls onDetect({ code, barcodeType }) for every frame that shows a barcode, and onError if the camera cannot start.
+ */
 function CameraPreview({ isTorchOn, onDetect, onError, style }) {
   return (
     <CameraView

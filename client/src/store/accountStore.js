@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 
-/** Holds what does not outlive the process. The account, entitlement, household and syncLink are in the device store. */
+/**
+ * Holds what does not outlive the process. The account, entitlement, household and syncLink are in the device store.
+ */
 export function createAccountStore() {
   return createStore(() => ({
     /** The callback that was deferred when the paywall opened. */

@@ -10,7 +10,9 @@ import { getPermissionQuery, requestNotificationPermission } from '../utils/noti
 import { formatReminder } from '../utils/reminderText';
 import { createNotificationReconciler } from './createNotificationReconciler';
 
-/** Keeps the pending notifications equal to the reminder schedule. It is the only caller of the notifier's scheduling. */
+/**
+ * Keeps the pending notifications equal to the reminder schedule. It is the only caller of the notifier's scheduling.
+ */
 export function startReminderSubscriber(runtime) {
   const { actions, database, queryClient, services, stores, t } = runtime;
   const format = createFormat({ t, locale: services.locale });

@@ -7,7 +7,9 @@ const IDLE_INTERVAL_MS = 30_000;
 const FIRST_RETRY_MS = 1000;
 const MAX_RETRY_MS = 5 * 60_000;
 
-/** Syncs soon after each change, at intervals, and at once when it becomes possible. Failures back off exponentially. */
+/**
+ * Syncs soon after each change, at intervals, and at once when it becomes possible. Failures back off exponentially.
+ */
 export function startSyncSubscriber({ actions, database, stores }) {
   let timeout;
   let failureCount = 0;

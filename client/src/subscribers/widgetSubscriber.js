@@ -2,7 +2,9 @@ import { debounce } from 'es-toolkit';
 import { buildWidgetTimeline } from '../widgets/widgetTimeline';
 import { subscribeToValue } from './subscribeToValue';
 
-/** Replaces the widget's timeline after each change to the pantry or the streak, and on each return to the foreground. */
+/**
+ * Replaces the widget's timeline after each change to the pantry or the streak, and on each return to the foreground.
+ */
 export function startWidgetSubscriber({ actions, services, stores, t }) {
   async function updateWidget() {
     const { pantryItems } = stores.pantry.getState();

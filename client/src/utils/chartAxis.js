@@ -3,7 +3,9 @@ import { range } from 'es-toolkit';
 const MAX_INTERVAL_COUNT = 4;
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
 
-/** Returns round, whole-number ticks that cover values, and getRatio(value), which is 0 at the first and 1 at the last. */
+/**
+ * Returns round, whole-number ticks that cover values, and getRatio(value), which is 0 at the first and 1 at the last.
+ */
 export function createValueAxis(values) {
   const minValue = Math.min(...values);
   const maxValue = Math.max(...values);

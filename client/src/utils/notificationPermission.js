@@ -1,6 +1,8 @@
 const QUERY_KEY = ['notificationPermission'];
 
-/** The query that holds the permission's status. The reminder subscriber refetches it on each return to the foreground. */
+/**
+ * The query that holds the permission's status. The reminder subscriber refetches it on each return to the foreground.
+ */
 export function getPermissionQuery({ permissions }) {
   return { queryKey: QUERY_KEY, queryFn: () => permissions.getStatus('notifications'), gcTime: Infinity };
 }

@@ -45,7 +45,9 @@ export async function startHousehold(backend) {
   return { owner, member: await startMemberPhone(backend, owner) };
 }
 
-/** Awaits onResponse(response) once, after the server answers the phone's next request and before the phone reads it. */
+/**
+ * Awaits onResponse(response) once, after the server answers the phone's next request and before the phone reads it.
+ */
 export function interceptNextResponse({ services: { apiClient } }, method, onResponse) {
   const sendRequest = apiClient[method];
   jest.spyOn(apiClient, method).mockImplementationOnce(async (...args) => {

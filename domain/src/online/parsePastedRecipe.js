@@ -14,7 +14,9 @@ function isFactLine(line) {
   );
 }
 
-/** Returns the section of a line that is not a heading. A section without a heading starts at its first typical line. */
+/**
+ * Returns the section of a line that is not a heading. A section without a heading starts at its first typical line.
+ */
 function inferSection(line, section, headedSections) {
   const isListed = hasLeadingAmount(line) || stripListMarker(line) !== line;
   if (section === 'introduction' && !headedSections.has('ingredients') && isListed) {

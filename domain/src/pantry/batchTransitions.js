@@ -74,7 +74,9 @@ export function moveBatch(item, location, today) {
   return scaleEstimatedExpiry({ ...item, location }, { previousDays, shelfDays }, today);
 }
 
-/** Returns true if freezing item on date extends its shelf life: it freezes well, is in date and was not thawed before. */
+/**
+ * Returns true if freezing item on date extends its shelf life: it freezes well, is in date and was not thawed before.
+ */
 export function benefitsFromFreezing(item, date) {
   const freezesWell = item.category === 'leftovers' || Boolean(getStorageRules(item).freezesWell);
   return freezesWell && item.location !== 'freezer' && !item.thawedOn && !isExpired(item, date);

@@ -76,7 +76,9 @@ export function findRememberedDefaults(record, foodDefaults) {
   return Object.hasOwn(foodDefaults, itemKey) ? foodDefaults[itemKey] : null;
 }
 
-/** Returns the defaults that override a food's own: "cooked rice" is leftovers, and "frozen salmon" is in the freezer. */
+/**
+ * Returns the defaults that override a food's own: "cooked rice" is leftovers, and "frozen salmon" is in the freezer.
+ */
 export function inferDefaultsFromName({ name, recipeId }, food) {
   const isHomeCooked = HOME_COOKED_NAME.test(name) && (!food || PRESERVED_CATEGORIES.includes(food.category));
   if (recipeId || isHomeCooked || LEFTOVER_NAME.test(name)) {

@@ -35,7 +35,9 @@ export function createThresholdTextSchema({ decimalSeparator }) {
     .pipe(thresholdSchema.nullable());
 }
 
-/** Returns the schema that turns the item form's values into a draft. A field that the user did not edit is undefined. */
+/**
+ * Returns the schema that turns the item form's values into a draft. A field that the user did not edit is undefined.
+ */
 export function createItemFormSchema({ decimalSeparator } = {}) {
   return z.object({
     name: itemNameSchema,

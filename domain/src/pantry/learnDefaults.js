@@ -10,7 +10,9 @@ const EMPTY_DEFAULTS = { category: null, unit: null, qty: null, location: null, 
 /** A typed shelf life below this fraction of the catalog's indicates an old pack, not a correction. */
 const MIN_SHELF_LIFE_RATIO = 0.5;
 
-/** Meat or fish that keeps longer than this multiple of the catalog's is vacuum-packed, which the next pack may not be. */
+/**
+ * Meat or fish that keeps longer than this multiple of the catalog's is vacuum-packed, which the next pack may not be.
+ */
 const MAX_MEAT_SHELF_LIFE_RATIO = 3;
 
 /** Returns the fields, among category, unit, qty, location and shelfDays, in which a new item corrects its defaults. */

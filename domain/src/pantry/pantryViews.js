@@ -55,9 +55,9 @@ export function buildExpiringStrip(pantryItems, today) {
 }
 
 /**
- * Returns the pantry list: sections ([{ key, items }], sorted by expiry with Out items last), the keys of the low foods,
- * and counts by expiry status and 'all'. view is 'all', 'low' or 'soon'. A section's key is a category, or an expiry
- * status in the 'soon' view. The counts follow location, but not view.
+ * Returns the pantry list: sections ([{ key, items }], sorted by expiry with Out items last), the keys of the low
+ * foods, and counts by expiry status and 'all'. view is 'all', 'low' or 'soon'. A section's key is a category, or an
+ * expiry status in the 'soon' view. The counts follow location, but not view.
  */
 export function buildPantryList({ pantryItems, today, location = 'all', view = 'all' }) {
   const lowItemKeys = new Set(findLowStockBatches(pantryItems, today).keys());

@@ -87,7 +87,9 @@ function isPlural({ text }) {
   return text.endsWith('s') && !normalizeFoodName(text).endsWith('s');
 }
 
-/** Returns the food if text is only an amount, adjectives and one of its names. Unlike findFood, it allows no flavor. */
+/**
+ * Returns the food if text is only an amount, adjectives and one of its names. Unlike findFood, it allows no flavor.
+ */
 const findNamedFood = memoizeBounded((text) => {
   const { name } = parseIngredientLine(text);
   const food = findFood(name);

@@ -43,7 +43,9 @@ export function updateTotals(totals, { previousCounts, counts }) {
   return omitZeroCounts(Object.fromEntries(entries));
 }
 
-/** Returns definition, { goal, target }, with its progress, ratio (0 to 1) and isComplete in counts. goal is a metric. */
+/**
+ * Returns definition, { goal, target }, with its progress, ratio (0 to 1) and isComplete in counts. goal is a metric.
+ */
 export function measureGoal(definition, counts) {
   const progress = Math.min(getMetricValue(counts, definition.goal), definition.target);
   return { ...definition, progress, ratio: progress / definition.target, isComplete: progress === definition.target };

@@ -62,7 +62,10 @@ export function summarizeWeek({ weekEnd, pantryEvents, cookEvents, pantryItems }
   };
 }
 
-/** Returns [{ name, expiresOn, isInStock }] for the foods that expired during the week and were still in stock at its end. */
+/**
+ * Returns [{ name, expiresOn, isInStock }] for the foods that expired during the week and were still in stock at its
+ * end.
+ */
 function listExpiredFoods({ weekStart, weekEnd, pantryEvents, pantryItems }) {
   const stockedFoods = pantryItems
     .filter((item) => item.qty > 0)

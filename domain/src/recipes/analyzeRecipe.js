@@ -49,7 +49,9 @@ export function getRecipeAnalysis(recipe) {
   return analysisByRecipe.get(recipe);
 }
 
-/** Returns recipe with resolved ingredients, nutrition, allergens and diets. An analyzed recipe is returned as it is. */
+/**
+ * Returns recipe with resolved ingredients, nutrition, allergens and diets. An analyzed recipe is returned as it is.
+ */
 export function analyzeRecipe(recipe) {
   return getRecipeAnalysis(recipe).analyzedRecipe;
 }

@@ -27,7 +27,10 @@ function createNutritionFilter([id, { nutrient, minimum = 0, maximum = Infinity 
   return { id, group: 'nutrition', isMet: ({ nutrition }) => isWithinLimits(nutrition[nutrient]) };
 }
 
-/** A recipe with an unrecognized ingredient meets no exclusion filter, and one with unknown nutrition no nutrition filter. */
+/**
+ * A recipe with an unrecognized ingredient meets no exclusion filter, and one with unknown nutrition no nutrition
+ * filter.
+ */
 export const DIETARY_FILTERS = [
   ...Object.entries(EXCLUSIONS_BY_GROUP).flatMap(([group, diets]) =>
     Object.keys(diets).map((id) => createExclusionFilter(id, group)),

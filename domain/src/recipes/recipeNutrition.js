@@ -26,7 +26,10 @@ function listPortions(ingredients) {
     .map(({ foodId, amount, unit, grams }) => ({ food: getFoodById(foodId), amount, unit, grams }));
 }
 
-/** Returns true for a seasoning, whose missing weight does not invalidate the totals: "salt to taste", "oil for the pan". */
+/**
+ * Returns true for a seasoning, whose missing weight does not invalidate the totals: "salt to taste", "oil for the
+ * pan".
+ */
 function isNegligible({ food, amount, unit }) {
   const isSeasoning = food.category === 'spices' || food.attributes.includes('herb') || isAssumedOnHand(food);
   return isSeasoning || TRACE_UNITS.includes(unit) || (amount === null && food.category === 'condiments');

@@ -62,7 +62,9 @@ function listDistinctFoods(items = []) {
   return uniqBy([...items].sort(compareForDisplay), getItemKey);
 }
 
-/** Returns { itemName, title, isPlanned } for the first of items that a planned meal or another recipe uses, or null. */
+/**
+ * Returns { itemName, title, isPlanned } for the first of items that a planned meal or another recipe uses, or null.
+ */
 function suggestRecipe(items, date, { recipes, slots, profile, stockIndex, today }) {
   const candidateCount = date > addDays(today, STOCK_FORECAST_DAYS) ? 1 : undefined;
   for (const item of items) {

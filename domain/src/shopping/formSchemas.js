@@ -55,7 +55,9 @@ export function inferPack({ amount, unit }) {
   return normalizePack({ name: 'pack', size: amount, unit, price: null });
 }
 
-/** Returns the { names, units } that a pack of food can have. A pack that food's amounts cannot convert to is omitted. */
+/**
+ * Returns the { names, units } that a pack of food can have. A pack that food's amounts cannot convert to is omitted.
+ */
 export function listPackOptions(food) {
   const units = PACK_SIZE_UNITS.filter((unit) => !food || convertAmount(1, unit, food.pack.unit, food) !== null);
   return { names: PACK_NAMES.filter((name) => name !== 'item' || units.includes('item')), units };

@@ -32,7 +32,9 @@ export function listUnshoppedWeeks({ planDates, planSlots, today, weekStartsOn }
     .filter((week) => week.mealCount > 0);
 }
 
-/** Returns the shopping date of the first week whose meals need one of lines, or today if it has none or it has passed. */
+/**
+ * Returns the shopping date of the first week whose meals need one of lines, or today if it has none or it has passed.
+ */
 export function getShoppingDate({ lines, mealPlans, today, weekStartsOn }) {
   const mealDates = lines.flatMap((line) => line.item.needs.filter(isPlanNeed)).map((need) => need.date);
   const [firstDate = today] = mealDates.filter((date) => date >= today).sort();

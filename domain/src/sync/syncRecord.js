@@ -13,7 +13,9 @@ const envelopeSchema = z.object({
   fields: z.looseObject({}).nullable(),
 });
 
-/** Converts a row of a shared table to its wire format. A tombstone has null fields, so a deleted row leaves no content. */
+/**
+ * Converts a row of a shared table to its wire format. A tombstone has null fields, so a deleted row leaves no content.
+ */
 export function toSyncRecord(table, { id, updatedAt, deletedAt, ...fields }) {
   return { table, id, updatedAt, fields: deletedAt ? null : fields };
 }

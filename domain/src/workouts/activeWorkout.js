@@ -7,7 +7,9 @@ import { getSetResult } from './sets.js';
 
 const IDLE_TIMEOUT_SECONDS = 2 * SECONDS_PER_HOUR;
 
-/** entries is [{ exerciseId, previousSets, sets }]. A date before today makes a backdated workout, which is not timed. */
+/**
+ * entries is [{ exerciseId, previousSets, sets }]. A date before today makes a backdated workout, which is not timed.
+ */
 export function createActiveWorkout({ id, name, entries, date, programId = null, dayIndex = null }, now) {
   const today = toCalendarDate(now);
   const daysAgo = getDaysBetween(date ?? today, today);

@@ -12,7 +12,9 @@ import {
 import { addTimer, removeTimers } from '../timerWrites';
 import { editEntry, getWeightUnit, removeRestTimer, saveActiveWorkout } from './activeWorkoutWrites';
 
-/** Returns the actions on the sets of the active workout. input is { weight?, reps?, seconds? } in the profile's unit. */
+/**
+ * Returns the actions on the sets of the active workout. input is { weight?, reps?, seconds? } in the profile's unit.
+ */
 export function createSetActions(context) {
   const { database, services, stores, t } = context;
 

@@ -4,7 +4,9 @@ import { useToast } from '../../hooks/useToast';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { FailureNotice } from './FailureNotice';
 
-/** Asks before request(actions) and stays open if it fails. textKey names its title, message, confirm and done texts. */
+/**
+ * Asks before request(actions) and stays open if it fails. textKey names its title, message, confirm and done texts.
+ */
 export function ConfirmRequestSheet({ textKey, textValues, isDestructive, request, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();

@@ -1,7 +1,9 @@
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-/** items is [{ label, icon, onPress, subtitle?, isDestructive? }], where falsy entries are skipped. onClose runs first. */
+/**
+ * items is [{ label, icon, onPress, subtitle?, isDestructive? }], where falsy entries are skipped. onClose runs first.
+ */
 export function MenuSheet({ title, subtitle, items, onClose }) {
   function selectItem(item) {
     onClose();

@@ -6,7 +6,9 @@ import { useFieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** A field that shows valueText and opens a picker through onPress. With isLabelHidden, only screen readers get label. */
+/**
+ * A field that shows valueText and opens a picker through onPress. With isLabelHidden, only screen readers get label.
+ */
 export function PickerField({
   label,
   isLabelHidden = false,

@@ -13,7 +13,10 @@ import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 import { ItemStatusBadge } from './ItemStatusBadge';
 
-/** A pantry item as a list row: picture, name, quantity, location and days left. isCompact marks a row that shares its width with a control. */
+/**
+ * A pantry item as a list row: picture, name, quantity, location and days left. isCompact marks a row that shares its
+ * width with a control.
+ */
 export function ItemRow({ item, today, isLow = false, isCompact = false, trailing, style, ...containerProps }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -7,7 +7,9 @@ import { Touchable } from '../../common/Touchable';
 
 const ACTION_WIDTH = 78;
 
-/** The buttons behind a swiped row. actions is [{ name, label, icon, color }]. It copies translation into swipeOffset. */
+/**
+ * The buttons behind a swiped row. actions is [{ name, label, icon, color }]. It copies translation into swipeOffset.
+ */
 export function SwipeActions({ actions, isRevealed, translation, swipeOffset, onSelect }) {
   const { colors } = useTheme();
   useAnimatedReaction(

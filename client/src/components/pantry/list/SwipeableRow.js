@@ -5,8 +5,8 @@ import { createStylesHook } from '../../../hooks/useTheme';
 import { SwipeActions } from './SwipeActions';
 
 /**
- * Reveals actions, [{ name, label, icon, color, onPress }], on a swipe to the left. children is a function of isRevealed.
- * FlashList reuses a row for other records, so the swipe closes when recordId changes.
+ * Reveals actions, [{ name, label, icon, color, onPress }], on a swipe to the left. children is a function of
+ * isRevealed. FlashList reuses a row for other records, so the swipe closes when recordId changes.
  */
 export function SwipeableRow({ recordId, actions, isEnabled, style, children }) {
   const styles = useStyles();

@@ -6,8 +6,8 @@ import { IconButton } from '../../common/IconButton';
 import { SelectionActions } from './SelectionActions';
 
 /**
- * Holds the pantry's selection mode. selectedIds is null outside it, and barProps then leaves the screen's bars as they are.
- * Actions apply only to the selected items that are among visibleItems.
+ * Holds the pantry's selection mode. selectedIds is null outside it, and barProps then leaves the screen's bars as they
+ * are. Actions apply only to the selected items that are among visibleItems.
  */
 export function useItemSelection(visibleItems) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useEffect, useState } from 'react';
 export const DEFAULT_PANTRY_FILTERS = { view: 'all', location: 'all', query: '' };
 
 /**
- * Returns [filters, changeFilters]. Each navigation with new route params, such as a notification's tap,
- * replaces what the user had chosen, and switching to another tab clears both. A deep link's unknown values are ignored.
+ * Returns [filters, changeFilters]. Each navigation with new route params, such as a notification's tap, replaces what
+ * the user had chosen, and switching to another tab clears both. A deep link's unknown values are ignored.
  */
 export function usePantryFilters(routeParams) {
   const navigation = useNavigation();

@@ -9,7 +9,9 @@ import { EmptyState } from '../../common/EmptyState';
 import { Sheet } from '../../common/Sheet';
 import { UnconfirmedMealRow } from './UnconfirmedMealRow';
 
-/** Confirms slots in order, with one undo for all. The result counts them. One that needs an amount stays unconfirmed. */
+/**
+ * Confirms slots in order, with one undo for all. The result counts them. One that needs an amount stays unconfirmed.
+ */
 async function confirmSlots(actions, slots) {
   const outcomes = [];
   for (const slot of slots) {

@@ -9,7 +9,10 @@ import { Column } from '../../common/Column';
 import { SectionHeading } from '../../common/SectionHeading';
 import { ToggleRow } from '../../common/ToggleRow';
 
-/** The lines that the plan freezes on arrival. Those of unfrozenItemIds are unchecked, and onToggle receives an item's id. */
+/**
+ * The lines that the plan freezes on arrival. Those of unfrozenItemIds are unchecked, and onToggle receives an item's
+ * id.
+ */
 export function FreezerChecklist({ lines, unfrozenItemIds, onToggle }) {
   const { t, format } = useTextContext();
   const shoppingDate = useToday();
