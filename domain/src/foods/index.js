@@ -8,6 +8,6 @@ export { getFoodConflicts, isFoodAllowed } from './foodConflicts.js';
 export { CATEGORY_PICTURES, getFoodPicture } from './getFoodPicture.js';
 export { getShelfDays } from './getShelfDays.js';
 export { inflectFoodName } from './inflectFoodName.js';
-export { normalizeFoodName, splitWords, tokenizeFoodText } from './normalizeFoodName.js';
+export { normalizeFoodName, tokenizeFoodText } from './normalizeFoodName.js';
 export { getFoodKey, resolveFood } from './resolveFood.js';
 export { prepareFoodSuggestions, suggestFoods } from './suggestFoods.js';
