@@ -72,6 +72,13 @@ captureState('failed', HOUSEHOLD, async (page) => {
 });
 captureState('plus-required', HOUSEHOLD, (page) => syncAfterDeleting(page, '/dev/subscription'));
 captureState('session-expired', HOUSEHOLD, (page) => syncAfterDeleting(page, '/auth/session'));
+captureState('list-sync-stopped', { route: 'Shopping', hasPlus: true }, (page) =>
+  syncAfterDeleting(page, '/auth/session'),
+);
+captureState('run-sync-stopped', { route: 'Shopping', hasPlus: true }, async (page) => {
+  await pressControl(page, 'Start run');
+  await syncAfterDeleting(page, '/auth/session');
+});
 captureState('prompt-sign-in', { ...HOUSEHOLD, route: 'Today' }, (page) => syncAfterDeleting(page, '/auth/session'));
 captureState('prompt-removed', { ...HOUSEHOLD, route: 'Today' }, (page) =>
   syncAfterDeleting(page, '/household/membership'),

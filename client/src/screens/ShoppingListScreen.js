@@ -6,6 +6,7 @@ import { Button } from '../components/common/Button';
 import { Column } from '../components/common/Column';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
+import { SyncStoppedNotice } from '../components/household/SyncStoppedNotice';
 import { AisleList } from '../components/shopping/AisleList';
 import { LowStaples } from '../components/shopping/LowStaples';
 import { LineRow } from '../components/shopping/line/LineRow';
@@ -42,6 +43,7 @@ export function ShoppingListScreen({ navigation, route }) {
   const header = (
     <Column gap="md" style={styles.section}>
       <ListTabs listId={list.id} onSelect={selectList} />
+      <SyncStoppedNotice />
       {hasLines && <ListSummary list={list} lines={lines} onPress={() => setSheetName('budget')} />}
       {followsPlan && <PlanUpdateNotice list={list} />}
       {list.id === MAIN_LIST_ID && <UnshoppedWeeks planDates={list.planDates} />}

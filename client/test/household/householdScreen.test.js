@@ -146,6 +146,26 @@ describe('when the server refuses a sync', () => {
     expect(screen.queryByText('How your trial works')).not.toBeOnTheScreen();
   });
 
+  test('a 401 shows a notice on the open shopping list', async () => {
+    const app = await renderSignedInApp(await startOwnerPhone(backend), 'Shopping');
+
+    await runInAct(() => app.services.apiClient.delete('/auth/session'));
+    await runInAct(() => syncPhones(app));
+
+    expect(await screen.findByText(/your changes stay on this phone/)).toBeOnTheScreen();
+  });
+
+  test('a 403 shows a notice on the open shopping list', async () => {
+    const { owner, member } = await startHousehold(backend);
+    const app = await renderSignedInApp(member, 'Shopping');
+
+    owner.services.billing.expireSubscription();
+    await runInAct(() => owner.actions.account.refreshEntitlement());
+    await runInAct(() => syncPhones(app));
+
+    expect(await screen.findByText('Sync needs Plus')).toBeOnTheScreen();
+  });
+
   test('a removed member is told so and keeps their items', async () => {
     const { owner, member } = await startHousehold(backend);
     await saveItem(member, 'rice');

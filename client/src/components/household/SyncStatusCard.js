@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { RADII } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useActions } from '../../hooks/useRuntime';
 import { useDeviceValue } from '../../hooks/useStoreValue';
+import { useSyncRecoveryActions } from '../../hooks/useSyncRecoveryActions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -31,15 +31,14 @@ export function SyncStatusCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormat();
-  const navigation = useNavigation();
+  const recoveryActions = useSyncRecoveryActions();
   const { retryChanges } = useActions().household;
   const { status, queuedCount, rejectedCount, lastSyncedAt } = useSyncStatus();
   const hasSkippedRecords = useDeviceValue('syncLink')?.pullState?.hasSkippedRecords;
   const { icon, tone } = APPEARANCE_BY_STATUS[status];
   const time = lastSyncedAt && formatTime(format(lastSyncedAt, 'HH:mm'));
   const actionByStatus = {
-    signedOut: () => navigation.navigate('SignIn'),
-    plusRequired: () => navigation.navigate('Paywall', { feature: 'householdSync' }),
+    ...recoveryActions,
     failed: retryChanges,
     syncing: retryChanges,
     synced: retryChanges,

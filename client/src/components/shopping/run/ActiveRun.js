@@ -11,6 +11,7 @@ import { EmptyState } from '../../common/EmptyState';
 import { IconButton } from '../../common/IconButton';
 import { MenuSheet } from '../../common/MenuSheet';
 import { Screen } from '../../common/Screen';
+import { SyncStoppedNotice } from '../../household/SyncStoppedNotice';
 import { AisleList } from '../AisleList';
 import { QuickAddSheet } from '../QuickAddSheet';
 import { LineSheet } from '../line/LineSheet';
@@ -75,7 +76,7 @@ export function ActiveRun({ listId }) {
     </>
   );
   const completionCard = (
-    <View style={styles.completion}>
+    <View style={styles.listSection}>
       <EmptyState
         emoji="🛒"
         sideEmojis={['🎉', '✨']}
@@ -96,6 +97,7 @@ export function ActiveRun({ listId }) {
       <AisleList
         lines={isCartHidden ? remainingLines : lines}
         renderLine={(line) => <RunRow line={line} onOpen={setOpenLine} />}
+        header={<SyncStoppedNotice style={styles.listSection} />}
         footer={hasCheckedLines && remainingLines.length === 0 ? completionCard : null}
       />
       {openLine && (
@@ -111,5 +113,5 @@ export function ActiveRun({ listId }) {
 }
 
 const styles = StyleSheet.create({
-  completion: { marginTop: SPACE.lg },
+  listSection: { marginTop: SPACE.lg },
 });
