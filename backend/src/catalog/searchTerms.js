@@ -2,6 +2,7 @@ import { getFoodById, tokenizeFoodText } from '@thyme-left/domain/foods';
 import { uniq } from 'es-toolkit';
 
 const MAX_WORD_LENGTH = 40;
+const MIN_PARTIAL_STOP_WORD_LENGTH = 3;
 const WORD = /^[^\p{C}'\\:]+$/u;
 const STOP_WORDS = new Set('a an and as for in of on or recipe the to with'.split(' '));
 /** A word is indexed as it is. Every other term has a prefix, so one GIN index intersects words and filters. */
@@ -16,6 +17,11 @@ export function listSearchWords(text) {
   return uniq(tokenizeFoodText(text)).filter(
     (word) => word.length <= MAX_WORD_LENGTH && WORD.test(word) && !STOP_WORDS.has(word),
   );
+}
+
+/** Returns whether word is the start of a stop word, such as "wit". The index has no completion for it. */
+export function isPartialStopWord(word) {
+  return word.length >= MIN_PARTIAL_STOP_WORD_LENGTH && [...STOP_WORDS].some((stopWord) => stopWord.startsWith(word));
 }
 
 /** Returns the index terms of an analyzed recipe. Catalog names are included, so "eggplant" finds "aubergine". */
