@@ -8,6 +8,7 @@ export const RICE_RECIPE = {
   source: 'user',
   title: 'Rice bowl',
   servings: 2,
+  meals: ['lunch', 'dinner'],
   ingredients: [{ amount: 200, unit: 'g', name: 'rice' }],
   steps: ['Boil the rice for 10–12 minutes.', 'Rest for 5 minutes, then serve.'],
   nutritionPerServing: { kcal: 360, protein: 7, carbs: 80, fat: 1 },
