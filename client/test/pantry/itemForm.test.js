@@ -51,7 +51,7 @@ test('counts the shelf life from the day of an earlier purchase', async () => {
   const app = await openForm('Milk');
 
   await pressControl(/^Bought/);
-  await pressControl('8');
+  await pressControl('Friday, January 8', 'radio');
   await pressControl('Save');
 
   expect(listItems(app)).toMatchObject([{ expiresOn: '2027-01-15' }]);
