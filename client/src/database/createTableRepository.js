@@ -78,7 +78,11 @@ export function createTableRepository(session, tableName) {
     await upsertRows(tombstones, new Map(rows.map((row) => [row.id, row])));
   }
 
-  const removeAll = tableSchema.isShared ? writeTombstones : purgeAll;
+  async function removeAll(ids) {
+    if (ids.length > 0) {
+      await (tableSchema.isShared ? writeTombstones(ids) : purgeAll(ids));
+    }
+  }
 
   return {
     getById,

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { buildPlanInput } from '../utils/planInput';
 import { useStoreValue, useToday } from './useStoreValue';
-import { useValueWhileFocused } from './useValueWhileFocused';
 
 /** Returns the planner's input for a week. It does not change while the screen is unfocused. */
 export function usePlanInput(weekStart) {
@@ -15,10 +14,8 @@ export function usePlanInput(weekStart) {
     'shopping',
     useShallow(({ shoppingLists, packSizes }) => ({ shoppingLists, packSizes })),
   );
-  const input = useMemo(
+  return useMemo(
     () => buildPlanInput({ clock: { today }, profile, pantry, planner, recipes, shopping }, weekStart),
     [today, profile, pantry, planner, recipes, shopping, weekStart],
   );
-
-  return useValueWhileFocused(input);
 }

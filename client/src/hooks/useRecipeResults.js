@@ -4,16 +4,15 @@ import { useMemo } from 'react';
 import { getFavoriteIds, listLibraryRecipes, listRecipes, listSuggestibleRecipes } from '../store/recipeSelectors';
 import { useMatchContext } from './useRecipes';
 import { useProfile, useStoreValue } from './useStoreValue';
-import { useValueWhileFocused } from './useValueWhileFocused';
 
 /**
  * Returns the ranked recipes of tab ('mine' or 'builtin') that meet the other criteria. Those that the profile does not
  * allow come last, and built-in ones only with showsConflicts. Nothing changes while the screen is unfocused.
  */
 export function useRecipeResults({ tab, query, filters, order, isFavoritesOnly, showsConflicts }) {
-  const recipeState = useValueWhileFocused(useStoreValue('recipes'));
-  const profile = useValueWhileFocused(useProfile());
-  const matchContext = useValueWhileFocused(useMatchContext());
+  const recipeState = useStoreValue('recipes');
+  const profile = useProfile();
+  const matchContext = useMatchContext();
 
   const rankedRecipes = useMemo(() => {
     const favoriteIds = getFavoriteIds(recipeState);

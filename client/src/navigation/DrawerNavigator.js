@@ -1,5 +1,6 @@
 import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigation/drawer';
 import { AccountPrompt } from '../components/account/AccountPrompt';
+import { DeferredContent } from '../components/common/DeferredContent';
 import { DrawerPanel } from '../components/shell/DrawerPanel';
 import { RADII } from '../constants/theme';
 import { useReminderTaps } from '../hooks/useReminderTaps';
@@ -21,7 +22,9 @@ export function DrawerNavigator() {
       <Drawer.Navigator
         screenOptions={DRAWER_OPTIONS}
         drawerContent={({ navigation, state }) => (
-          <DrawerPanel navigation={navigation} isOpen={getDrawerStatusFromState(state) === 'open'} />
+          <DeferredContent>
+            <DrawerPanel navigation={navigation} isOpen={getDrawerStatusFromState(state) === 'open'} />
+          </DeferredContent>
         )}
       >
         <Drawer.Screen name="Tabs" component={TabNavigator} />

@@ -12,12 +12,11 @@ import { TabScreen } from '../components/shell/TabScreen';
 import { usePantryItems } from '../hooks/usePantry';
 import { usePantryCommands } from '../hooks/usePantryCommands';
 import { useToday } from '../hooks/useStoreValue';
-import { useValueWhileFocused } from '../hooks/useValueWhileFocused';
 
 export function PantryListScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
-  const pantryItems = useValueWhileFocused(usePantryItems());
+  const pantryItems = usePantryItems();
   const commands = usePantryCommands();
   const [filters, changeFilters] = usePantryFilters(route.params);
   const { view, location, query } = filters;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../components/common/DeferredContent';
 import { ResumeCookCards } from '../components/cooking/ResumeCookCards';
 import { TodayRingsCard } from '../components/nutrition/TodayRingsCard';
 import { CommonFoodGrid } from '../components/pantry/CommonFoodGrid';
@@ -55,13 +56,15 @@ export function TodayScreen() {
           <SurpriseButton variant="secondary" />
         </>
       )}
-      {hasExpiryAlerts && <NotificationPermissionNotice />}
-      <MilestoneCard />
-      <TodayRingsCard />
-      {hasStock && <TodayMealsCard />}
-      <CurrentChallengeCard />
-      <UnseenRecapCard />
-      <RateWeekCard />
+      <DeferredContent>
+        {hasExpiryAlerts && <NotificationPermissionNotice />}
+        <MilestoneCard />
+        <TodayRingsCard />
+        {hasStock && <TodayMealsCard />}
+        <CurrentChallengeCard />
+        <UnseenRecapCard />
+        <RateWeekCard />
+      </DeferredContent>
     </TabScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy, mapValues, zipObject } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 /**
@@ -8,12 +8,13 @@ import { createStore } from 'zustand';
 export function createMirrorStore(database, tableNames, initialQueries = {}) {
   // Subscribing inside the query leaves no gap in which a commit could be missed.
   return database.runQuery(async (repositories) => {
-    const initialState = {};
-    for (const tableName of tableNames) {
-      const listRows = initialQueries[tableName] ?? ((repository) => repository.listAll());
-      initialState[tableName] = await listRows(repositories[tableName]);
-    }
-    const store = createStore(() => initialState);
+    const rowLists = await Promise.all(
+      tableNames.map((tableName) => {
+        const listRows = initialQueries[tableName] ?? ((repository) => repository.listAll());
+        return listRows(repositories[tableName]);
+      }),
+    );
+    const store = createStore(() => zipObject(tableNames, rowLists));
     database.subscribe(({ changes }) => {
       const ownChanges = changes.filter((change) => tableNames.includes(change.tableName));
       if (ownChanges.length > 0) {

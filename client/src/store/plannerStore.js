@@ -10,7 +10,11 @@ export async function createPlannerStore({ database, services }) {
   const historyStart = addDays(toCalendarDate(services.clock.now()), -HISTORY_WEEK_COUNT * DAYS_PER_WEEK);
 
   async function listInitialSlots(planSlots) {
-    return unionBy(await planSlots.listFrom(historyStart), await planSlots.listWithFeedback(), (slot) => slot.id);
+    const [recentSlots, ratedSlots] = await Promise.all([
+      planSlots.listFrom(historyStart),
+      planSlots.listWithFeedback(),
+    ]);
+    return unionBy(recentSlots, ratedSlots, (slot) => slot.id);
   }
 
   const store = await createMirrorStore(database, ['mealPlans', 'planSlots', 'rotations'], {

@@ -6,7 +6,7 @@ import {
   TOTALS_ID,
   updateTotals,
 } from '@thyme-left/domain/progress';
-import { compact, differenceBy, isEqual, uniq } from 'es-toolkit';
+import { compact, differenceBy, isEqual, uniq, zipObject } from 'es-toolkit';
 
 /**
  * Derives the XP and the counts of each changed week from the rows that it has now, so an undo or a deletion
@@ -34,11 +34,8 @@ function listAffectedDates({ tableName, before, after }) {
 }
 
 async function readWeekRecords(repositories, weekStart) {
-  const records = {};
-  for (const tableName of PROGRESS_SOURCE_TABLES) {
-    records[tableName] = await repositories[tableName].listBetween(weekStart, getWeekEnd(weekStart));
-  }
-  return records;
+  const listWeekRows = (tableName) => repositories[tableName].listBetween(weekStart, getWeekEnd(weekStart));
+  return zipObject(PROGRESS_SOURCE_TABLES, await Promise.all(PROGRESS_SOURCE_TABLES.map(listWeekRows)));
 }
 
 async function replaceXpEvents(repositories, { weekStart, xpEvents, now }) {

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useOnlineRecipeSearch } from '../../hooks/useOnlineRecipeSearch';
 import { useMatchContext } from '../../hooks/useRecipes';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { VirtualList } from '../common/VirtualList';
 import { NoOnlineResults } from './NoOnlineResults';
 import { OnlineRecipeCard } from './OnlineRecipeCard';
@@ -12,7 +11,7 @@ import { OnlineResultsHeader } from './OnlineResultsHeader';
 
 export function OnlineResults({ query, filters, onClear, contentStyle }) {
   const { request, recipes, allowedRecipes, canLoadMore } = useOnlineRecipeSearch(query, filters);
-  const matchContext = useValueWhileFocused(useMatchContext());
+  const matchContext = useMatchContext();
   const [showsHidden, setShowsHidden] = useState(false);
   const listRef = useRef(null);
   const firstPage = request.data?.pages[0];

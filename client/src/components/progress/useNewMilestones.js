@@ -4,7 +4,6 @@ import { useCallback, useState } from 'react';
 import { useProgressState } from '../../hooks/useProgress';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useDeviceValue } from '../../hooks/useStoreValue';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { subscribeToValue } from '../../subscribers/subscribeToValue';
 
 /**
@@ -14,7 +13,7 @@ import { subscribeToValue } from '../../subscribers/subscribeToValue';
 export function useNewMilestones() {
   const { stores } = useRuntime();
   const seenMilestones = useDeviceValue('seenMilestones');
-  const currentState = useValueWhileFocused(useProgressState());
+  const currentState = useProgressState();
   const [stateAtFocus, setStateAtFocus] = useState(currentState);
 
   useFocusEffect(

@@ -3,13 +3,12 @@ import { useEffect, useMemo } from 'react';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useLibraryRecipes } from '../../hooks/useRecipes';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 
 /** Returns today's idea, or null, and stores its recipe id so that the next pick on this date prefers it. */
 export function useDailyIdea() {
   const { actions, services, stores } = useRuntime();
   const input = usePlanInput();
-  const recipes = useValueWhileFocused(useLibraryRecipes());
+  const recipes = useLibraryRecipes();
   // The stored id is read without a subscription, because storing a pick must not rank the recipes again.
   const idea = useMemo(() => {
     const previousId = stores.device.getState().dailyIdea?.[input.today];

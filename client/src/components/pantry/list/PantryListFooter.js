@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePantryCommands } from '../../../hooks/usePantryCommands';
 import { Button } from '../../common/Button';
 import { Column } from '../../common/Column';
+import { DeferredContent } from '../../common/DeferredContent';
 import { CommonFoodGrid } from '../CommonFoodGrid';
 import { ExpiringItemRecipes } from './ExpiringItemRecipes';
 import { NoMatchingItems } from './NoMatchingItems';
@@ -34,5 +35,9 @@ export function PantryListFooter({ items, filters, onClearFilters }) {
       </Column>
     );
   }
-  return isEqual(filters, DEFAULT_PANTRY_FILTERS) ? <CommonFoodGrid /> : null;
+  return isEqual(filters, DEFAULT_PANTRY_FILTERS) ? (
+    <DeferredContent>
+      <CommonFoodGrid />
+    </DeferredContent>
+  ) : null;
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../../constants/theme';
 import { useRecipeMatch } from '../../../hooks/useRecipes';
 import { Column } from '../../common/Column';
+import { DeferredContent } from '../../common/DeferredContent';
 import { Screen } from '../../common/Screen';
 import { RecipeArtwork } from '../RecipeArtwork';
 import { AllergenSection } from './AllergenSection';
@@ -40,9 +41,11 @@ export function RecipePage({ recipe, initialServings, slotId }) {
           <RecipeShortcuts recipe={recipe} servings={servings} slotId={slotId} />
           <CookedTodayNotice recipeId={recipe.id} />
           <IngredientSection recipe={recipe} match={match} servings={servings} onChangeServings={setServings} />
-          <StepSection steps={recipe.steps} />
-          <AllergenSection recipe={recipe} />
-          <SourceSection recipe={recipe} />
+          <DeferredContent>
+            <StepSection steps={recipe.steps} />
+            <AllergenSection recipe={recipe} />
+            <SourceSection recipe={recipe} />
+          </DeferredContent>
         </Column>
       </Animated.ScrollView>
     </Screen>

@@ -18,7 +18,7 @@ export const LineRow = memo(function LineRow({ line, shoppingDate, onOpen }) {
   const textContext = useTextContext();
   const { isLargeText, isNarrow } = useLayout();
   const isStacked = isLargeText || isNarrow;
-  const toggleProps = useLineToggle(line);
+  const { isChecked, toggleProps } = useLineToggle(line);
   const price = line.estPrice !== null && (
     <AppText variant="label" maxScale={1.6}>
       {textContext.format.formatMoney(line.estPrice)}
@@ -28,7 +28,7 @@ export const LineRow = memo(function LineRow({ line, shoppingDate, onOpen }) {
   return (
     <View style={styles.row}>
       <Touchable {...toggleProps} style={styles.checkbox}>
-        <CheckCircle isChecked={line.checked} />
+        <CheckCircle isChecked={isChecked} />
       </Touchable>
       <Touchable onPress={() => onOpen(line)} style={styles.content}>
         {!isLargeText && <PictureTile emoji={getFoodPicture(line.item)} size={40} />}

@@ -1,22 +1,33 @@
+import { startTransition, useOptimistic } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { playSelectionHaptic } from '../../../utils/haptics';
 import { formatLineTitle } from '../../../utils/shoppingText';
 
-/** Returns the props that make a touchable the checkbox of line. */
+/**
+ * Returns { isChecked, toggleProps }, where toggleProps make a touchable the checkbox of line.
+ * isChecked changes before the write commits, and reverts if the write fails.
+ */
 export function useLineToggle(line) {
   const format = useFormat();
   const runAction = useRunAction();
+  const [pendingLine, setPendingLine] = useOptimistic(null);
+  // FlashList can reuse the row for another line while the write is pending.
+  const isChecked = pendingLine?.id === line.id ? pendingLine.checked : line.checked;
 
   function toggleLine() {
     playSelectionHaptic();
-    runAction((actions) => actions.shopping.setChecked(line.item.id, !line.checked));
+    startTransition(async () => {
+      setPendingLine({ id: line.id, checked: !isChecked });
+      await runAction((actions) => actions.shopping.setChecked(line.item.id, !isChecked));
+    });
   }
 
-  return {
+  const toggleProps = {
     role: 'checkbox',
-    'aria-checked': line.checked,
+    'aria-checked': isChecked,
     'aria-label': formatLineTitle(line, format),
     onPress: toggleLine,
   };
+  return { isChecked, toggleProps };
 }

@@ -22,13 +22,13 @@ export const RunRow = memo(function RunRow({ line, onOpen }) {
   const { t, format } = textContext;
   const today = useToday();
   const { isLargeText, isNarrow } = useLayout();
-  const toggleProps = useLineToggle(line);
+  const { isChecked, toggleProps } = useLineToggle(line);
   const showsPrice = line.estPrice !== null && !isLargeText;
 
   return (
     <View style={styles.row}>
       <Touchable {...toggleProps} style={styles.toggle}>
-        <CheckCircle isChecked={line.checked} size={34} />
+        <CheckCircle isChecked={isChecked} size={34} />
         {!isLargeText && !isNarrow && <PictureTile emoji={getFoodPicture(line.item)} size={52} />}
         <LineText
           line={line}
