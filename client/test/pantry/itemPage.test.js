@@ -97,7 +97,7 @@ describe('the review of expired items', () => {
     expect(screen.queryByRole('button', { name: 'Still good, Salmon' })).toBeNull();
 
     await pressControl('Correct the date, Salmon');
-    await pressControl('20');
+    await pressControl('Wednesday, January 20', 'radio');
 
     expect(listItems(app).at(-1)).toMatchObject({ name: 'Salmon', expiresOn: '2027-01-20' });
   });

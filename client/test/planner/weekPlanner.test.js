@@ -213,7 +213,7 @@ test('a later shopping day removes the need to freeze', async () => {
   expect(screen.getByText('Freeze when you get home')).toBeOnTheScreen();
 
   await pressControl(/^Shopping day/);
-  await pressControl('16');
+  await pressControl('Saturday, January 16', 'radio');
 
   expect(screen.getByText('Sat, Jan 16')).toBeOnTheScreen();
   expect(screen.queryByText('Freeze when you get home')).toBeNull();
