@@ -55,12 +55,19 @@ test('adds a recent entry again in one tap', async () => {
   expect(await listRows(app, 'foodLogs')).toMatchObject([LATTE, { name: 'Latte', meal: 'lunch', kcal: 150 }]);
 });
 
-test('shows a message at the field for negative calories, and saves the correction', async () => {
-  const app = await openSearch();
+test('shows a message at the field for negative calories', async () => {
+  await openSearch();
   await pressControl('Just calories');
   await typeText('Calories', '-200');
   await pressControl('Add');
   expect(await screen.findByText('Enter calories from 0 to 10,000.')).toBeOnTheScreen();
+});
+
+test('saves calories that were corrected after an error', async () => {
+  const app = await openSearch();
+  await pressControl('Just calories');
+  await typeText('Calories', '-200');
+  await pressControl('Add');
 
   await typeText('Calories', '200');
   await pressControl('Add');

@@ -22,13 +22,18 @@ function openOnlineTab(searchRecipes, options) {
   });
 }
 
-test('lists results with their pantry match and the size of the catalog', async () => {
+test('lists results with their pantry match', async () => {
   const seedData = ({ actions }) => actions.pantry.addItems([{ name: 'Rice', qty: 500, unit: 'g' }]);
 
   await openOnlineTab(() => createResultPage([PILAF]), { seedData });
 
-  expect(await screen.findByText('4,004 recipes online')).toBeOnTheScreen();
   expect(await screen.findByText('100%')).toBeOnTheScreen();
+});
+
+test('shows the size of the catalog', async () => {
+  await openOnlineTab(() => createResultPage([PILAF]));
+
+  expect(await screen.findByText('4,004 recipes online')).toBeOnTheScreen();
 });
 
 test('shows the credit and license on the page of a result', async () => {

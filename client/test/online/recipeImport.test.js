@@ -54,12 +54,19 @@ test('rejects text that is not a link', async () => {
   expect(screen.getByText("That doesn't look like a web link.")).toBeOnTheScreen();
 });
 
-test('keeps pasted text that has no ingredients, and asks before discarding it', async () => {
+test('rejects pasted text that has no ingredients', async () => {
   await openImport();
   await pressControl('Pasted text', 'radio');
 
   await submitField('Recipe text', 'Lovely');
   expect(screen.getByText(/couldn't find any ingredients/)).toBeOnTheScreen();
+});
+
+test('asks before discarding rejected text', async () => {
+  await openImport();
+  await pressControl('Pasted text', 'radio');
+
+  await submitField('Recipe text', 'Lovely');
   await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

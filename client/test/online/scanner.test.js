@@ -179,14 +179,21 @@ describe('the camera', () => {
     expect(app.services.barcodeScanner.store.getState().camera).not.toBeNull();
   });
 
-  test('opens the system settings when denied, and starts once allowed there', async () => {
+  test('opens the system settings when denied', async () => {
+    const app = await openScanner({ seedData: denyCamera });
+
+    await pressControl('Open settings');
+
+    expect(app.services.permissions.store.getState().openSettingsCount).toBe(1);
+  });
+
+  test('starts once it is allowed in the system settings', async () => {
     const app = await openScanner({ seedData: denyCamera });
 
     await pressControl('Open settings');
     app.services.permissions.setStatus('camera', 'granted');
     await advanceClock(app, 1000);
 
-    expect(app.services.permissions.store.getState().openSettingsCount).toBe(1);
     expect(await screen.findByText('Hold a barcode inside the frame')).toBeOnTheScreen();
   });
 

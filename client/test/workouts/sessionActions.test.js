@@ -178,7 +178,7 @@ describe('finishing', () => {
     expect(await listRows(runtime, 'workouts')).toEqual([]);
   });
 
-  test('keeps the date and omits the idle time of a workout left open overnight', async () => {
+  test('keeps the date of a workout left open overnight', async () => {
     await startBenchWorkout();
     runtime.services.clock.advance({ minutes: 10 });
     await logBenchSet(0);
@@ -186,7 +186,18 @@ describe('finishing', () => {
     await logBenchSet(1);
     await workouts.finishWorkout();
 
-    expect(await listRows(runtime, 'workouts')).toMatchObject([{ date: TODAY, durationSeconds: 600 }]);
+    expect(await listRows(runtime, 'workouts')).toMatchObject([{ date: TODAY }]);
+  });
+
+  test('omits the idle time of a workout left open overnight', async () => {
+    await startBenchWorkout();
+    runtime.services.clock.advance({ minutes: 10 });
+    await logBenchSet(0);
+    runtime.services.clock.advance({ hours: 20 });
+    await logBenchSet(1);
+    await workouts.finishWorkout();
+
+    expect(await listRows(runtime, 'workouts')).toMatchObject([{ durationSeconds: 600 }]);
   });
 
   test('stores no negative duration after the clock is set backward', async () => {

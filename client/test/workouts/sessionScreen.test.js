@@ -19,11 +19,17 @@ function renderSession({ exerciseId = 'bench_press', ...options } = {}) {
 
 const listSets = (app) => getActiveWorkout(app).entries[0].sets;
 
-test('logs the previous weight and reps with one press and starts the rest timer', async () => {
+test('logs the previous weight and reps with one press', async () => {
   const app = await renderSession();
   await pressControl(FIRST_SET, 'checkbox');
 
   expect(listSets(app)[0]).toMatchObject({ weight: 135, reps: 5, isLogged: true });
+});
+
+test('starts the rest timer when a set is logged', async () => {
+  await renderSession();
+  await pressControl(FIRST_SET, 'checkbox');
+
   expect(await screen.findByText('1:30')).toBeOnTheScreen();
 });
 
@@ -137,12 +143,17 @@ test('keeps an added exercise after the original one is removed', async () => {
   expect(getActiveWorkout(app).entries).toMatchObject([{ exerciseId: 'chin_up' }]);
 });
 
-test('announces a record when it is logged and in the summary', async () => {
+test('announces a record when it is logged', async () => {
   await renderSession();
   await typeText(WEIGHT_FIELD, '140');
   await pressControl(FIRST_SET, 'checkbox');
   expect(await screen.findByText('New personal record!')).toBeOnTheScreen();
+});
 
+test('announces a record in the summary', async () => {
+  await renderSession();
+  await typeText(WEIGHT_FIELD, '140');
+  await pressControl(FIRST_SET, 'checkbox');
   await pressControl('Bench press, set 2', 'checkbox');
   await pressControl('Finish workout');
   await pressControl('Finish');

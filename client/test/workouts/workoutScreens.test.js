@@ -9,14 +9,19 @@ import { TODAY } from '../support/testRuntime';
 import { getActiveWorkout, listRows, saveWorkouts } from './workoutFixtures';
 
 describe('week', () => {
-  test('shows seven days and marks the one with a workout', async () => {
+  test('marks the day that has a workout', async () => {
     await renderApp({
       route: 'Workouts',
       seedData: (runtime) => saveWorkouts(runtime, { [TODAY]: [{ weight: 100 }] }),
     });
 
     expect(await screen.findByRole('radio', { name: 'Monday, January 11, workout logged' })).toBeChecked();
-    expect(screen.getAllByRole('radio')).toHaveLength(7);
+  });
+
+  test('shows seven days', async () => {
+    await renderApp({ route: 'Workouts' });
+
+    expect(await screen.findAllByRole('radio')).toHaveLength(7);
   });
 
   test('offers the next day of the followed program after a workout', async () => {

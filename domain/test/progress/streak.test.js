@@ -48,8 +48,12 @@ test.each([
   expect(streak).toMatchObject(example.expected);
 });
 
-test('keeps the best length and restarts the freeze interval when the streak restarts', () => {
-  expect(advanceStreak(createStreak(), '2027-01-20')).toMatchObject({ current: 1, best: 9, daysSinceFreeze: 1 });
+test('keeps the best length when the streak restarts', () => {
+  expect(advanceStreak(createStreak(), '2027-01-20')).toMatchObject({ current: 1, best: 9 });
+});
+
+test('restarts the freeze interval with the streak', () => {
+  expect(advanceStreak(createStreak(), '2027-01-20')).toMatchObject({ current: 1, daysSinceFreeze: 1 });
 });
 
 test.each([MONDAY, '2027-01-10', '2020-01-01'])(

@@ -8,7 +8,16 @@ function explainLines(lines, pantryItems) {
   return explainSuggestion(pickDailyIdea(recipes, buildInput(recipes, { pantryItems })), TODAY);
 }
 
-test('names the food that expires today first, and each food in its number', () => {
+test('names the food that expires today first', () => {
+  const pantryItems = [buildItem('Tomatoes', { qty: 3, daysLeft: -1 }), buildItem('Avocado', { daysLeft: 0 })];
+
+  expect(explainLines(['1 tomato', '1 avocado'], pantryItems).rescues).toMatchObject([
+    { name: 'avocado', daysLeft: 0 },
+    { name: 'tomatoes', daysLeft: -1 },
+  ]);
+});
+
+test('inflects each rescued food by its quantity', () => {
   const pantryItems = [buildItem('Tomatoes', { qty: 3, daysLeft: -1 }), buildItem('Avocado', { daysLeft: 0 })];
 
   expect(explainLines(['1 tomato', '1 avocado'], pantryItems).rescues).toEqual([
