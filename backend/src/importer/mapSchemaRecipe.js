@@ -1,4 +1,4 @@
-import { parseIngredientLines, parseStepLines } from '@thyme-left/domain/online';
+import { classifyMeals, expandDozens, parseIngredientLines, parseStepLines } from '@thyme-left/domain/online';
 import {
   MAX_CALORIES,
   MAX_INGREDIENT_COUNT,
@@ -13,7 +13,6 @@ import {
 } from '@thyme-left/domain/recipes';
 import { sumBy } from 'es-toolkit';
 import { classifyCuisine } from './classifyCuisine.js';
-import { classifyMeals } from './classifyMeals.js';
 import { RecipeImportError } from './RecipeImportError.js';
 import { readLines, readMinutes, readNumber, readText, readUrl, toArray } from './schemaValues.js';
 
@@ -22,8 +21,6 @@ const KILOJOULES_PER_KCAL = 4.184;
 /** Matches a yield whose first number is a size, not a count: "500 g", "2 cups", "a 9-inch pie". */
 const MEASURED_YIELD =
   /^\D*[\d.,/ ½–-]+(?:k?g|grams?|ml|l|lit(?:er|re)s?|oz|ounces?|lbs?|cups?|pints?|quarts?|inch|cm)\b/i;
-const DOZEN_YIELD = /^\D*[\d.,/ ½–-]+dozen/i;
-const COUNT_PER_DOZEN = 12;
 
 function rejectAboveMaximum(value, maximum) {
   return value !== null && value <= maximum ? value : null;
@@ -60,12 +57,11 @@ function readSteps(recipeInstructions) {
 function readServings(recipeYield) {
   const lines = readLines(recipeYield).map((line) => line.slice(0, MAX_TITLE_LENGTH));
   // Publishers repeat a yield without its noun: ["2", "2 dozen"].
-  const dozenText = lines.find((line) => DOZEN_YIELD.test(line));
-  const text = dozenText ?? lines.find((line) => /\d/.test(line));
+  const text = lines.find((line) => expandDozens(line) !== line) ?? lines.find((line) => /\d/.test(line));
   if (!text || MEASURED_YIELD.test(text)) {
     return null;
   }
-  const count = readNumber(text) * (dozenText ? COUNT_PER_DOZEN : 1);
+  const count = readNumber(expandDozens(text));
   return rejectAboveMaximum(Math.round(count) || null, MAX_SERVINGS);
 }
 

@@ -1,3 +1,4 @@
+import { classifyMeals } from './classifyMeals.js';
 import { parseStepLines } from './parseStepLines.js';
 import { findMinutes, findServings } from './recipeFacts.js';
 import { hasLeadingAmount, isInstructionLine, parseIngredientLines, stripListMarker } from './recipeText.js';
@@ -58,5 +59,5 @@ export function parsePastedRecipe(text) {
     ingredients: parseIngredientLines(ingredients),
     steps: parseStepLines(steps),
   };
-  return draft.ingredients.length > 0 ? draft : null;
+  return draft.ingredients.length > 0 ? { ...draft, meals: classifyMeals(draft) } : null;
 }

@@ -10,6 +10,8 @@ const SERVINGS =
 const TOTAL_TIME = /(?:\btotal(?: time)?|\bready in|^takes|^time)\b\W{0,3}(\d[^\n|,]{0,20})/im;
 const PREPARATION_TIME = /\bprep(?:aration)?(?: time)?\W{0,3}(\d[^\n|,c]{0,20})/i;
 const COOKING_TIME = /\bcook(?:ing)?(?: time|:)\W{0,3}(\d[^\n|,p]{0,20})/i;
+const DOZENS = /(\d{1,2}(?:\.\d)?)(?: ?(½|1\/2))?(?: ?(?:-|–|to) ?\d{1,2})? dozen/i;
+const COUNT_PER_DOZEN = 12;
 
 /** Returns the minutes in text such as "1 hour 20 mins", or null when it states none. */
 export function parseDurationText(durationText) {
@@ -26,8 +28,16 @@ export function findMinutes(text) {
   return parseMatch(TOTAL_TIME) || sumBy([PREPARATION_TIME, COOKING_TIME], parseMatch) || null;
 }
 
+/** Rewrites "2 dozen" in a yield as "24". A range gives its lower bound. */
+export function expandDozens(text) {
+  return text.replace(
+    DOZENS,
+    (_, wholeDozens, halfDozen) => (Number(wholeDozens) + (halfDozen ? 0.5 : 0)) * COUNT_PER_DOZEN,
+  );
+}
+
 /** Returns the number of servings that a recipe's text states, or null. */
 export function findServings(text) {
-  const match = SERVINGS.exec(text);
+  const match = SERVINGS.exec(expandDozens(text));
   return Number(match?.[1] ?? match?.[2]) || null;
 }

@@ -44,6 +44,18 @@ test('keeps a step that starts like a heading or a time', () => {
   expect(parsePastedRecipe(['Pasta', '200 g pasta', 'Method', ...steps].join('\n')).steps).toEqual(steps);
 });
 
+test('gives a dessert an empty meal list', () => {
+  expect(parsePastedRecipe('Brownies\n200 g chocolate').meals).toEqual([]);
+});
+
+test.each([
+  ['2 dozen', 24],
+  ['1 1/2 dozen', 18],
+  ['2-3 dozen', 24],
+])('reads the yield "%s" as %s servings', (recipeYield, expectedServings) => {
+  expect(parsePastedRecipe(`Makes ${recipeYield}\n2 eggs`).servings).toBe(expectedServings);
+});
+
 test('leaves an unstated title, time and yield empty', () => {
   expect(parsePastedRecipe('2 eggs')).toMatchObject({ title: '', minutes: null, servings: null });
 });

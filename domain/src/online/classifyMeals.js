@@ -57,6 +57,6 @@ function findIngredientMeals(ingredients) {
 /**
  * Returns the meals of a recipe, as findMeals does, by its publisher's category, else its title, else its ingredients.
  */
-export function classifyMeals({ category, title, ingredients }) {
+export function classifyMeals({ category = '', title, ingredients }) {
   return findMeals(category.toLowerCase()) ?? findTitleMeals(title.toLowerCase()) ?? findIngredientMeals(ingredients);
 }
