@@ -26,4 +26,5 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
 };
