@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Column } from '../components/common/Column';
+import { DeferredContent } from '../components/common/DeferredContent';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SyncStoppedNotice } from '../components/household/SyncStoppedNotice';
@@ -54,7 +55,9 @@ export function ShoppingListScreen({ navigation, route }) {
   );
   const suggestions = (
     <Column style={[styles.section, !hasLines && { paddingBottom: bottomInset }]}>
-      <LowStaples lines={lines} onAdd={addFoods} />
+      <DeferredContent>
+        <LowStaples lines={lines} onAdd={addFoods} />
+      </DeferredContent>
     </Column>
   );
   const buttons = hasLines && (

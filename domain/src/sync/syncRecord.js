@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_RECORD_ID_LENGTH, MAX_RECORD_LENGTH } from './limits.js';
-import { SHARED_RECORD_SCHEMAS, SHARED_TABLES } from './sharedTables.js';
+import { SHARED_RECORD_SCHEMAS } from './sharedRecordSchemas.js';
+import { SHARED_TABLES } from './sharedTables.js';
 
 const envelopeSchema = z.object({
   table: z.enum(SHARED_TABLES),

@@ -1,4 +1,5 @@
 import { getRecipePictures } from '@thyme-left/domain/recipes';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { getArtworkTint } from '../../utils/artworkTint';
@@ -6,7 +7,7 @@ import { ArtworkScene } from '../common/ArtworkScene';
 import { RecipePhoto } from './RecipePhoto';
 
 /** The photo of recipe, or its dish among its main ingredients. topInset extends the background above the scene. */
-export function RecipeArtwork({ recipe, height, topInset = 0 }) {
+export const RecipeArtwork = memo(function RecipeArtwork({ recipe, height, topInset = 0 }) {
   const { colors } = useTheme();
   const { dish, ingredients } = getRecipePictures(recipe);
 
@@ -16,7 +17,7 @@ export function RecipeArtwork({ recipe, height, topInset = 0 }) {
       <RecipePhoto recipe={recipe} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },

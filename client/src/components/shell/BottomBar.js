@@ -17,12 +17,7 @@ export function BottomBar({ state, navigation, insets }) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const tabs = state.routes.map((route, index) => (
-    <TabButton
-      key={route.key}
-      name={route.name}
-      isSelected={index === state.index}
-      onPress={() => navigation.navigate(route.name, route.params)}
-    />
+    <TabButton key={route.key} route={route} navigation={navigation} isSelected={index === state.index} />
   ));
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +18,7 @@ const MENU_ENTRIES = [
   { routeName: 'Settings', emoji: '⚙️' },
 ];
 
-export function DrawerPanel({ navigation, isOpen }) {
+export const DrawerPanel = memo(function DrawerPanel({ navigation, isOpen }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -55,7 +56,7 @@ export function DrawerPanel({ navigation, isOpen }) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { padding: SPACE.lg, paddingTop: SPACE.xl },

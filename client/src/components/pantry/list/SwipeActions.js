@@ -1,30 +1,28 @@
-import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../../hooks/useTheme';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { Touchable } from '../../common/Touchable';
 
-const ACTION_WIDTH = 78;
-
-/**
- * The buttons behind a swiped row. actions is [{ name, label, icon, color }]. It copies translation into swipeOffset.
- */
-export function SwipeActions({ actions, isRevealed, translation, swipeOffset, onSelect }) {
+/** The buttons that slide over a swiped row, so that its name remains beside them. A tap on the row calls onClose. */
+export function SwipeActions({ actions, width, swipeDistance, onClose }) {
   const { colors } = useTheme();
-  useAnimatedReaction(
-    () => translation.get(),
-    (offset) => swipeOffset.set(offset),
-  );
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: width - swipeDistance.get() }] }));
 
-  // The swipeable measures this width in advance. The buttons render only once they can be seen.
+  function selectAction(action) {
+    onClose();
+    action.onPress();
+  }
+
   return (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-      {isRevealed &&
-        actions.map((action) => (
+    <>
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[styles.actions, { width }, slideStyle]}>
+        {actions.map((action) => (
           <Touchable
             key={action.name}
-            onPress={() => onSelect(action)}
+            onPress={() => selectAction(action)}
             style={[styles.action, { backgroundColor: colors[action.color] }]}
           >
             <Icon name={action.icon} color="onPrimary" />
@@ -33,11 +31,12 @@ export function SwipeActions({ actions, isRevealed, translation, swipeOffset, on
             </AppText>
           </Touchable>
         ))}
-    </View>
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

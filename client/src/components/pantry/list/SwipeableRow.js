@@ -1,54 +1,29 @@
-import { useEffect, useRef, useState } from 'react';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { SwipeActions } from './SwipeActions';
+import { useSwipeGesture } from './useSwipeGesture';
+
+const ACTION_WIDTH = 78;
 
 /**
  * Reveals actions, [{ name, label, icon, color, onPress }], on a swipe to the left. children is a function of
- * isRevealed. FlashList reuses a row for other records, so the swipe closes when recordId changes.
+ * isRevealed. Unlike ReanimatedSwipeable, a row at rest mounts no animated view, which keeps a long list fast.
  */
 export function SwipeableRow({ recordId, actions, isEnabled, style, children }) {
   const styles = useStyles();
-  const swipeableRef = useRef(null);
-  const [revealedId, setRevealedId] = useState(null);
-  const isRevealed = revealedId === recordId;
-  const swipeOffset = useSharedValue(0);
-  // The content stays in place while its surface slides, so that the name remains beside the buttons.
-  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -swipeOffset.get() }] }));
-
-  useEffect(() => {
-    if (revealedId !== null && !(isRevealed && isEnabled)) {
-      swipeableRef.current.close();
-    }
-  }, [revealedId, isRevealed, isEnabled]);
-
-  function selectAction(action) {
-    swipeableRef.current.close();
-    action.onPress();
-  }
+  const width = actions.length * ACTION_WIDTH;
+  const { swipeGesture, swipeDistance, isRevealed, closeSwipe } = useSwipeGesture({ recordId, width, isEnabled });
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setRevealedId(recordId)}
-      onSwipeableClose={() => setRevealedId(null)}
-      renderRightActions={(_, translation) => (
-        <SwipeActions
-          actions={actions}
-          isRevealed={isRevealed}
-          translation={translation}
-          swipeOffset={swipeOffset}
-          onSelect={selectAction}
-        />
-      )}
-      containerStyle={[styles.surface, style]}
-      childrenContainerStyle={styles.surface}
-    >
-      <Animated.View style={contentStyle}>{children(isRevealed)}</Animated.View>
-    </Swipeable>
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View collapsable={false} style={[styles.surface, style]}>
+        {children(isRevealed)}
+        {isRevealed && (
+          <SwipeActions actions={actions} width={width} swipeDistance={swipeDistance} onClose={closeSwipe} />
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LOCATIONS } from '@thyme-left/domain/foods';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 export const DEFAULT_PANTRY_FILTERS = { view: 'all', location: 'all', query: '' };
@@ -12,16 +13,17 @@ export function usePantryFilters(routeParams) {
   const navigation = useNavigation();
   const [choice, setChoice] = useState(null);
   const filters = choice && choice.routeParams === routeParams ? choice.filters : parseFilters(routeParams);
+  const isFiltered = !isEqual(filters, DEFAULT_PANTRY_FILTERS);
 
   useEffect(
     () =>
       navigation.addListener('blur', () => {
         const { routes, index } = navigation.getState();
-        if (routes[index].name !== 'Pantry') {
+        if (isFiltered && routes[index].name !== 'Pantry') {
           setChoice({ routeParams, filters: DEFAULT_PANTRY_FILTERS });
         }
       }),
-    [navigation, routeParams],
+    [navigation, routeParams, isFiltered],
   );
 
   return [filters, (changes) => setChoice({ routeParams, filters: { ...filters, ...changes } })];

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -12,7 +13,7 @@ import { useRecipeMenu } from '../useRecipeMenu';
 const FADE_SCROLL_RANGE = [110, 170];
 
 /** The buttons over a recipe's artwork. Their background fades in as scrollOffset moves the artwork out of view. */
-export function RecipeTopBar({ recipe, scrollOffset }) {
+export const RecipeTopBar = memo(function RecipeTopBar({ recipe, scrollOffset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isFavorite, toggleFavorite } = useRecipeCommands(recipe);
@@ -48,7 +49,7 @@ export function RecipeTopBar({ recipe, scrollOffset }) {
       {menuSheet}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
