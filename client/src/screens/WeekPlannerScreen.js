@@ -13,15 +13,17 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { useStoredWeek } from '../hooks/useStoredWeek';
 import { useProfile, useToday } from '../hooks/useStoreValue';
 
-const DATE_SCHEMA = z.iso.date();
+/** Returns null unless text is a calendar date. A deep link can put any text in a route parameter. */
+function parseDateParameter(text) {
+  return text && z.iso.date().safeParse(text).success ? text : null;
+}
 
 export function WeekPlannerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
   const bottomInset = useBottomInset();
   const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
-  // A deep link can put any text in the parameter.
-  const weekStart = getWeekStart(DATE_SCHEMA.safeParse(route.params?.weekStart).data ?? today, weekStartsOn);
+  const weekStart = getWeekStart(parseDateParameter(route.params?.weekStart) ?? today, weekStartsOn);
   const { input, query } = useStoredWeek(weekStart);
   const hasGrid = input !== null && (input.plan.slots.length > 0 || getWeekEnd(weekStart) >= today);
   const showCurrentWeek = () => navigation.setParams({ weekStart: undefined });

@@ -5,27 +5,24 @@ import { createStore } from 'zustand';
  * Returns a store that holds the rows of each table as an array under the table's name, and follows commits.
  * initialQueries[tableName](repository) limits the rows that a table loads at start.
  */
-export function createMirrorStore(database, tableNames, initialQueries = {}) {
-  // Subscribing inside the query leaves no gap in which a commit could be missed.
-  return database.runQuery(async (repositories) => {
-    const rowLists = await Promise.all(
-      tableNames.map((tableName) => {
-        const listRows = initialQueries[tableName] ?? ((repository) => repository.listAll());
-        return listRows(repositories[tableName]);
-      }),
-    );
-    const store = createStore(() => zipObject(tableNames, rowLists));
-    database.subscribe(({ changes }) => {
-      const ownChanges = changes.filter((change) => tableNames.includes(change.tableName));
-      if (ownChanges.length > 0) {
-        const changesByTable = groupBy(ownChanges, (change) => change.tableName);
-        store.setState((state) =>
-          mapValues(changesByTable, (tableChanges, tableName) => applyChanges(state[tableName], tableChanges)),
-        );
-      }
-    });
-    return store;
+export async function createMirrorStore({ database, repositories }, tableNames, initialQueries = {}) {
+  const rowLists = await Promise.all(
+    tableNames.map((tableName) => {
+      const listRows = initialQueries[tableName] ?? ((repository) => repository.listAll());
+      return listRows(repositories[tableName]);
+    }),
+  );
+  const store = createStore(() => zipObject(tableNames, rowLists));
+  database.subscribe(({ changes }) => {
+    const ownChanges = changes.filter((change) => tableNames.includes(change.tableName));
+    if (ownChanges.length > 0) {
+      const changesByTable = groupBy(ownChanges, (change) => change.tableName);
+      store.setState((state) =>
+        mapValues(changesByTable, (tableChanges, tableName) => applyChanges(state[tableName], tableChanges)),
+      );
+    }
   });
+  return store;
 }
 
 /** Unchanged rows keep their identity, so that memoized components do not render again. */

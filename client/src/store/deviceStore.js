@@ -3,7 +3,7 @@ import { createDerivedStore } from './createDerivedStore';
 import { createMirrorStore } from './createMirrorStore';
 
 /** Holds each value of the deviceState table under its id. */
-export async function createDeviceStore({ database }) {
-  const tableStore = await createMirrorStore(database, ['deviceState']);
+export async function createDeviceStore(context) {
+  const tableStore = await createMirrorStore(context, ['deviceState']);
   return createDerivedStore(tableStore, ({ deviceState }) => fromKeyValueRows(deviceState));
 }

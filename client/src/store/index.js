@@ -1,4 +1,5 @@
 import { toCalendarDate } from '@thyme-left/domain/dates';
+import { allKeyed } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { createAccountStore } from './accountStore';
 import { createDeviceStore } from './deviceStore';
@@ -9,20 +10,30 @@ import { createProgressStore } from './progressStore';
 import { createRecipeStore } from './recipeStore';
 import { createShoppingStore } from './shoppingStore';
 
-export async function createStores(context) {
-  const { clock } = context.services;
+export async function createStores({ database, services }) {
+  const { clock } = services;
+  // The stores subscribe inside the query, which leaves no gap in which a commit could be missed.
+  const mirrorStores = await database.runQuery((repositories) =>
+    createMirrorStores({ database, repositories, services }),
+  );
   return {
-    account: await createAccountStore(context),
-    device: await createDeviceStore(context),
-    pantry: await createPantryStore(context),
-    planner: await createPlannerStore(context),
-    profile: await createProfileStore(context),
-    progress: await createProgressStore(context),
-    recipes: await createRecipeStore(context),
-    shopping: await createShoppingStore(context),
+    ...mirrorStores,
+    account: createAccountStore(),
     clock: createStore(() => ({ today: toCalendarDate(clock.now()), refreshedAt: clock.now() })),
     network: createStore(() => ({ isOnline: true })),
     toast: createStore(() => ({ toast: null })),
     overlays: createStore(() => ({ elementById: {} })),
   };
+}
+
+function createMirrorStores(context) {
+  return allKeyed({
+    device: createDeviceStore(context),
+    pantry: createPantryStore(context),
+    planner: createPlannerStore(context),
+    profile: createProfileStore(context),
+    progress: createProgressStore(context),
+    recipes: createRecipeStore(context),
+    shopping: createShoppingStore(context),
+  });
 }

@@ -1,5 +1,5 @@
 import { createMirrorStore } from './createMirrorStore';
 
-export function createPantryStore({ database }) {
-  return createMirrorStore(database, ['pantryItems', 'foodDefaults']);
+export function createPantryStore(context) {
+  return createMirrorStore(context, ['pantryItems', 'foodDefaults']);
 }

@@ -6,8 +6,8 @@ import { createMirrorStore } from './createMirrorStore';
 const HISTORY_WEEK_COUNT = 13;
 
 /** planSlots has every slot from historyStart on, and the older slots that hold a like or a pass. */
-export async function createPlannerStore({ database, services }) {
-  const historyStart = addDays(toCalendarDate(services.clock.now()), -HISTORY_WEEK_COUNT * DAYS_PER_WEEK);
+export async function createPlannerStore(context) {
+  const historyStart = addDays(toCalendarDate(context.services.clock.now()), -HISTORY_WEEK_COUNT * DAYS_PER_WEEK);
 
   async function listInitialSlots(planSlots) {
     const [recentSlots, ratedSlots] = await Promise.all([
@@ -17,7 +17,7 @@ export async function createPlannerStore({ database, services }) {
     return unionBy(recentSlots, ratedSlots, (slot) => slot.id);
   }
 
-  const store = await createMirrorStore(database, ['mealPlans', 'planSlots', 'rotations'], {
+  const store = await createMirrorStore(context, ['mealPlans', 'planSlots', 'rotations'], {
     planSlots: listInitialSlots,
   });
   store.setState({ historyStart });

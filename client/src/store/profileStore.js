@@ -5,13 +5,13 @@ import { createDerivedStore } from './createDerivedStore';
 import { createMirrorStore } from './createMirrorStore';
 
 /** ownProfile is what this user set. profile adds the allergies that household members share. */
-export async function createProfileStore({ database, services }) {
-  const tableStore = await createMirrorStore(database, ['settings', 'householdSettings', 'sharedAllergies']);
+export async function createProfileStore(context) {
+  const tableStore = await createMirrorStore(context, ['settings', 'householdSettings', 'sharedAllergies']);
 
   return createDerivedStore(tableStore, ({ settings, householdSettings, sharedAllergies }) => {
     const ownProfile = {
       ...DEFAULT_PROFILE,
-      ...services.locale.profileDefaults,
+      ...context.services.locale.profileDefaults,
       ...fromKeyValueRows(settings),
       ...fromKeyValueRows(householdSettings),
     };

@@ -3,8 +3,8 @@ import { createDerivedStore } from './createDerivedStore';
 import { createMirrorStore } from './createMirrorStore';
 
 /** streak is null before the first active day. totals holds the counts of all time by metric, xp among them. */
-export async function createProgressStore({ database }) {
-  const tableStore = await createMirrorStore(database, ['streaks', 'progressTotals']);
+export async function createProgressStore(context) {
+  const tableStore = await createMirrorStore(context, ['streaks', 'progressTotals']);
 
   return createDerivedStore(tableStore, ({ streaks: [streakRow], progressTotals: [totalsRow] }) => ({
     streak: streakRow ? omit(streakRow, ['id', 'updatedAt']) : null,

@@ -1,5 +1,5 @@
 import { createMirrorStore } from './createMirrorStore';
 
-export function createRecipeStore({ database }) {
-  return createMirrorStore(database, ['recipes', 'recipeFeedback']);
+export function createRecipeStore(context) {
+  return createMirrorStore(context, ['recipes', 'recipeFeedback']);
 }

@@ -1,5 +1,5 @@
 import { createMirrorStore } from './createMirrorStore';
 
-export function createShoppingStore({ database }) {
-  return createMirrorStore(database, ['shoppingLists', 'listItems', 'packSizes']);
+export function createShoppingStore(context) {
+  return createMirrorStore(context, ['shoppingLists', 'listItems', 'packSizes']);
 }
