@@ -8,7 +8,6 @@ const { PREVIEW_URL } = process.env;
 const OWN_SERVERS = [
   {
     command: 'node support/servePreview.js',
-    env: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}` },
     port: PREVIEW_PORT,
     timeout: 900_000,
   },
@@ -24,7 +23,7 @@ const OWN_SERVERS = [
 export default defineConfig({
   outputDir: '../test-results',
   reporter: 'list',
-  workers: 2,
+  workers: 3,
   timeout: 240_000,
   expect: { timeout: 20_000 },
   use: {

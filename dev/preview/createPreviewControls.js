@@ -72,7 +72,7 @@ export function createPreviewControls() {
 
 function createPreviewServices(database) {
   const storage = window.localStorage;
-  const apiUrl = getDevApiUrl(window.location.hostname);
+  const apiUrl = window.previewApiUrl ?? getDevApiUrl(window.location.hostname);
   const fakes = createFakeServices({ clock: createFakeClock({ storage }), apiUrl, storage });
   return {
     ...fakes,

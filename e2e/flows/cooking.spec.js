@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, navigateToRoute, pressControl, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, restartPreview } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
 
 test('cooks a Surprise pick and updates the pantry', async ({ page }) => {
@@ -25,8 +25,7 @@ test('resumes a swiped-to step and its running timer after a reload', async ({ p
   await swipeLeft(page, getVisibleText(page, 'Season the chicken'));
   await expect(getVisibleText(page, 'Step 2 of 5')).toBeVisible();
 
-  await page.reload();
-  await waitForApp(page);
+  await restartPreview(page);
   await navigateToRoute(page, 'Cooking');
 
   await expect(getVisibleText(page, 'Step 2 of 5')).toBeVisible();

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { getFoodById, listSatisfiedFoodIds } from '@thyme-left/domain/foods';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { addItemList, getItemRow, listPendingTitles } from '../support/pantry.js';
-import { getVisibleText, pressControl, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, pressControl, startScenario, restartPreview } from '../support/preview.js';
 
 const MONDAY_MORNING = '2027-01-11T07:00';
 const CHICKEN_EXPIRY_DATE = '2027-01-13';
@@ -95,8 +95,7 @@ test('a new user adds groceries, generates and shops a week, and keeps it all af
 
   await test.step('restart and find the same data, reminders and trial', async () => {
     const expectedState = await readStoredState(page);
-    await page.goto('/');
-    await waitForApp(page);
+    await restartPreview(page);
     await expect(page.getByRole('button', { name: 'Chicken breast 2 days left' })).toBeVisible();
     expect(await readStoredState(page)).toEqual({ ...expectedState, allergies: ['peanuts'] });
     await expect

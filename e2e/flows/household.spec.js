@@ -6,7 +6,7 @@ import {
   pressControl,
   startScenario,
   typeText,
-  waitForApp,
+  restartPreview,
 } from '../support/preview.js';
 
 async function signInByEmail(page, email) {
@@ -69,8 +69,7 @@ test('two phones sign in by email, share a household, edit offline and converge'
     await addListItems(member, 'honey');
     await getListItem(member, 'milk').click();
     await expect(getListItem(member, 'milk')).toBeChecked();
-    await member.goto('/');
-    await waitForApp(member);
+    await restartPreview(member);
     await navigateToRoute(member, 'Shopping');
     await expect(getListItem(owner, 'milk')).not.toBeChecked();
   });

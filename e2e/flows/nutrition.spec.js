@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, pressControl, startScenario, typeText, waitForApp } from '../support/preview.js';
+import { getVisibleText, pressControl, startScenario, typeText, restartPreview } from '../support/preview.js';
 
 test('logs two bananas from the rings on Today and keeps them after a reload', async ({ page }) => {
   await startScenario(page, { scenario: 'empty' });
@@ -11,8 +11,7 @@ test('logs two bananas from the rings on Today and keeps them after a reload', a
   await pressControl(page, 'Add');
   await expect(getVisibleText(page, 'Added to snacks')).toBeVisible();
 
-  await page.reload();
-  await waitForApp(page);
+  await restartPreview(page);
 
   await expect(getVisibleText(page, '1,790 left')).toBeVisible();
 });

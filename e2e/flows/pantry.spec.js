@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addItemList, getItemRow, listPendingTitles } from '../support/pantry.js';
-import { getVisibleText, navigateToRoute, pressControl, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, restartPreview } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
 
 test.beforeEach(({ page }) => startScenario(page, { scenario: 'empty' }));
@@ -12,8 +12,7 @@ test('typed groceries get dates and reminders, and survive a restart', async ({ 
   await pressControl(page, 'Save');
   await addItemList(page, '6 eggs, 2 cans black beans, 500g chicken');
 
-  await page.reload();
-  await waitForApp(page);
+  await restartPreview(page);
   await navigateToRoute(page, 'Pantry');
 
   await expect(getItemRow(page, 'Milk')).toContainText('7 days left');

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getVisibleText, navigateToRoute, pressControl, startScenario, waitForApp } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, startScenario, restartPreview } from '../support/preview.js';
 
 // The preview has no status bar or home bar, which take 47 and 34 points of a 390 × 844 phone.
 const PHONE_CONTENT_SIZE = { width: 390, height: 844 - 47 - 34 };
@@ -36,8 +36,7 @@ test('a subscriber generates a week, keeps it over a restart and shops for it', 
   await expect(getVisibleText(page, 'Week planned')).toBeVisible();
   const dinnerTitle = await readCellTitle(page, "Friday's dinner");
 
-  await page.reload();
-  await waitForApp(page);
+  await restartPreview(page);
   await navigateToRoute(page, 'Planner');
   await expect(getCell(page, "Friday's dinner")).toContainText(dinnerTitle);
   await pressControl(page, 'Shop this week');

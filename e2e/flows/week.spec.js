@@ -6,7 +6,7 @@ import {
   pressControl,
   startScenario,
   typeText,
-  waitForApp,
+  restartPreview,
 } from '../support/preview.js';
 
 const MONDAY = '2027-01-11';
@@ -51,8 +51,7 @@ test('a generated week is shopped in one run and cooked with nothing missing', a
   });
 
   await test.step('finish the run after a restart', async () => {
-    await page.goto('/');
-    await waitForApp(page);
+    await restartPreview(page);
     await pressControl(page, /^Grocery run in progress/);
     await pressControl(page, 'Finish run');
     await typeText(page, 'What did you pay?', '148.20');

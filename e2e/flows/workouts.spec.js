@@ -5,7 +5,7 @@ import {
   pressControl,
   startScenario,
   typeText,
-  waitForApp,
+  restartPreview,
 } from '../support/preview.js';
 
 test('a workout survives a restart and ends with its new record', async ({ page }) => {
@@ -16,8 +16,7 @@ test('a workout survives a restart and ends with its new record', async ({ page 
   await pressControl(page, 'Bench press, set 1', 'checkbox');
   await expect(getVisibleText(page, '1 of 15 sets')).toBeVisible();
 
-  await page.goto('/');
-  await waitForApp(page);
+  await restartPreview(page);
   await pressControl(page, /Resume your workout/);
   await pressControl(page, 'More options');
   await pressControl(page, 'Finish workout');

@@ -8,7 +8,14 @@ export async function openPreview(page) {
   await waitForApp(page);
 }
 
-export async function waitForApp(page) {
+/** Loads the page again once pending writes have committed, as when the user closes the app and opens it. */
+export async function restartPreview(page) {
+  await page.evaluate(() => window.previewControls.getRuntime().database.waitUntilIdle());
+  await page.goto('/');
+  await waitForApp(page);
+}
+
+async function waitForApp(page) {
   await page.evaluate(async () => {
     const { error } = await window.previewControls.waitForApp();
     if (error) {

@@ -1,4 +1,4 @@
 import { servePreviewExport } from '../../dev/scripts/previewExport.mjs';
-import { PREVIEW_PORT } from './ports.js';
+import { API_URL, PREVIEW_PORT } from './ports.js';
 
-servePreviewExport(PREVIEW_PORT);
+servePreviewExport({ port: PREVIEW_PORT, apiUrl: API_URL });
