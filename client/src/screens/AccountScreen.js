@@ -8,6 +8,7 @@ import { Screen } from '../components/common/Screen';
 import { useIsSignedIn } from '../hooks/useAccount';
 import { useDeviceValue, useStoreValue } from '../hooks/useStoreValue';
 import { selectIsOwner } from '../store/accountSelectors';
+import { addEmailBreaks } from '../utils/addEmailBreaks';
 
 export function AccountScreen() {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function AccountScreen() {
         <HeroCard
           emojis={['🔑', '💌', '🌿', '✨', '🍋']}
           title={t('account.profile.signedIn')}
-          message={account.user.email}
+          message={addEmailBreaks(account.user.email)}
         />
       ) : (
         <SignedOutState title={t('household.prompt.signIn.title')} message={t('household.prompt.signIn.message')} />

@@ -4,6 +4,7 @@ import { useIsSignedIn } from '../../hooks/useAccount';
 import { useDeviceValue } from '../../hooks/useStoreValue';
 import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { addEmailBreaks } from '../../utils/addEmailBreaks';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 
@@ -32,7 +33,7 @@ export function AccountSettingsRows() {
       <ListRow
         emoji="🔑"
         title={t('account.profile.title')}
-        subtitle={isSignedIn ? account.user.email : t('account.profile.signedOut')}
+        subtitle={isSignedIn ? addEmailBreaks(account.user.email) : t('account.profile.signedOut')}
         onPress={() => navigation.navigate('Account')}
       />
     </RowGroup>

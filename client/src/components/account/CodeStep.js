@@ -6,12 +6,13 @@ import { StyleSheet } from 'react-native';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { usePendingCallback } from '../../hooks/usePendingCallback';
 import { useToast } from '../../hooks/useToast';
+import { addEmailBreaks } from '../../utils/addEmailBreaks';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { Button } from '../common/Button';
 import { Column } from '../common/Column';
 import { FormTextField } from '../common/FormTextField';
 import { HeroCard } from '../common/HeroCard';
 import { Screen } from '../common/Screen';
-import { createFormResolver } from '../../utils/createFormResolver';
 import { ResendButton } from './ResendButton';
 
 const CODE_FORM_SCHEMA = verifyRequestSchema.pick({ code: true });
@@ -55,7 +56,10 @@ export function CodeStep({ codeRequest, onCodeSent, onChangeEmail, onSignedIn })
       <HeroCard
         emojis={['📬', '💌', '🔑', '✨', '🌿']}
         title={t('account.signIn.codeTitle')}
-        message={t('account.signIn.codeMessage', { email: codeRequest.email, minutes: SIGN_IN_CODE_MINUTES })}
+        message={t('account.signIn.codeMessage', {
+          email: addEmailBreaks(codeRequest.email),
+          minutes: SIGN_IN_CODE_MINUTES,
+        })}
       >
         <FormTextField
           autoFocus

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useIsSignedIn } from '../../hooks/useAccount';
 import { useAccountRequest } from '../../hooks/useAccountRequest';
 import { useDeviceValue } from '../../hooks/useStoreValue';
@@ -46,7 +48,7 @@ export function PaywallLinks() {
         )}
       </RowGroup>
       <FailureNotice failure={failure} />
-      <Row wraps gap="xs" justify="center">
+      <Row wraps gap="xs" justify="center" style={styles.links}>
         <Button
           isSmall
           variant="text"
@@ -64,3 +66,8 @@ export function PaywallLinks() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the buttons' padding, so that the three links fit one line at 320 points.
+  links: { marginHorizontal: -SPACE.md },
+});

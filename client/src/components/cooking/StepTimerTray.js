@@ -15,7 +15,7 @@ export function StepTimerTray({ timers, includesStepTimers }) {
   }
   return (
     <ScrollView style={styles.tray} contentContainerStyle={styles.content}>
-      <TimerTray timers={trayTimers}>{hasStartButtons && <StartTimerButtons timers={timers} />}</TimerTray>
+      <TimerTray timers={trayTimers}>{hasStartButtons && <StartTimerButtons grows timers={timers} />}</TimerTray>
     </ScrollView>
   );
 }

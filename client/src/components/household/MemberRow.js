@@ -5,9 +5,11 @@ import { RADII } from '../../constants/theme';
 import { useDeviceValue, useStoreValue } from '../../hooks/useStoreValue';
 import { useTheme } from '../../hooks/useTheme';
 import { selectIsOwner } from '../../store/accountSelectors';
+import { addEmailBreaks } from '../../utils/addEmailBreaks';
 import { getArtworkTint } from '../../utils/artworkTint';
 import { ConfirmRequestSheet } from '../account/ConfirmRequestSheet';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 
@@ -19,7 +21,6 @@ export function MemberRow({ member }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { email } = member;
   const [name, domain] = email.split('@');
-  const role = t(member.isOwner ? 'household.members.owner' : 'household.members.member');
 
   const avatar = (
     <View aria-hidden style={[styles.avatar, { backgroundColor: getArtworkTint(colors, email) }]}>
@@ -42,15 +43,16 @@ export function MemberRow({ member }) {
     <>
       <ListRow
         leading={avatar}
-        title={name}
-        subtitle={t(isCurrentUser ? 'household.members.you' : 'household.members.other', { domain, role })}
+        title={addEmailBreaks(name)}
+        subtitle={t(isCurrentUser ? 'household.members.you' : 'household.members.other', { domain })}
+        detail={member.isOwner && <Badge tone="success" label={t('household.members.owner')} />}
         trailing={canRemove && removeButton}
       />
       {isConfirming && (
         <ConfirmRequestSheet
           isDestructive
           textKey="household.remove"
-          textValues={{ email }}
+          textValues={{ email: addEmailBreaks(email) }}
           request={(actions) => actions.household.removeMember(member.id)}
           onClose={() => setIsConfirming(false)}
         />
