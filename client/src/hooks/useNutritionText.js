@@ -66,7 +66,7 @@ export function useNutritionText() {
     const { servings, servingUnit } = portion;
     const isCounted = servingUnit === null || servingUnit === 'item';
     return isCounted
-      ? `${formatFraction(servings)} ${formatPortionUnit(portion)}`
+      ? `${formatFraction(servings)}\u00a0${formatPortionUnit(portion)}`
       : formatExactQuantity(servings, servingUnit);
   }
 

@@ -69,7 +69,7 @@ export function JoinHouseholdScreen({ navigation }) {
 
   return (
     <Screen hasInputs title={t(showsInviteForm ? 'household.join.title' : 'household.setup.resume')} footer={footer}>
-      {showsInviteForm && (
+      {showsInviteForm ? (
         <HeroCard
           emojis={FEATURE_EMOJIS.householdSync}
           title={t('household.join.heading')}
@@ -86,6 +86,12 @@ export function JoinHouseholdScreen({ navigation }) {
             enterKeyHint="done"
           />
         </HeroCard>
+      ) : (
+        <HeroCard
+          emojis={FEATURE_EMOJIS.householdSync}
+          title={t('household.join.memberHeading')}
+          message={t('household.join.memberHint')}
+        />
       )}
       <OwnItemsQuestion addsOwnItems={addsOwnItems} onChange={setAddsOwnItems} />
       <AllergyQuestion sharesAllergies={sharesAllergies} onSharingChange={setSharesAllergies} />

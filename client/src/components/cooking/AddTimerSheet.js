@@ -2,6 +2,7 @@ import { formatCountdown } from '@thyme-left/domain/cooking';
 import { SECONDS_PER_MINUTE } from '@thyme-left/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRecipeFormat } from '../../hooks/useRecipeFormat';
 import { Chip } from '../common/Chip';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -31,16 +32,21 @@ export function AddTimerSheet({ onStart, onClose }) {
         valueText={formatMinutes(minutes)}
         onChange={setMinutes}
       />
-      <Row wraps justify="center">
+      <Row wraps>
         {PRESET_MINUTES.map((preset) => (
           <Chip
             key={preset}
             label={formatMinutes(preset)}
             isSelected={preset === minutes}
             onPress={() => setMinutes(preset)}
+            style={styles.preset}
           />
         ))}
       </Row>
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1, minWidth: '30%' },
+});

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useProfileEditor } from '../../hooks/useProfileEditor';
+import { Chip } from '../common/Chip';
+import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { ToggleRow } from '../common/ToggleRow';
 import { AllergyPicker } from '../settings/AllergyPicker';
 
@@ -26,12 +28,18 @@ export function AllergyQuestion({ sharesAllergies, onSharingChange }) {
   return (
     <>
       <SectionHeading title={t('household.allergies.question')} />
-      <SegmentedControl
-        label={t('household.allergies.question')}
-        options={options}
-        value={hasAllergies}
-        onChange={answerQuestion}
-      />
+      <Row role="radiogroup" aria-label={t('household.allergies.question')}>
+        {options.map(({ value, label }) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={value === hasAllergies}
+            onPress={() => answerQuestion(value)}
+            style={styles.option}
+          />
+        ))}
+      </Row>
       {hasAllergies && (
         <>
           <RowGroup>
@@ -48,3 +56,7 @@ export function AllergyQuestion({ sharesAllergies, onSharingChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { flex: 1 },
+});

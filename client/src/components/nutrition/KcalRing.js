@@ -6,7 +6,7 @@ import { ProgressRing } from '../common/ProgressRing';
 const REGULAR_METRICS = { size: 124, strokeWidth: 12, figureVariant: 'heading', unitVariant: 'label' };
 const COMPACT_METRICS = { size: 76, strokeWidth: 8, figureVariant: 'label', unitVariant: 'micro' };
 // The text must fit inside the ring.
-const MAX_TEXT_SCALE = 1.15;
+const MAX_TEXT_SCALE = 1.1;
 
 export function KcalRing({ total, goal, isCompact = false }) {
   const { t } = useTranslation();
