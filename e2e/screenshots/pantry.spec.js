@@ -61,7 +61,7 @@ captureState('list-swipe', PANTRY, (page) => swipeLeft(page, page.getByRole('but
 captureState('list-selection', PANTRY, async (page) => {
   await pressControl(page, 'Select');
   await pressControl(page, /^Avocado/, 'checkbox');
-  await pressControl(page, /^Chicken breast/, 'checkbox');
+  await pressControl(page, /^Spinach/, 'checkbox');
 });
 
 captureState('form-empty', FORM);
