@@ -26,7 +26,7 @@ export const SAMPLE_RECIPES = [
   {
     id: 'sample_fried_rice',
     source: 'user',
-    title: 'Clear-the-fridge fried rice',
+    title: 'Fridge fried rice',
     minutes: 25,
     servings: 2,
     meals: ['lunch', 'dinner'],
@@ -41,7 +41,7 @@ export const SAMPLE_RECIPES = [
   {
     id: 'sample_banana_pancakes',
     source: 'user',
-    title: 'Brown banana pancakes',
+    title: "Dad's pancakes",
     minutes: 15,
     servings: 2,
     meals: ['breakfast'],

@@ -26,7 +26,7 @@ test.each([
 test('names the food that expires next while nothing is expiring', async () => {
   await renderPantry([{ name: 'Rice' }, { name: 'Milk' }], { route: 'Today' });
 
-  expect(screen.getByText('Next up: Milk, 7 days left')).toBeOnTheScreen();
+  expect(screen.getByText('Next: Milk, 7 days left')).toBeOnTheScreen();
 });
 
 test('asks for food instead of offering an idea when everything is Out', async () => {

@@ -23,6 +23,6 @@ export function CalendarCell({ text, isSelected, isCurrent = false, style, ...to
 
 const useStyles = createStylesHook((colors) => ({
   cell: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
-  current: { backgroundColor: colors.successFill },
+  current: { borderWidth: 1.5, borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
 }));

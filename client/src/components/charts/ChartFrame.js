@@ -23,12 +23,15 @@ export function ChartFrame({ points, extraValues, label, formatValue, height = 1
 
   const left = Math.max(...ticks.map((tick) => formatValue(tick).length)) * CHARACTER_WIDTH + 2 * LABEL_GAP;
   const bottom = height - X_AXIS_HEIGHT;
-  const slotWidth = (width - left - 2 * LABEL_GAP) / points.length;
+  const labelSpacing = Math.max(...points.map((point) => point.label.length)) * CHARACTER_WIDTH + LABEL_GAP;
+  // The last label is centered on its slot, and overflows the slot when it is wider.
+  const labelOverflow = Math.max(0, labelSpacing - (width - left) / points.length) / 2;
+  const slotWidth = (width - left - labelOverflow) / points.length;
   const getX = (index) => left + slotWidth * (index + 0.5);
   const getY = (value) => bottom - getRatio(value) * (bottom - PLOT_TOP);
 
   // Counting from the end gives the latest point a label.
-  const hasLabel = (index) => (points.length - 1 - index) % Math.ceil(getLabelSpacing(points) / slotWidth) === 0;
+  const hasLabel = (index) => (points.length - 1 - index) % Math.ceil(labelSpacing / slotWidth) === 0;
   const textProps = { fill: colors.secondaryText, fontFamily: FONT_FAMILIES.bold, fontSize: LABEL_SIZE };
   const summary = points.map((point) => `${point.label} ${formatValue(point.value)}`).join(', ');
 
@@ -69,8 +72,4 @@ export function ChartFrame({ points, extraValues, label, formatValue, height = 1
       )}
     </View>
   );
-}
-
-function getLabelSpacing(points) {
-  return Math.max(...points.map((point) => point.label.length)) * CHARACTER_WIDTH + LABEL_GAP;
 }

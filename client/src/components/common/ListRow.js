@@ -30,7 +30,7 @@ export function ListRow({
   const details = (
     <>
       {Boolean(valueText) && (
-        <AppText color="secondaryText" style={!isLargeText && styles.value}>
+        <AppText color="secondaryText" maxScale={1.7} style={!isLargeText && styles.value}>
           {valueText}
         </AppText>
       )}

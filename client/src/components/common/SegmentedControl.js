@@ -27,7 +27,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <AppText variant="label" color={isSelected ? 'success' : 'secondaryText'} align="center" maxScale={1.5}>
+              <AppText variant="label" color={isSelected ? 'success' : 'secondaryText'} align="center" maxScale={1.4}>
                 {option.label}
               </AppText>
             </View>
@@ -44,8 +44,7 @@ const useStyles = createStylesHook((colors) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: SPACE.xs,
+    padding: SPACE.xs,
     borderRadius: RADII.control - 3,
   },
   selectedThumb: { backgroundColor: colors.surface },

@@ -47,7 +47,6 @@ const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 0,
     paddingVertical: SPACE.sm,

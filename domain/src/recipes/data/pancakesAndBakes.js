@@ -215,7 +215,7 @@ export const PANCAKES_AND_BAKES = [
   {
     id: 'kaiserschmarrn_with_warm_berries',
     title: 'Kaiserschmarrn with warm berries',
-    shortTitle: 'Kaiserschmarrn',
+    shortTitle: 'Torn pancake',
     cuisine: 'central_european',
     dishType: 'pancakes',
     meals: ['breakfast'],

@@ -29,7 +29,7 @@ export function FreshnessBar({ counts }) {
       </Row>
       <Row wraps justify="space-between">
         {segments.map(({ key, count, textColor }) => (
-          <AppText key={key} variant="badge" color={textColor}>
+          <AppText key={key} variant="badge" color={textColor} maxScale={1.7}>
             {t(`pantry.freshness.${key}`, { count })}
           </AppText>
         ))}

@@ -13,7 +13,7 @@ const MIN_REPORTED_CHANGE = 0.05;
 const NOTICE_PROPS_BY_DIRECTION = {
   lower: { tone: 'success', icon: 'trending-down' },
   higher: { tone: 'warning', icon: 'trending-up' },
-  steady: { tone: 'neutral', icon: 'remove' },
+  steady: { tone: 'neutral', icon: 'swap-horizontal' },
 };
 
 export function SpendingTrend({ spending }) {
