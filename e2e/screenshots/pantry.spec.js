@@ -79,6 +79,11 @@ captureState('form-errors', FORM, async (page) => {
 captureState('form-edit', {}, (page) => openItem(page, 'Eggs', 'ItemForm'));
 captureState('form-unit', FORM, (page) => pressControl(page, /^Unit/));
 captureState('form-calendar', FORM, (page) => pressControl(page, /^Expires/));
+captureState('form-calendar-months', FORM, async (page) => {
+  await pressControl(page, /^Expires/);
+  await pressControl(page, 'January 2027');
+});
+captureState('form-long-unit', { ...FORM, params: { draft: { name: 'Spinach', qty: 2, unit: 'handful' } } });
 captureState('form-low-stock', { ...FORM, params: { draft: { name: 'Eggs' } } }, (page) =>
   pressControl(page, /^Tell me when/),
 );
@@ -89,7 +94,7 @@ captureState('several', ADD_SEVERAL, (page) =>
 );
 captureState('several-edit', ADD_SEVERAL, async (page) => {
   await typeText(page, 'What did you get?', '500g chicken');
-  await pressControl(page, /^Chicken/);
+  await pressControl(page, /^Chicken.*Fridge/);
 });
 captureState('several-too-long', ADD_SEVERAL, (page) => typeText(page, 'What did you get?', 'milk, '.repeat(201)));
 

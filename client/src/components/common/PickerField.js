@@ -40,5 +40,6 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: SPACE.sm },
+  // The negative margin cancels the gap before trailing, so that a long word fits a half-width field.
+  value: { flex: 1, marginRight: -SPACE.sm, paddingVertical: SPACE.sm },
 });

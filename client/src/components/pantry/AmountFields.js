@@ -36,6 +36,6 @@ export function AmountFields({ label, text, unit, units, error, hint, onChangeTe
 }
 
 const styles = StyleSheet.create({
-  quantity: { flex: 1, minWidth: 134 },
+  quantity: { flex: 1, minWidth: 132 },
   unit: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export function DraftRow({ row, onEdit, onRemove }) {
     <Card isFlush style={styles.card}>
       {row.error ? (
         <ListRow
-          icon="alert-circle"
+          emoji="⚠️"
           color="danger"
           title={row.text}
           subtitle={t(row.error)}
@@ -45,5 +45,5 @@ export function DraftRow({ row, onEdit, onRemove }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginTop: SPACE.sm, borderRadius: 20 },
-  item: { flex: 1, paddingRight: 0 },
+  item: { flex: 1, paddingLeft: SPACE.md, paddingRight: 0 },
 });
