@@ -27,7 +27,7 @@ export function RecoveryScreen({ error, services, onRetry }) {
         {hasSaveFailed && <Notice tone="danger" message={t('saveFailed')} />}
       </ErrorState>
       <AppText selectable variant="caption" color="secondaryText" align="center">
-        {error.message}
+        {t('details', { message: error.message })}
       </AppText>
     </Screen>
   );

@@ -48,5 +48,5 @@ export function AddTimerSheet({ onStart, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  preset: { flexGrow: 1, minWidth: '30%' },
+  preset: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 },
 });

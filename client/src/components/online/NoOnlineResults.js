@@ -32,7 +32,7 @@ export function NoOnlineResults({ request, onClear }) {
     return (
       <EmptyState
         emoji="📚"
-        sideEmojis={['🍝', '🥗']}
+        sideEmojis={['🍝', '🥗', '🌮', '🍋']}
         title={t('online.search.emptyCatalog.title')}
         message={t('online.search.emptyCatalog.message')}
         actionLabel={t('online.import.title')}

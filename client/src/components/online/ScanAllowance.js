@@ -29,6 +29,7 @@ export function ScanAllowance() {
         variant="text"
         label={t('online.scanner.getUnlimited')}
         onPress={() => navigation.navigate('Paywall', { feature: 'unlimitedScans' })}
+        style={styles.link}
       />
     </Row>
   );
@@ -36,4 +37,5 @@ export function ScanAllowance() {
 
 const styles = StyleSheet.create({
   count: { flex: 1 },
+  link: { paddingHorizontal: 0 },
 });

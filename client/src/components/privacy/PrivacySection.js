@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
+import { Column } from '../common/Column';
+import { PictureTile } from '../common/PictureTile';
+import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
 
@@ -13,7 +17,17 @@ export function PrivacySection({ section, emojiByTopic }) {
       <SectionHeading title={t('title')} />
       <RowGroup>
         {Object.entries(emojiByTopic).map(([topic, emoji]) => (
-          <ListRow key={topic} emoji={emoji} title={t(`${topic}.title`)} subtitle={t(`${topic}.subtitle`)} />
+          <Column key={topic} gap="sm" style={styles.topic}>
+            <Row gap="md">
+              <PictureTile emoji={emoji} size={36} />
+              <AppText variant="row" maxScale={1.7} style={styles.title}>
+                {t(`${topic}.title`)}
+              </AppText>
+            </Row>
+            <AppText variant="caption" color="secondaryText">
+              {t(`${topic}.subtitle`)}
+            </AppText>
+          </Column>
         ))}
       </RowGroup>
       <AppText variant="caption" color="secondaryText">
@@ -22,3 +36,8 @@ export function PrivacySection({ section, emojiByTopic }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  topic: { padding: SPACE.lg },
+  title: { flexShrink: 1 },
+});

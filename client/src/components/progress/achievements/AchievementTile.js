@@ -38,7 +38,7 @@ export function AchievementTile({ achievement, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '33.3%', alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: SPACE.sm },
-  wideTile: { width: '50%' },
+  tile: { width: '33.3%', alignItems: 'center', gap: 6, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+  wideTile: { width: '50%', paddingHorizontal: SPACE.sm },
   texts: { alignSelf: 'stretch', gap: 2 },
 });

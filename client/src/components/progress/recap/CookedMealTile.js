@@ -21,7 +21,7 @@ export function CookedMealTile({ cookEvent }) {
       <AppText variant="micro" color="secondaryText" maxScale={1.4}>
         {formatDate(cookEvent.date, 'weekdayLong')}
       </AppText>
-      <AppText variant="badge" maxScale={1.4} numberOfLines={3}>
+      <AppText variant="badge" maxScale={1.4} numberOfLines={4}>
         {cookEvent.title}
       </AppText>
     </Column>
