@@ -26,14 +26,16 @@ export function FreezeCard() {
     <Card>
       <Row>
         <Column fills>
-          <AppText variant="row">{t('progress.freezes.held', { count: freezes, limit: MAX_FREEZES })}</AppText>
+          <AppText variant="row" maxScale={1.7}>
+            {t('progress.freezes.held', { count: freezes, limit: MAX_FREEZES })}
+          </AppText>
           <AppText variant="caption" color="secondaryText">
             {statusText}
           </AppText>
         </Column>
         {range(MAX_FREEZES).map((index) => (
           <View key={index} style={[styles.slot, index < freezes ? styles.filledSlot : styles.emptySlot]}>
-            {index < freezes && <Picture emoji="🧊" size={32} />}
+            <Picture emoji="🧊" size={32} />
           </View>
         ))}
       </Row>
@@ -48,5 +50,5 @@ export function FreezeCard() {
 const useStyles = createStylesHook((colors) => ({
   slot: { width: 46, height: 46, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
   filledSlot: { backgroundColor: colors.infoFill },
-  emptySlot: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.border },
+  emptySlot: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.secondaryText, opacity: 0.25 },
 }));
