@@ -24,7 +24,7 @@ export function ExpiredItemCard({ item, onCorrectDate }) {
       label: t('pantry.actions.discarded'),
       onPress: () => commands.finishItems([item], 'discarded'),
     },
-    { variant: 'secondary', ...keepAnswer },
+    { variant: 'secondary', style: [styles.answer, styles.keepAnswer], ...keepAnswer },
   ];
 
   return (
@@ -50,4 +50,6 @@ const styles = StyleSheet.create({
   card: { marginTop: SPACE.md, paddingTop: SPACE.xs },
   answers: { gap: 6, paddingHorizontal: 14, paddingBottom: 14 },
   answer: { paddingHorizontal: SPACE.sm },
+  // The width of the longer label, so that the buttons align across cards.
+  keepAnswer: { minWidth: 131 },
 });

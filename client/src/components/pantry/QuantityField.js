@@ -27,6 +27,7 @@ export function QuantityField({ label, value, unit, onChangeText, ...textFieldPr
       label={label}
       value={value}
       onChangeText={onChangeText}
+      placeholder="0"
       inputMode="decimal"
       selectTextOnFocus
       inputStyle={styles.input}
