@@ -75,13 +75,15 @@ export function listLineDetails(line, textContext) {
   return compact([formatLineAmounts(line, textContext), formatLineMeals(line, textContext), line.item.note]);
 }
 
-/** Formats "1 lb · you need 14 oz". The need is left out where it repeats the title. */
+/** Formats "1 lb · you need 14 oz". The need is left out where it repeats the title or the size of a single pack. */
 export function formatLineAmounts(line, textContext) {
   const { t, format } = textContext;
   const { item, amounts } = line;
   const packText = amounts[0].unit === item.pack?.name ? formatPackSize(item.pack, textContext) : null;
   const need = formatNeeds(item, listMealNeeds(item), format);
-  const isNeedShown = need !== '' && need !== format.formatQuantity(amounts[0].amount, amounts[0].unit);
+  const isOnePackNeeded = amounts[0].amount === 1 && need === packText;
+  const isNeedShown =
+    need !== '' && !isOnePackNeeded && need !== format.formatQuantity(amounts[0].amount, amounts[0].unit);
   const hasManualAmount = item.needs.filter(isManualNeed).some(({ amount }) => amount !== null);
   const texts = [
     packText && t('shopping.line.packSize', { size: packText, count: amounts[0].amount }),

@@ -101,7 +101,7 @@ describe('rotations', () => {
 
     await pressControl(/^Tuesday's lunch/);
     await pressControl('Repeat');
-    await pressControl('Every other week', 'radio');
+    await pressControl('Every 2 weeks', 'radio');
     await pressControl('Save');
 
     expect(app.stores.planner.getState().rotations).toMatchObject([

@@ -43,7 +43,7 @@ export function ListRow({
       {leading}
       {emoji && <PictureTile emoji={emoji} />}
       {icon && <Icon name={icon} size={22} color={color === 'text' ? 'primary' : color} />}
-      <Column fills align="flex-start" style={styles.texts}>
+      <Column fills align="flex-start" style={isLargeText ? styles.largeTexts : styles.texts}>
         <AppText variant="row" color={color} maxScale={1.7} style={styles.text}>
           {title}
         </AppText>
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { gap: 1 },
+  largeTexts: { gap: SPACE.xs },
   text: { alignSelf: 'stretch' },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

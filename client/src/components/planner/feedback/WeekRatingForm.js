@@ -6,6 +6,7 @@ import { usePlannerText } from '../../../hooks/usePlannerText';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
+import { Column } from '../../common/Column';
 import { RowGroup } from '../../common/RowGroup';
 import { SectionHeading } from '../../common/SectionHeading';
 import { FeedbackButtons } from './FeedbackButtons';
@@ -39,10 +40,12 @@ export function WeekRatingForm({ input: { plan, recipes, today } }) {
           {t(`planner.rating.verdicts.${plan.rating ?? 'none'}`)}
         </AppText>
       </Card>
-      <SectionHeading title={t('planner.rating.meals')} />
-      <AppText color="secondaryText">
-        {t(cells.length > 0 ? 'planner.rating.mealsHint' : 'planner.rating.noMeals')}
-      </AppText>
+      <Column>
+        <SectionHeading title={t('planner.rating.meals')} />
+        <AppText color="secondaryText">
+          {t(cells.length > 0 ? 'planner.rating.mealsHint' : 'planner.rating.noMeals')}
+        </AppText>
+      </Column>
       <RowGroup>
         {cells.map((cell) => (
           <MealQuestionRow key={cell.slot.id} slot={cell.slot} recipe={cell.recipe} style={styles.meal}>
