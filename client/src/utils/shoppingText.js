@@ -10,6 +10,7 @@ export const DETAIL_SEPARATOR = ' · ';
 const MAX_NAMED_MEALS = 2;
 /** A smaller estimate keeps its cents. */
 const MIN_ROUNDED_TOTAL = 10;
+const CANNED_PREFIX = /^canned /i;
 const PIECE_UNITS = ['head', 'ear'];
 const LABEL_DECIMAL_COUNTS = { kg: 2, l: 2, lb: 2, oz: 1, fl_oz: 1, g: 1, ml: 0, item: 1 };
 /** The units that pack labels use for each base unit, largest first. */
@@ -32,7 +33,8 @@ export function formatLineTitle(line, { formatExactQuantity, formatQuantity }) {
   }
   const formatAmount = item.sourceRecipeIds.length > 0 ? formatQuantity : formatExactQuantity;
   const quantityText = amounts.map((quantity) => formatAmount(quantity.amount, quantity.unit)).join(' + ');
-  return `${quantityText} ${inflectFoodName({ ...item, unit }, { isPluralCount: amount > 1 || amounts.length > 1 })}`;
+  const name = inflectFoodName({ ...item, unit }, { isPluralCount: amount > 1 || amounts.length > 1 });
+  return `${quantityText} ${unit === 'can' ? name.replace(CANNED_PREFIX, '') : name}`;
 }
 
 /** Lettuce is picked up by the head, and corn by the ear. */

@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { RADII, SPACE } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACE, TEXT_VARIANTS } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -23,14 +24,18 @@ export function Notice({
   icon = ICON_BY_TONE[tone],
   actionLabel,
   onAction,
-  maxScale,
+  maxScale = TEXT_VARIANTS.body.maxScale,
   style,
 }) {
   const { colors } = useTheme();
+  const { textScale } = useLayout();
+  const lineHeight = TEXT_VARIANTS.body.lineHeight * Math.min(textScale, maxScale);
 
   return (
     <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }, style]}>
-      <Icon name={icon} size={19} color={tone} />
+      <View style={[styles.icon, { minHeight: lineHeight }]}>
+        <Icon name={icon} size={19} color={tone} />
+      </View>
       <Column fills gap="xs" align="flex-start">
         {title && (
           <AppText variant="label" color={tone}>
@@ -50,5 +55,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: SPACE.md, borderRadius: RADII.control },
+  icon: { justifyContent: 'center' },
   action: { marginTop: SPACE.xs },
 });
