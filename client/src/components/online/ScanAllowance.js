@@ -15,7 +15,7 @@ export function ScanAllowance() {
     return null;
   }
   return (
-    <Row>
+    <Row gap="lg">
       <AppText
         variant="caption"
         color={scansLeft === 0 ? 'warning' : 'secondaryText'}
