@@ -7,7 +7,17 @@ import { Picture } from './Picture';
 import { Touchable } from './Touchable';
 
 /** A checkbox when isSelected is given, and a button otherwise. */
-export function Chip({ label, onPress, isSelected, icon, emoji, trailingIcon, style, ...touchableProps }) {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  emoji,
+  trailingIcon,
+  numberOfLines,
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
   const color = isSelected ? 'success' : 'secondaryText';
 
@@ -26,7 +36,7 @@ export function Chip({ label, onPress, isSelected, icon, emoji, trailingIcon, st
     >
       {emoji && <Picture emoji={emoji} size={20} />}
       {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="label" color={color} maxScale={1.6} style={styles.label}>
+      <AppText variant="label" color={color} maxScale={1.6} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

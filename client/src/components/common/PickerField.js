@@ -41,5 +41,5 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   // The negative margin cancels the gap before trailing, so that a long word fits a half-width field.
-  value: { flex: 1, marginRight: -SPACE.sm, paddingVertical: SPACE.sm },
+  value: { flex: 1, marginRight: -SPACE.sm, paddingVertical: SPACE.md },
 });

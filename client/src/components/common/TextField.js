@@ -13,6 +13,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isInvalid = Boolean(error),
   hint,
   leading,
   trailing,
@@ -40,7 +41,7 @@ export function TextField({
 
   return (
     <FieldFrame label={isLabelHidden ? null : label} error={error} hint={hint} style={style}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
+      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, isInvalid && fieldStyles.invalid]}>
         {leading}
         <TextInput
           aria-label={label}

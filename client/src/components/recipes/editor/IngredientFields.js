@@ -58,6 +58,7 @@ export function IngredientFields({ control, index, onSplit, onRemove }) {
             // The decimal keypad has no slash for fractions. FieldFrame shows the error at the row's full width.
             keyboardType="numbers-and-punctuation"
             error={null}
+            isInvalid={Boolean(amountError)}
             style={isLargeText ? styles.halfWidth : styles.amount}
           />
           <SelectField

@@ -28,6 +28,7 @@ export function ListTabs({ listId, onSelect }) {
           key={list.id}
           role="radio"
           label={formatLabel(list)}
+          numberOfLines={1}
           isSelected={list.id === listId}
           onPress={() => onSelect(list.id)}
           style={styles.tab}
@@ -38,5 +39,5 @@ export function ListTabs({ listId, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  tab: { maxWidth: 280, alignSelf: 'center' },
+  tab: { maxWidth: 260 },
 });

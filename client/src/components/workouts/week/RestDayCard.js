@@ -37,7 +37,7 @@ export function RestDayCard({ date, program }) {
       emoji="🧘"
       sideEmojis={['🍵', '💤']}
       title={t('workouts.week.restDay.title')}
-      message={t('workouts.week.restDay.message', { date: formatDate(date, 'long') })}
+      message={t('workouts.week.restDay.message')}
       actionLabel={t('workouts.week.restDay.action')}
       actionIcon="add"
       onAction={program ? () => setIsMenuOpen(true) : emptyItem.onPress}
