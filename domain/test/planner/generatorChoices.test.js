@@ -57,6 +57,26 @@ describe('packs and dates', () => {
   });
 });
 
+describe('indivisible recipes', () => {
+  const pilaf = createRecipe('pilaf', [[300, 'g', 'rice']], { servings: 4, minimumServings: 4 });
+  const lunchRecipes = RICE_RECIPES.map((recipe) => ({ ...recipe, id: `${recipe.id}-lunch`, meals: ['lunch'] }));
+  const slowRecipes = RICE_RECIPES.map((recipe) => ({ ...recipe, minutes: 120 }));
+
+  function listPilafKinds(plannedMeals) {
+    const profile = { plannedMeals, weeknightMaxMinutes: null };
+    const plan = generateWeekPlan(createInput({ recipes: [pilaf, ...slowRecipes, ...lunchRecipes], profile }));
+    return plan.slots.filter((slot) => slot.recipeId === 'pilaf').map((slot) => slot.kind);
+  }
+
+  test('chooses a recipe whose surplus servings become a later lunch', () => {
+    expect(listPilafKinds(['lunch', 'dinner'])).toEqual(['recipe', 'leftovers']);
+  });
+
+  test('avoids a recipe whose surplus servings no planned meal can take', () => {
+    expect(listPilafKinds(['dinner'])).toEqual([]);
+  });
+});
+
 describe('learning', () => {
   test('liked meals return more often', () => {
     const recipeIds = BUILT_IN_RECIPES.filter((_, index) => index % 10 === 0).map((recipe) => recipe.id);

@@ -6,7 +6,7 @@ import { roundQuantity } from '../../units/roundQuantity.js';
 import { createPlanAllocator } from '../allocateStock.js';
 import { calculateFoodCost, estimateWasteRisk } from './foodCost.js';
 import { createPurchasePack, createStockPacks } from './projectedPacks.js';
-import { HOUSEHOLD_EXPONENTS, WASTE_MODEL, WEIGHTS } from './weights.js';
+import { getDietFactors, HOUSEHOLD_EXPONENTS, WASTE_MODEL, WEIGHTS } from './weights.js';
 
 /**
  * Returns a Map from food key to a ledger for each food of recipes that is not assumed to be on hand. A ledger holds
@@ -92,7 +92,8 @@ function createLedger({ ingredient, meanServingGrams }, batches, context) {
   const reuseRate = WASTE_MODEL.baseReuseRate + WASTE_MODEL.reuseRatePerPack * packsPerMeal;
   const addWasteRisk = (pack) => ({ ...pack, wasteRisk: estimateWasteRisk(pack, pack.lastDay, reuseRate) });
   const pricePerGram = purchasePack.price / purchasePack.grams;
-  const wasteCost = WEIGHTS.wastedGram + WEIGHTS.wastedPrice * pricePerGram;
+  const priceFactor = getDietFactors(context.profile).price;
+  const wasteCost = WEIGHTS.wastedGram + WEIGHTS.wastedPrice * priceFactor * pricePerGram;
   const stockPacks = batches.flatMap((batch) => createStockPacks(batch, context.weekStart)).map(addWasteRisk);
   return {
     stockPacks,

@@ -1,4 +1,4 @@
-import { applyMinimumServings, isSuitableForLeftovers } from '../slots.js';
+import { isSuitableForLeftovers } from '../slots.js';
 import { ASSUMED, LIMITS, WEIGHTS } from './weights.js';
 
 /** Returns the costs of candidate in cell that do not depend on the rest of the week. */
@@ -35,10 +35,6 @@ function getNutritionCost({ recipe, produceGrams }, { meal }, dietFactors) {
   );
 }
 
-function getLeftoversCost({ recipe }, { servings, hasLeftovers }) {
-  const surplusShare = applyMinimumServings(servings, recipe) / servings - 1;
-  return (
-    WEIGHTS.surplusServing * surplusShare +
-    (hasLeftovers && !isSuitableForLeftovers(recipe) ? WEIGHTS.poorLeftovers : 0)
-  );
+function getLeftoversCost({ recipe }, { hasLeftovers }) {
+  return hasLeftovers && !isSuitableForLeftovers(recipe) ? WEIGHTS.poorLeftovers : 0;
 }

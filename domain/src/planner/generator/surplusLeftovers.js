@@ -1,5 +1,4 @@
-import { getLeftoverDays } from '../slotEdits.js';
-import { applyMinimumServings } from '../slots.js';
+import { findLeftoversSource } from './surplusServings.js';
 import { assignCandidate } from './weekModel.js';
 
 /**
@@ -8,21 +7,11 @@ import { assignCandidate } from './weekModel.js';
  */
 export function linkSurplusLeftovers(week) {
   for (const cell of week.cells) {
-    const source = cell.isOpen && !cell.hasLeftovers && week.cells.find((other) => hasSurplusFor(other, cell));
+    const source = findLeftoversSource(cell, week.cells);
     if (source) {
       assignCandidate(cell, null);
       Object.assign(cell, { isOpen: false, sourceCell: source });
       Object.assign(source, { isOpen: false, hasLeftovers: true, servings: source.servings + cell.servings });
     }
   }
-}
-
-/** Leftovers of a breakfast are a breakfast, and other leftovers are a lunch. */
-function hasSurplusFor(source, cell) {
-  const dayCount = cell.day - source.day;
-  const meal = source.isBreakfast ? 'breakfast' : 'lunch';
-  if (!source.isPending || cell.meal !== meal || dayCount < 1 || dayCount > getLeftoverDays()) {
-    return false;
-  }
-  return applyMinimumServings(source.servings, source.candidate?.recipe) - source.servings >= cell.servings;
 }

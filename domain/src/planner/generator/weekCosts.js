@@ -1,3 +1,4 @@
+import { countUneatenServings } from './surplusServings.js';
 import { ASSUMED, LIMITS, WEIGHTS } from './weights.js';
 
 const MEAT_PROTEINS = ['beef', 'pork', 'lamb', 'game', 'poultry'];
@@ -8,6 +9,7 @@ export function getWeekCost(candidate, cell, week) {
     getVarietyCost(candidate, cell, week) +
     getDinnerProteinCost(candidate, cell, week) +
     getMeatlessDinnerCost(candidate, cell, week) +
+    getUneatenServingsCost(candidate, cell, week) +
     getDailyKcalCost(candidate, cell, week)
   );
 }
@@ -59,6 +61,10 @@ function getMeatlessDinnerCost(candidate, cell, { dinnerCells }) {
 
 function hasMeat({ recipe }) {
   return MEAT_PROTEINS.includes(recipe.mainProtein);
+}
+
+function getUneatenServingsCost({ recipe }, cell, { cells }) {
+  return (WEIGHTS.uneatenServing * countUneatenServings(recipe, cell, cells)) / cell.servings;
 }
 
 /** Compares the meals that are planned so far on the day of cell with their share of the calorie goal. */

@@ -2,8 +2,8 @@
 export const WEIGHTS = {
   // Each gram or currency unit of food. spentPrice is for whole packs, consumedPrice for what one serving uses.
   wastedGram: 0.17,
-  wastedPrice: 2,
-  spentPrice: 3.6,
+  wastedPrice: 5,
+  spentPrice: 6,
   consumedPrice: 3.2,
 
   // Each expiring food of the pantry that no meal uses, however little it weighs.
@@ -18,13 +18,13 @@ export const WEIGHTS = {
   appeal: 26,
   ownRecipeAppeal: 36,
   noise: 5,
-  earlierUse: 7.5,
+  earlierUse: 11,
   replacedRecipe: 16,
   minute: 0.11,
-  minuteOverQuickLimit: 1.4,
-  missingProteinGram: 0.33,
+  minuteOverQuickLimit: 2.2,
+  missingProteinGram: 0.37,
   missingProduceGram: 0.028,
-  surplusServing: 45,
+  uneatenServing: 60,
   poorLeftovers: 1000,
 
   // Each pair of similar meals. The factors apply to a pair within a day of each other, and to a lunch and a dinner.
@@ -49,13 +49,14 @@ export const WEIGHTS = {
 };
 
 /**
- * Factors on consumedPrice, missingProteinGram, missingProduceGram and earlierUse for the diets that exclude most
- * recipes. Vegan recipes differ little in price and protein, the cheapest gluten-free ones are short of protein, and
- * for both the repeat rule alone cycles through most of what remains.
+ * Factors for the diets that exclude most recipes. price multiplies consumedPrice and wastedPrice, protein and produce
+ * multiply missingProteinGram and missingProduceGram, and earlierUse multiplies its weight. Vegan recipes differ little
+ * in price and protein, the cheapest gluten-free ones are short of protein, and for both the repeat rule alone cycles
+ * through most of what remains.
  */
 const DIET_FACTORS = [
-  { diet: 'vegan', price: 1.8, protein: 0.9, produce: 3.7, earlierUse: 0.1 },
-  { diet: 'gluten_free', price: 1, protein: 5.6, produce: 3, earlierUse: 0.3 },
+  { diet: 'vegan', price: 8, protein: 0.9, produce: 9.5, earlierUse: 0.1 },
+  { diet: 'gluten_free', price: 1, protein: 6.1, produce: 3.1, earlierUse: 0.1 },
 ];
 const DEFAULT_FACTORS = { price: 1, protein: 1, produce: 1, earlierUse: 1 };
 
@@ -64,7 +65,7 @@ export function getDietFactors({ diets }) {
 }
 
 /** Costs are divided by the household size to these powers: both grow with it, but pack sizes do not. */
-export const HOUSEHOLD_EXPONENTS = { spend: 0.6, waste: 0.45 };
+export const HOUSEHOLD_EXPONENTS = { spend: 1, waste: 0.45 };
 
 /** The estimates behind the projected waste. */
 export const WASTE_MODEL = {
@@ -104,6 +105,6 @@ export const SEARCH = {
   improvementPassCount: 2,
   maxCandidatesPerMeal: 150,
   /** While the week exceeds the budget, each further pass multiplies the weight of spending by this factor. */
-  budgetSpendFactor: 3,
+  budgetSpendFactor: 5,
   maxBudgetPassCount: 2,
 };
