@@ -3,7 +3,7 @@ import { getChromiumLaunchOptions } from '../dev/scripts/chromium.mjs';
 import { API_PORT, PREVIEW_PORT, SMTP_PORT } from './support/ports.js';
 
 // PREVIEW_URL selects a running `npm run dev`. Without it, the tests build and start their own servers.
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 const OWN_SERVERS = [
   {
