@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { getFoodKey } from '../foods/resolveFood.js';
 import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
 import { isUsableOn } from '../pantry/expiry.js';
@@ -19,12 +20,18 @@ export function listReservations(slots, getRecipe) {
  * reserves it comes last. Breakfast's onion does not take the red onion that lunch needs.
  */
 export function createReservationComparator(ingredient, date, reservations = []) {
-  const isReserved = (batch) =>
-    getItemKey(batch) !== getFoodKey(ingredient) &&
-    reservations.some(
-      (reservation) =>
-        reservation.date >= date && reservation.foodKey === getItemKey(batch) && isUsableOn(batch, reservation.date),
-    );
+  const ingredientKey = getFoodKey(ingredient);
   const compareBatches = createConsumptionComparator(ingredient, date);
+  // A sort compares each batch several times.
+  const isReserved = memoize((batch) => {
+    const batchKey = getItemKey(batch);
+    return (
+      batchKey !== ingredientKey &&
+      reservations.some(
+        (reservation) =>
+          reservation.foodKey === batchKey && reservation.date >= date && isUsableOn(batch, reservation.date),
+      )
+    );
+  });
   return (first, second) => Number(isReserved(first)) - Number(isReserved(second)) || compareBatches(first, second);
 }
