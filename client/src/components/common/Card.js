@@ -12,7 +12,11 @@ export function Card({ isFlush = false, style, ...props }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { borderRadius: RADII.card, backgroundColor: colors.surface, boxShadow: `0 4px 14px ${colors.shadow}` },
+  card: {
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.cardEdge}, 0 4px 14px ${colors.shadow}`,
+  },
   padded: { padding: SPACE.lg, gap: SPACE.md },
   flush: { overflow: 'hidden' },
 }));
