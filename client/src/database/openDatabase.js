@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { intersectionBy } from 'es-toolkit';
+import { intersectionBy, memoize } from 'es-toolkit';
 import { createSession, getChangeKey } from './createSession';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
@@ -7,18 +7,23 @@ import { createRepositories } from './repositories';
 import { revertChanges } from './revertChanges';
 import { readTableSchemas } from './tableSchema';
 
+// Overlapping transactions on one expo-sqlite connection roll each other back. The mutex belongs to the connection,
+// because a remounted app opens it again while a write of the previous mount may still be running.
+const getConnectionMutex = memoize(() => new Mutex(), { cache: new WeakMap() });
+
 /**
  * Migrates the database and returns the only way to read and write it.
  * A change is { tableName, id, before, after }, where before is null for an insertion and after for a removal.
  * Each commit hook runs inside the transaction as hook(repositories, { changes, origin, now, tableSchemas }).
  */
 export async function openDatabase({ connection, clock, commitHooks = [] }) {
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
-  await migrateDatabase(connection, MIGRATIONS);
-  const tableSchemas = await readTableSchemas(connection);
+  const mutex = getConnectionMutex(connection);
+  const tableSchemas = await mutex.runExclusive(async () => {
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+    await migrateDatabase(connection, MIGRATIONS);
+    return readTableSchemas(connection);
+  });
   const listeners = new Set();
-  // Overlapping transactions on one expo-sqlite connection roll each other back.
-  const mutex = new Mutex();
 
   function openSession() {
     return createSession({ connection, tableSchemas, now: clock.now() });
