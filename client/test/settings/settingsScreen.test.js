@@ -11,13 +11,13 @@ test('applies the dark appearance at once', async () => {
   expect(screen.getByText('Preferences')).toHaveStyle({ color: DARK_THEME.colors.text });
 });
 
-test('doubles body text at the largest text size', async () => {
+test('doubles a caption at the largest text size', async () => {
   await renderApp({ route: 'Settings' });
 
   await pressControl(/^Text size/);
   await pressControl('Largest', 'radio');
 
-  expect(screen.getByText('Largest')).toHaveStyle({ fontSize: 30 });
+  expect(screen.getByText('We collect nothing about you')).toHaveStyle({ fontSize: 26 });
 });
 
 test('refuses a food to avoid that has 81 characters', async () => {
