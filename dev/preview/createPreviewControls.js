@@ -1,6 +1,6 @@
 import { createDatabaseService } from '@thyme-left/client/src/services/database';
 import { readDeviceLocale } from '@thyme-left/client/src/services/locale';
-import { delay, once } from 'es-toolkit';
+import { delay } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { createFakeServices } from '../fakes';
@@ -16,7 +16,7 @@ import { openRoute } from './openRoute';
  */
 export function createPreviewControls() {
   // The browser gives one connection exclusive access to the database file.
-  const database = { open: once(createDatabaseService().open) };
+  const database = createDatabaseService();
   const store = createStore(() => ({ services: createPreviewServices(database), app: null }));
 
   async function stopApp() {

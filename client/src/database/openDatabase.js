@@ -14,7 +14,7 @@ const getConnectionMutex = memoize(() => new Mutex(), { cache: new WeakMap() });
 /**
  * Migrates the database and returns the only way to read and write it.
  * A change is { tableName, id, before, after }, where before is null for an insertion and after for a removal.
- * Each commit hook runs inside the transaction as hook(repositories, { changes, origin, now, tableSchemas }).
+ * Each commit hook runs inside the transaction as hook(repositories, { changes, origin, now }).
  */
 export async function openDatabase({ connection, clock, commitHooks = [] }) {
   const mutex = getConnectionMutex(connection);
@@ -47,7 +47,7 @@ export async function openDatabase({ connection, clock, commitHooks = [] }) {
         result = await write(repositories);
         ownChanges = session.listChanges();
         for (const runHook of hooks) {
-          await runHook(repositories, { changes: session.listChanges(), origin, now: session.now, tableSchemas });
+          await runHook(repositories, { changes: session.listChanges(), origin, now: session.now });
         }
       });
       const changes = session.listChanges();
