@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const DEFAULT_REQUESTS_PER_MINUTE = 600;
+export const DEFAULT_HOUSEHOLD_STORAGE_MEGABYTES = 500;
 
 const databaseSchema = z.object({
   DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
@@ -13,6 +14,7 @@ const serverSchema = databaseSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(DEFAULT_REQUESTS_PER_MINUTE),
+  HOUSEHOLD_STORAGE_MB: z.coerce.number().int().positive().default(DEFAULT_HOUSEHOLD_STORAGE_MEGABYTES),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
@@ -30,6 +32,7 @@ export function readServerConfig(environment) {
     port: variables.PORT,
     trustedProxies: variables.TRUSTED_PROXIES,
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    householdStorageMegabytes: variables.HOUSEHOLD_STORAGE_MB,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { createRateLimitError } from './ApiError.js';
-import { DEFAULT_REQUESTS_PER_MINUTE } from './config.js';
+import { DEFAULT_HOUSEHOLD_STORAGE_MEGABYTES, DEFAULT_REQUESTS_PER_MINUTE } from './config.js';
 import { sendError, sendNotFound } from './controller/errorResponses.js';
 import { CONTROLLERS } from './controller/index.js';
 import { LOG_SERIALIZERS } from './logSerializers.js';
@@ -14,7 +14,13 @@ const REQUEST_TIMEOUT_MS = 30_000;
 /** Returns a Fastify instance that is not listening yet. services is { pool, mailer, clock, fetchPage }. */
 export function createServer(
   services,
-  { logLevel = 'silent', logStream, trustedProxies = false, requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE } = {},
+  {
+    logLevel = 'silent',
+    logStream,
+    trustedProxies = false,
+    requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+    householdStorageMegabytes = DEFAULT_HOUSEHOLD_STORAGE_MEGABYTES,
+  } = {},
 ) {
   const server = Fastify({
     logger: { level: logLevel, stream: logStream, serializers: LOG_SERIALIZERS },
@@ -41,7 +47,7 @@ export function createServer(
     errorResponseBuilder: (request, { ttl }) => createRateLimitError(ttl),
   });
   for (const registerRoutes of CONTROLLERS) {
-    server.register(async (scope) => registerRoutes(scope, services));
+    server.register(async (scope) => registerRoutes(scope, services, { householdStorageMegabytes }));
   }
   return server;
 }

@@ -46,14 +46,14 @@ async function queryServer(text, values) {
 }
 
 /** Creates the database if it does not exist, migrates it and returns its URL. */
-export async function prepareDatabase(databaseName) {
+export async function prepareDatabase(databaseName, migrationCount) {
   const { rowCount } = await queryServer('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
   if (rowCount === 0) {
     await queryServer(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
   }
   const databaseUrl = new URL(getServerUrl());
   databaseUrl.pathname = databaseName;
-  await migrateDatabase(databaseUrl.href);
+  await migrateDatabase(databaseUrl.href, migrationCount);
   return databaseUrl.href;
 }
 
@@ -62,9 +62,9 @@ async function dropDatabase(databaseName) {
 }
 
 /** Returns { databaseUrl, pool, dropTemporaryDatabase } for a new, migrated database with a random name. */
-export async function createTemporaryDatabase() {
+export async function createTemporaryDatabase({ migrationCount } = {}) {
   const databaseName = `thyme_left_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = await prepareDatabase(databaseName);
+  const databaseUrl = await prepareDatabase(databaseName, migrationCount);
   const pool = createPool(databaseUrl);
   async function dropTemporaryDatabase() {
     await pool.end();

@@ -2,14 +2,18 @@ import { MAX_PUSH_BYTES, pullQuerySchema, pushRequestSchema } from '@thyme-left/
 import { pullRecords, pushRecords } from '../handler/syncHandler.js';
 import { requireSession } from './guards.js';
 
-export function registerSyncRoutes(server, services) {
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export function registerSyncRoutes(server, services, { householdStorageMegabytes }) {
+  const maxStoredBytes = householdStorageMegabytes * BYTES_PER_MEGABYTE;
+
   server.post(
     '/sync/push',
     { preParsing: requireSession, bodyLimit: MAX_PUSH_BYTES, schema: { body: pushRequestSchema } },
-    (request) => pushRecords(services, request.session, request.body),
+    (request) => pushRecords(services, request.session, request.body, maxStoredBytes),
   );
 
   server.get('/sync/pull', { preParsing: requireSession, schema: { querystring: pullQuerySchema } }, (request) =>
-    pullRecords(services, request.session, request.query),
+    pullRecords(services, request.session, request.query, maxStoredBytes),
   );
 }

@@ -25,7 +25,10 @@ export async function createSession({ pool, clock }, email) {
   return { token, user };
 }
 
-/** Returns the session { tokenHash, user, householdId, isOwner, entitlement } of token, or throws a 401 error. */
+/**
+ * Returns the session { tokenHash, user, householdId, storedBytes, isOwner, entitlement } of token, or throws a 401
+ * error. storedBytes is the size of the household's synced records.
+ */
 export async function authenticateToken({ pool, clock }, token) {
   const now = clock.now();
   const tokenHash = hashValues(token);
@@ -37,6 +40,7 @@ export async function authenticateToken({ pool, clock }, token) {
     tokenHash,
     user: { id: row.userId, email: row.email },
     householdId: row.householdId,
+    storedBytes: Number(row.storedBytes),
     isOwner: row.ownerId === row.userId,
     entitlement: calculateEntitlement(row, now),
   };

@@ -13,7 +13,7 @@ export async function findSession(database, tokenHash, now) {
     name: 'findSession',
     text: `SELECT users.id AS "userId", users.email, households.id AS "householdId", households.owner_id AS "ownerId",
              own.plan, own.trial_ends_at AS "trialEndsAt", own.expires_at AS "expiresAt",
-             owners.expires_at AS "ownerExpiresAt"
+             owners.expires_at AS "ownerExpiresAt", households.stored_bytes AS "storedBytes"
            FROM sessions
            JOIN users ON users.id = sessions.user_id
            LEFT JOIN subscriptions own ON own.user_id = users.id

@@ -13,16 +13,23 @@ export function generateEmail() {
 
 /**
  * Runs the dev backend on a temporary database for the tests of one file. Import this module before the app's.
- * Returns { apiUrl, signIn(runtime, email) }.
+ * environment adds to its environment variables. Returns { apiUrl, signIn(runtime, email) }.
  */
-export function setUpTestBackend() {
+export function setUpTestBackend(environment) {
   const backend = { apiUrl: null, signIn };
   let backendProcess;
   let exitEvent;
 
   beforeAll(async () => {
     backendProcess = spawn(process.execPath, [DEV_BACKEND_PATH], {
-      env: { ...process.env, TEMPORARY_DATABASE: '1', HOST: '127.0.0.1', PORT: '0', REQUESTS_PER_MINUTE: '1000000' },
+      env: {
+        ...process.env,
+        TEMPORARY_DATABASE: '1',
+        HOST: '127.0.0.1',
+        PORT: '0',
+        REQUESTS_PER_MINUTE: '1000000',
+        ...environment,
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     exitEvent = once(backendProcess, 'exit');

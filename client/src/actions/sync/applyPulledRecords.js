@@ -34,7 +34,7 @@ function toSyncedEntry({ table, id, updatedAt, unknownFields }) {
 
 /** A queued change is never overwritten. If its push loses, the server delivers the winning record again. */
 function canOverwrite(record, entry) {
-  if (entry?.status === 'rejected') {
+  if (entry?.status === 'rejected' || entry?.status === 'deferred') {
     return Date.parse(record.updatedAt) > entry.version;
   }
   return entry?.status !== 'queued';

@@ -24,6 +24,9 @@ export async function pullChanges({ database, services }, link) {
     const skippedCount = await applyPulledRecords(repositories, page.records, measuredOffsetMs);
     const hasSkippedRecords = pullState.hasSkippedRecords || skippedCount > 0;
     await restampFutureEntries(repositories, serverTime);
+    if (!page.isStorageFull) {
+      await repositories.syncEntries.requeueByStatus('deferred');
+    }
     return updateLink(repositories, {
       pullState: { ...pullState, cursor: page.cursor, hasSkippedRecords },
       clockOffsetMs: hasClockMoved ? measuredOffsetMs : link.clockOffsetMs,

@@ -2,6 +2,8 @@ import { MAX_PUSH_RECORDS, MAX_RECORD_LENGTH, toSyncRecord } from '@thyme-left/d
 import { groupBy, takeWhile } from 'es-toolkit';
 import { runWhileLinked } from './syncLink';
 
+const STATUS_BY_REJECTION_CODE = { future_timestamp: 'queued', storage_full: 'deferred' };
+
 /** Pushes the queue in batches, oldest first. Resolves to false if it was empty. */
 export async function pushChanges(context, link) {
   const batch = await runWhileLinked(context.database, link, readNextBatch);
@@ -63,7 +65,7 @@ function getStatusAfterPush(rejection) {
   if (!rejection) {
     return 'synced';
   }
-  return rejection.code === 'future_timestamp' ? 'queued' : 'rejected';
+  return STATUS_BY_REJECTION_CODE[rejection.code] ?? 'rejected';
 }
 
 /** A row that was edited during the request has a new version, and stays queued. */

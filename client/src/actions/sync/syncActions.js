@@ -61,10 +61,7 @@ export function createSyncActions(context) {
 
   /** Also queues the rejected changes again, which a newer server may accept. */
   async function retryChanges() {
-    await database.runTransaction(async ({ syncEntries }) => {
-      const entries = await syncEntries.listRejected();
-      await syncEntries.saveEntries(entries.map((entry) => ({ ...entry, status: 'queued' })));
-    });
+    await database.runTransaction(({ syncEntries }) => syncEntries.requeueByStatus('rejected'));
     await synchronizeChanges();
   }
 

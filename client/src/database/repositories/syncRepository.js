@@ -1,6 +1,9 @@
 import { createTableRepository } from '../createTableRepository';
 
-/** A key is { tableName, recordId }. */
+/**
+ * A key is { tableName, recordId }. An entry's status is 'queued' until the server answers its push, and then
+ * 'synced', 'rejected', or 'deferred' while the household's storage is full.
+ */
 export function createSyncRepository(session) {
   const table = createTableRepository(session, 'syncEntries');
 
@@ -16,14 +19,19 @@ export function createSyncRepository(session) {
     return count;
   }
 
+  async function requeueByStatus(status) {
+    const entries = await table.listWhere('status = ?', [status]);
+    await table.saveAll(entries.map((entry) => ({ ...entry, status: 'queued' })));
+  }
+
   return {
     syncEntries: {
       ...table,
       listByKeys,
       countByStatus,
+      requeueByStatus,
       listQueued: (limit) => table.listWhere("status = 'queued'", [], { orderBy: 'version, rowid', limit }),
       listQueuedAfter: (version) => table.listWhere("status = 'queued' AND version > ?", [version]),
-      listRejected: () => table.listWhere("status = 'rejected'"),
       saveEntries: (entries) => table.saveAll(entries.map((entry) => ({ ...entry, id: getEntryId(entry) }))),
       clearEntries: async () => table.removeAll((await table.listAll()).map((entry) => entry.id)),
     },
