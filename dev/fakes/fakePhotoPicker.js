@@ -13,5 +13,5 @@ export const SAMPLE_PHOTO_DATA_URI = `data:image/svg+xml;base64,${btoa(SAMPLE_PH
 
 /** Picks the same drawing of a bowl of soup from either source. */
 export function createFakePhotoPicker() {
-  return { pickPhoto: async () => SAMPLE_PHOTO_DATA_URI };
+  return { canUseCamera: true, pickPhoto: async () => SAMPLE_PHOTO_DATA_URI };
 }

@@ -2,7 +2,7 @@ import { selectSyncBlocker } from '../store/accountSelectors';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useIsOnline, useStoreValue } from './useStoreValue';
 
-const NO_ENTRIES = { queuedCount: 0, rejectedCount: 0 };
+const NO_ENTRIES = { queuedCount: 0, rejectedCount: 0, deferredCount: 0 };
 
 /** Returns { status, queuedCount, rejectedCount, lastSyncedAt }. status is a key of household.status. */
 export function useSyncStatus() {
@@ -18,19 +18,25 @@ export function useSyncStatus() {
   return { ...counts, lastSyncedAt, status: blocker ?? getProgress({ ...counts, isOnline, syncError, lastSyncedAt }) };
 }
 
+/** queuedCount includes the deferred entries, which wait for room in the household's storage. */
 async function countEntries({ syncEntries }) {
+  const deferredCount = await syncEntries.countByStatus('deferred');
   return {
-    queuedCount: await syncEntries.countByStatus('queued'),
+    deferredCount,
+    queuedCount: deferredCount + (await syncEntries.countByStatus('queued')),
     rejectedCount: await syncEntries.countByStatus('rejected'),
   };
 }
 
-function getProgress({ isOnline, syncError, lastSyncedAt, queuedCount }) {
+function getProgress({ isOnline, syncError, lastSyncedAt, queuedCount, deferredCount }) {
   if (!isOnline) {
     return 'offline';
   }
   if (syncError) {
     return syncError.code === 'plus_required' ? 'plusRequired' : 'failed';
+  }
+  if (deferredCount > 0) {
+    return 'storageFull';
   }
   return queuedCount > 0 || !lastSyncedAt ? 'syncing' : 'synced';
 }

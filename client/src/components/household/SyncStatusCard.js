@@ -23,6 +23,7 @@ const APPEARANCE_BY_STATUS = {
   plusRequired: { icon: 'sparkles', tone: 'warning' },
   offline: { icon: 'cloud-offline', tone: 'neutral' },
   failed: { icon: 'alert-circle', tone: 'danger' },
+  storageFull: { icon: 'cloud-offline', tone: 'danger' },
   syncing: { icon: 'sync', tone: 'info' },
   synced: { icon: 'cloud-done', tone: 'success' },
 };
@@ -40,6 +41,7 @@ export function SyncStatusCard() {
   const actionByStatus = {
     ...recoveryActions,
     failed: retryChanges,
+    storageFull: retryChanges,
     syncing: retryChanges,
     synced: retryChanges,
   };

@@ -3,12 +3,23 @@ import { useSyncRecoveryActions } from '../../hooks/useSyncRecoveryActions';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Notice } from '../common/Notice';
 
-/** Warns that shared data is not syncing because the server refused the session (401) or the subscription (403). */
+/** Warns that shared data is not syncing because the server refused the session, the subscription or more data. */
 export function SyncStoppedNotice({ style }) {
   const { t } = useTranslation();
   const { status } = useSyncStatus();
   const openRecoveryScreen = useSyncRecoveryActions()[status];
 
+  if (status === 'storageFull') {
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-offline"
+        title={t('household.status.storageFull.title')}
+        message={t('household.status.storageFull.message')}
+        style={style}
+      />
+    );
+  }
   if (!openRecoveryScreen) {
     return null;
   }
