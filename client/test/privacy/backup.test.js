@@ -6,6 +6,7 @@ import { pressControl, renderApp } from '../support/renderApp';
 import { createTestServices, saveRows, startTestRuntime } from '../support/testRuntime';
 
 const PARTY_LIST = { id: 'party', name: 'Party' };
+const SCAN_USAGE = { month: '2027-01', scansThisMonth: 10 };
 
 async function exportBackupText(runtime) {
   await runtime.actions.privacy.exportBackup();
@@ -112,4 +113,33 @@ test('keeps a store purchase after erasing everything', async () => {
   await runtime.actions.privacy.eraseAllData();
 
   expect(runtime.stores.device.getState().entitlement.active).toBe(true);
+});
+
+describe("this month's scan count", () => {
+  let runtime;
+  beforeEach(async () => {
+    runtime = await startTestRuntime();
+    await saveRows(runtime, { deviceState: [{ id: 'scanUsage', value: SCAN_USAGE }] });
+  });
+
+  test('survives restoring a backup without scans', async () => {
+    await restoreBackupText(runtime, await exportBackupText(await startTestRuntime()));
+
+    expect(runtime.stores.device.getState().scanUsage).toEqual(SCAN_USAGE);
+  });
+
+  test('is erased with everything else', async () => {
+    await runtime.actions.privacy.eraseAllData();
+
+    expect(await runtime.database.runQuery(({ deviceState }) => deviceState.getById('scanUsage'))).toBeNull();
+  });
+
+  test('returns with a backup that is restored after erasing', async () => {
+    const text = await exportBackupText(runtime);
+    await runtime.actions.privacy.eraseAllData();
+
+    await restoreBackupText(runtime, text);
+
+    expect(runtime.stores.device.getState().scanUsage).toEqual(SCAN_USAGE);
+  });
 });

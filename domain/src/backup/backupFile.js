@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { scanUsageSchema } from '../barcodes/scanAllowance.js';
 import { BACKUP_RECORD_SCHEMAS } from './backupTables.js';
 
 const BACKUP_FORMAT = 'thyme-left-backup';
@@ -10,6 +11,7 @@ export const MAX_BACKUP_MEGABYTES = 100;
 const envelopeSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   createdAt: z.iso.datetime(),
+  scanUsage: scanUsageSchema.nullable().default(null),
   tables: z.looseObject({}),
 });
 
@@ -29,13 +31,19 @@ export function assertBackupSize(byteCount) {
 }
 
 /** Returns the text of a backup file. Throws rather than write a file that is too large to restore. */
-export function serializeBackup({ tables, now }) {
-  const text = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt: now.toISOString(), tables });
+export function serializeBackup({ tables, scanUsage, now }) {
+  const text = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt: now.toISOString(),
+    scanUsage,
+    tables,
+  });
   assertBackupSize(new TextEncoder().encode(text).length);
   return text;
 }
 
-/** Returns { createdAt, tables } with every row validated, or throws a BackupError. */
+/** Returns { createdAt, scanUsage, tables } with every row validated, or throws a BackupError. */
 export function parseBackup(text) {
   const content = parseJson(text);
   if (content?.format !== BACKUP_FORMAT) {
@@ -44,12 +52,12 @@ export function parseBackup(text) {
   if (content.version > BACKUP_VERSION) {
     throw new BackupError('newer', `version ${content.version} is newer than supported version ${BACKUP_VERSION}`);
   }
-  const { createdAt, tables } = parsePart(envelopeSchema, content, 'envelope');
+  const { createdAt, scanUsage, tables } = parsePart(envelopeSchema, content, 'envelope');
   const tableEntries = Object.keys(BACKUP_RECORD_SCHEMAS).map((tableName) => [
     tableName,
     parseRows(tableName, tables[tableName]),
   ]);
-  return { createdAt, tables: Object.fromEntries(tableEntries) };
+  return { createdAt, scanUsage, tables: Object.fromEntries(tableEntries) };
 }
 
 function parseJson(text) {

@@ -1,4 +1,4 @@
 export { createScanDraft, REMEMBERED_PRODUCT_FIELDS } from './createScanDraft.js';
 export { BARCODE_TYPES, inferBarcodeType, normalizeBarcode } from './normalizeBarcode.js';
-export { countScansLeft, recordScan } from './scanAllowance.js';
+export { countScansLeft, mergeScanUsage, recordScan } from './scanAllowance.js';
 export { addBagEntry, listBagDrafts, setBagEntryCount } from './scannedBag.js';

@@ -1,4 +1,8 @@
+import { z } from 'zod';
+
 const FREE_SCANS_PER_MONTH = 10;
+
+export const scanUsageSchema = z.object({ month: z.string(), scansThisMonth: z.int().nonnegative() });
 
 function getMonth(today) {
   return today.slice(0, 'YYYY-MM'.length);
@@ -19,4 +23,14 @@ export function countScansLeft(scanUsage, today) {
 export function recordScan(scanUsage, today) {
   const { month, scansThisMonth } = getCurrentUsage(scanUsage, today);
   return { month, scansThisMonth: scansThisMonth + 1 };
+}
+
+/**
+ * Returns the usage with the higher count on today. restoredUsage of another month is ignored, so that a backup made
+ * with a wrong clock cannot block scans until that month.
+ */
+export function mergeScanUsage(scanUsage, restoredUsage, today) {
+  const { month, scansThisMonth } = getCurrentUsage(scanUsage, today);
+  const restoredCount = restoredUsage?.month === month ? restoredUsage.scansThisMonth : 0;
+  return { month, scansThisMonth: Math.max(scansThisMonth, restoredCount) };
 }

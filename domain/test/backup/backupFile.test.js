@@ -17,6 +17,10 @@ test('reads back the rows that it wrote', () => {
   expect(parseBackup(text).tables.settings).toEqual([DARK_THEME_ROW]);
 });
 
+test('reads a file without scanUsage, as release 1.0.0 wrote it', () => {
+  expect(parseBackup(createBackupText()).scanUsage).toBeNull();
+});
+
 test('reads a file that an editor saved with a byte order mark', () => {
   expect(parseBackup(`\uFEFF${createBackupText()}\r\n`).createdAt).toBe('2027-01-11T12:00:00.000Z');
 });

@@ -1,6 +1,8 @@
 import { BACKUP_TABLES, assertBackupSize, parseBackup, serializeBackup } from '@thyme-left/domain/backup';
+import { mergeScanUsage } from '@thyme-left/domain/barcodes';
 import { toCalendarDate } from '@thyme-left/domain/dates';
 import { createAccountActions } from '../accountActions';
+import { readDeviceValue } from '../deviceValues';
 
 export function createBackupActions(context) {
   const { database, services, queryClient } = context;
@@ -8,10 +10,13 @@ export function createBackupActions(context) {
 
   async function exportBackup() {
     const now = services.clock.now();
-    const tables = await database.runQuery((repositories) => repositories.backup.readTables(BACKUP_TABLES));
+    const content = await database.runQuery(async (repositories) => ({
+      tables: await repositories.backup.readTables(BACKUP_TABLES),
+      scanUsage: await readDeviceValue(repositories, 'scanUsage'),
+    }));
     await services.sharing.shareTextFile({
       fileName: `thyme-left-${toCalendarDate(now)}.json`,
-      text: serializeBackup({ tables, now }),
+      text: serializeBackup({ ...content, now }),
       mimeType: 'application/json',
     });
   }
@@ -36,6 +41,14 @@ export function createBackupActions(context) {
     await accountActions.refreshEntitlement();
   }
 
+  /** Never lowers this month's count of free scans. */
+  async function restoreBackup(backup) {
+    const scanUsage = await database.runQuery((repositories) => readDeviceValue(repositories, 'scanUsage'));
+    const value = mergeScanUsage(scanUsage, backup.scanUsage, toCalendarDate(services.clock.now()));
+    await replaceAllData({ ...backup.tables, deviceState: [{ id: 'scanUsage', value }] });
+  }
+
+  /** Also erases the scan count, as reinstalling does, because the confirmation promises that nothing is kept. */
   async function eraseAllData() {
     await replaceAllData({});
     await database.compact();
@@ -43,5 +56,5 @@ export function createBackupActions(context) {
     queryClient.clear();
   }
 
-  return { exportBackup, pickBackup, restoreBackup: (backup) => replaceAllData(backup.tables), eraseAllData };
+  return { exportBackup, pickBackup, restoreBackup, eraseAllData };
 }
