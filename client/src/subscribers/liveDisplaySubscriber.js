@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { debounce } from 'es-toolkit';
 import { createFormat } from '../utils/createFormat';
 import { buildRunContent, buildTimerContent } from '../widgets/liveContent';
+import { subscribeToTimerEnds } from './subscribeToTimerEnds';
 import { subscribeToValue } from './subscribeToValue';
 
 /**
@@ -38,6 +39,7 @@ export function startLiveDisplaySubscriber({ actions, services, stores, t }) {
     stores.clock.subscribe(requestRunUpdate),
     subscribeToValue(stores.device, (state) => state.timers, requestTimerUpdate),
     stores.clock.subscribe(requestTimerUpdate),
+    subscribeToTimerEnds({ services, stores }, requestTimerUpdate),
     requestRunUpdate.cancel,
     requestTimerUpdate.cancel,
   ];

@@ -59,6 +59,18 @@ test('the display ends with the last cooking timer although a rest timer is runn
   await waitFor(() => expect(readDisplay(runtime).timerContent).toBeNull());
 });
 
+test('a timer that ends in the open app leaves the display', async () => {
+  const runtime = await showRunWithTimer();
+  await runtime.actions.timers.startTimer({ ...RICE_TIMER, id: 'eggs', durationSeconds: 1 });
+  await waitFor(() => expect(readDisplay(runtime).timerContent.timers).toHaveLength(2));
+
+  // clock.advance would also report a return to the foreground.
+  const endInstant = new Date(readDisplay(runtime).timerContent.timers[0].endsAtMs);
+  jest.spyOn(runtime.services.clock, 'now').mockReturnValue(endInstant);
+
+  await waitFor(() => expect(readDisplay(runtime).timerContent.timers).toMatchObject([{ id: 'rice' }]));
+});
+
 test('a relaunch shows the run and the timers again', async () => {
   const runtime = await showRunWithTimer();
   const expectedDisplay = readDisplay(runtime);
