@@ -3,9 +3,13 @@ import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { DATABASE_NAME } from './database';
 
+const SHARE_DIRECTORY_NAME = 'share';
+// expo-image-picker and expo-image-manipulator write their copies of a photo to the last two.
+const CACHE_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, 'ImagePicker', 'ImageManipulator'];
+
 /** The directory of the files that the app hands to the system's share sheet. */
 export function getShareDirectory() {
-  const directory = new Directory(Paths.cache, 'share');
+  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 }
@@ -28,7 +32,8 @@ export function createFileSystem() {
   }
 
   async function clearCaches() {
-    getShareDirectory().delete();
+    const directories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+    directories.filter(({ exists }) => exists).forEach((directory) => directory.delete());
     await Image.clearDiskCache();
   }
 

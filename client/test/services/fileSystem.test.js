@@ -37,3 +37,13 @@ test('deletes earlier exports with the caches', async () => {
 
   expect(exportedFile.exists).toBe(false);
 });
+
+test.each(['ImagePicker', 'ImageManipulator'])('deletes the photos in the %s cache', async (directoryName) => {
+  new Directory(Paths.cache, directoryName).create();
+  const photoFile = new File(Paths.cache, directoryName, 'photo.jpg');
+  photoFile.write('photo');
+
+  await createFileSystem().clearCaches();
+
+  expect(photoFile.exists).toBe(false);
+});
