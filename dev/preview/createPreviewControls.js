@@ -4,10 +4,12 @@ import { delay } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { createFakeServices } from '../fakes';
+import { createDevDatabase } from '../fakes/devDatabase';
 import { createFakeClock } from '../fakes/fakeClock';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { seedScenario } from '../scenarios';
 import { downloadTextFile, pickBrowserFile } from './browserFiles';
+import { createSystemTextScale } from './createSystemTextScale';
 import { openRoute } from './openRoute';
 
 /**
@@ -16,12 +18,13 @@ import { openRoute } from './openRoute';
  */
 export function createPreviewControls() {
   // The browser gives one connection exclusive access to the database file.
-  const database = createDatabaseService();
+  const database = createDevDatabase(createDatabaseService());
   const store = createStore(() => ({ services: createPreviewServices(database), app: null }));
 
   async function stopApp() {
     const { app } = store.getState();
     store.setState({ services: null, app: null });
+    database.setFault(null);
     // React unmounts the app in a later task.
     await delay(50);
     await app?.runtime?.database.waitUntilIdle();
@@ -60,6 +63,7 @@ export function createPreviewControls() {
 
   return {
     store,
+    systemTextScale: createSystemTextScale(),
     loadScenario,
     restartApp,
     waitForApp,
