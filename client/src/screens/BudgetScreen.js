@@ -1,8 +1,7 @@
 import { addDays } from '@thyme-left/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { FeatureGate } from '../components/account/FeatureGate';
-import { ErrorState } from '../components/common/ErrorState';
-import { LoadingState } from '../components/common/LoadingState';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { SectionHeading } from '../components/common/SectionHeading';
 import { RecentRuns } from '../components/shopping/budget/RecentRuns';
@@ -16,12 +15,7 @@ const RECENT_RUN_DAYS = 90;
 export function BudgetScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const {
-    data: purchases,
-    isPending,
-    isError,
-    refetch,
-  } = useDatabaseQuery({
+  const query = useDatabaseQuery({
     key: ['recentPurchases', today],
     tableNames: ['purchases'],
     read: (repositories) => repositories.purchases.listBetween(addDays(today, -RECENT_RUN_DAYS), today),
@@ -29,18 +23,18 @@ export function BudgetScreen() {
 
   return (
     <Screen title={t('shopping.budget.title')}>
-      {isPending && <LoadingState />}
-      {isError && <ErrorState onRetry={refetch} />}
-      {purchases && (
-        <>
-          <WeekBudget purchases={purchases} />
-          <SectionHeading title={t('shopping.spending.title')} />
-          <FeatureGate feature="budgetAnalytics">
-            <SpendingAnalytics />
-          </FeatureGate>
-          <RecentRuns purchases={purchases} />
-        </>
-      )}
+      <QueryContent query={query}>
+        {(purchases) => (
+          <>
+            <WeekBudget purchases={purchases} />
+            <SectionHeading title={t('shopping.spending.title')} />
+            <FeatureGate feature="budgetAnalytics">
+              <SpendingAnalytics />
+            </FeatureGate>
+            <RecentRuns purchases={purchases} />
+          </>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { ErrorState } from '../components/common/ErrorState';
-import { LoadingState } from '../components/common/LoadingState';
+import { QueryContent } from '../components/common/QueryContent';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { ToggleRow } from '../components/common/ToggleRow';
@@ -23,6 +22,14 @@ export function ErrorLogScreen() {
   const hasReports = query.data?.length > 0;
   const emptyReason = isEnabled ? 'empty' : 'disabled';
 
+  const emptyState = (
+    <EmptyState
+      emoji="📒"
+      sideEmojis={['🐞', '🌿']}
+      title={t(`${emptyReason}.title`)}
+      message={t(`${emptyReason}.message`)}
+    />
+  );
   const footer = (
     <>
       <Button
@@ -51,17 +58,9 @@ export function ErrorLogScreen() {
           onChange={(value) => runAction((actions) => actions.privacy.setErrorLogEnabled(value))}
         />
       </RowGroup>
-      {query.isPending && <LoadingState rowCount={1} />}
-      {query.isError && <ErrorState onRetry={query.refetch} />}
-      {hasReports && <ErrorReportList reports={query.data} />}
-      {query.isSuccess && !hasReports && (
-        <EmptyState
-          emoji="📒"
-          sideEmojis={['🐞', '🌿']}
-          title={t(`${emptyReason}.title`)}
-          message={t(`${emptyReason}.message`)}
-        />
-      )}
+      <QueryContent query={query} loadingRowCount={1}>
+        {(reports) => (hasReports ? <ErrorReportList reports={reports} /> : emptyState)}
+      </QueryContent>
     </Screen>
   );
 }

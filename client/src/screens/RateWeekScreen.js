@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
-import { ErrorState } from '../components/common/ErrorState';
-import { LoadingState } from '../components/common/LoadingState';
+import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { WeekRatingForm } from '../components/planner/feedback/WeekRatingForm';
 import { useStoredWeek } from '../hooks/useStoredWeek';
@@ -15,8 +14,9 @@ export function RateWeekScreen({ navigation, route }) {
       title={t('planner.rating.title')}
       footer={<Button grows label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
-      {input && <WeekRatingForm input={input} />}
-      {!input && (query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />)}
+      <QueryContent query={{ ...query, data: input ?? undefined }}>
+        {() => <WeekRatingForm input={input} />}
+      </QueryContent>
     </Screen>
   );
 }

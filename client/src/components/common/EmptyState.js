@@ -1,12 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { ArtworkScene } from './ArtworkScene';
 import { BannerCard } from './BannerCard';
 import { Button } from './Button';
 
+const ARTWORK_HEIGHT = 170;
+// Lower artwork keeps the button on the screen when the text takes more lines.
+const COMPACT_ARTWORK_HEIGHT = 116;
+
 /** Artwork, one sentence and the next action. children follow the button. */
 export function EmptyState({ emoji, sideEmojis, title, message, actionLabel, actionIcon, onAction, children }) {
-  const banner = <ArtworkScene emoji={emoji} sideEmojis={sideEmojis} height={170} />;
+  const { isLargeText, isNarrow } = useLayout();
+  const artworkHeight = isLargeText || isNarrow ? COMPACT_ARTWORK_HEIGHT : ARTWORK_HEIGHT;
+  const banner = <ArtworkScene emoji={emoji} sideEmojis={sideEmojis} height={artworkHeight} />;
 
   return (
     <BannerCard banner={banner} title={title} message={message} textAlign="center" gap="sm">

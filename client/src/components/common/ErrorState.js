@@ -7,7 +7,7 @@ export function ErrorState({ title, message, onRetry, children }) {
   return (
     <EmptyState
       emoji="🍳"
-      sideEmojis={['🧯', '🥄']}
+      sideEmojis={['🧯', '🥄', '🔥', '🌿']}
       title={title ?? t('common.error.title')}
       message={message ?? t('common.error.message')}
       actionLabel={t('common.retry')}

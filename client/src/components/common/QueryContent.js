@@ -1,10 +1,31 @@
+import { useTranslation } from 'react-i18next';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
+import { Notice } from './Notice';
 
-/** Renders children(query.data) once query has succeeded, and its loading or error state until then. */
-export function QueryContent({ query, loadingRowCount, children }) {
-  if (query.isError) {
-    return <ErrorState onRetry={query.refetch} />;
+/**
+ * Renders children(query.data) once query has data, and its loading or error state until then. After a failed
+ * refetch the children stay mounted below a notice, so that an open sheet keeps its input.
+ */
+export function QueryContent({ query, loadingRowCount, noticeStyle, children }) {
+  const { t } = useTranslation();
+  const { data, isError, refetch } = query;
+  if (data === undefined) {
+    return isError ? <ErrorState onRetry={refetch} /> : <LoadingState rowCount={loadingRowCount} />;
   }
-  return query.isPending ? <LoadingState rowCount={loadingRowCount} /> : children(query.data);
+
+  return (
+    <>
+      {isError && (
+        <Notice
+          tone="warning"
+          message={t('common.error.staleMessage')}
+          actionLabel={t('common.retry')}
+          onAction={refetch}
+          style={noticeStyle}
+        />
+      )}
+      {children(data)}
+    </>
+  );
 }

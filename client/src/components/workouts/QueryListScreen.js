@@ -9,7 +9,7 @@ import { VirtualList } from '../common/VirtualList';
 /** A screen that lists the rows of query as cards. The other props go to VirtualList. */
 export function QueryListScreen({ title, query, emptyState, renderItem, ...listProps }) {
   const bottomInset = useBottomInset();
-  const hasRows = query.isSuccess && query.data.length > 0;
+  const hasRows = query.data?.length > 0;
 
   function renderList(rows) {
     return (
@@ -29,11 +29,14 @@ export function QueryListScreen({ title, query, emptyState, renderItem, ...listP
 
   return (
     <Screen isScrollable={!hasRows} title={title}>
-      <QueryContent query={query}>{(rows) => (hasRows ? renderList(rows) : emptyState)}</QueryContent>
+      <QueryContent query={query} noticeStyle={hasRows && styles.notice}>
+        {(rows) => (hasRows ? renderList(rows) : emptyState)}
+      </QueryContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { margin: SPACE.lg, marginBottom: 0 },
   item: { paddingBottom: SPACE.md },
 });

@@ -10,7 +10,7 @@ import { VirtualList } from '../../common/VirtualList';
 import { DraftRow } from './DraftRow';
 
 /** Lists what matches query in source. */
-export function DraftList({ source, query, latestLogs, emptyState, onOpen, onAdd }) {
+export function DraftList({ source, query, latestLogs, header, emptyState, onOpen, onAdd }) {
   const { t } = useTranslation();
   const deferredQuery = useDeferredValue(query);
   const listRef = useRef(null);
@@ -39,6 +39,7 @@ export function DraftList({ source, query, latestLogs, emptyState, onOpen, onAdd
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
     />

@@ -5,12 +5,14 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useLatestLogsQuery } from '../../../hooks/useNutrition';
 import { Column } from '../../common/Column';
-import { ErrorState } from '../../common/ErrorState';
 import { LoadingState } from '../../common/LoadingState';
+import { Notice } from '../../common/Notice';
 import { SearchField } from '../../common/SearchField';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { DraftList } from './DraftList';
 import { NoDrafts } from './NoDrafts';
+
+const NO_LOGS = [];
 
 /** Searches recents, the food catalog and recipes. header is shown above the search field. */
 export function DraftSearch({ header, query, onChangeQuery, onOpen, onAdd, onEnterCalories }) {
@@ -22,6 +24,15 @@ export function DraftSearch({ header, query, onChangeQuery, onOpen, onAdd, onEnt
       hasQuery={query.trim() !== ''}
       onEnterCalories={onEnterCalories}
       onBrowseFoods={() => setSource('foods')}
+    />
+  );
+  const errorNotice = (
+    <Notice
+      tone="warning"
+      message={t('nutrition.search.recentsFailed')}
+      actionLabel={t('common.retry')}
+      onAction={logsQuery.refetch}
+      style={styles.notice}
     />
   );
 
@@ -37,13 +48,13 @@ export function DraftSearch({ header, query, onChangeQuery, onOpen, onAdd, onEnt
           onChange={setSource}
         />
         {logsQuery.isPending && <LoadingState />}
-        {logsQuery.isError && <ErrorState onRetry={logsQuery.refetch} />}
       </Column>
-      {logsQuery.isSuccess && (
+      {!logsQuery.isPending && (
         <DraftList
           source={source}
           query={query}
-          latestLogs={logsQuery.data}
+          latestLogs={logsQuery.data ?? NO_LOGS}
+          header={logsQuery.isError ? errorNotice : null}
           emptyState={emptyState}
           onOpen={onOpen}
           onAdd={onAdd}
@@ -55,4 +66,5 @@ export function DraftSearch({ header, query, onChangeQuery, onOpen, onAdd, onEnt
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  notice: { marginTop: SPACE.sm },
 });

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useProfile, useToday } from '../../../hooks/useStoreValue';
 import { EmptyState } from '../../common/EmptyState';
-import { ErrorState } from '../../common/ErrorState';
-import { LoadingState } from '../../common/LoadingState';
+import { QueryContent } from '../../common/QueryContent';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { CategoryShares } from './CategoryShares';
 import { SpendingTrend } from './SpendingTrend';
@@ -17,25 +16,14 @@ export function SpendingAnalytics() {
   const today = useToday();
   const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
   const [period, setPeriod] = useState('week');
-  const {
-    data: spending,
-    isPending,
-    isError,
-    refetch,
-  } = useDatabaseQuery({
+  const query = useDatabaseQuery({
     key: ['spending', period, today, weekStartsOn],
     tableNames: ['purchases', 'pantryEvents'],
     keepsPreviousData: true,
     read: (repositories) => readSpending(repositories, { period, today, weekStartsOn }),
   });
 
-  if (isPending) {
-    return <LoadingState />;
-  }
-  if (isError) {
-    return <ErrorState onRetry={refetch} />;
-  }
-  return (
+  const renderSpending = (spending) => (
     <>
       <SegmentedControl
         label={t('shopping.spending.period')}
@@ -59,6 +47,8 @@ export function SpendingAnalytics() {
       {(spending.spent > 0 || spending.wasted > 0) && <WasteTrend spending={spending} />}
     </>
   );
+
+  return <QueryContent query={query}>{renderSpending}</QueryContent>;
 }
 
 async function readSpending(repositories, { period, today, weekStartsOn }) {
