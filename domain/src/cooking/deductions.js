@@ -8,7 +8,8 @@ import { roundQuantity } from '../units/roundQuantity.js';
 /**
  * Returns { item, ingredient, qty, isSelected } for each batch that servings of recipe use when cooked on date.
  * ingredient has the scaled amount. qty is in item.unit, and null when the amount is unknown or cannot be converted.
- * isSelected is false for an ingredient that is optional or has no amount. Batches added after date are not used.
+ * isSelected is false for an ingredient that is optional or has no amount, and for water, which is assumed to be
+ * tap water. Batches added after date are not used.
  * Possible substitutes for what is missing follow, unselected and with isSubstitute true.
  */
 export function listDeductions({ recipe, servings, date, pantryItems, profile, reservations }) {
@@ -34,7 +35,7 @@ export function toStockUses(deductions) {
 }
 
 function listIngredientDeductions({ ingredient, amount, stockUses }) {
-  const isSelected = !ingredient.optional && amount !== null;
+  const isSelected = !ingredient.optional && amount !== null && ingredient.foodId !== 'water';
   return stockUses.map(({ item, qty }) => ({ item, ingredient: { ...ingredient, amount }, qty, isSelected }));
 }
 

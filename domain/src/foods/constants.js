@@ -52,3 +52,6 @@ export const ALLERGENS = [
   'lupin',
   'sulphites',
 ];
+
+/** Pack sizes are rounded to whole grams, so a pack covers a need this fraction above its size: 340 g covers 12 oz. */
+export const PACK_SIZE_TOLERANCE = 0.004;

@@ -1,4 +1,5 @@
 import { addDays } from '../dates/calendarDate.js';
+import { PACK_SIZE_TOLERANCE } from '../foods/constants.js';
 import { convertAmount, getUnitKind, roundQuantity } from '../units/index.js';
 import { getDaysLeft, getItemRisk, isExpired } from './expiry.js';
 import { resolveItemFood } from './itemFood.js';
@@ -24,7 +25,7 @@ export function consumeBatch(item, qty, { today, createId }) {
   if (!(qty >= 0)) {
     throw new RangeError(`qty must be at least 0, received ${qty}`);
   }
-  const remainder = { ...item, qty: Math.max(0, roundQuantity(item.qty - qty)) };
+  const remainder = { ...item, qty: subtractQty(item, qty) };
   const sealedQty = isCountedInPacks(item) ? Math.floor(remainder.qty) : 0;
   if (qty === 0 || sealedQty === remainder.qty || !canOpenBatch(item) || hasUncountedPieces(remainder)) {
     return [remainder];
@@ -104,6 +105,14 @@ export function extendExpiry(item, today) {
 /** A batch in grams, cups or slices counts as one pack, since the size of its packs is unknown. */
 export function isCountedInPacks(item) {
   return ['count', 'pack'].includes(getUnitKind(item.unit));
+}
+
+/** 4 cups are 1.0004 cartons of 946 ml. They consume exactly one, so that the next carton stays sealed. */
+function subtractQty(item, qty) {
+  const remainingQty = Math.max(0, roundQuantity(item.qty - qty));
+  const packCount = Math.round(remainingQty);
+  const isWholePacks = isCountedInPacks(item) && Math.abs(remainingQty - packCount) <= qty * PACK_SIZE_TOLERANCE;
+  return isWholePacks ? packCount : remainingQty;
 }
 
 /** Loose food stored by weight or by the bag has no pack to open: the other onions of a kilogram stay whole. */

@@ -1,13 +1,16 @@
 import { getFoodKey } from '../foods/resolveFood.js';
-import { compareByExpiry, EXPIRING_DAYS, getDaysLeft } from './expiry.js';
+import { compareByExpiry, EXPIRING_DAYS, getDaysLeft, isExpired } from './expiry.js';
 import { getItemKey } from './itemFood.js';
 
 /**
  * Returns a comparator for the batches that satisfy ingredient on date: earliest expiry first, except that a
- * substitute that is not expiring comes last. Plain rice does not take the brown rice bought for another meal.
+ * substitute comes last if it is not expiring and lasts through requiredDates, the other dates that need ingredient.
+ * Plain rice does not take the brown rice bought for another meal.
  */
-export function createConsumptionComparator(ingredient, date) {
+export function createConsumptionComparator(ingredient, date, requiredDates = []) {
   const isDeferred = (batch) =>
-    getItemKey(batch) !== getFoodKey(ingredient) && (getDaysLeft(batch.expiresOn, date) ?? Infinity) > EXPIRING_DAYS;
+    getItemKey(batch) !== getFoodKey(ingredient) &&
+    (getDaysLeft(batch.expiresOn, date) ?? Infinity) > EXPIRING_DAYS &&
+    !requiredDates.some((requiredDate) => isExpired(batch, requiredDate));
   return (first, second) => Number(isDeferred(first)) - Number(isDeferred(second)) || compareByExpiry(first, second);
 }

@@ -3,7 +3,7 @@ import { coverAmount } from '../pantry/coverAmount.js';
 import { isUsableOn } from '../pantry/expiry.js';
 import { listDemands } from './demands.js';
 import { createPlanContext } from './planContext.js';
-import { createReservationComparator, listReservations } from './reservations.js';
+import { listReservations, sortBatchesForDemand } from './reservations.js';
 
 /**
  * Allocates the pantry to the pending slots of input.plan, after those of earlier weeks.
@@ -40,12 +40,13 @@ export function createAllocator(findItems, reservations) {
     return remaindersByItem.get(item) ?? [item];
   }
 
-  function listUsableStock({ slot, ingredient }) {
-    const compareBatches = createReservationComparator(ingredient, slot.date, reservations);
-    return findItems(ingredient)
-      .flatMap((item) => listRemainders(item).map((batch) => ({ item, batch })))
-      .filter(({ batch }) => isUsableOn(batch, slot.date))
-      .sort((first, second) => compareBatches(first.batch, second.batch));
+  function listUsableStock({ slot: { date }, ingredient, amount }) {
+    const itemByBatch = new Map(
+      findItems(ingredient).flatMap((item) => listRemainders(item).map((batch) => [batch, item])),
+    );
+    const usableBatches = [...itemByBatch.keys()].filter((batch) => isUsableOn(batch, date));
+    const sortedBatches = sortBatchesForDemand(usableBatches, { ingredient, amount, date }, reservations);
+    return sortedBatches.map((batch) => ({ item: itemByBatch.get(batch), batch }));
   }
 
   function consumeStock({ item, batch }, qty, date) {

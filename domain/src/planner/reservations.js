@@ -1,37 +1,62 @@
-import { memoize } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { getFoodKey } from '../foods/resolveFood.js';
 import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
 import { isUsableOn } from '../pantry/expiry.js';
-import { getItemKey } from '../pantry/itemFood.js';
+import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
+import { convertAmount } from '../units/convertAmount.js';
+import { roundQuantity } from '../units/roundQuantity.js';
+import { getCookedServings } from './slots.js';
 
-/** Returns { foodKey, date } for each required ingredient of the slots that are still to be cooked. */
+/** Returns { foodKey, date, amount, unit } for each required ingredient of the slots that are still to be cooked. */
 export function listReservations(slots, getRecipe) {
   return slots
     .filter((slot) => slot.kind === 'recipe' && slot.status === 'planned')
-    .flatMap(({ recipeId, date }) =>
-      (getRecipe(recipeId)?.ingredients ?? [])
+    .flatMap((slot) => {
+      const recipe = getRecipe(slot.recipeId);
+      if (!recipe) {
+        return [];
+      }
+      const scale = getCookedServings(slot, slots, recipe) / recipe.servings;
+      return recipe.ingredients
         .filter((ingredient) => !ingredient.optional)
-        .map(({ foodKey }) => ({ foodKey, date })),
-    );
+        .map(({ foodKey, amount, unit }) => ({ foodKey, date: slot.date, amount: amount && amount * scale, unit }));
+    });
 }
 
 /**
- * Returns the consumption comparator for ingredient on date, except that a substitute which lasts until a meal that
- * reserves it comes last. Breakfast's onion does not take the red onion that lunch needs.
+ * Returns batches in the order in which demand, { ingredient, amount, date }, consumes them. A substitute that
+ * reservations depend on comes last: breakfast's onion does not take the only red onion from lunch.
  */
-export function createReservationComparator(ingredient, date, reservations = []) {
+export function sortBatchesForDemand(batches, demand, reservations = []) {
+  const { ingredient, date } = demand;
   const ingredientKey = getFoodKey(ingredient);
-  const compareBatches = createConsumptionComparator(ingredient, date);
-  // A sort compares each batch several times.
-  const isReserved = memoize((batch) => {
-    const batchKey = getItemKey(batch);
-    return (
-      batchKey !== ingredientKey &&
-      reservations.some(
-        (reservation) =>
-          reservation.foodKey === batchKey && reservation.date >= date && isUsableOn(batch, reservation.date),
-      )
-    );
-  });
-  return (first, second) => Number(isReserved(first)) - Number(isReserved(second)) || compareBatches(first, second);
+  const isSubstitute = (batch) => getItemKey(batch) !== ingredientKey;
+  const pendingReservations = batches.some(isSubstitute) ? reservations.filter((other) => other.date >= date) : [];
+  const requiredDates = pendingReservations
+    .filter(({ foodKey }) => foodKey === ingredientKey)
+    .map((other) => other.date);
+  const sortedBatches = [...batches].sort(createConsumptionComparator(ingredient, date, requiredDates));
+  const [reservedBatches, unreservedBatches] = partition(
+    sortedBatches,
+    (batch, index) =>
+      isSubstitute(batch) && isFirstBatchReserved(sortedBatches.slice(index), demand, pendingReservations),
+  );
+  return [...unreservedBatches, ...reservedBatches];
+}
+
+/** Returns true if demand, by consuming the first of batches, leaves less of that food than reservations require. */
+function isFirstBatchReserved(batches, { ingredient, amount }, reservations) {
+  const [batch] = batches;
+  const foodKey = getItemKey(batch);
+  const toBatchQty = (value, unit) => convertAmount(value, unit, batch.unit, resolveItemFood(batch));
+  const reservedQty = sumBy(
+    reservations.filter((reservation) => reservation.foodKey === foodKey && isUsableOn(batch, reservation.date)),
+    (reservation) => toBatchQty(reservation.amount, reservation.unit) ?? batch.qty,
+  );
+  const stockQty = sumBy(
+    batches.filter((other) => getItemKey(other) === foodKey),
+    (other) => toBatchQty(other.qty, other.unit) ?? 0,
+  );
+  const consumedQty = Math.min(batch.qty, toBatchQty(amount, ingredient.unit) ?? batch.qty);
+  return roundQuantity(stockQty - consumedQty - reservedQty) < 0;
 }

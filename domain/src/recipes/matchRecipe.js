@@ -1,7 +1,8 @@
 import { memoize, sumBy } from 'es-toolkit';
+import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
 import { EXPIRING_DAYS, compareByExpiry, getDaysLeft, getUrgency } from '../pantry/expiry.js';
 import { createStockIndex } from '../pantry/stockIndex.js';
-import { createReservationComparator } from '../planner/reservations.js';
+import { sortBatchesForDemand } from '../planner/reservations.js';
 import { analyzeRecipe } from './analyzeRecipe.js';
 import { matchIngredient } from './matchIngredient.js';
 
@@ -16,11 +17,13 @@ export function isRescuable(item, today) {
 export function createMatchContext({ pantryItems, today, profile, reservations }) {
   const stockIndex = createStockIndex({ pantryItems, today, profile });
   const findStock = (ingredient) => ({
-    batches: [...stockIndex.findBatches(ingredient)].sort(createReservationComparator(ingredient, today, reservations)),
+    batches: [...stockIndex.findBatches(ingredient)].sort(createConsumptionComparator(ingredient, today)),
     isAssumed: stockIndex.isOnHandByDefault(ingredient),
   });
 
   return {
+    today,
+    reservations,
     stockIndex,
     findStock: memoize(findStock, { getCacheKey: (ingredient) => ingredient.foodKey }),
     getItemUrgency: memoize((item) => getUrgency(item, today)),
@@ -61,13 +64,15 @@ export function calculateMatch(recipe, context, scale = 1) {
   };
 }
 
-function matchIngredients(ingredients, { findStock }, scale) {
+function matchIngredients(ingredients, { findStock, today, reservations }, scale) {
   const remainingQtyByBatch = new Map();
 
   function createEntry(ingredient) {
     const amount = ingredient.amount ? ingredient.amount * scale : null;
     const { batches, isAssumed } = findStock(ingredient);
-    const entry = matchIngredient({ ingredient, amount }, batches, remainingQtyByBatch);
+    const demand = { ingredient, amount, date: today };
+    const sortedBatches = reservations ? sortBatchesForDemand(batches, demand, reservations) : batches;
+    const entry = matchIngredient(demand, sortedBatches, remainingQtyByBatch);
     return isAssumed
       ? { ingredient, amount, status: 'have', missingAmount: 0, stockUses: entry.stockUses, isAssumed }
       : entry;

@@ -49,12 +49,12 @@ function buildListItem(shortages, context) {
     checked: false,
     sourceRecipeIds: uniq(shortages.map(({ slot }) => slot.recipeId)),
     slotIds: listSlotIds(shortages),
-    ...(pack && planPurchase({ need, pack, food, shortages }, context)),
+    ...(pack && planPurchase({ need, quantities, pack, food, shortages }, context)),
   };
 }
 
-function planPurchase({ need, pack, food, shortages }, context) {
-  const packs = roundUpToPacks({ amount: need.qty, unit: need.unit }, { pack, needs: shortages });
+function planPurchase({ need, quantities, pack, food, shortages }, context) {
+  const packs = roundUpToPacks({ amount: need.qty, unit: need.unit }, { pack, needs: quantities, food });
   const uses = shortages.map(({ slot, missingAmount, unit }) => {
     const amount = convertAmount(missingAmount, unit, pack.unit, food);
     return { slot, amount: amount === null ? null : amount / pack.size };
@@ -64,6 +64,6 @@ function planPurchase({ need, pack, food, shortages }, context) {
     qty: need.unit === pack.unit ? Math.min(need.qty, packs * pack.size) : need.qty,
     packs,
     estPrice: pack.price === null ? null : fromCents(packs * toCents(pack.price)),
-    ...planPurchaseStorage({ ingredient: shortages[0].ingredient, packs, uses }, context),
+    ...planPurchaseStorage({ ingredient: shortages[0].ingredient, pack, packs, uses }, context),
   };
 }

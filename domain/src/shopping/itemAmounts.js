@@ -68,7 +68,7 @@ function convertToPacks(item, shortages) {
   if (isCovered) {
     return otherPacks.map(roundUpDiscreteAmount);
   }
-  const packs = roundUpToPacks(shortage, { pack, needs });
+  const packs = roundUpToPacks(shortage, { pack, needs, food: getFoodById(item.foodId) });
   return [{ amount: packs, unit: pack.name }, ...otherPacks.map(roundUpDiscreteAmount)];
 }
 

@@ -29,7 +29,8 @@ export function planLineStorage({ item, amounts }, { shoppingDate, foodDefaults 
       amount: countUsedPacks(item, need),
     }));
   const context = { shoppingDate, weekEnd: lastDate, foodDefaults };
-  const { freeze, unavailableSlotIds } = planPurchaseStorage({ ingredient: item, packs, uses }, context);
+  const purchase = { ingredient: item, pack: item.pack, packs, uses };
+  const { freeze, unavailableSlotIds } = planPurchaseStorage(purchase, context);
   // What exceeds the plan is not surplus when the user also listed the food by hand.
   const isFrozen = freeze !== null && (freeze.slotIds.length > 0 || !needs.some(isManualNeed));
   const unavailableDates = listDates(planNeeds.filter((need) => unavailableSlotIds.includes(need.slotId)));

@@ -28,8 +28,8 @@ export function shouldFreezePurchase(batch, { shoppingDate, weekEnd }) {
  * Returns freeze, the { packs, slotIds } to freeze on arrival or null, and unavailableSlotIds, the meals that
  * precede the purchase or that it does not last until.
  */
-export function planPurchaseStorage({ ingredient, packs, uses }, context) {
-  const batch = { ...createPurchasedBatch(ingredient, context), qty: packs };
+export function planPurchaseStorage({ ingredient, pack, packs, uses }, context) {
+  const batch = { ...createPurchasedBatch(ingredient, context), qty: packs, unit: pack.name };
   const [earlyUses, laterUses] = partition(uses, ({ slot }) => slot.date < context.shoppingDate);
   if (shouldFreezePurchase(batch, context)) {
     return { freeze: planFreezing(batch, laterUses), unavailableSlotIds: listSlotIds(earlyUses) };

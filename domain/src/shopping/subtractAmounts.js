@@ -1,6 +1,6 @@
+import { PACK_SIZE_TOLERANCE } from '../foods/constants.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
-import { PACK_SIZE_TOLERANCE } from './packs.js';
 
 /**
  * Subtracts deductions from the quantities { amount, unit } of one food, first quantity first, and returns the

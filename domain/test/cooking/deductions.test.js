@@ -60,3 +60,7 @@ test('does not offer a batch that the recipe already uses as a substitute', () =
     { qty: 100, isSelected: true },
   ]);
 });
+
+test('lists bottled water without selecting it', () => {
+  expect(deductLines(['4 cups water'], [buildItem('Bottled water')])).toMatchObject([{ isSelected: false }]);
+});

@@ -32,6 +32,12 @@ describe('consumeBatch', () => {
     expect(openedBatch.expiresOn <= getDateIn(7)).toBe(true);
   });
 
+  test.each([1.0004, 0.9991])('consumes exactly one carton for a converted qty of %d', (qty) => {
+    const stock = buildItem('chicken stock', { qty: 2, unit: 'carton' });
+
+    expect(consumeBatch(stock, qty, CONTEXT)).toEqual([{ ...stock, qty: 1 }]);
+  });
+
   test('opens nothing when whole cans are used', () => {
     const beans = buildItem('black beans', { qty: 3, unit: 'can' });
 

@@ -40,6 +40,12 @@ describe('amounts', () => {
     expect(buildList({ 0: [12, 'oz', 'salmon'] })).toMatchObject([{ packs: 1, pack: { size: 340 } }]);
   });
 
+  test('buys another pack when the pack size tolerance would leave a small need short', () => {
+    const items = buildList({ 0: [1998, 'ml', 'olive oil'], 1: [1, 'tsp', 'olive oil'] });
+
+    expect(items).toMatchObject([{ packs: 5, pack: { size: 500 }, unavailableSlotIds: [] }]);
+  });
+
   test('keeps amounts that cannot be converted on one unpriced line', () => {
     expect(buildList({ 0: [200, 'g', 'zorblat'], 1: [1, 'cup', 'zorblat'] })).toMatchObject([
       { qty: 200, unit: 'g', extraAmounts: [{ amount: 1, unit: 'cup' }], packs: null, estPrice: null },
@@ -97,6 +103,12 @@ describe('storage', () => {
     const [item] = buildList({ 6: [100, 'g', 'bean sprouts'] });
 
     expect(item).toMatchObject({ freeze: null, unavailableSlotIds: ['2027-01-17:dinner'] });
+  });
+
+  test("flags Sunday's meal when its half of a lime is cut on Monday", () => {
+    const [item] = buildList({ 0: [0.5, 'item', 'lime'], 6: [0.5, 'item', 'lime'] });
+
+    expect(item.unavailableSlotIds).toEqual(['2027-01-17:dinner']);
   });
 
   test('flags a meal before the shopping date', () => {

@@ -11,7 +11,14 @@ import {
   replacePlanNeeds,
 } from '../../src/shopping/index.js';
 import { dinnersArbitrary, householdSizeArbitrary, pantryArbitrary } from '../planner/plannerArbitraries.js';
-import { createDinner, createInput, createRecipe, WEEK_START } from '../planner/plannerFixtures.js';
+import {
+  createDinner,
+  createInput,
+  createItem,
+  createRecipe,
+  getDate,
+  WEEK_START,
+} from '../planner/plannerFixtures.js';
 
 function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
   const frozenPacks = freeze?.packs ?? 0;
@@ -19,6 +26,11 @@ function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
   return [{ qty: packs - frozenPacks }, { qty: frozenPacks, location: 'freezer' }]
     .filter(({ qty }) => qty > 0)
     .map((fields) => createPantryItem({ name, foodId, unit: pack.name, ...fields }, context));
+}
+
+function buildListAfterPurchase(input) {
+  const purchasedItems = buildShoppingList(input).flatMap(createPurchasedItems);
+  return buildShoppingList({ ...input, pantryItems: [...input.pantryItems, ...purchasedItems] });
 }
 
 function listStoredLines(input) {
@@ -53,12 +65,29 @@ test('nothing is missing from a generated week once its list is bought', () => {
   assert(
     property(householdSizeArbitrary, pantryArbitrary, integer(), (householdSize, pantryItems, seed) => {
       const input = createInput({ profile: { householdSize }, pantryItems, seed });
-      const plan = generateWeekPlan(input);
 
-      const purchasedItems = buildShoppingList({ ...input, plan }).flatMap(createPurchasedItems);
-
-      expect(buildShoppingList({ ...input, plan, pantryItems: [...pantryItems, ...purchasedItems] })).toEqual([]);
+      expect(buildListAfterPurchase({ ...input, plan: generateWeekPlan(input) })).toEqual([]);
     }),
     { seed: 7, numRuns: 25, endOnFailure: true },
   );
+});
+
+test('Monday uses the surplus of expiring red onions, not the onion bought for Sunday', () => {
+  const input = createInput({
+    recipes: [createRecipe('hash', [[1, 'item', 'onion']]), createRecipe('salad', [[1, 'item', 'red onion']])],
+    slots: [createDinner(0, 'hash'), createDinner(1, 'salad'), createDinner(6, 'hash')],
+    pantryItems: [createItem('red onion', 2, 'item', { expiresOn: getDate(1) })],
+  });
+
+  expect(buildListAfterPurchase(input)).toEqual([]);
+});
+
+test('Monday uses the whole milk that expires on Friday, not the milk bought for Sunday', () => {
+  const input = createInput({
+    recipes: [createRecipe('pudding', [[1, 'carton', 'milk']])],
+    slots: [createDinner(0, 'pudding'), createDinner(6, 'pudding')],
+    pantryItems: [createItem('whole milk', 1, 'carton', { expiresOn: getDate(4) })],
+  });
+
+  expect(buildListAfterPurchase(input)).toEqual([]);
 });

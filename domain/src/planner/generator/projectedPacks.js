@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
 import { DAYS_PER_WEEK, getDaysBetween } from '../../dates/calendarDate.js';
+import { PACK_SIZE_TOLERANCE } from '../../foods/constants.js';
 import { resolveFood } from '../../foods/resolveFood.js';
 import { canOpenBatch, openBatch } from '../../pantry/batchTransitions.js';
 import { getLastUsableDate } from '../../pantry/expiry.js';
-import { getPack, PACK_SIZE_TOLERANCE } from '../../shopping/packs.js';
+import { getPack } from '../../shopping/packs.js';
 import { createPurchasedBatch, shouldFreezePurchase } from '../../shopping/purchaseStorage.js';
 import { convertToGrams } from '../../units/convertAmount.js';
 import { ASSUMED } from './weights.js';
