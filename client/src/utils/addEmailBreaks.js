@@ -1,7 +1,8 @@
-const ZERO_WIDTH_SPACE = '\u200b';
+import { addUrlBreaks } from './addUrlBreaks';
 
-/** Allows a line break before the "@" of email and after each dot of its local part. Use it only for display. */
+/** Allows a line break between the words of email. Use it only for display. */
 export function addEmailBreaks(email) {
   const [localPart, ...domain] = email.split('@');
-  return [localPart.replaceAll('.', `.${ZERO_WIDTH_SPACE}`), ...domain].join(`${ZERO_WIDTH_SPACE}@`);
+  const wrappableLocalPart = localPart.replace(/[._+]|[a-z]{4}(?=\d)/gi, '$&\u200b');
+  return [wrappableLocalPart, ...domain.map(addUrlBreaks)].join('\u200b@');
 }

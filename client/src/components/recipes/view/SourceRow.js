@@ -1,4 +1,5 @@
 import { useServices } from '../../../hooks/useRuntime';
+import { addUrlBreaks } from '../../../utils/addUrlBreaks';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 
@@ -15,7 +16,7 @@ export function SourceRow({ text, ...rowProps }) {
   return (
     <ListRow
       role="link"
-      subtitle={hostAndPath}
+      subtitle={addUrlBreaks(hostAndPath)}
       trailing={<Icon name="open-outline" color="secondaryText" />}
       onPress={() => sharing.openUrl(text)}
       {...rowProps}
