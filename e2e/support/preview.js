@@ -41,9 +41,41 @@ export function navigateToRoute(page, routeName, params) {
   return page.evaluate((route) => window.previewControls.navigateToRoute(...route), [routeName, params]);
 }
 
+export function setSystemTextScale(page, fontScale) {
+  return page.evaluate((scale) => window.previewControls.systemTextScale.setFontScale(scale), fontScale);
+}
+
+/** Starts a fault, 'stalled' or 'failing', once pending reads and writes have finished. The next scenario ends it. */
+export function setStorageFault(page, fault) {
+  return page.evaluate(async (value) => {
+    const { database, services } = window.previewControls.getRuntime();
+    await database.waitUntilIdle();
+    services.database.setFault(value);
+  }, fault);
+}
+
+export function advanceClock(page, duration) {
+  return page.evaluate((value) => window.previewControls.getServices().clock.advance(value), duration);
+}
+
+export function saveRows(page, tableName, rows) {
+  return page.evaluate(
+    async ([name, tableRows]) => {
+      await window.previewControls.getRuntime().database.runTransaction((tables) => tables[name].saveAll(tableRows));
+    },
+    [tableName, rows],
+  );
+}
+
 /** A string name must match exactly. */
 export function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).first().click();
+}
+
+export async function pressButtonsInOrder(page, names) {
+  for (const name of names) {
+    await pressControl(page, name);
+  }
 }
 
 export function typeText(page, label, text) {

@@ -4,9 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADII, SPACE } from '../../constants/theme';
+import { CONTROL_HEIGHT, RADII, SPACE } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDragToClose } from '../../hooks/useDragToClose';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
+import { useStoreValue } from '../../hooks/useStoreValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Column';
@@ -16,11 +18,18 @@ import { Row } from './Row';
 const ENTER_MS = 220;
 const EXIT_MS = 160;
 
+/** A tall sheet leaves the top bar's area to toasts, so only a toast of several lines moves it. */
+function selectTopMargin({ toast, height = 0 }) {
+  return toast ? Math.max(CONTROL_HEIGHT, height + SPACE.xs) : CONTROL_HEIGHT;
+}
+
 export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, isScrollable = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const topMargin = useStoreValue('toast', selectTopMargin);
   const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const scrollRef = useScrollToFocusedInput();
   const contentStyle = !isFlush && styles.content;
   const fillStyle = !isScrollable && styles.fill;
   useBackButton(onClose);
@@ -37,7 +46,7 @@ export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, 
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        style={[styles.frame, { paddingTop: insets.top + SPACE.xl }]}
+        style={[styles.frame, { paddingTop: insets.top + topMargin }]}
       >
         <Animated.View
           entering={SlideInDown.duration(ENTER_MS)}
@@ -70,6 +79,8 @@ export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, 
             </GestureDetector>
             {isScrollable ? (
               <ScrollView
+                ref={scrollRef}
+                focusable
                 keyboardShouldPersistTaps="handled"
                 style={styles.scroller}
                 contentContainerStyle={contentStyle}

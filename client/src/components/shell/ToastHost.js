@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACE } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useToast } from '../../hooks/useToast';
@@ -15,6 +16,17 @@ import { Icon } from '../common/Icon';
 
 const MESSAGE_DURATION_MS = 3500;
 const UNDO_DURATION_MS = 8000;
+const TOP_BAR_OFFSET = 2;
+
+/** Returns the position, within the safe area, at which a toast covers no button of the top bar or of a sheet. */
+function getToastPosition({ isLargeText, hasOverlay }) {
+  if (hasOverlay) {
+    return { top: TOP_BAR_OFFSET, left: SPACE.sm, right: SPACE.sm };
+  }
+  return isLargeText
+    ? { top: CONTROL_HEIGHT, left: SPACE.sm, right: SPACE.sm }
+    : { top: TOP_BAR_OFFSET, left: CONTROL_HEIGHT, right: CONTROL_HEIGHT };
+}
 
 export function ToastHost() {
   const { t } = useTranslation();
@@ -22,6 +34,8 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { isLargeText } = useLayout();
   const toast = useStoreValue('toast', (state) => state.toast);
+  const hasOverlay = useStoreValue('overlays', (state) => Object.keys(state.elementById).length > 0);
+  const { stores } = useRuntime();
   const showToast = useToast();
   const runAction = useRunAction();
 
@@ -39,16 +53,14 @@ export function ToastHost() {
   }
 
   const isError = toast.tone === 'danger';
-  // The toast leaves the top bar's buttons free: it sits between them, or below them when the text is large.
-  const positionStyle = isLargeText
-    ? { top: insets.top + CONTROL_HEIGHT, left: SPACE.sm, right: SPACE.sm }
-    : { top: insets.top + 3, left: CONTROL_HEIGHT, right: CONTROL_HEIGHT };
+  const positionStyle = { marginTop: insets.top, ...getToastPosition({ isLargeText, hasOverlay }) };
 
   return (
     <Animated.View
       role="status"
       entering={FadeInUp.duration(200)}
       exiting={FadeOutUp.duration(150)}
+      onLayout={(event) => stores.toast.setState({ height: event.nativeEvent.layout.height })}
       style={[styles.toast, isError && styles.error, positionStyle]}
     >
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'danger' : 'primary'} />
