@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { setUpTestBackend } from '../support/testBackend';
 import { countEntries, getQuantities, saveItem, startHousehold, syncPhones } from '../support/householdPhones';
+import { renderSignedInApp } from '../support/renderSignedInApp';
 import { saveRows } from '../support/testRuntime';
 
 const backend = setUpTestBackend({ HOUSEHOLD_STORAGE_MB: '1' });
@@ -79,4 +81,12 @@ test('keeps a deferred change when an earlier change by another member arrives',
   await syncPhones(owner, member, owner);
 
   expect(getQuantities(owner)).toEqual({ milk: 1000 });
+});
+
+test.each(['Household', 'Shopping'])('names the cause of a deferred change on the %s screen', async (route) => {
+  await saveItem(owner, 'rice');
+
+  await renderSignedInApp(owner, route);
+
+  expect(await screen.findByText('Your household is out of room')).toBeOnTheScreen();
 });
