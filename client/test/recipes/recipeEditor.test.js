@@ -183,3 +183,13 @@ test('refuses a photo above the size limit', async () => {
 
   expect(screen.getByText('That photo is too large. Try another one.')).toBeOnTheScreen();
 });
+
+test('offers only the library on a phone whose picker cannot use the camera', async () => {
+  const app = await openStoredRecipe();
+  app.services.photoPicker.canUseCamera = false;
+
+  await pressControl('Add a photo');
+
+  expect(screen.getByText('Choose from your photos')).toBeOnTheScreen();
+  expect(screen.queryByText('Take a photo')).toBeNull();
+});

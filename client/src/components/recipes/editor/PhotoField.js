@@ -14,7 +14,7 @@ const PREVIEW_SIZE = 84;
 
 export function PhotoField({ control, baseRecipe }) {
   const { t } = useTranslation();
-  const { permissions } = useServices();
+  const { permissions, photoPicker } = useServices();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const title = useWatch({ control, name: 'title' });
   const { field: photoField } = useController({ control, name: 'photoDataUri' });
@@ -29,7 +29,11 @@ export function PhotoField({ control, baseRecipe }) {
   }
 
   const menuItems = [
-    { icon: 'camera-outline', label: t('recipes.editor.photo.camera'), onPress: () => pickPhoto('camera') },
+    photoPicker.canUseCamera && {
+      icon: 'camera-outline',
+      label: t('recipes.editor.photo.camera'),
+      onPress: () => pickPhoto('camera'),
+    },
     { icon: 'images-outline', label: t('recipes.editor.photo.library'), onPress: () => pickPhoto('library') },
     photoUri && {
       icon: 'trash-outline',
