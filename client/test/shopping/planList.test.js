@@ -176,6 +176,15 @@ describe('updating the list', () => {
     expect(readTitles(runtime)).toEqual(['1 bag rice']);
     expect(readPantry(runtime)).toMatchObject([{ qty: 0 }]);
   });
+
+  test('empties every batch of a food that the user reports as gone', async () => {
+    await runtime.actions.pantry.addItems([{ name: 'Rice' }, { name: 'Rice' }]);
+    await shopDinner(runtime, PILAF);
+
+    await shopping.replaceMissingStock(readPantry(runtime)[0].id);
+
+    expect(readPantry(runtime)).toMatchObject([{ qty: 0 }, { qty: 0 }]);
+  });
 });
 
 describe('adding the missing ingredients of a recipe', () => {

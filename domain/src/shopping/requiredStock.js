@@ -1,18 +1,24 @@
-import { sumBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { groupToMap } from '../collections/groupToMap.js';
+import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
 import { allocateStock, listStockUses } from '../planner/allocateStock.js';
-import { roundQuantity } from '../units/roundQuantity.js';
+import { mergeAmounts } from './mergeAmounts.js';
 import { listSlotIds } from './purchaseStorage.js';
 
 /**
- * Returns { item, qty, slotIds } for each pantry item that the shopping list of input.plan assumes is still there.
- * qty is in item.unit, or null where a required amount cannot be converted to that unit.
+ * Returns { batches, amounts, slotIds } for each pantry food that the shopping list of input.plan assumes is still
+ * there. amounts are its totals, and empty where a required amount cannot be converted to the unit of its batch.
  */
 export function listRequiredStock(input) {
-  const usesByItem = groupToMap(listStockUses(allocateStock(input)), (use) => use.item);
-  return [...usesByItem].map(([item, uses]) => ({
-    item,
-    qty: uses.some((use) => use.qty === null) ? null : roundQuantity(sumBy(uses, (use) => use.qty)),
+  const usesByFoodKey = groupToMap(listStockUses(allocateStock(input)), (use) => getItemKey(use.item));
+  return [...usesByFoodKey.values()].map((uses) => ({
+    batches: uniq(uses.map((use) => use.item)),
+    amounts: uses.some((use) => use.qty === null) ? [] : sumUses(uses),
     slotIds: listSlotIds(uses),
   }));
+}
+
+function sumUses(uses) {
+  const quantities = uses.map(({ item, qty }) => ({ amount: qty, unit: item.unit }));
+  return mergeAmounts(quantities, { food: resolveItemFood(uses[0].item) });
 }

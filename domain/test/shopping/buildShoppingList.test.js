@@ -119,19 +119,33 @@ describe('storage', () => {
 });
 
 describe('listRequiredStock', () => {
-  test('sums what the week takes from each pantry item', () => {
+  test('sums what the week takes from each pantry food', () => {
     const pantryItems = [createItem('rice', 1, 'kg'), createItem('milk', 1, 'carton')];
 
     const stock = listRequiredStock(
       createDinnersInput({ 0: [100, 'g', 'rice'], 1: [200, 'g', 'rice'] }, { pantryItems }),
     );
 
-    expect(stock).toEqual([{ item: pantryItems[0], qty: 0.3, slotIds: ['2027-01-11:dinner', '2027-01-12:dinner'] }]);
+    expect(stock).toEqual([
+      {
+        batches: [pantryItems[0]],
+        amounts: [{ amount: 0.3, unit: 'kg' }],
+        slotIds: ['2027-01-11:dinner', '2027-01-12:dinner'],
+      },
+    ]);
   });
 
   test('reports stock that cannot be compared with the need without a quantity', () => {
     const input = createDinnersInput({ 0: [200, 'g', 'zorblat'] }, { pantryItems: [createItem('zorblat', 1, 'jar')] });
 
-    expect(listRequiredStock(input)).toMatchObject([{ qty: null }]);
+    expect(listRequiredStock(input)).toMatchObject([{ amounts: [] }]);
+  });
+
+  test('merges the batches of one food across units', () => {
+    const pantryItems = [createItem('rice', 100, 'g'), createItem('Rice', 1, 'kg')];
+
+    const stock = listRequiredStock(createDinnersInput({ 0: [350, 'g', 'rice'] }, { pantryItems }));
+
+    expect(stock).toMatchObject([{ batches: pantryItems, amounts: [{ amount: 350, unit: 'g' }] }]);
   });
 });

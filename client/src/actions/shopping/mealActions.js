@@ -1,3 +1,4 @@
+import { isUsableOn } from '@thyme-left/domain/pantry';
 import {
   MAIN_LIST_ID,
   addPlanDates,
@@ -30,10 +31,13 @@ export function createMealActions(context) {
     });
   }
 
-  /** Records a batch that the plan relied on as used up, and lists what the meals now lack. */
+  /** Records every usable batch of the food of itemId as used up, and lists what the meals now lack. */
   function replaceMissingStock(itemId) {
     return database.runTransaction(async (repositories) => {
-      await consumePantryBatches(repositories, [{ itemId }], context);
+      const { today } = stores.clock.getState();
+      const batches = await repositories.pantryItems.listBatchesOf(await repositories.pantryItems.listByIds([itemId]));
+      const uses = batches.filter((batch) => isUsableOn(batch, today)).map((batch) => ({ itemId: batch.id }));
+      await consumePantryBatches(repositories, uses, context);
       return writePlanNeeds(repositories);
     });
   }

@@ -16,8 +16,11 @@ export const StockCheck = memo(function StockCheck({ planDates }) {
   const { t } = useTranslation();
   const input = usePlanInput();
   const [isOpen, setIsOpen] = useState(false);
-  const stock = useMemo(() => sortBy(listPlanStock(input, planDates), [({ item }) => item.name]), [input, planDates]);
-  const stockByLocation = groupBy(stock, ({ item }) => item.location);
+  const stock = useMemo(
+    () => sortBy(listPlanStock(input, planDates), [({ batches }) => batches[0].name]),
+    [input, planDates],
+  );
+  const stockByLocation = groupBy(stock, ({ batches }) => batches[0].location);
 
   if (stock.length === 0) {
     return null;
@@ -41,8 +44,8 @@ export const StockCheck = memo(function StockCheck({ planDates }) {
           {LOCATIONS.filter((location) => stockByLocation[location]).map((location) => (
             <Column key={location}>
               <SectionHeading title={t(`foods.locations.${location}`)} />
-              {stockByLocation[location].map(({ item, qty }) => (
-                <StockRow key={item.id} item={item} requiredQty={qty} />
+              {stockByLocation[location].map(({ batches, amounts }) => (
+                <StockRow key={batches[0].id} batches={batches} amounts={amounts} />
               ))}
             </Column>
           ))}

@@ -1,14 +1,22 @@
 import { getFoodById, getFoodPicture } from '@thyme-left/domain/foods';
+import { compact, uniq } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useTextContext } from '../../../hooks/useShoppingLists';
 import { Button } from '../../common/Button';
 import { ListRow } from '../../common/ListRow';
 
-/** A pantry item of which the plan uses requiredQty, or an unknown amount where that is null. */
-export function StockRow({ item, requiredQty }) {
+/** A food whose batches the plan uses. amounts are the totals that it requires, and empty when those are unknown. */
+export function StockRow({ batches, amounts }) {
   const { t, format } = useTextContext();
   const runAction = useRunAction();
+  const [item] = batches;
+  const need = amounts.map((quantity) => formatRequiredQuantity(item, quantity, format)).join(' + ');
+  const [, ...otherLocations] = uniq(batches.map((batch) => batch.location));
+  const details = compact([
+    need && t('shopping.stock.need', { need }),
+    ...otherLocations.map((location) => t(`shopping.stock.partlyIn.${location}`)),
+  ]);
 
   function reportMissingItem() {
     const message = ({ count }) => t('shopping.plan.shopped', { count });
@@ -19,9 +27,7 @@ export function StockRow({ item, requiredQty }) {
     <ListRow
       emoji={getFoodPicture(item)}
       title={item.name}
-      subtitle={
-        requiredQty !== null && t('shopping.stock.need', { need: formatRequiredQuantity(item, requiredQty, format) })
-      }
+      subtitle={details.join(' · ')}
       detail={
         <Button
           isSmall
@@ -37,12 +43,12 @@ export function StockRow({ item, requiredQty }) {
 }
 
 /** A part of a pack reads better as its contents: "3 tbsp", not "⅛ bottle". */
-function formatRequiredQuantity(item, qty, { formatExactQuantity, formatQuantity }) {
+function formatRequiredQuantity(item, { amount, unit }, { formatExactQuantity, formatQuantity }) {
   const food = getFoodById(item.foodId);
-  if (item.unit === food?.pack.name && !Number.isInteger(qty)) {
-    return formatQuantity(qty * food.pack.size, food.pack.unit, food);
+  if (unit === food?.pack.name && !Number.isInteger(amount)) {
+    return formatQuantity(amount * food.pack.size, food.pack.unit, food);
   }
-  return formatExactQuantity(qty, item.unit);
+  return formatExactQuantity(amount, unit);
 }
 
 const styles = StyleSheet.create({
