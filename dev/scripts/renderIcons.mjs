@@ -1,4 +1,4 @@
-// Renders the app and notification icons, the in-app logo and the splash mark from client/assets/mark.svg.
+// Renders the PNG files of client/assets from their SVG sources: icons, logo, splash mark and allergen pictures.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
@@ -12,13 +12,20 @@ const IMAGES = [
   // Android masks an adaptive icon to its central two thirds.
   { fileName: 'mark.png', size: 1024, background: 'transparent', padding: 160 },
   { fileName: 'notification-icon.png', size: 96, background: 'transparent', padding: 0 },
+  ...['celery', 'lupin', 'mustard', 'sesame'].map((allergen) => ({
+    sourceName: `allergens/${allergen}.svg`,
+    fileName: `allergens/${allergen}.png`,
+    size: 60,
+    background: 'transparent',
+    padding: 0,
+  })),
 ];
 
-const markSvg = readFileSync(join(ASSET_DIRECTORY, 'mark.svg'), 'utf8');
 const browser = await chromium.launch(getChromiumLaunchOptions());
-for (const { fileName, size, background, padding } of IMAGES) {
+for (const { sourceName = 'mark.svg', fileName, size, background, padding } of IMAGES) {
+  const svg = readFileSync(join(ASSET_DIRECTORY, sourceName), 'utf8');
   const page = await browser.newPage({ viewport: { width: size, height: size } });
-  await page.setContent(`<body style="margin: ${padding}px; background: ${background}">${markSvg}</body>`);
+  await page.setContent(`<body style="margin: ${padding}px; background: ${background}">${svg}</body>`);
   await page.screenshot({ path: join(ASSET_DIRECTORY, fileName), omitBackground: true });
 }
 await browser.close();
