@@ -5,6 +5,8 @@ import { createQuantityFormat } from './quantityFormat';
 
 // Any date without a clock change serves to format a time of day.
 const REFERENCE_DATE = '2000-01-01';
+const PRICE_DECIMAL_COUNT = 2;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 
 /** Returns the functions that turn dates, numbers, money, lists and quantities into text for the user. */
 export function createFormat({ t, locale, currency, measurementSystem }) {
@@ -38,12 +40,27 @@ export function createFormat({ t, locale, currency, measurementSystem }) {
     return t('common.list', { first: texts.slice(0, -1).join(', '), last: texts.at(-1) });
   }
 
+  /** Returns { symbol, isPrefix }. It splits a formatted price, since Hermes on iOS lacks formatToParts. */
+  function getCurrencySymbol() {
+    const affixes = getMoneyFormat(true).format(1).split(getNumberFormat(0).format(1));
+    const [prefix, suffix] = affixes.map((affix) => affix.replace(DIRECTION_MARKS, '').trim());
+    return { symbol: prefix || suffix, isPrefix: prefix !== '' };
+  }
+
+  /** Returns price as the editable text of a price field: "80", "2.50", or "" for null. */
+  function formatPriceInput(price) {
+    const decimalCount = Number.isInteger(price) ? 0 : PRICE_DECIMAL_COUNT;
+    return price === null ? '' : price.toFixed(decimalCount).replace('.', locale.decimalSeparator);
+  }
+
   return {
     ...createQuantityFormat({ t, measurementSystem }),
     formatDate,
     formatDateRange,
     formatTime,
     formatList,
+    formatPriceInput,
+    getCurrencySymbol,
     formatNumber: (value, maximumFractionDigits = 0) => getNumberFormat(maximumFractionDigits).format(value),
     formatMoney: (price, { isRounded = false } = {}) => getMoneyFormat(isRounded).format(price),
   };

@@ -1,5 +1,6 @@
 import { EXPIRY_WARNING_DAYS } from '@thyme-left/domain/reminders';
 import { compact } from 'es-toolkit';
+import { formatShortList } from './formatShortList';
 
 const MAX_NAMES_IN_TITLE = 2;
 const MAX_NAMES_IN_BODY = 8;
@@ -12,7 +13,7 @@ export function formatReminder(reminder, { t, format }) {
   const values = {
     label: reminder.label,
     dayCount: reminder.dayCount,
-    names: reminder.names && formatNames(reminder.names, { t, format }),
+    names: reminder.names && formatShortList(reminder.names, MAX_NAMES_IN_BODY, { t, format }),
     date: reminder.trialEndsOn && format.formatDate(reminder.trialEndsOn, 'long'),
   };
   return {
@@ -25,7 +26,7 @@ export function formatReminder(reminder, { t, format }) {
 function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freezableName }, { t, format }) {
   const formatGroup = (key, names) =>
     t(`reminders.kinds.expiry.${key}`, {
-      names: formatNames(names, { t, format }),
+      names: formatShortList(names, MAX_NAMES_IN_BODY, { t, format }),
       count: names.length,
       dayCount: EXPIRY_WARNING_DAYS,
     });
@@ -42,10 +43,4 @@ function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freez
   ]);
   const body = sentences.join(' ') || t('reminders.kinds.expiry.check');
   return { title: formatGroup(fitsTitle ? groupKey : `${groupKey}Count`, urgentNames), body };
-}
-
-function formatNames(names, { t, format }) {
-  const omittedCount = names.length - MAX_NAMES_IN_BODY;
-  const suffix = omittedCount > 0 ? [t('common.moreNames', { count: omittedCount })] : [];
-  return format.formatList([...names.slice(0, MAX_NAMES_IN_BODY), ...suffix]);
 }

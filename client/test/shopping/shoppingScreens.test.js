@@ -185,6 +185,14 @@ describe('prices and the budget', () => {
     expect(screen.getByText('$12 over budget')).toBeOnTheScreen();
   });
 
+  test("the budget field shows the symbol of the profile's currency", async () => {
+    await renderList({ profile: { currency: 'GBP' } });
+
+    await pressControl(/budget/);
+
+    expect(screen.getByText('£')).toBeOnTheScreen();
+  });
+
   test('editing only the price keeps the exact pack size', async () => {
     const app = await renderList();
     await pressControl(/1 carton milk/);

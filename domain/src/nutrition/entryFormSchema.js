@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getFoodById } from '../foods/catalog.js';
 import { MAX_CALORIES, MAX_MACRO_GRAMS } from '../recipes/constants.js';
-import { formatNumberInput } from '../recipes/ingredientRows.js';
+import { formatNumberInput } from '../units/formatNumberInput.js';
 import { createNumberTextSchema, createNutrientTextSchema, createRangeSchema } from '../units/numberTextSchema.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { UNITS } from '../units/units.js';

@@ -1,7 +1,7 @@
 import { findKey, isEqual, mapValues, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { MACROS, MAX_CALORIES, MAX_MACRO_GRAMS } from '../recipes/constants.js';
-import { formatNumberInput } from '../recipes/ingredientRows.js';
+import { formatNumberInput } from '../units/formatNumberInput.js';
 import { createNutrientTextSchema, createRangeSchema } from '../units/numberTextSchema.js';
 import { mapNutrients } from './totals.js';
 

@@ -1,31 +1,30 @@
-import { round } from 'es-toolkit';
 import { parseIngredientLines } from '../online/recipeText.js';
 import { getSectionType } from '../online/sectionHeadings.js';
 import { formatFraction } from '../units/formatFraction.js';
+import { formatNumberInput } from '../units/formatNumberInput.js';
 import { parseAmount } from '../units/parseAmount.js';
 import { parseIngredientLine } from '../units/parseIngredientLine.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 import { METRIC_UNITS } from '../units/units.js';
 
-const MAX_DECIMAL_DIGIT_COUNT = 4;
+/** Enough for 1/16 to be exact. */
+const AMOUNT_DECIMAL_COUNT = 4;
 /** Bounds the parsing of a paste that is far beyond the ingredient limit of a recipe. */
 const MAX_PARSED_LINE_COUNT = 1000;
 
 /** A row of the editor. text is the name with its note, and original the ingredient that the row was filled from. */
 export const EMPTY_INGREDIENT_ROW = { amount: '', unit: null, text: '', optional: false, original: null };
 
-export function formatNumberInput(value, { decimalSeparator = '.' }) {
-  return Number.isFinite(value) ? String(round(value, MAX_DECIMAL_DIGIT_COUNT)).replace('.', decimalSeparator) : '';
-}
-
 /** Uses a fraction only when it parses back to amount, so that saving does not round. */
-function formatAmountInput({ amount, unit }, locale) {
+function formatRowAmount({ amount, unit }, locale) {
   if (!amount) {
     return '';
   }
   const fraction = formatFraction(amount);
   const isExactFraction = roundQuantity(parseAmount(fraction) - amount) === 0;
-  return isExactFraction && !METRIC_UNITS.includes(unit) ? fraction : formatNumberInput(amount, locale);
+  return isExactFraction && !METRIC_UNITS.includes(unit)
+    ? fraction
+    : formatNumberInput(amount, locale, AMOUNT_DECIMAL_COUNT);
 }
 
 function joinNameAndNote({ name, note }) {
@@ -35,7 +34,7 @@ function joinNameAndNote({ name, note }) {
 export function toIngredientRow(ingredient, locale) {
   const { name, unit = null, note = null, line = null, optional = false } = ingredient;
   const original = { name, note, line };
-  return { amount: formatAmountInput(ingredient, locale), unit, text: joinNameAndNote(original), optional, original };
+  return { amount: formatRowAmount(ingredient, locale), unit, text: joinNameAndNote(original), optional, original };
 }
 
 /** Returns one row for each ingredient line of text. Empty lines, list markers and headings are skipped. */

@@ -3,7 +3,8 @@ import { toDisplayQuantity } from '../units/toDisplayQuantity.js';
 import { getGivenNutrition } from './analyzeRecipe.js';
 import { MACROS, MEALS } from './constants.js';
 import { fitsMeal } from './filterRecipes.js';
-import { EMPTY_INGREDIENT_ROW, formatNumberInput, toIngredientRow } from './ingredientRows.js';
+import { formatNumberInput } from '../units/formatNumberInput.js';
+import { EMPTY_INGREDIENT_ROW, toIngredientRow } from './ingredientRows.js';
 
 /**
  * Returns the editor's values for a recipe or for a draft, in which any field may be absent.

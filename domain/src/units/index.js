@@ -1,5 +1,6 @@
 export { convertAmount, convertToGrams } from './convertAmount.js';
 export { formatFraction } from './formatFraction.js';
+export { formatNumberInput } from './formatNumberInput.js';
 export { parseAmount } from './parseAmount.js';
 export { parseIngredientLine } from './parseIngredientLine.js';
 export { roundQuantity } from './roundQuantity.js';

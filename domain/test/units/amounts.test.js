@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { formatFraction, parseAmount, roundQuantity } from '../../src/units/index.js';
+import { formatFraction, formatNumberInput, parseAmount, roundQuantity } from '../../src/units/index.js';
 
 function subtractRepeatedly(start, step, count) {
   return Array.from({ length: count }).reduce((amount) => roundQuantity(amount - step), start);
@@ -62,4 +62,13 @@ describe('parseAmount', () => {
   test.each(['', ' ', 'two', '-1', '1/0', '1e3', '1.2.3', '2 cups', '9'.repeat(30), null])('rejects %j', (text) => {
     expect(parseAmount(text)).toBeNull();
   });
+});
+
+test.each([
+  [1.5, ',', '1,5'],
+  [1 / 3, '.', '0.333'],
+  [1500, ',', '1500'],
+  [null, '.', ''],
+])('formatNumberInput formats %p with the separator %p as %p', (value, decimalSeparator, expectedText) => {
+  expect(formatNumberInput(value, { decimalSeparator })).toBe(expectedText);
 });

@@ -4,9 +4,7 @@ import { FONT_FAMILIES, SPACE, TEXT_VARIANTS } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { FieldFrame } from './FieldFrame';
-import { useFieldStyles } from './fieldStyles';
-
-const MAX_TEXT_SCALE = 1.6;
+import { MAX_FIELD_TEXT_SCALE, useFieldStyles } from './fieldStyles';
 
 /** leading and trailing are elements inside the box. With isLabelHidden, only screen readers get the label. */
 export function TextField({
@@ -27,7 +25,10 @@ export function TextField({
   const { textScale } = useLayout();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const textStyle = { color: colors.text, fontSize: TEXT_VARIANTS.row.fontSize * Math.min(textScale, MAX_TEXT_SCALE) };
+  const textStyle = {
+    color: colors.text,
+    fontSize: TEXT_VARIANTS.row.fontSize * Math.min(textScale, MAX_FIELD_TEXT_SCALE),
+  };
 
   function handleFocus(event) {
     setIsFocused(true);

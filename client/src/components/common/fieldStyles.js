@@ -1,6 +1,8 @@
 import { CONTROL_HEIGHT, RADII, SPACE } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 
+export const MAX_FIELD_TEXT_SCALE = 1.6;
+
 /** The bordered box that text fields and select fields share. */
 export const useFieldStyles = createStylesHook((colors) => ({
   box: {

@@ -1,9 +1,9 @@
 import { createThresholdTextSchema } from '@thyme-left/domain/pantry';
+import { formatNumberInput } from '@thyme-left/domain/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useRuntime';
-import { formatAmountInput } from '../../utils/pantryText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { QuantityField } from './QuantityField';
@@ -14,7 +14,7 @@ export function LowThresholdSheet({ item, onChange, onClose }) {
   const { t } = useTranslation();
   const { formatUnit } = useFormat();
   const { locale } = useServices();
-  const [text, setText] = useState(formatAmountInput(item.lowThreshold ?? suggestThreshold(item.qty), locale));
+  const [text, setText] = useState(formatNumberInput(item.lowThreshold ?? suggestThreshold(item.qty), locale));
   const { data: threshold, error } = createThresholdTextSchema(locale).safeParse(text);
 
   function submitThreshold(value) {

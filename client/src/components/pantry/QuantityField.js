@@ -1,10 +1,9 @@
-import { parseAmount } from '@thyme-left/domain/units';
+import { formatNumberInput, parseAmount } from '@thyme-left/domain/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/theme';
 import { useServices } from '../../hooks/useRuntime';
 import { playSelectionHaptic } from '../../utils/haptics';
-import { formatAmountInput } from '../../utils/pantryText';
 import { IconButton } from '../common/IconButton';
 import { TextField } from '../common/TextField';
 
@@ -19,7 +18,7 @@ export function QuantityField({ label, value, unit, onChangeText, ...textFieldPr
 
   function adjustAmount(difference) {
     playSelectionHaptic();
-    onChangeText(formatAmountInput(amount + difference, locale));
+    onChangeText(formatNumberInput(amount + difference, locale));
   }
 
   return (

@@ -1,14 +1,16 @@
 import { MAIN_LIST_ID, createPriceTextSchema } from '@thyme-left/domain/shopping';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useServices } from '../../hooks/useRuntime';
 import { useShoppingList } from '../../hooks/useShoppingLists';
-import { formatAmountInput } from '../../utils/pantryText';
+import { PriceField } from './PriceField';
 import { ValueSheet } from './ValueSheet';
 
 /** Edits the budget of a list. That of the main list is the weekly budget. */
 export function BudgetSheet({ listId = MAIN_LIST_ID, onClose }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { locale } = useServices();
   const runAction = useRunAction();
   const list = useShoppingList(listId);
@@ -23,9 +25,9 @@ export function BudgetSheet({ listId = MAIN_LIST_ID, onClose }) {
       title={t('shopping.budget.set')}
       label={t(isWeekly ? 'shopping.budget.weekly' : 'shopping.budget.forList')}
       hint={t(isWeekly ? 'shopping.budget.weeklyHint' : 'shopping.budget.listHint')}
-      inputMode="decimal"
+      Field={PriceField}
       schema={createPriceTextSchema(locale)}
-      initialText={list.budget === null ? '' : formatAmountInput(list.budget, locale)}
+      initialText={format.formatPriceInput(list.budget)}
       onSubmit={saveBudget}
       onClose={onClose}
     />

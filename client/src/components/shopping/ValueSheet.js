@@ -7,7 +7,7 @@ import { Sheet } from '../common/Sheet';
 import { createFormResolver } from '../../utils/createFormResolver';
 
 /** Asks for one value that schema parses. The sheet closes once onSubmit(value) resolves to true. */
-export function ValueSheet({ title, schema, initialText, onSubmit, onClose, ...fieldProps }) {
+export function ValueSheet({ title, schema, initialText, onSubmit, onClose, Field = FormTextField, ...fieldProps }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: createFormResolver(z.object({ value: schema })),
@@ -22,7 +22,7 @@ export function ValueSheet({ title, schema, initialText, onSubmit, onClose, ...f
 
   return (
     <Sheet title={title} onClose={onClose} footer={<Button grows label={t('common.save')} onPress={submitValue} />}>
-      <FormTextField
+      <Field
         autoFocus
         control={control}
         name="value"

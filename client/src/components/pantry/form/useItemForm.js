@@ -6,14 +6,13 @@ import {
   findEditCorrections,
   updatePantryItem,
 } from '@thyme-left/domain/pantry';
-import { parseAmount } from '@thyme-left/domain/units';
+import { formatNumberInput, parseAmount } from '@thyme-left/domain/units';
 import { isUndefined, omitBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useNow } from '../../../hooks/useNow';
 import { useFoodDefaults, usePantryItems } from '../../../hooks/usePantry';
 import { useServices } from '../../../hooks/useRuntime';
-import { formatAmountInput } from '../../../utils/pantryText';
 import { createFormResolver } from '../../../utils/createFormResolver';
 
 /**
@@ -30,7 +29,7 @@ export function useItemForm({ item = null, draft = {} }) {
     resolver,
     defaultValues: {
       name: item?.name ?? draft.name ?? '',
-      ...(Number.isFinite(draft.qty) && { qty: formatAmountInput(draft.qty, locale) }),
+      ...(Number.isFinite(draft.qty) && { qty: formatNumberInput(draft.qty, locale) }),
     },
   });
   const values = useWatch({ control });
@@ -54,7 +53,7 @@ export function useItemForm({ item = null, draft = {} }) {
     isDirty: formState.isDirty,
     isNewItem: item === null,
     preview,
-    qtyText: values.qty ?? formatAmountInput(preview.qty, locale),
+    qtyText: values.qty ?? formatNumberInput(preview.qty, locale),
     corrections: item ? findEditCorrections(preview, changes, foodDefaults) : findCorrections(preview, foodDefaults),
     setFields,
     /** Validates, then calls onValid with the changes to a stored item or the draft of a new one. */

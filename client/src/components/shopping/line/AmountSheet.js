@@ -1,9 +1,9 @@
 import { createQuantityTextSchema } from '@thyme-left/domain/pantry';
+import { formatNumberInput } from '@thyme-left/domain/units';
 import { upperFirst } from 'es-toolkit';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useRuntime';
 import { useTextContext } from '../../../hooks/useShoppingLists';
-import { formatAmountInput } from '../../../utils/pantryText';
 import { ValueSheet } from '../ValueSheet';
 
 export function AmountSheet({ line, onClose }) {
@@ -18,7 +18,7 @@ export function AmountSheet({ line, onClose }) {
       label={t('shopping.line.amountIn', { unit: format.formatUnit(unit, amount) })}
       inputMode="decimal"
       schema={createQuantityTextSchema(locale)}
-      initialText={formatAmountInput(amount, locale)}
+      initialText={formatNumberInput(amount, locale)}
       onSubmit={(nextAmount) => runAction((actions) => actions.shopping.setAmount(line, nextAmount))}
       onClose={onClose}
     />

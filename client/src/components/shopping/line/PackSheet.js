@@ -8,6 +8,7 @@ import { FormTextField } from '../../common/FormTextField';
 import { Row } from '../../common/Row';
 import { SelectField } from '../../common/SelectField';
 import { Sheet } from '../../common/Sheet';
+import { PriceField } from '../PriceField';
 import { usePackForm } from './usePackForm';
 
 export function PackSheet({ line, onClose }) {
@@ -24,12 +25,10 @@ export function PackSheet({ line, onClose }) {
       footer={<Button grows label={t('common.save')} onPress={submitPack} />}
       onClose={onClose}
     >
-      <FormTextField
-        selectTextOnFocus
+      <PriceField
         control={control}
         name="price"
         label={t('shopping.pack.price', { pack: format.formatUnit(packName) })}
-        inputMode="decimal"
       />
       <SelectField
         label={t('shopping.pack.name')}

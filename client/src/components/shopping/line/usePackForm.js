@@ -1,25 +1,25 @@
 import { createPackFormSchema, inferPack } from '@thyme-left/domain/shopping';
+import { formatNumberInput } from '@thyme-left/domain/units';
 import { useForm } from 'react-hook-form';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useServices } from '../../../hooks/useRuntime';
 import { useTextContext } from '../../../hooks/useShoppingLists';
-import { formatAmountInput } from '../../../utils/pantryText';
 import { getPackLabelQuantity } from '../../../utils/shoppingText';
 import { createFormResolver } from '../../../utils/createFormResolver';
 
 /** Returns the form that edits the pack of a line, with submitPack, which saves it and then calls onSaved. */
 export function usePackForm(line, onSaved) {
-  const { t, measurementSystem } = useTextContext();
+  const { t, format, measurementSystem } = useTextContext();
   const { locale } = useServices();
   const runAction = useRunAction();
   const initialPack = line.item.pack ?? inferPack(line.amounts[0]);
   const { amount, unit } = getPackLabelQuantity(initialPack, measurementSystem);
-  const initialSize = { name: initialPack.name, size: formatAmountInput(amount, locale), unit };
+  const initialSize = { name: initialPack.name, size: formatNumberInput(amount, locale), unit };
   const form = useForm({
     resolver: createFormResolver(createPackFormSchema(locale)),
     defaultValues: {
       ...initialSize,
-      price: initialPack.price === null ? '' : formatAmountInput(initialPack.price, locale),
+      price: format.formatPriceInput(initialPack.price),
     },
   });
 

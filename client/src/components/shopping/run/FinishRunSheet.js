@@ -12,9 +12,9 @@ import { useListLines, useRemainingCount, useTextContext } from '../../../hooks/
 import { toggleValue } from '../../../utils/toggleValue';
 import { ArtworkScene } from '../../common/ArtworkScene';
 import { Button } from '../../common/Button';
-import { FormTextField } from '../../common/FormTextField';
 import { Sheet } from '../../common/Sheet';
 import { createFormResolver } from '../../../utils/createFormResolver';
+import { PriceField } from '../PriceField';
 import { FreezerChecklist } from './FreezerChecklist';
 import { UnrecognizedChecklist } from './UnrecognizedChecklist';
 
@@ -57,13 +57,12 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
         height={104}
         style={styles.artwork}
       />
-      <FormTextField
+      <PriceField
         control={control}
         name="total"
         label={t('shopping.finish.total')}
         hint={t('shopping.finish.totalHint')}
-        placeholder={format.formatMoney(estimateTotal(checkedLines).total)}
-        inputMode="decimal"
+        placeholder={format.formatPriceInput(estimateTotal(checkedLines).total)}
       />
       <FreezerChecklist
         lines={checkedLines}
