@@ -27,6 +27,8 @@ export function Screen({
 }) {
   const bottomInset = useBottomInset();
   const scrollProps = {
+    // A hardware keyboard can then scroll a screen that has no controls.
+    focusable: true,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, { paddingBottom: SPACE.lg + (footer ? 0 : bottomInset) }],
     children,
