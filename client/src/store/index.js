@@ -21,7 +21,7 @@ export async function createStores({ database, services }) {
     account: createAccountStore(),
     clock: createStore(() => ({ today: toCalendarDate(clock.now()), refreshedAt: clock.now() })),
     network: createStore(() => ({ isOnline: true })),
-    toast: createStore(() => ({ toast: null })),
+    toast: createStore(() => ({ toast: null, height: 0 })),
     overlays: createStore(() => ({ elementById: {} })),
   };
 }
