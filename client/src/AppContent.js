@@ -21,6 +21,9 @@ export function AppContent({ services, onReady }) {
     }
   }, [error, onReady]);
 
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
   if (error) {
     return (
       <AppearanceProvider>
@@ -28,7 +31,7 @@ export function AppContent({ services, onReady }) {
       </AppearanceProvider>
     );
   }
-  if (!runtime || !(areFontsLoaded || fontError)) {
+  if (!runtime) {
     return null;
   }
 
