@@ -17,6 +17,14 @@ export function AppText({ variant = 'body', color = 'text', align, maxScale, sty
     textAlign: align,
   };
 
-  // textScale already includes the system's text size.
-  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+  return (
+    <Text
+      // textScale already includes the system's text size.
+      allowFontScaling={false}
+      // Unlike View, Text does not map aria-live on a phone.
+      accessibilityLiveRegion={textProps['aria-live']}
+      style={[textStyle, style]}
+      {...textProps}
+    />
+  );
 }
