@@ -13,6 +13,7 @@ export function Chip({
   isSelected,
   icon,
   emoji,
+  pictureSource,
   trailingIcon,
   numberOfLines,
   style,
@@ -34,7 +35,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}
     >
-      {emoji && <Picture emoji={emoji} size={20} />}
+      {Boolean(emoji ?? pictureSource) && <Picture emoji={emoji} source={pictureSource} size={20} />}
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="label" color={color} maxScale={1.6} numberOfLines={numberOfLines} style={styles.label}>
         {label}
