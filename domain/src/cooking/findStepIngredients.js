@@ -1,10 +1,11 @@
-import { range, takeRightWhile, uniq } from 'es-toolkit';
+import { range, takeRightWhile, takeWhile, uniq } from 'es-toolkit';
 import { tokenizeFoodText } from '../foods/normalizeFoodName.js';
 
 const CLAUSE_SEPARATOR = /[,;:.!?()]/;
+const DISTRIBUTED_LIST = /\beach of\b[^;:.!?]*/gi;
 const MAX_PHRASE_WORD_COUNT = 4;
 const PARTITIVE_WORD_DISTANCE = 4;
-const PARTITIVE_WORDS = new Set(['half', 'remaining', 'rest', 'some', 'of', 'little', 'reserved']);
+const PARTITIVE_WORDS = new Set(['half', 'remaining', 'some', 'of', 'little', 'reserved']);
 const PREPOSITIONS = new Set(['in', 'into', 'on', 'onto', 'over', 'to', 'with']);
 
 /**
@@ -12,13 +13,22 @@ const PREPOSITIONS = new Set(['in', 'into', 'on', 'onto', 'over', 'to', 'with'])
  * isPartial is true when text may use only a part of it, as in "half of the oil".
  */
 export function findStepIngredients(text, ingredientsByPhrase) {
-  const mentions = text
+  const clauseMentions = text
     .split(CLAUSE_SEPARATOR)
     .flatMap((clause) => findClauseMentions(tokenizeFoodText(clause), ingredientsByPhrase));
+  const mentions = [...clauseMentions, ...findDistributedMentions(text, ingredientsByPhrase)];
   return uniq(mentions.flatMap((mention) => mention.ingredients)).map((ingredient) => ({
     ingredient,
     isPartial: mentions.some((mention) => mention.isPartial && mention.ingredients.includes(ingredient)),
   }));
+}
+
+/** In "half each of the garlic, ginger and salt", the partitive applies to the whole list, across its commas. */
+function findDistributedMentions(text, ingredientsByPhrase) {
+  return (text.match(DISTRIBUTED_LIST) ?? [])
+    .map((listText) => takeWhile(tokenizeFoodText(listText), (word) => !PREPOSITIONS.has(word)))
+    .flatMap((words) => findClauseMentions(words, ingredientsByPhrase))
+    .map((mention) => ({ ...mention, isPartial: true }));
 }
 
 /** The longest phrase wins, so that "peanut butter" mentions neither peanuts nor butter. */

@@ -121,6 +121,21 @@ describe('ingredients', () => {
     expect(ingredients.map(({ isPartial }) => isPartial)).toEqual([false, true]);
   });
 
+  test('applies "half each of" to every ingredient of its list', () => {
+    const lines = ['2 cloves garlic', '1 tsp cumin', '1 tsp salt', '1 lb ground beef'];
+
+    const { ingredients } = analyzeStep('Mix half each of the garlic, cumin and salt into the beef.', lines);
+
+    expect(ingredients.map(({ isPartial }) => isPartial)).toEqual([true, true, true, false]);
+  });
+
+  test.each([
+    ['Rest the rice for 5 minutes.', false],
+    ['Add the rest of the rice.', true],
+  ])('reads "%s" as isPartial=%p', (text, isPartial) => {
+    expect(analyzeStep(text, ['1 cup rice']).ingredients).toMatchObject([{ isPartial }]);
+  });
+
   test('shows every ingredient of every built-in recipe in at least one step', () => {
     const unmentionedNames = BUILT_IN_RECIPES.flatMap((recipe) => {
       const mentioned = analyzeSteps(recipe).flatMap((step) => step.ingredients.map(({ ingredient }) => ingredient));

@@ -273,7 +273,7 @@ export const AFRICAN_MAINS = [
     steps: [
       'Heat the oven to 425°F (220°C). Blend the bell peppers, tomatoes, onion, jalapeños and ginger until smooth.',
       'Fry the tomato paste in most of the oil in a heavy pot over medium heat for 2 minutes. Add the purée and cook for 15 minutes, until halved.',
-      'Stir in the rice, the water and half the curry powder, thyme and salt. Cover tightly and cook on low for 25–30 minutes, until tender.',
+      'Stir in the rice, the water and half each of the curry powder, thyme and salt. Cover tightly and cook on low for 25–30 minutes, until tender.',
       'Meanwhile, rub the chicken with the remaining oil, curry powder, thyme and salt. Roast for 25 minutes, to at least 165°F (74°C).',
       'Rest the rice for 5 minutes, fluff it and serve with the chicken.',
     ],
