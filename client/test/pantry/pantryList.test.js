@@ -66,7 +66,7 @@ test('converts a used amount to the unit of the item', async () => {
   const app = await renderPantry(DRAFTS);
   await runRowAction('Rice', 'use');
 
-  await typeText('Or an amount', '0,1');
+  await typeText('Exact amount', '0,1');
   await pressControl(/^Unit/);
   await pressControl('kg', 'radio');
   await pressControl('Use this amount');

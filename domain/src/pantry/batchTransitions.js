@@ -39,6 +39,11 @@ export function canOpenBatch(item) {
   return item.qty > 0 && !item.openedOn && item.location !== 'freezer' && hasOpenedShelfLife(getStorageRules(item));
 }
 
+/** Returns true for less than one pack or piece that is not yet marked as opened: half a can, half a lemon. */
+export function isPartialPack(item) {
+  return item.qty < 1 && isCountedInPacks(item) && canOpenBatch(item) && !hasUncountedPieces(item);
+}
+
 /** Opens one pack of item and returns the one or two rows to save. The opened batch is last and keeps item.id. */
 export function openBatch(item, { today, createId }) {
   const sealedQty = isCountedInPacks(item) ? Math.ceil(item.qty) - 1 : 0;

@@ -1,5 +1,6 @@
 import { addDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
 import { convertAmount } from '../units/index.js';
+import { isPartialPack, toOpenedBatch } from './batchTransitions.js';
 import { getItemKey, resolveItemFood } from './itemFood.js';
 import { estimateShelfDays, getStorageRules } from './shelfLife.js';
 
@@ -45,13 +46,14 @@ export function resolveItemDefaults(draft, foodDefaults = {}) {
 /**
  * Returns a complete pantry item for a draft that has at least a name. Without draft.expiresOn the date is
  * estimated from draft.purchasedOn (by default today), unless draft.isUndated is true.
+ * A part of one pack counts as opened today, unless draft.openedOn is null.
  */
 export function createPantryItem(draft, { now, createId, foodDefaults }) {
   const { food, shelfDays, ...fields } = resolveItemDefaults(draft, foodDefaults);
   const purchasedOn = draft.purchasedOn ?? toCalendarDate(now);
   const isExpiryEstimated = !draft.expiresOn && !draft.isUndated && shelfDays !== null;
 
-  return {
+  const item = {
     id: draft.id ?? createId(),
     name: draft.name.trim(),
     foodId: food?.id ?? null,
@@ -68,6 +70,14 @@ export function createPantryItem(draft, { now, createId, foodDefaults }) {
     recipeId: draft.recipeId ?? null,
     addedAt: getPurchaseInstant(purchasedOn, now),
   };
+  return draft.openedOn !== null && isPartialPack(item) ? openNewItem(item, draft, toCalendarDate(now)) : item;
+}
+
+/** The location and the date that draft specifies override those of an opened pack. */
+function openNewItem(item, draft, today) {
+  const openedItem = toOpenedBatch(item, today);
+  const { expiresOn, isExpiryEstimated } = item.isExpiryEstimated ? openedItem : item;
+  return { ...openedItem, location: draft.location ?? openedItem.location, expiresOn, isExpiryEstimated };
 }
 
 /** foodDefaults maps a food key to its row. Returns the row of record's food, or null. */

@@ -25,6 +25,10 @@ export function findCorrections(item, foodDefaults) {
   }
   const correctedFields = REMEMBERED_FIELDS.filter((field) => item[field] !== defaults[field]);
   const { location, ...corrections } = Object.fromEntries(correctedFields.map((field) => [field, item[field]]));
+  // The quantity, location and date of an opened pack do not apply to the next purchase.
+  if (item.openedOn) {
+    return pick(corrections, ['category']);
+  }
   if (corrections.unit) {
     corrections.qty = item.qty;
   }

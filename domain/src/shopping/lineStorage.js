@@ -55,6 +55,7 @@ export function toPantryDrafts({ item, amounts }, frozenShare = 0) {
       id: `${item.batchId}:${index}`,
       name: upperFirst(getPluralName(item)),
       foodId: item.foodId,
+      openedOn: null,
     }))
     .filter((draft) => draft.qty > 0);
 }

@@ -6,7 +6,7 @@ import {
   learnFoodDefaults,
   updatePantryItem,
 } from '../../src/pantry/index.js';
-import { buildItem, CONTEXT, getDateIn } from './pantryFixtures.js';
+import { buildItem, CONTEXT, getDateIn, TODAY } from './pantryFixtures.js';
 
 describe('createPantryItem', () => {
   test('fills in the defaults of a known food', () => {
@@ -151,5 +151,35 @@ describe('updatePantryItem', () => {
     const item = updatePantryItem(buildItem('Salmon'), { location: 'freezer', expiresOn: getDateIn(10) }, CONTEXT);
 
     expect(item).toMatchObject({ location: 'freezer', expiresOn: getDateIn(10), isExpiryEstimated: false });
+  });
+});
+
+describe('a part of one pack', () => {
+  const HALF_CAN = { name: 'black beans', qty: 0.5, unit: 'can' };
+
+  test('has the location and date of an opened pack', () => {
+    expect(createPantryItem(HALF_CAN, CONTEXT)).toMatchObject({
+      openedOn: TODAY,
+      location: 'fridge',
+      expiresOn: getDateIn(findFood('black beans').shelfDays.openedFridge),
+    });
+  });
+
+  test('keeps a typed date and location', () => {
+    const fields = { expiresOn: getDateIn(30), location: 'cupboard' };
+
+    expect(createPantryItem({ ...HALF_CAN, ...fields }, CONTEXT)).toMatchObject(fields);
+  });
+
+  test.each([
+    ['a weight', { name: 'cheddar', qty: 0.5, unit: 'lb' }],
+    ['a frozen pack', { ...HALF_CAN, location: 'freezer' }],
+    ['a draft whose openedOn is null', { ...HALF_CAN, openedOn: null }],
+  ])('is not inferred from %s', (_, draft) => {
+    expect(createPantryItem(draft, CONTEXT).openedOn).toBeNull();
+  });
+
+  test("is not remembered as the food's default", () => {
+    expect(findCorrections(createPantryItem(HALF_CAN, CONTEXT), {})).toEqual({});
   });
 });

@@ -25,7 +25,7 @@ function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
   const context = { now: toLocalInstant(WEEK_START), createId: () => foodId };
   return [{ qty: packs - frozenPacks }, { qty: frozenPacks, location: 'freezer' }]
     .filter(({ qty }) => qty > 0)
-    .map((fields) => createPantryItem({ name, foodId, unit: pack.name, ...fields }, context));
+    .map((fields) => createPantryItem({ name, foodId, unit: pack.name, openedOn: null, ...fields }, context));
 }
 
 function buildListAfterPurchase(input) {
