@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { setItemChecked } from '@thyme-left/domain/shopping';
 import { pressControl, renderApp, runInAct, typeText } from '../support/renderApp';
 import { saveRows } from '../support/testRuntime';
-import { createRecipe, planDinner, readPantry, readPurchases, readTitles, shopDinner } from './shoppingFixtures';
+import {
+  createRecipe,
+  planDinner,
+  readLines,
+  readPantry,
+  readPurchases,
+  readTitles,
+  shopDinner,
+} from './shoppingFixtures';
 
 const PILAF = createRecipe('Pilaf', [[200, 'g', 'rice']]);
 const LEMON_TART = createRecipe('Lemon tart', [[2, 'item', 'lemons']]);
@@ -307,6 +316,18 @@ describe('the grocery run', () => {
     await pressControl('Put it all away');
 
     expect(readPantry(app).map((item) => item.name)).toEqual(['Lemons', 'Milk']);
+  });
+
+  test('a household good that is checked while the confirmation is open stays out of the pantry', async () => {
+    const app = await checkLemonsInRun();
+    await runInAct(() => app.actions.shopping.addFoods([{ name: 'paper towels' }]));
+    const { item } = readLines(app).find((line) => line.item.name === 'paper towels');
+    await pressControl('Finish run');
+
+    await runInAct(() => saveRows(app, { listItems: [setItemChecked(item, true)] }));
+    await pressControl('Put it all away');
+
+    expect(readPantry(app)).toMatchObject([{ name: 'Lemons' }]);
   });
 
   test('an unreadable total changes nothing', async () => {

@@ -1,6 +1,6 @@
 import { getFoodPicture } from '@thyme-left/domain/foods';
 import { createPriceTextSchema, estimateTotal, listNonFoodItemIds } from '@thyme-left/domain/shopping';
-import { compact, uniq } from 'es-toolkit';
+import { compact, uniq, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -26,7 +26,8 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
   const checkedLines = useListLines(listId).filter((line) => line.checked);
   const remainingCount = useRemainingCount(listId);
   const [unfrozenItemIds, setUnfrozenItemIds] = useState([]);
-  const [nonFoodItemIds, setNonFoodItemIds] = useState(() => listNonFoodItemIds(checkedLines));
+  const [reclassifiedItemIds, setReclassifiedItemIds] = useState([]);
+  const nonFoodItemIds = xor(listNonFoodItemIds(checkedLines), reclassifiedItemIds);
   const foodLines = checkedLines.filter((line) => !nonFoodItemIds.includes(line.item.id));
   const { control, handleSubmit } = useForm({
     resolver: createFormResolver(z.object({ total: createPriceTextSchema(locale) })),
@@ -72,7 +73,7 @@ export function FinishRunSheet({ listId, onFinished, onClose }) {
       <UnrecognizedChecklist
         lines={checkedLines}
         nonFoodItemIds={nonFoodItemIds}
-        onToggle={(itemId) => setNonFoodItemIds(toggleValue(nonFoodItemIds, itemId))}
+        onToggle={(itemId) => setReclassifiedItemIds(toggleValue(reclassifiedItemIds, itemId))}
       />
     </Sheet>
   );
