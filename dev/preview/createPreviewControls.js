@@ -1,4 +1,5 @@
 import { createDatabaseService } from '@thyme-left/client/src/services/database';
+import { createIdleScheduler } from '@thyme-left/client/src/services/idleScheduler';
 import { readDeviceLocale } from '@thyme-left/client/src/services/locale';
 import { delay } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -84,6 +85,7 @@ function createPreviewServices(database) {
     sharing: { ...fakes.sharing, shareTextFile: downloadTextFile },
     createId: randomUUID,
     database,
+    idleScheduler: createIdleScheduler(),
     // A browser reports no currency, units or first weekday.
     locale: { ...readDeviceLocale(), profileDefaults: {} },
   };
