@@ -12,11 +12,19 @@ const EMOJI_BY_ALLERGEN = {
   milk: '🥛',
   eggs: '🥚',
   gluten: '🌾',
-  soy: '🫘',
+  soy: '🫛',
   fish: '🐟',
   crustaceans: '🦐',
   molluscs: '🦪',
   sulphites: '🍷',
+};
+
+/** The allergens that no emoji depicts. */
+const PICTURE_SOURCE_BY_ALLERGEN = {
+  sesame: require('../../../assets/allergens/sesame.png'),
+  mustard: require('../../../assets/allergens/mustard.png'),
+  celery: require('../../../assets/allergens/celery.png'),
+  lupin: require('../../../assets/allergens/lupin.png'),
 };
 
 export function AllergyPicker({ profile, onChange }) {
@@ -26,6 +34,7 @@ export function AllergyPicker({ profile, onChange }) {
     value: allergen,
     label: t(`foods.allergens.${allergen}`),
     emoji: EMOJI_BY_ALLERGEN[allergen],
+    pictureSource: PICTURE_SOURCE_BY_ALLERGEN[allergen],
   }));
 
   return (

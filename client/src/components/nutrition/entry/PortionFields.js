@@ -1,12 +1,11 @@
 import { getFoodById } from '@thyme-left/domain/foods';
 import { RECIPE_PORTIONS, listFoodPortions } from '@thyme-left/domain/nutrition';
-import { parseAmount } from '@thyme-left/domain/units';
+import { formatNumberInput, parseAmount } from '@thyme-left/domain/units';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNutritionText } from '../../../hooks/useNutritionText';
 import { useServices } from '../../../hooks/useRuntime';
 import { useProfile } from '../../../hooks/useStoreValue';
-import { formatAmountInput } from '../../../utils/pantryText';
 import { Chip } from '../../common/Chip';
 import { FieldFrame } from '../../common/FieldFrame';
 import { Row } from '../../common/Row';
@@ -32,7 +31,7 @@ export function PortionFields({ control, foodId }) {
 
   function selectPortion({ servings, servingUnit }) {
     unitField.onChange(servingUnit);
-    amountField.onChange(formatAmountInput(servings, locale));
+    amountField.onChange(formatNumberInput(servings, locale));
   }
 
   return (

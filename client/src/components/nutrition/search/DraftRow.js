@@ -14,7 +14,7 @@ export const DraftRow = memo(function DraftRow({ draft, isFirst, isLast, onOpen,
   const styles = useStyles();
 
   return (
-    <View style={[styles.surface, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.surface, isFirst ? styles.first : styles.overlap, isLast && styles.last]}>
       {!isFirst && <Divider isInset />}
       <Row style={styles.row}>
         <EntryRow entry={draft} trailing={null} onPress={() => onOpen(draft)} style={styles.entry} />
@@ -27,6 +27,8 @@ export const DraftRow = memo(function DraftRow({ draft, isFirst, isLast, onOpen,
 const useStyles = createStylesHook((colors) => ({
   surface: { backgroundColor: colors.surface },
   first: { paddingTop: SPACE.xs, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  // FlashList ignores a height difference of up to 1 point, which would show the background between two rows.
+  overlap: { marginTop: -1, paddingTop: 1 },
   last: { paddingBottom: SPACE.xs, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
   row: { paddingRight: SPACE.lg },
   entry: { flex: 1, paddingRight: 0 },
