@@ -1,11 +1,9 @@
 import { MONTHS_PER_YEAR } from '@thyme-left/domain/dates';
 import { getExpiryStatus } from '@thyme-left/domain/pantry';
-import { round } from 'es-toolkit';
 
 const DAYS_PER_MONTH = 30.4;
 const MAX_DAYS_SHOWN = 59;
 const MAX_MONTHS_SHOWN = 23;
-const INPUT_DECIMAL_COUNT = 3;
 const TONE_BY_STATUS = { expired: 'danger', today: 'danger', soon: 'warning', fresh: 'success', undated: 'neutral' };
 
 /** Returns "7 days", "9 months" or "2 years". */
@@ -53,9 +51,4 @@ export function formatItemSummary(item, { t, format }) {
 /** Formats date in style, or with its year when that is not the current one. */
 export function formatItemDate(date, { today, format, style = 'weekdayMonthDay' }) {
   return format.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : 'full');
-}
-
-/** Returns amount as the editable text of a quantity field. */
-export function formatAmountInput(amount, { decimalSeparator }) {
-  return String(round(amount, INPUT_DECIMAL_COUNT)).replace('.', decimalSeparator);
 }
