@@ -6,6 +6,7 @@ import {
   learnFoodDefaults,
   moveBatch,
   openBatch,
+  thawBatchPart,
   updatePantryItem,
 } from '@thyme-left/domain/pantry';
 import { compact, partition, uniqBy } from 'es-toolkit';
@@ -100,6 +101,8 @@ export function createPantryActions(context) {
     finishItems,
     deleteItems,
     moveItems: (itemIds, location) => transformItems(itemIds, (item, { today }) => moveBatch(item, location, today)),
+    thawItemPart: (itemId, qty) =>
+      transformItems([itemId], (item, domainContext) => thawBatchPart(item, qty, domainContext)),
     openItem: (itemId) => transformItems([itemId], openBatch),
     extendItem: (itemId) => transformItems([itemId], (item, { today }) => extendExpiry(item, today)),
   };

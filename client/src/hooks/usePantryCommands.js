@@ -33,6 +33,7 @@ export function usePantryCommands() {
         runCommand(eventType, items, (pantry, ids) => pantry.finishItems(ids, eventType)),
       deleteItems: (items) => runCommand('deleted', items, (pantry, ids) => pantry.deleteItems(ids)),
       moveItems: (items, location) => runCommand(location, items, (pantry, ids) => pantry.moveItems(ids, location)),
+      thawItemPart: (item, qty) => runCommand('partlyThawed', [item], (pantry) => pantry.thawItemPart(item.id, qty)),
       openItem: (item) => runCommand('opened', [item], (pantry) => pantry.openItem(item.id)),
       extendItem: (item) => runCommand('extended', [item], (pantry) => pantry.extendItem(item.id)),
       updateItem: (item, changes) => runCommand('saved', [item], (pantry) => pantry.updateItem(item.id, changes)),

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createSlot } from '@thyme-left/domain/planner';
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
+import { keyBy } from 'es-toolkit';
+import { createRecipe, planDinner } from '../shopping/shoppingFixtures';
 import { listItems, listRemovalEvents, renderPantry } from '../support/pantryFixtures';
 import { pressControl, runInAct } from '../support/renderApp';
 import { saveRows, TODAY } from '../support/testRuntime';
@@ -26,6 +28,20 @@ describe("an item's page", () => {
     await pressControl('Thaw');
 
     expect(listItems(app)).toMatchObject([{ location: 'fridge', thawedOn: TODAY }]);
+  });
+
+  test("thaws only the amount of tomorrow's meal and keeps that of a later meal frozen", async () => {
+    const app = await openItem({ name: 'Salmon', qty: 600, unit: 'g', location: 'freezer' });
+    const recipe = createRecipe('Baked salmon', [[250, 'g', 'salmon']]);
+    await runInAct(() => planDinner(app, recipe, { dayIndex: 1 }));
+    await runInAct(() => planDinner(app, recipe, { dayIndex: 5 }));
+
+    await pressControl(/^Thaw 250 g/);
+
+    expect(keyBy(listItems(app), (item) => item.location)).toMatchObject({
+      fridge: { qty: 250, thawedOn: TODAY },
+      freezer: { qty: 350, thawedOn: null },
+    });
   });
 
   test('shows the next batch when one is used up', async () => {

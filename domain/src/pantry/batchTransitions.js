@@ -94,6 +94,13 @@ export function getThawLocation(item) {
   return thawsUnchilled && getStorageRules(item).location === 'cupboard' ? 'cupboard' : 'fridge';
 }
 
+/** Thaws qty of a frozen item and returns the one or two rows to save. The thawed batch is first and keeps item.id. */
+export function thawBatchPart(item, qty, { today, createId }) {
+  const thawedBatch = moveBatch({ ...item, qty: Math.min(qty, item.qty) }, getThawLocation(item), today);
+  const frozenQty = roundQuantity(item.qty - thawedBatch.qty);
+  return frozenQty > 0 ? [thawedBatch, { ...item, id: createId(), qty: frozenQty }] : [thawedBatch];
+}
+
 /** Returns true if "Still good" applies: item has reached its date and is not a high-risk food. */
 export function canExtendExpiry(item, today) {
   return item.qty > 0 && isExpired(item, addDays(today, 1)) && getItemRisk(item) !== 'high';

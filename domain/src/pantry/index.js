@@ -8,6 +8,7 @@ export {
   isCountedInPacks,
   moveBatch,
   openBatch,
+  thawBatchPart,
   toOpenedBatch,
 } from './batchTransitions.js';
 export {

@@ -13,7 +13,7 @@ export {
   listLeftoverSlots,
 } from './slots.js';
 export { summarizePlan } from './summarizePlan.js';
-export { listThawNeeds, requiresThawing } from './thawNeeds.js';
+export { getPartialThawQty, listThawNeeds, requiresThawing } from './thawNeeds.js';
 export { isRatableSlot, listRatableSlots, listUnconfirmedSlots } from './mealHistory.js';
 export { planRemainingWeek } from './planRemainingWeek.js';
 export { createExclusionLookup, hasKnownConflict } from './recipeExclusion.js';

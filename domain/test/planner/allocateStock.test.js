@@ -1,4 +1,4 @@
-import { allocateStock, getCookedServings, listThawNeeds } from '../../src/planner/index.js';
+import { allocateStock, getCookedServings, getPartialThawQty, listThawNeeds } from '../../src/planner/index.js';
 import {
   createDinner,
   createInput,
@@ -108,5 +108,20 @@ describe('listThawNeeds', () => {
 
   test('omits food that is cooked from frozen', () => {
     expect(listThawNeeds({ ...input, slots: [createDinner(1, 'peas')] })).toEqual([]);
+  });
+});
+
+describe('getPartialThawQty', () => {
+  const salmon = createItem('salmon', 400, 'g', { location: 'freezer' });
+  const input = createInput({ recipes: [createRecipe('fish', [[200, 'g', 'salmon']])], pantryItems: [salmon] });
+
+  test.each([
+    ["the qty of tomorrow's meal", [1, 4], 200],
+    ['null when no meal is due by tomorrow', [4], null],
+    ['null when the meals due by tomorrow use the whole batch', [0, 1], null],
+  ])('returns %s', (_, days, expectedQty) => {
+    const slots = days.map((day) => createDinner(day, 'fish'));
+
+    expect(getPartialThawQty(salmon, { ...input, slots })).toBe(expectedQty);
   });
 });

@@ -12,18 +12,22 @@ import {
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
 import { usePantryCommands } from '../../../hooks/usePantryCommands';
 import { useToday } from '../../../hooks/useStoreValue';
-import { formatShelfLife } from '../../../utils/pantryText';
+import { formatItemQuantity, formatShelfLife } from '../../../utils/pantryText';
 import { Row } from '../../common/Row';
 import { CorrectDateSheet } from '../CorrectDateSheet';
 import { ItemActionTile } from './ItemActionTile';
+import { usePartialThawQty } from './usePartialThawQty';
 
 /** The actions for a batch that is in stock. A tile that changes the date shows the result. */
 export function ItemActions({ item, onRemove }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const today = useToday();
   const commands = usePantryCommands();
+  const partialThawQty = usePartialThawQty(item);
   const [isCorrectingDate, setIsCorrectingDate] = useState(false);
   const isFrozen = item.location === 'freezer';
   const canExtend = canExtendExpiry(item, today);
@@ -69,7 +73,14 @@ export function ItemActions({ item, onRemove }) {
         caption: describeOutcome(toOpenedBatch(item, today)),
         onPress: () => commands.openItem(item),
       },
-    isFrozen && createMoveTile('thaw', '💧', getThawLocation(item)),
+    partialThawQty && {
+      key: 'thawPart',
+      emoji: '🍽️',
+      label: t('pantry.actions.thawPart', { quantity: formatItemQuantity(item, { t, format }, partialThawQty) }),
+      caption: t('pantry.plannedAmount'),
+      onPress: () => commands.thawItemPart(item, partialThawQty),
+    },
+    isFrozen && createMoveTile(partialThawQty ? 'thawAll' : 'thaw', '💧', getThawLocation(item)),
     !isFrozen && !isExpired(item, today) && getItemRisk(item) !== 'stable' && createMoveTile('freeze', '🧊', 'freezer'),
     !item.recipeId && { key: 'addToList', emoji: '🛒', onPress: () => commands.addToList([item]) },
     { key: 'discarded', emoji: '🗑️', onPress: discardItem },

@@ -5,6 +5,7 @@ import { useFoodDefaults } from '../../../hooks/usePantry';
 import { useTextContext } from '../../../hooks/useShoppingLists';
 import { useToday } from '../../../hooks/useStoreValue';
 import { formatLineTitle } from '../../../utils/shoppingText';
+import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Column';
 import { SectionHeading } from '../../common/SectionHeading';
 import { ToggleRow } from '../../common/ToggleRow';
@@ -32,6 +33,9 @@ export function FreezerChecklist({ lines, unfrozenItemIds, onToggle }) {
   return (
     <Column>
       <SectionHeading title={t('shopping.finish.freezeTitle')} />
+      <AppText variant="caption" color="secondaryText">
+        {t('shopping.finish.freezeHint')}
+      </AppText>
       {frozenLines.map((line) => (
         <ToggleRow
           key={line.id}
