@@ -119,7 +119,7 @@ describe('storage', () => {
 });
 
 describe('listRequiredStock', () => {
-  test('sums what the week takes from each pantry food', () => {
+  test("sums what the week takes from each pantry food, in the recipes' unit", () => {
     const pantryItems = [createItem('rice', 1, 'kg'), createItem('milk', 1, 'carton')];
 
     const stock = listRequiredStock(
@@ -129,7 +129,7 @@ describe('listRequiredStock', () => {
     expect(stock).toEqual([
       {
         batches: [pantryItems[0]],
-        amounts: [{ amount: 0.3, unit: 'kg' }],
+        amounts: [{ amount: 300, unit: 'g' }],
         slotIds: ['2027-01-11:dinner', '2027-01-12:dinner'],
       },
     ]);

@@ -11,7 +11,9 @@ export function StockRow({ batches, amounts }) {
   const { t, format } = useTextContext();
   const runAction = useRunAction();
   const [item] = batches;
-  const need = amounts.map((quantity) => formatRequiredQuantity(item, quantity, format)).join(' + ');
+  const need = amounts
+    .map(({ amount, unit }) => format.formatQuantity(amount, unit, getFoodById(item.foodId)))
+    .join(' + ');
   const [, ...otherLocations] = uniq(batches.map((batch) => batch.location));
   const details = compact([
     need && t('shopping.stock.need', { need }),
@@ -40,15 +42,6 @@ export function StockRow({ batches, amounts }) {
       style={styles.row}
     />
   );
-}
-
-/** A part of a pack reads better as its contents: "3 tbsp", not "⅛ bottle". */
-function formatRequiredQuantity(item, { amount, unit }, { formatExactQuantity, formatQuantity }) {
-  const food = getFoodById(item.foodId);
-  if (unit === food?.pack.name && !Number.isInteger(amount)) {
-    return formatQuantity(amount * food.pack.size, food.pack.unit, food);
-  }
-  return formatExactQuantity(amount, unit);
 }
 
 const styles = StyleSheet.create({
