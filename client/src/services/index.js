@@ -6,6 +6,7 @@ import { createClock } from './clock';
 import { createDatabaseService } from './database';
 import { createErrorMonitor } from './errorMonitor';
 import { createFileSystem } from './fileSystem';
+import { createIdleScheduler } from './idleScheduler';
 import { createLiveDisplay } from './liveDisplay';
 import { readDeviceLocale } from './locale';
 import { createNetworkMonitor } from './networkMonitor';
@@ -29,6 +30,7 @@ export function createPhoneServices({ apiUrl }) {
     database: createDatabaseService(),
     errorMonitor: createErrorMonitor(),
     fileSystem: createFileSystem(),
+    idleScheduler: createIdleScheduler(),
     liveDisplay: createLiveDisplay({ clock }),
     locale: readDeviceLocale(),
     networkMonitor: createNetworkMonitor(),

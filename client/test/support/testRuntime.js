@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeServices } from '../../../dev/fakes';
 import { createFakeClock } from '../../../dev/fakes/fakeClock';
+import { createFakeIdleScheduler } from '../../../dev/fakes/fakeIdleScheduler';
 import { createI18n } from '../../src/locales/createI18n';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { createSqlJsDatabase } from './sqlJsDatabase';
@@ -23,6 +24,7 @@ export function createTestServices({ now = `${TODAY}T12:00`, apiUrl } = {}) {
     ...createFakeServices({ clock, apiUrl }),
     database: createSqlJsDatabase(),
     createId: randomUUID,
+    idleScheduler: createFakeIdleScheduler(),
     locale: US_LOCALE,
   };
 }
