@@ -1,7 +1,8 @@
 import { notifyManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { failOnConsoleErrors } from './failOnConsoleErrors';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -19,6 +20,10 @@ Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 // By default a query reports its result in a timeout, which can run after the act() that started it has ended.
 notifyManager.setScheduler(queueMicrotask);
+
+// The library's own cleanup first yields to the event loop, where a component's timeout would update it outside act().
+afterEach(cleanupAsync);
+failOnConsoleErrors();
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
