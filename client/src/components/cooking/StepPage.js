@@ -35,7 +35,7 @@ export function StepPage({ recipe, servings, step, timers }) {
       onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
       style={styles.page}
     >
-      <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+      <ScrollView focusable style={styles.page} contentContainerStyle={styles.content}>
         <Column gap="lg" onLayout={({ nativeEvent }) => setInstructionHeight(nativeEvent.layout.height)}>
           <StepText step={step} />
           {timers.stepTimer && <MutedTimerNotice />}
