@@ -23,7 +23,8 @@ export function formatReminder(reminder, { t, format }) {
 }
 
 /** The title covers the most urgent foods. When they are too many for it, the body names them. */
-function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freezableName }, { t, format }) {
+function formatExpiryReminder(reminder, { t, format }) {
+  const { dueNames, upcomingNames, recipeSuggestion, hasPlannedLeftovers, freezableName } = reminder;
   const formatGroup = (key, names) =>
     t(`reminders.kinds.expiry.${key}`, {
       names: formatShortList(names, MAX_NAMES_IN_BODY, { t, format }),
@@ -39,6 +40,7 @@ function formatExpiryReminder({ dueNames, upcomingNames, recipeSuggestion, freez
     !fitsTitle && formatGroup('names', urgentNames),
     isDue && upcomingNames.length > 0 && formatGroup('alsoUpcoming', upcomingNames),
     recipeSuggestion && t(`reminders.kinds.expiry.${recipeKey}`, recipeSuggestion),
+    hasPlannedLeftovers && t('reminders.kinds.expiry.plannedLeftovers'),
     freezableName && t('reminders.kinds.expiry.freeze', { name: freezableName }),
   ]);
   const body = sentences.join(' ') || t('reminders.kinds.expiry.check');

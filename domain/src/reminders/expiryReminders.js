@@ -1,10 +1,11 @@
-import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, partition, uniq, uniqBy } from 'es-toolkit';
 import { addDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate.js';
 import { benefitsFromFreezing } from '../pantry/batchTransitions.js';
 import { compareForDisplay } from '../pantry/expiry.js';
 import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
 import { findRecipesUsingItem, listMealsNeedingItem } from '../pantry/itemRecipes.js';
 import { createStockIndex } from '../pantry/stockIndex.js';
+import { isPendingSlot } from '../planner/slots.js';
 import { isRecipeAllowed } from '../recipes/recipeConflicts.js';
 import { createReminder } from './reminderId.js';
 
@@ -44,7 +45,8 @@ export function buildExpiryReminders({ pantryItems, recipes, slots, profile, now
     const dueItems = listDistinctFoods(itemsByExpiry[date]);
     const upcomingItems = listDistinctFoods(itemsByExpiry[addDays(date, EXPIRY_WARNING_DAYS)]);
     const items = [...dueItems, ...upcomingItems];
-    const freezableItem = items.find((item) => benefitsFromFreezing(item, date));
+    const [plannedLeftovers, otherItems] = partition(items, (item) => isPlannedLeftovers(item, date, slots));
+    const freezableItem = otherItems.find((item) => benefitsFromFreezing(item, date));
     return createReminder({
       kind: 'expiry',
       key: date,
@@ -53,9 +55,19 @@ export function buildExpiryReminders({ pantryItems, recipes, slots, profile, now
       dueNames: dueItems.map((item) => item.name),
       upcomingNames: upcomingItems.map((item) => item.name),
       recipeSuggestion: suggestRecipe(items, date, suggestionContext),
+      hasPlannedLeftovers: plannedLeftovers.length > 0,
       freezableName: freezableItem ? getMidSentenceName(freezableItem) : null,
     });
   });
+}
+
+/** Returns true if a slot serves item as leftovers between date and its expiry. */
+function isPlannedLeftovers(item, date, slots) {
+  const servesItem = (slot) => slot.kind === 'leftovers' && slot.recipeId === item.recipeId;
+  return (
+    Boolean(item.recipeId) &&
+    slots.some((slot) => servesItem(slot) && isPendingSlot(slot, date) && slot.date <= item.expiresOn)
+  );
 }
 
 function listDistinctFoods(items = []) {

@@ -1,8 +1,8 @@
 import { addDays } from '../dates/calendarDate.js';
 import { isUsableOn } from '../pantry/expiry.js';
-import { listBatches } from '../pantry/itemFood.js';
+import { getItemKey, listBatches } from '../pantry/itemFood.js';
 import { getCookedServings, isPendingSlot } from '../planner/slots.js';
-import { createMatchContext, matchRecipe } from '../recipes/matchRecipe.js';
+import { createMatchContext, isRescuable, matchRecipe } from '../recipes/matchRecipe.js';
 import { isRecipeAllowed } from '../recipes/recipeConflicts.js';
 import { countMainShortages, listMainIngredients } from './mainIngredients.js';
 import { listUnreservedItems } from './unreservedStock.js';
@@ -34,9 +34,11 @@ function createCandidateContext(input) {
     slots.filter((slot) => isPendingSlot(slot, today)),
   );
   const itemsExpiringToday = pantryItems.filter((item) => item.expiresOn === today && isUsableOn(item, today));
+  const unreservedItems = listUnreservedItems(pendingSlots, input);
   return {
     matchContext: createMatchContext(input),
-    unreservedContext: createMatchContext({ ...input, pantryItems: listUnreservedItems(pendingSlots, input) }),
+    unreservedContext: createMatchContext({ ...input, pantryItems: unreservedItems }),
+    unreservedExpiringKeys: new Set(unreservedItems.filter((item) => isRescuable(item, today)).map(getItemKey)),
     // A match names only the earliest batch of a food, which can be older than the one that expires today.
     batchesOfFoodsExpiringToday: new Set(itemsExpiringToday.flatMap((item) => listBatches(pantryItems, item))),
     pendingSlots,
@@ -62,6 +64,8 @@ function createCandidate(recipe, context) {
     todaySlot,
     itemExpiringToday: match.rescuedItems.find((item) => context.batchesOfFoodsExpiringToday.has(item)) ?? null,
     maxUrgency: Math.max(0, ...match.rescuedItems.map(context.matchContext.getItemUrgency)),
+    usesReservedExpiringFood:
+      !todaySlot && match.rescuedItems.some((item) => !context.unreservedExpiringKeys.has(getItemKey(item))),
     stockLevel: getStockLevel({ recipe, match, servings, todaySlot }, context),
     isRecentlyCooked: feedback.lastCookedOn > context.cookCutoffDate,
     isRecentlySkipped: feedback.lastSkippedOn > context.skipCutoffDate,

@@ -33,6 +33,7 @@ function findUrgentPlannedCandidate(candidates) {
 function createIdeaComparator(previousId) {
   return (first, second) =>
     compareByExpiryToday(first, second) ||
+    Number(first.usesReservedExpiringFood) - Number(second.usesReservedExpiringFood) ||
     Number(second.maxUrgency > 0) - Number(first.maxUrgency > 0) ||
     compareByFeasibility(first, second) ||
     second.maxUrgency - first.maxUrgency ||

@@ -1,3 +1,4 @@
+import { SHORTAGE_TOLERANCE } from '../pantry/coverAmount.js';
 import { allocateStock, listStockUses } from '../planner/allocateStock.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 
@@ -9,5 +10,7 @@ export function listUnreservedItems(pendingSlots, { today, recipes, pantryItems,
     // qty is null when it cannot be converted, and then the whole batch may be needed.
     remainingQtyByItem.set(item, roundQuantity(remainingQtyByItem.get(item) - (qty ?? item.qty)));
   }
-  return [...remainingQtyByItem].filter(([, qty]) => qty > 0).map(([item, qty]) => ({ ...item, qty }));
+  return [...remainingQtyByItem]
+    .filter(([item, qty]) => qty > item.qty * SHORTAGE_TOLERANCE)
+    .map(([item, qty]) => ({ ...item, qty }));
 }

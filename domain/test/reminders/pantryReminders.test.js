@@ -101,6 +101,18 @@ describe('expiry reminders', () => {
     expect(reminder.recipeSuggestion).toMatchObject(expectedSuggestion);
   });
 
+  test.each([
+    [1, { hasPlannedLeftovers: true, freezableName: null }],
+    [2, { hasPlannedLeftovers: false, freezableName: 'Chicken pilaf' }],
+  ])('for leftovers with 1 day left that are planned in %i days have %j', (dayCount, expectedFields) => {
+    const pantryItems = [buildItem('Chicken pilaf', { recipeId: 'pilaf', daysLeft: 1 })];
+    const slots = [
+      { date: getDateIn(dayCount), meal: 'lunch', kind: 'leftovers', status: 'planned', recipeId: 'pilaf' },
+    ];
+
+    expect(buildSchedule({ pantryItems, slots })).toMatchObject([expectedFields]);
+  });
+
   test('suggest only the freezer when the recipe conflicts with an allergy', () => {
     const [reminder] = buildSchedule({ pantryItems: [chicken], recipes: [SATAY], profile: { allergies: ['peanuts'] } });
 

@@ -48,6 +48,21 @@ test("ignores today's planned meal when it does not use the most urgent food", (
   expect(pickId({ plannedDays: { 'tomato eggs': 0 } })).toBe('spinach eggs');
 });
 
+test.each([
+  [100, 'tomato eggs'],
+  [200, 'spinach eggs'],
+])("with %i g of spinach, of which tomorrow's meal needs 100 g, picks %s", (qty, expectedId) => {
+  const pantryItems = [{ ...spinach, qty, unit: 'g' }, eggs, tomato];
+
+  expect(pickId({ pantryItems, plannedDays: { 'spinach pasta': 1 } })).toBe(expectedId);
+});
+
+test("does not suggest tomorrow's planned meal for the food that it reserves", () => {
+  const pantryItems = [{ ...spinach, qty: 100, unit: 'g' }, buildItem('Pasta'), buildItem('Eggs')];
+
+  expect(pickId({ pantryItems, plannedDays: { 'spinach pasta': 1 } })).toBe('tomato eggs');
+});
+
 test('prefers a rescue that can be cooked to a more urgent one that lacks a main ingredient', () => {
   const pantryItems = [buildItem('Pasta', { daysLeft: 1 }), eggs, tomato];
 
