@@ -1,4 +1,4 @@
-import { countBy, groupBy, minBy, partition } from 'es-toolkit';
+import { countBy, groupBy, minBy, partition, uniqBy } from 'es-toolkit';
 import { addDays, toDayNumber } from '../dates/calendarDate.js';
 import { CATEGORIES, normalizeFoodName, tokenizeFoodText } from '../foods/index.js';
 import { compareForDisplay, EXPIRING_DAYS, getDaysLeft, getExpiryStatus, isExpired } from './expiry.js';
@@ -44,14 +44,19 @@ export function findNextExpiringItem(pantryItems) {
   return minBy(datedItems, (item) => toDayNumber(item.expiresOn)) ?? null;
 }
 
-/** Returns the expiring strip: its tiles' items, and the number of expired items collapsed into one tile. */
+/**
+ * Returns the expiring strip: its tiles' items, the number of expired items collapsed into one tile, and the number of
+ * all batches. The batches of a food that have the same date share a tile.
+ */
 export function buildExpiringStrip(pantryItems, today) {
   const items = listExpiringItems(pantryItems, today);
   const [expiredItems, unexpiredItems] = partition(items, (item) => isExpired(item, today));
-  if (expiredItems.length > MAX_EXPIRED_TILES) {
-    return { items: unexpiredItems, collapsedCount: expiredItems.length };
-  }
-  return { items, collapsedCount: 0 };
+  const isCollapsed = expiredItems.length > MAX_EXPIRED_TILES;
+  return {
+    items: uniqBy(isCollapsed ? unexpiredItems : items, (item) => `${item.expiresOn} ${item.name}`),
+    collapsedCount: isCollapsed ? expiredItems.length : 0,
+    batchCount: items.length,
+  };
 }
 
 /**

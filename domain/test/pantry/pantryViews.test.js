@@ -69,10 +69,20 @@ describe('buildExpiringStrip', () => {
   test('shows two expired items as tiles', () => {
     const items = [...expiredItems.slice(0, 2), chicken];
 
-    expect(buildExpiringStrip(items, TODAY)).toEqual({ items, collapsedCount: 0 });
+    expect(buildExpiringStrip(items, TODAY)).toEqual({ items, collapsedCount: 0, batchCount: 3 });
   });
 
   test('collapses three expired items', () => {
-    expect(buildExpiringStrip([...expiredItems, chicken], TODAY)).toEqual({ items: [chicken], collapsedCount: 3 });
+    expect(buildExpiringStrip([...expiredItems, chicken], TODAY)).toEqual({
+      items: [chicken],
+      collapsedCount: 3,
+      batchCount: 4,
+    });
+  });
+
+  test('shows one tile for the batches of a food that have the same date', () => {
+    const batches = [1, 1, 2].map((daysLeft) => buildItem('Bread', { daysLeft }));
+
+    expect(buildExpiringStrip(batches, TODAY).items).toHaveLength(2);
   });
 });

@@ -20,17 +20,19 @@ export function ExpiringStrip() {
   const navigation = useNavigation();
   const pantryItems = usePantryItems();
   const today = useToday();
-  const { items, collapsedCount } = useMemo(() => buildExpiringStrip(pantryItems, today), [pantryItems, today]);
-  const itemCount = items.length + collapsedCount;
+  const { items, collapsedCount, batchCount } = useMemo(
+    () => buildExpiringStrip(pantryItems, today),
+    [pantryItems, today],
+  );
 
-  if (itemCount === 0) {
+  if (batchCount === 0) {
     return <NextExpiryRow pantryItems={pantryItems} today={today} />;
   }
   return (
     <>
       <SectionHeading
         title={t('pantry.strip.title')}
-        actionLabel={t('pantry.seeAll', { count: itemCount })}
+        actionLabel={t('pantry.seeAll', { count: batchCount })}
         onAction={() => openTab(navigation, 'Pantry', { view: 'soon' })}
       />
       <HorizontalScroller>
