@@ -24,7 +24,7 @@ export function formatReminder(reminder, { t, format }) {
 
 /** The title covers the most urgent foods. When they are too many for it, the body names them. */
 function formatExpiryReminder(reminder, { t, format }) {
-  const { dueNames, upcomingNames, recipeSuggestion, hasPlannedLeftovers, freezableName } = reminder;
+  const { dueNames, upcomingNames, recipeSuggestion, plannedLeftoversName, freezableName } = reminder;
   const formatGroup = (key, names) =>
     t(`reminders.kinds.expiry.${key}`, {
       names: formatShortList(names, MAX_NAMES_IN_BODY, { t, format }),
@@ -40,7 +40,7 @@ function formatExpiryReminder(reminder, { t, format }) {
     !fitsTitle && formatGroup('names', urgentNames),
     isDue && upcomingNames.length > 0 && formatGroup('alsoUpcoming', upcomingNames),
     recipeSuggestion && t(`reminders.kinds.expiry.${recipeKey}`, recipeSuggestion),
-    hasPlannedLeftovers && t('reminders.kinds.expiry.plannedLeftovers'),
+    plannedLeftoversName && t('reminders.kinds.expiry.plannedLeftovers', { name: plannedLeftoversName }),
     freezableName && t('reminders.kinds.expiry.freeze', { name: freezableName }),
   ]);
   const body = sentences.join(' ') || t('reminders.kinds.expiry.check');

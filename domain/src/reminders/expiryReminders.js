@@ -55,7 +55,7 @@ export function buildExpiryReminders({ pantryItems, recipes, slots, profile, now
       dueNames: dueItems.map((item) => item.name),
       upcomingNames: upcomingItems.map((item) => item.name),
       recipeSuggestion: suggestRecipe(items, date, suggestionContext),
-      hasPlannedLeftovers: plannedLeftovers.length > 0,
+      plannedLeftoversName: plannedLeftovers[0]?.name ?? null,
       freezableName: freezableItem ? getMidSentenceName(freezableItem) : null,
     });
   });

@@ -102,8 +102,8 @@ describe('expiry reminders', () => {
   });
 
   test.each([
-    [1, { hasPlannedLeftovers: true, freezableName: null }],
-    [2, { hasPlannedLeftovers: false, freezableName: 'Chicken pilaf' }],
+    [1, { plannedLeftoversName: 'Chicken pilaf', freezableName: null }],
+    [2, { plannedLeftoversName: null, freezableName: 'Chicken pilaf' }],
   ])('for leftovers with 1 day left that are planned in %i days have %j', (dayCount, expectedFields) => {
     const pantryItems = [buildItem('Chicken pilaf', { recipeId: 'pilaf', daysLeft: 1 })];
     const slots = [
