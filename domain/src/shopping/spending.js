@@ -60,9 +60,10 @@ function calculateTrend(periods) {
   const firstIndex = periods.findIndex((period) => period.spent > 0);
   const completePeriods = firstIndex === -1 ? [] : periods.slice(firstIndex, -1);
   const earlierAverage = getAverageSpent(completePeriods.slice(0, -1));
+  const lastSpent = completePeriods.at(-1)?.spent;
   return {
     average: getAverageSpent(completePeriods),
-    change: earlierAverage === null ? null : completePeriods.at(-1).spent / earlierAverage - 1,
+    change: earlierAverage && lastSpent ? lastSpent / earlierAverage - 1 : null,
   };
 }
 

@@ -49,6 +49,10 @@ test('has no trend before a period is complete', () => {
   expect(summarizeTotals({ '2027-01-11': 5 })).toMatchObject({ average: null, change: null });
 });
 
+test('reports no change for a period without purchases', () => {
+  expect(summarizeTotals({ '2026-12-28': 90, '2027-01-11': 100 })).toMatchObject({ average: 45, change: null });
+});
+
 test('counts only discarded food as waste', () => {
   const event = { date: '2027-01-05', name: 'Spinach', foodKey: 'spinach', category: 'produce' };
   const events = [
