@@ -97,3 +97,9 @@ test('warns that finishing stops a running timer', async () => {
 
   expect(screen.getByText('A timer is still running. Finishing now stops it.')).toBeOnTheScreen();
 });
+
+test('labels the opened batch when a food is deducted from two', async () => {
+  await openFinishScreen({ pantryDrafts: [{ name: 'Rice', qty: 100, unit: 'g', openedOn: '2027-01-01' }] });
+
+  expect(screen.getByText('Rice (opened)')).toBeOnTheScreen();
+});

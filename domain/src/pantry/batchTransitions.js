@@ -14,6 +14,9 @@ import {
 const EXTENSION_DAYS_BY_RISK = { perishable: 3, stable: 30 };
 const UNKNOWN_FOOD_FREEZER_DAYS = 60;
 
+/** Cutting one head or ear leaves the others whole. */
+const VEGETABLE_UNITS = ['head', 'ear'];
+
 /** Thawing takes a night. */
 const MIN_THAWED_DAYS = 1;
 
@@ -116,7 +119,7 @@ export function extendExpiry(item, today) {
 
 /** A batch in grams, cups or slices counts as one pack, since the size of its packs is unknown. */
 export function isCountedInPacks(item) {
-  return ['count', 'pack'].includes(getUnitKind(item.unit));
+  return ['count', 'pack'].includes(getUnitKind(item.unit)) || VEGETABLE_UNITS.includes(item.unit);
 }
 
 /** 4 cups are 1.0004 cartons of 946 ml. They consume exactly one, so that the next carton stays sealed. */

@@ -66,6 +66,10 @@ function toPantryQuantity({ foodId, pack }, { amount, unit }) {
   if (unit !== pack?.name) {
     return { qty: amount, unit };
   }
+  // A piece is stored under the food's own name for it: a head of garlic.
+  if (unit === 'item' && food && convertAmount(1, unit, food.unit, food) === 1) {
+    return { qty: amount, unit: food.unit };
+  }
   const isCatalogPack = food?.unit === unit && isEqual(pick(food.pack, PACK_SIZE_FIELDS), pick(pack, PACK_SIZE_FIELDS));
   const hasUnknownContents = !food && pack.unit === 'item' && pack.size === 1;
   return isCatalogPack || hasUnknownContents

@@ -38,6 +38,12 @@ describe('consumeBatch', () => {
     expect(consumeBatch(stock, qty, CONTEXT)).toEqual([{ ...stock, qty: 1 }]);
   });
 
+  test('leaves the second head of cabbage whole', () => {
+    const cabbage = buildItem('cabbage', { qty: 2, unit: 'head' });
+
+    expect(consumeBatch(cabbage, 1, CONTEXT)).toEqual([{ ...cabbage, qty: 1 }]);
+  });
+
   test('opens nothing when whole cans are used', () => {
     const beans = buildItem('black beans', { qty: 3, unit: 'can' });
 

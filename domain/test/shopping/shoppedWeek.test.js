@@ -9,6 +9,7 @@ import {
   listPlanShortages,
   MAIN_LIST_ID,
   replacePlanNeeds,
+  toPantryDrafts,
 } from '../../src/shopping/index.js';
 import { dinnersArbitrary, householdSizeArbitrary, pantryArbitrary } from '../planner/plannerArbitraries.js';
 import {
@@ -90,4 +91,12 @@ test('Monday uses the whole milk that expires on Friday, not the milk bought for
   });
 
   expect(buildListAfterPurchase(input)).toEqual([]);
+});
+
+test('purchased garlic is stored in heads', () => {
+  const recipes = [createRecipe('aioli', [[20, 'clove', 'garlic']])];
+
+  const [line] = listStoredLines(createInput({ recipes, slots: [createDinner(0, 'aioli')] }));
+
+  expect(toPantryDrafts(line)).toMatchObject([{ qty: 2, unit: 'head' }]);
 });

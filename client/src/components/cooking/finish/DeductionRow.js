@@ -10,7 +10,8 @@ import { IconButton } from '../../common/IconButton';
 import { ListRow } from '../../common/ListRow';
 import { Row } from '../../common/Row';
 
-export function DeductionRow({ deduction, onToggle, onAdjust }) {
+/** hasOtherBatches is true when another row has the same name. */
+export function DeductionRow({ deduction, hasOtherBatches, onToggle, onAdjust }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isLargeText, isNarrow } = useLayout();
@@ -23,7 +24,7 @@ export function DeductionRow({ deduction, onToggle, onAdjust }) {
         aria-checked={isSelected}
         leading={<CheckCircle isChecked={isSelected} />}
         emoji={isLargeText || isNarrow ? undefined : getItemPicture(item)}
-        title={item.name}
+        title={item.openedOn && hasOtherBatches ? t('cooking.finish.openedBatch', { name: item.name }) : item.name}
         subtitle={describeDeduction(deduction, { t, format })}
         color={isSelected && qty === null ? 'warning' : 'text'}
         trailing={null}

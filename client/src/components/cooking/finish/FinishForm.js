@@ -67,6 +67,9 @@ export function FinishForm({ draft, onSubmit }) {
             <DeductionRow
               key={deduction.item.id}
               deduction={deduction}
+              hasOtherBatches={deductions.some(
+                (other) => other !== deduction && other.item.name === deduction.item.name,
+              )}
               onToggle={() => toggleDeduction(deduction)}
               onAdjust={() => setOpenDeduction(deduction)}
             />
