@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayout } from '../../hooks/useLayout';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { useFoodDefaults } from '../../hooks/usePantry';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useScanWarning } from '../../hooks/useScanWarning';
@@ -14,11 +15,12 @@ import { Stepper } from '../common/Stepper';
 
 const MAX_PACK_COUNT = 24;
 
-export function ScannedBagRow({ draft, count }) {
+export function ScannedBagRow({ draft, count: storedCount }) {
   const { t } = useTranslation();
   const { formatExactQuantity } = useFormat();
   const { isLargeText, isNarrow } = useLayout();
   const runAction = useRunAction();
+  const [count, showDuringWrite] = useOptimisticValue(storedCount);
   const warning = useScanWarning(draft);
   const { qty, unit, location, shelfDays } = resolveItemDefaults(draft, useFoodDefaults());
   const facts = [
@@ -30,7 +32,8 @@ export function ScannedBagRow({ draft, count }) {
 
   function changeCount(newCount) {
     const feedback = newCount === 0 ? { message: t('online.scanner.bag.removed'), canUndo: true } : {};
-    runAction((actions) => actions.online.setBagCount(draft.barcode, newCount), feedback);
+    const writePromise = runAction((actions) => actions.online.setBagCount(draft.barcode, newCount), feedback);
+    showDuringWrite(newCount, writePromise);
   }
 
   const stepper = <Stepper label={draft.name} value={count} min={0} max={MAX_PACK_COUNT} onChange={changeCount} />;

@@ -1,5 +1,6 @@
 import { MAX_SERVINGS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { AppText } from '../../common/AppText';
@@ -11,6 +12,12 @@ export function ServingsRow({ cell: { slot, recipe } }) {
   const { t } = useTranslation();
   const { formatRecipeFacts, formatServings } = useRecipeFormat();
   const runAction = useRunAction();
+  const [servings, showDuringWrite] = useOptimisticValue(slot.servings);
+
+  function changeServings(newServings) {
+    const writePromise = runAction((actions) => actions.planner.setServings(slot, newServings));
+    showDuringWrite(newServings, writePromise);
+  }
 
   return (
     <Row wraps justify="space-between">
@@ -19,10 +26,10 @@ export function ServingsRow({ cell: { slot, recipe } }) {
       </AppText>
       <Stepper
         label={t('planner.meal.servingsLabel')}
-        value={slot.servings}
-        valueText={formatServings(slot.servings)}
+        value={servings}
+        valueText={formatServings(servings)}
         max={MAX_SERVINGS}
-        onChange={(servings) => runAction((actions) => actions.planner.setServings(slot, servings))}
+        onChange={changeServings}
       />
     </Row>
   );

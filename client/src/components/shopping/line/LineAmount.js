@@ -1,6 +1,7 @@
 import { getFoodPicture } from '@thyme-left/domain/foods';
 import { isDiscreteUnit } from '@thyme-left/domain/shopping';
 import { StyleSheet } from 'react-native';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useTextContext } from '../../../hooks/useShoppingLists';
 import { AppText } from '../../common/AppText';
@@ -14,8 +15,14 @@ import { Stepper } from '../../common/Stepper';
 export function LineAmount({ line, onEdit }) {
   const { t, format } = useTextContext();
   const runAction = useRunAction();
-  const [{ amount, unit }] = line.amounts;
+  const [{ amount: storedAmount, unit }] = line.amounts;
+  const [amount, showDuringWrite] = useOptimisticValue(storedAmount);
   const amountText = format.formatExactQuantity(amount, unit);
+
+  function changeAmount(newAmount) {
+    const writePromise = runAction((actions) => actions.shopping.setAmount(line, newAmount));
+    showDuringWrite(newAmount, writePromise);
+  }
 
   return (
     <Row wraps gap="md">
@@ -26,7 +33,7 @@ export function LineAmount({ line, onEdit }) {
             label={t('shopping.line.amountName')}
             value={amount}
             valueText={amountText}
-            onChange={(nextAmount) => runAction((actions) => actions.shopping.setAmount(line, nextAmount))}
+            onChange={changeAmount}
           />
         ) : (
           <Button

@@ -1,5 +1,5 @@
-import { startTransition, useOptimistic } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { playSelectionHaptic } from '../../../utils/haptics';
 import { formatLineTitle } from '../../../utils/shoppingText';
@@ -11,16 +11,14 @@ import { formatLineTitle } from '../../../utils/shoppingText';
 export function useLineToggle(line) {
   const format = useFormat();
   const runAction = useRunAction();
-  const [pendingLine, setPendingLine] = useOptimistic(null);
+  const [pendingLine, showDuringWrite] = useOptimisticValue(null);
   // FlashList can reuse the row for another line while the write is pending.
   const isChecked = pendingLine?.id === line.id ? pendingLine.checked : line.checked;
 
   function toggleLine() {
     playSelectionHaptic();
-    startTransition(async () => {
-      setPendingLine({ id: line.id, checked: !isChecked });
-      await runAction((actions) => actions.shopping.setChecked(line.item.id, !isChecked));
-    });
+    const writePromise = runAction((actions) => actions.shopping.setChecked(line.item.id, !isChecked));
+    showDuringWrite({ id: line.id, checked: !isChecked }, writePromise);
   }
 
   const toggleProps = {

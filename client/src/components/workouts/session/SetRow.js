@@ -36,17 +36,17 @@ export function SetRow({ number, isRecord, ...editorOptions }) {
   const checkbox = (
     <IconButton
       role="checkbox"
-      aria-checked={set.isLogged}
+      aria-checked={editor.isLogged}
       icon="checkmark"
-      color={set.isLogged ? 'onPrimary' : 'secondaryText'}
+      color={editor.isLogged ? 'onPrimary' : 'secondaryText'}
       label={setLabel}
-      onPress={() => (set.isLogged ? editor.unlogSet() : editor.logSet())}
-      style={[styles.checkbox, set.isLogged && styles.checkedBox]}
+      onPress={() => (editor.isLogged ? editor.unlogSet() : editor.logSet())}
+      style={[styles.checkbox, editor.isLogged && styles.checkedBox]}
     />
   );
 
   return (
-    <View style={set.isLogged && styles.logged}>
+    <View style={editor.isLogged && styles.logged}>
       <SetColumns leading={marker} trailing={checkbox}>
         {Object.entries(fieldLabels).map(([name, label]) => (
           <SetInput
@@ -63,7 +63,7 @@ export function SetRow({ number, isRecord, ...editorOptions }) {
           <StopwatchButton
             setLabel={setLabel}
             targetSeconds={set.seconds}
-            disabled={set.isLogged}
+            disabled={editor.isLogged}
             onStop={(seconds) => editor.logSet({ seconds: String(seconds) })}
           />
         )}

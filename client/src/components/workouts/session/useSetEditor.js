@@ -3,6 +3,7 @@ import { mapValues, omit, pick, union, without } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { useToast } from '../../../hooks/useToast';
 import { playErrorHaptic, playSelectionHaptic, playSuccessHaptic } from '../../../utils/haptics';
@@ -15,6 +16,7 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const showToast = useToast();
+  const [isLogged, showDuringWrite] = useOptimisticValue(set.isLogged);
   const [typedTexts, setTypedTexts] = useState({});
   const [submittedNames, setSubmittedNames] = useState([]);
   const texts = { ...toSetFormValues(set, formOptions), ...typedTexts };
@@ -25,13 +27,13 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
   );
   const setKey = { exerciseId, setId: set.id };
 
-  /** Passes the numbers of fieldTexts to saveInput(workoutActions, input) when all of them are valid. */
+  /** Passes the numbers of fieldTexts to saveInput when all of them are valid. saveInput resolves to true on success. */
   async function submitTexts(fieldTexts, saveInput) {
     const input = mapValues(fieldTexts, (text, name) => parseField(text, name).data);
     setSubmittedNames((current) => union(current, Object.keys(fieldTexts)));
     if (Object.values(input).includes(undefined)) {
       playErrorHaptic();
-    } else if (await runAction(({ workouts }) => saveInput(workouts, input))) {
+    } else if (await saveInput(input)) {
       setTypedTexts((current) => omit(current, Object.keys(fieldTexts)));
     }
   }
@@ -43,13 +45,12 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
 
   function saveField(name) {
     if (name in typedTexts) {
-      submitTexts(pick(texts, [name]), (workouts, input) => workouts.editSet({ ...setKey, input }));
+      submitTexts(pick(texts, [name]), (input) => runAction(({ workouts }) => workouts.editSet({ ...setKey, input })));
     }
   }
 
-  function logSet(overridingTexts) {
-    setTypedTexts((current) => ({ ...current, ...overridingTexts }));
-    return submitTexts({ ...texts, ...overridingTexts }, async (workouts, input) => {
+  function writeLoggedSet(input) {
+    return runAction(async ({ workouts }) => {
       const { result } = await workouts.logSet({ ...setKey, input });
       Keyboard.dismiss();
       playSuccessHaptic();
@@ -59,10 +60,16 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
     });
   }
 
-  function unlogSet() {
-    playSelectionHaptic();
-    return runAction(({ workouts }) => workouts.unlogSet(setKey));
+  function logSet(overridingTexts) {
+    setTypedTexts((current) => ({ ...current, ...overridingTexts }));
+    return submitTexts({ ...texts, ...overridingTexts }, (input) => showDuringWrite(true, writeLoggedSet(input)));
   }
 
-  return { texts, errors, changeText, saveField, logSet, unlogSet };
+  function unlogSet() {
+    playSelectionHaptic();
+    const writePromise = runAction(({ workouts }) => workouts.unlogSet(setKey));
+    return showDuringWrite(false, writePromise);
+  }
+
+  return { isLogged, texts, errors, changeText, saveField, logSet, unlogSet };
 }
