@@ -1,10 +1,18 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { TEXT_VARIANTS } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 
 /** variant is a key of TEXT_VARIANTS, and color a key of the theme's colors. */
-export function AppText({ variant = 'body', color = 'text', align, maxScale, style, ...textProps }) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxScale,
+  style,
+  ...textProps
+}) {
   const { colors } = useTheme();
   const { textScale } = useLayout();
   const { fontFamily, fontSize, lineHeight, maxScale: variantMaxScale } = TEXT_VARIANTS[variant];
@@ -27,4 +35,4 @@ export function AppText({ variant = 'body', color = 'text', align, maxScale, sty
       {...textProps}
     />
   );
-}
+});

@@ -1,11 +1,12 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 
-export function Divider({ isInset = false }) {
+export const Divider = memo(function Divider({ isInset = false }) {
   const styles = useStyles();
   return <View style={[styles.divider, isInset && styles.inset]} />;
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   divider: { height: 1, backgroundColor: colors.border },

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { getArtworkTint } from '../../utils/artworkTint';
 import { Picture } from './Picture';
 
-export function PictureTile({ emoji, size = 44 }) {
+export const PictureTile = memo(function PictureTile({ emoji, size = 44 }) {
   const { colors } = useTheme();
   const tileStyle = {
     width: size,
@@ -17,7 +18,7 @@ export function PictureTile({ emoji, size = 44 }) {
       <Picture emoji={emoji} size={size * 0.72} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
