@@ -1,5 +1,5 @@
 import { getMealAt, pickDailyIdea } from '@thyme-left/domain/suggestions';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useLibraryRecipes } from '../../hooks/useRecipes';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -7,8 +7,9 @@ import { useRuntime } from '../../hooks/useRuntime';
 /** Returns today's idea, or null, and stores its recipe id so that the next pick on this date prefers it. */
 export function useDailyIdea() {
   const { actions, services, stores } = useRuntime();
-  const input = usePlanInput();
-  const recipes = useLibraryRecipes();
+  // After a change, the rest of Today is drawn before the recipes are ranked again.
+  const input = useDeferredValue(usePlanInput());
+  const recipes = useDeferredValue(useLibraryRecipes());
   // The stored id is read without a subscription, because storing a pick must not rank the recipes again.
   const idea = useMemo(() => {
     const previousId = stores.device.getState().dailyIdea?.[input.today];

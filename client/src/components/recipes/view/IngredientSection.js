@@ -1,10 +1,9 @@
 import { MAX_SERVINGS } from '@thyme-left/domain/recipes';
 import { useTranslation } from 'react-i18next';
 import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
-import { RowGroup } from '../../common/RowGroup';
 import { SectionHeading } from '../../common/SectionHeading';
 import { Stepper } from '../../common/Stepper';
-import { IngredientStockRow } from './IngredientStockRow';
+import { IngredientStockList } from './IngredientStockList';
 
 export function IngredientSection({ recipe, match, servings, onChangeServings }) {
   const { t } = useTranslation();
@@ -22,11 +21,7 @@ export function IngredientSection({ recipe, match, servings, onChangeServings })
           onChange={onChangeServings}
         />
       </SectionHeading>
-      <RowGroup>
-        {match.ingredients.map((entry, index) => (
-          <IngredientStockRow key={index} entry={entry} recipe={recipe} />
-        ))}
-      </RowGroup>
+      <IngredientStockList recipe={recipe} match={match} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,9 @@ const ARTWORK_HEIGHT = 190;
 export function RecipePage({ recipe, initialServings, slotId }) {
   const insets = useSafeAreaInsets();
   const [servings, setServings] = useState(initialServings);
-  const match = useRecipeMatch(recipe, servings);
+  // The stepper responds first, and the amounts follow in a background render.
+  const deferredServings = useDeferredValue(servings);
+  const match = useRecipeMatch(recipe, deferredServings);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const footer = (
