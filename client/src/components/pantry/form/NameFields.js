@@ -1,9 +1,9 @@
 import { prepareFoodSuggestions } from '@thyme-left/domain/foods';
 import { getItemPicture, suggestItems } from '@thyme-left/domain/pantry';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, FONT_FAMILIES } from '../../../constants/theme';
+import { useIdleCallback } from '../../../hooks/useIdleCallback';
 import { useFoodDefaults } from '../../../hooks/usePantry';
 import { useQuickAddItems } from '../../../hooks/useQuickAddItems';
 import { FormTextField } from '../../common/FormTextField';
@@ -18,10 +18,7 @@ export function NameFields({ form, autoFocus = false }) {
   const quickAddItems = useQuickAddItems();
   const { name } = form.values;
   const suggestions = name.trim() === '' ? quickAddItems : suggestItems(name, foodDefaults);
-
-  useEffect(() => {
-    prepareFoodSuggestions();
-  }, []);
+  useIdleCallback(prepareFoodSuggestions);
 
   function selectSuggestion(suggestedName) {
     form.setFields({ name: suggestedName });
