@@ -38,25 +38,21 @@ export function sortBatchesForDemand(batches, demand, reservations = []) {
   const sortedBatches = [...batches].sort(createConsumptionComparator(ingredient, date, requiredDates));
   const [reservedBatches, unreservedBatches] = partition(
     sortedBatches,
-    (batch, index) =>
-      isSubstitute(batch) && isFirstBatchReserved(sortedBatches.slice(index), demand, pendingReservations),
+    (batch) => isSubstitute(batch) && isBatchReserved(batch, demand, pendingReservations),
   );
   return [...unreservedBatches, ...reservedBatches];
 }
 
-/** Returns true if demand, by consuming the first of batches, leaves less of that food than reservations require. */
-function isFirstBatchReserved(batches, { ingredient, amount }, reservations) {
-  const [batch] = batches;
+/**
+ * Returns true if demand would leave less of batch than the reservations that it lasts until require.
+ * Other batches are ignored, so that a purchase does not change the order on which its list was calculated.
+ */
+function isBatchReserved(batch, { ingredient, amount }, reservations) {
   const foodKey = getItemKey(batch);
-  const toBatchQty = (value, unit) => convertAmount(value, unit, batch.unit, resolveItemFood(batch));
+  const toBatchQty = (value, unit) => convertAmount(value, unit, batch.unit, resolveItemFood(batch)) ?? batch.qty;
   const reservedQty = sumBy(
     reservations.filter((reservation) => reservation.foodKey === foodKey && isUsableOn(batch, reservation.date)),
-    (reservation) => toBatchQty(reservation.amount, reservation.unit) ?? batch.qty,
+    (reservation) => toBatchQty(reservation.amount, reservation.unit),
   );
-  const stockQty = sumBy(
-    batches.filter((other) => getItemKey(other) === foodKey),
-    (other) => toBatchQty(other.qty, other.unit) ?? 0,
-  );
-  const consumedQty = Math.min(batch.qty, toBatchQty(amount, ingredient.unit) ?? batch.qty);
-  return roundQuantity(stockQty - consumedQty - reservedQty) < 0;
+  return reservedQty > 0 && roundQuantity(batch.qty - toBatchQty(amount, ingredient.unit) - reservedQty) < 0;
 }

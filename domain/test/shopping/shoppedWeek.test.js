@@ -100,3 +100,13 @@ test('purchased garlic is stored in heads', () => {
 
   expect(toPantryDrafts(line)).toMatchObject([{ qty: 2, unit: 'head' }]);
 });
+
+test("buying red onions does not release the one in stock to Monday's meal", () => {
+  const input = createInput({
+    recipes: [createRecipe('hash', [[1, 'item', 'onion']]), createRecipe('salad', [[1, 'item', 'red onion']])],
+    slots: [createDinner(0, 'hash'), createDinner(1, 'salad'), createDinner(6, 'salad')],
+    pantryItems: [createItem('onion', 1, 'item'), createItem('red onion', 1, 'item', { expiresOn: getDate(1) })],
+  });
+
+  expect(buildListAfterPurchase(input)).toEqual([]);
+});
