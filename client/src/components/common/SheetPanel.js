@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
@@ -7,13 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, RADII, SPACE } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDragToClose } from '../../hooks/useDragToClose';
-import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SheetScroller } from './SheetScroller';
 
 const ENTER_MS = 220;
 const EXIT_MS = 160;
@@ -29,9 +29,11 @@ export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, 
   const insets = useSafeAreaInsets();
   const topMargin = useStoreValue('toast', selectTopMargin);
   const { dragGesture, dragStyle } = useDragToClose(onClose);
-  const scrollRef = useScrollToFocusedInput();
   const contentStyle = !isFlush && styles.content;
   const fillStyle = !isScrollable && styles.fill;
+  const bottomStyle = { paddingBottom: Math.max(insets.bottom, SPACE.lg) };
+  // Without a footer, the content scrolls through the bottom padding to the edge of the screen.
+  const scrollsToEdge = isScrollable && !footer;
   useBackButton(onClose);
 
   return (
@@ -57,7 +59,7 @@ export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, 
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={[styles.panel, fillStyle, { paddingBottom: Math.max(insets.bottom, SPACE.lg) }, dragStyle]}
+            style={[styles.panel, fillStyle, !scrollsToEdge && bottomStyle, dragStyle]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
@@ -78,15 +80,9 @@ export function SheetPanel({ title, subtitle, onClose, footer, isFlush = false, 
               </View>
             </GestureDetector>
             {isScrollable ? (
-              <ScrollView
-                ref={scrollRef}
-                focusable
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroller}
-                contentContainerStyle={contentStyle}
-              >
+              <SheetScroller hasFooter={Boolean(footer)} contentStyle={[contentStyle, scrollsToEdge && bottomStyle]}>
                 {children}
-              </ScrollView>
+              </SheetScroller>
             ) : (
               <View style={[styles.fill, contentStyle]}>{children}</View>
             )}
@@ -125,6 +121,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   titles: { gap: 2, paddingTop: SPACE.sm },
   scroller: { flexGrow: 0 },
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 }));
