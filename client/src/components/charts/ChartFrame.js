@@ -8,8 +8,9 @@ import { createValueAxis } from '../../utils/chartAxis';
 
 const LABEL_VARIANT = TEXT_VARIANTS.micro;
 const LABEL_GAP = 8;
-// The width of an average character, relative to the font size.
+// These ratios are relative to the font size.
 const CHARACTER_WIDTH_RATIO = 0.64;
+const X_AXIS_HEIGHT_RATIO = 2.1;
 
 /**
  * Draws the axes for points, [{ label, value }], and calls renderPlot({ getX(index), getY(value), bottom, slotWidth }).
@@ -27,7 +28,7 @@ export function ChartFrame({ points, extraValues, label, formatValue, height: ba
   const estimateMaxWidth = (texts) => Math.max(...texts.map((text) => text.length)) * fontSize * CHARACTER_WIDTH_RATIO;
   const height = baseHeight + (fontSize - LABEL_VARIANT.fontSize) * ticks.length;
   const top = fontSize;
-  const bottom = height - 1.5 * fontSize - LABEL_GAP;
+  const bottom = height - X_AXIS_HEIGHT_RATIO * fontSize;
   const left = estimateMaxWidth(ticks.map((tick) => formatValue(tick))) + 2 * LABEL_GAP;
   const labelSpacing = estimateMaxWidth(points.map((point) => point.label)) + LABEL_GAP;
   // The last label is centered on its slot, and overflows the slot when it is wider.
@@ -62,7 +63,7 @@ export function ChartFrame({ points, extraValues, label, formatValue, height: ba
           {points.map(
             (point, index) =>
               hasLabel(index) && (
-                <Text key={index} {...textProps} x={getX(index)} y={bottom + LABEL_GAP + fontSize} textAnchor="middle">
+                <Text key={index} {...textProps} x={getX(index)} y={height - fontSize / 3} textAnchor="middle">
                   {point.label}
                 </Text>
               ),

@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { PictureTile } from './PictureTile';
 import { Touchable } from './Touchable';
 
+// A smaller picture leaves room for a long word at large text sizes.
+const COMPACT_TILE_SIZE = 32;
+
 /**
  * A row of a RowGroup. valueText and detail (an element, such as a badge) move below the title at large text sizes.
  * trailing stays at the right, and replaces the chevron of a row that has onPress.
@@ -41,7 +44,7 @@ export function ListRow({
   return (
     <Container style={[styles.row, style]} {...props}>
       {leading}
-      {emoji && <PictureTile emoji={emoji} />}
+      {emoji && <PictureTile emoji={emoji} size={isLargeText ? COMPACT_TILE_SIZE : undefined} />}
       {icon && <Icon name={icon} size={22} color={color === 'text' ? 'primary' : color} />}
       <Column fills align="flex-start" style={isLargeText ? styles.largeTexts : styles.texts}>
         <AppText variant="row" color={color} maxScale={1.7} style={styles.text}>
