@@ -31,7 +31,7 @@ test('shows a skeleton until the first read has finished', async () => {
 
 test.each([
   ['Budget', undefined, 'Spent this week'],
-  ['RateWeek', { weekStart: '2026-06-01' }, 'How was the plan?'],
+  ['RateWeek', { weekStart: '2026-06-01' }, 'No meals to rate yet'],
 ])('%s offers a retry after its first read has failed', async (route, params, expectedText) => {
   const { services } = await openWithFault('failing', route, params);
   await screen.findByText('Something went wrong');
@@ -68,4 +68,18 @@ test('lists catalog foods to log when the recent foods cannot be read', async ()
 
   expect(await screen.findByText("Couldn't load your recent foods.")).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Add Banana' })).toBeOnTheScreen();
+});
+
+test('does not call a meal empty when its entries cannot be read', async () => {
+  await openWithFault('failing', 'LogFood', { date: '2027-01-10', meal: 'lunch' });
+  await screen.findByText("Couldn't load your recent foods.");
+
+  expect(screen.queryByText('Nothing yet')).not.toBeOnTheScreen();
+});
+
+test('keeps the streak calendar when its days cannot be read', async () => {
+  await openWithFault('failing', 'Streak');
+
+  expect(await screen.findByText("Couldn't load this month.")).toBeOnTheScreen();
+  expect(screen.getByText('January 2027')).toBeOnTheScreen();
 });

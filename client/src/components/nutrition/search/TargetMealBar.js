@@ -17,8 +17,10 @@ export function TargetMealBar({ date, meal, onChangeMeal }) {
   const { formatDay, formatKcalTotal } = useNutritionText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mealOptions = useMealOptions();
-  const entries = useNutritionDay(date).day?.entries.filter((entry) => entry.meal === meal) ?? [];
+  const { day } = useNutritionDay(date);
+  const entries = day?.entries.filter((entry) => entry.meal === meal) ?? [];
   const mealName = t(`nutrition.meals.${meal}`);
+  const totalText = entries.length > 0 ? formatKcalTotal(calculateTotals(entries).kcal) : t('nutrition.day.emptyMeal');
 
   return (
     <Row>
@@ -27,7 +29,7 @@ export function TargetMealBar({ date, meal, onChangeMeal }) {
           {formatDay(date)}
         </AppText>
         <AppText variant="section" maxScale={1.2}>
-          {entries.length > 0 ? formatKcalTotal(calculateTotals(entries).kcal) : t('nutrition.day.emptyMeal')}
+          {day ? totalText : mealName}
         </AppText>
       </Column>
       <Chip

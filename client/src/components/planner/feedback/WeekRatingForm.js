@@ -6,11 +6,7 @@ import { usePlannerText } from '../../../hooks/usePlannerText';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
-import { Column } from '../../common/Column';
-import { RowGroup } from '../../common/RowGroup';
-import { SectionHeading } from '../../common/SectionHeading';
-import { FeedbackButtons } from './FeedbackButtons';
-import { MealQuestionRow } from './MealQuestionRow';
+import { MealRatingList } from './MealRatingList';
 import { WeekStars } from './WeekStars';
 
 /** The stars of a week, and like or pass for each of its meals. Every answer is stored at once. */
@@ -40,24 +36,11 @@ export function WeekRatingForm({ input: { plan, recipes, today } }) {
           {t(`planner.rating.verdicts.${plan.rating ?? 'none'}`)}
         </AppText>
       </Card>
-      <Column>
-        <SectionHeading title={t('planner.rating.meals')} />
-        <AppText color="secondaryText">
-          {t(cells.length > 0 ? 'planner.rating.mealsHint' : 'planner.rating.noMeals')}
-        </AppText>
-      </Column>
-      <RowGroup>
-        {cells.map((cell) => (
-          <MealQuestionRow key={cell.slot.id} slot={cell.slot} recipe={cell.recipe} style={styles.meal}>
-            <FeedbackButtons cell={cell} />
-          </MealQuestionRow>
-        ))}
-      </RowGroup>
+      <MealRatingList cells={cells} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.xs },
-  meal: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

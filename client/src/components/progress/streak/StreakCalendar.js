@@ -1,12 +1,13 @@
 import { addDays, getMonthStart } from '@thyme-left/domain/dates';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useStreakDaysQuery } from '../../../hooks/useProgress';
 import { useToday } from '../../../hooks/useStoreValue';
 import { MonthGrid } from '../../calendar/MonthGrid';
 import { Card } from '../../common/Card';
-import { ErrorState } from '../../common/ErrorState';
+import { Notice } from '../../common/Notice';
 import { MonthPager } from './MonthPager';
 import { StreakCalendarDay } from './StreakCalendarDay';
 
@@ -14,14 +15,12 @@ const ROW_GAP = 6;
 
 /** One month of active and frozen days. */
 export function StreakCalendar() {
+  const { t } = useTranslation();
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = getMonthStart(useToday(), monthOffset);
   const monthEnd = addDays(getMonthStart(monthStart, 1), -1);
   const { data, isError, refetch } = useStreakDaysQuery(monthStart, monthEnd);
   const { statusByDate = {}, hasEarlierDates = false } = data ?? {};
-  if (isError) {
-    return <ErrorState onRetry={refetch} />;
-  }
 
   const renderDay = (date, index, weekDates) => (
     <StreakCalendarDay
@@ -40,6 +39,14 @@ export function StreakCalendar() {
         canGoForward={monthOffset < 0}
         onStep={(monthCount) => setMonthOffset(monthOffset + monthCount)}
       />
+      {isError && (
+        <Notice
+          tone="warning"
+          message={t('progress.streak.daysFailed')}
+          actionLabel={t('common.retry')}
+          onAction={refetch}
+        />
+      )}
       <MonthGrid monthStart={monthStart} rowGap={ROW_GAP} renderDay={renderDay} />
     </Card>
   );
