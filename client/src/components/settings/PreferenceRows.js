@@ -64,7 +64,11 @@ export function PreferenceRows() {
       field: 'currency',
       icon: 'cash-outline',
       title: t('settings.currency'),
-      options: union(COMMON_CURRENCIES, [profile.currency]).map((value) => ({ value, label: value })),
+      options: union(COMMON_CURRENCIES, [profile.currency]).map((value) => ({
+        value,
+        label: value,
+        subtitle: COMMON_CURRENCIES.includes(value) ? t(`settings.currencyNames.${value}`) : null,
+      })),
     },
     {
       field: 'weekStartsOn',
