@@ -91,7 +91,9 @@ test.each([
 
   expect(await screen.findByText('No account needed')).toBeOnTheScreen();
   expect(await services.tokenStore.getToken()).toBeNull();
-  await expect(services.apiClient.get('/entitlement', { headers })).rejects.toMatchObject({ status: 401 });
+  await runInAct(() =>
+    expect(services.apiClient.get('/entitlement', { headers })).rejects.toMatchObject({ status: 401 }),
+  );
 });
 
 test('erases a token that an earlier installation left in the keychain', async () => {
