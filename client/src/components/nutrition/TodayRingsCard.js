@@ -22,7 +22,6 @@ export function TodayRingsCard() {
   const goals = useGoals();
   const { day, isPending } = useNutritionDay(useToday());
   const { totals, plannedKcal } = day ?? UNKNOWN_DAY;
-  const pendingStyle = isPending && styles.hidden;
 
   return (
     <Card
@@ -30,11 +29,11 @@ export function TodayRingsCard() {
       onPress={() => navigation.navigate('Nutrition')}
       style={styles.card}
     >
-      <Row aria-hidden={isPending} justify="center" style={[styles.calories, pendingStyle]}>
+      <Row aria-hidden={isPending} justify="center" style={styles.calories}>
         <KcalRing isCompact total={totals.kcal} goal={goals.kcal} />
         <KcalBalance variant="row" total={totals.kcal} goal={goals.kcal} />
       </Row>
-      <Row aria-hidden={isPending} justify="space-around" style={[styles.macros, pendingStyle]}>
+      <Row aria-hidden={isPending} justify="space-around" style={styles.macros}>
         {MACROS.map((macro) => (
           <GramRing key={macro} isCompact macro={macro} total={totals[macro]} goal={goals[macro]} />
         ))}
@@ -48,6 +47,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, paddingHorizontal: 14 },
   calories: { flexGrow: 1, gap: 10 },
   macros: { flexGrow: 4, gap: 6 },
-  hidden: { opacity: 0 },
   note: { width: '100%' },
 });
