@@ -32,7 +32,7 @@ export function WeekPlanView({ input, onShowCurrentWeek }) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView focusable contentContainerStyle={styles.content}>
         <WeekHeadline input={input} isGenerating={isGenerating} />
         <WeekBanners input={input} cells={cells} notices={notices} onDismissNotices={dismissNotices} />
         <WeekCells
