@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { scanProduct } from '../support/online.js';
-import { getVisibleText, navigateToRoute, pressControl, startScenario, typeText } from '../support/preview.js';
+import {
+  getVisibleText,
+  navigateToRoute,
+  pressButtonsInOrder,
+  pressControl,
+  startScenario,
+  typeText,
+} from '../support/preview.js';
 
 const SCREENS_WITHOUT_INPUT = [
   'Pantry',
@@ -21,12 +28,6 @@ const SCREENS_WITHOUT_INPUT = [
   'Privacy',
   'About',
 ];
-
-async function pressButtonsInOrder(page, names) {
-  for (const name of names) {
-    await pressControl(page, name);
-  }
-}
 
 const FREE_FEATURE_STEPS = {
   'add an item': async (page) => {

@@ -1,6 +1,7 @@
 import { BUILT_IN_RECIPES } from '@thyme-left/domain/recipes';
 import { captureState } from '../support/captureState.js';
-import { navigateToRoute, pressControl } from '../support/preview.js';
+import { addItems } from '../support/pantry.js';
+import { advanceClock, navigateToRoute, pressControl, saveRows } from '../support/preview.js';
 
 const PAELLA = BUILT_IN_RECIPES.find(({ id }) => id === 'chicken_and_shrimp_paella');
 const RELISH_RECIPE = {
@@ -35,16 +36,6 @@ async function startTwoTimers(page) {
   await pressControl(page, 'Start 3:00');
 }
 
-function advanceClock(page, duration) {
-  return page.evaluate((value) => window.previewControls.getServices().clock.advance(value), duration);
-}
-
-function addItems(page, drafts) {
-  return page.evaluate(async (values) => {
-    await window.previewControls.getRuntime().actions.pantry.addItems(values);
-  }, drafts);
-}
-
 async function openUnmeasuredFinish(page) {
   await addItems(page, [{ name: "Rosalind's secret", unit: 'jar' }]);
   await startCook(page, { recipe: RELISH_RECIPE });
@@ -74,11 +65,7 @@ captureState('surprise-warnings', { scenario: 'empty', hasPlus: true, height: 11
 });
 captureState('surprise-skipped', { scenario: 'empty' }, async (page) => {
   const rows = BUILT_IN_RECIPES.map(({ id }) => ({ id, skipped: 1, lastSkippedOn: '2027-01-11' }));
-  await page.evaluate(async (values) => {
-    await window.previewControls
-      .getRuntime()
-      .database.runTransaction(({ recipeFeedback }) => recipeFeedback.saveAll(values));
-  }, rows);
+  await saveRows(page, 'recipeFeedback', rows);
   await openSurprise(page);
 });
 captureState('step', {}, (page) => startCook(page));

@@ -38,6 +38,22 @@ async function syncAfterDeleting(page, url) {
   }, url);
 }
 
+/** Syncs a new pantry item while the API client answers as the server does for a household at its storage limit. */
+async function syncWithFullStorage(page) {
+  await createHousehold(page);
+  await page.evaluate(async () => {
+    const { actions, services } = window.previewControls.getRuntime();
+    const { get } = services.apiClient;
+    services.apiClient.get = async (...request) => ({ ...(await get(...request)), isStorageFull: true });
+    services.apiClient.post = async (url, { records }) => ({
+      rejected: records.map((record, index) => ({ index, code: 'storage_full' })),
+    });
+    await actions.pantry.addItems([{ name: 'Milk' }]);
+    await actions.household.synchronizeChanges();
+  });
+  await getVisibleText(page, 'Your household is out of room').waitFor();
+}
+
 captureState('signed-out', HOUSEHOLD);
 captureState('setup', HOUSEHOLD, (page) => signIn(page));
 captureState('create', HOUSEHOLD, async (page) => {
@@ -55,6 +71,14 @@ captureState('remove-member', HOUSEHOLD, async (page) => {
   await createHousehold(page);
   await pressControl(page, /^Remove maximiliana/);
 });
+captureState('close', HOUSEHOLD, async (page) => {
+  await createHousehold(page);
+  await pressControl(page, 'Close household');
+});
+captureState('paused', HOUSEHOLD, async (page) => {
+  await createHousehold(page);
+  await pressControl(page, 'Sync on this phone', 'switch');
+});
 captureState('offline', HOUSEHOLD, async (page) => {
   await createHousehold(page);
   await page.evaluate(async () => {
@@ -70,6 +94,8 @@ captureState('failed', HOUSEHOLD, async (page) => {
   });
   await pressControl(page, 'Sync now');
 });
+captureState('storage-full', HOUSEHOLD, syncWithFullStorage);
+captureState('list-storage-full', { ...HOUSEHOLD, route: 'Shopping' }, syncWithFullStorage);
 captureState('plus-required', HOUSEHOLD, (page) => syncAfterDeleting(page, '/dev/subscription'));
 captureState('session-expired', HOUSEHOLD, (page) => syncAfterDeleting(page, '/auth/session'));
 captureState('list-sync-stopped', { route: 'Shopping', hasPlus: true }, (page) =>

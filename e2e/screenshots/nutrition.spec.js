@@ -28,12 +28,14 @@ captureState('day-over-goal', { ...DAY_LOG, height: 1800 }, async (page) => {
   await pressControl(page, /Planned · /);
   await pressControl(page, 'Not eating this');
 });
+captureState('day-calendar', DAY_LOG, (page) => pressControl(page, 'Go to a day'));
 captureState('entry-planned', DAY_LOG, (page) => pressControl(page, /Planned · /));
 
 captureState('search', { ...SEARCH, height: 1700 });
 captureState('search-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'rice'));
 captureState('search-no-results', EMPTY_SEARCH, (page) => typeText(page, 'Food or recipe', 'Kouign-amann'));
 captureState('search-no-recents', EMPTY_SEARCH, (page) => pressControl(page, 'Recent', 'radio'));
+captureState('search-meal', EMPTY_SEARCH, (page) => pressControl(page, 'Meal, Breakfast'));
 captureState('entry-food', EMPTY_SEARCH, (page) => pressControl(page, /^Banana ?1 banana/));
 captureState('entry-plain-errors', EMPTY_SEARCH, async (page) => {
   await pressControl(page, 'Just calories');
@@ -51,6 +53,7 @@ captureState('trends-first-use', { ...TRENDS, scenario: 'empty' });
 captureState('trends-locked', { route: 'NutritionTrends', scenario: 'empty' });
 
 captureState('goals', GOALS);
+captureState('goals-locked', { ...GOALS, hasPlus: false });
 captureState('goals-errors', GOALS, async (page) => {
   await typeText(page, 'Calories a day', '50');
   await pressControl(page, 'Save goals');

@@ -58,6 +58,12 @@ captureState('import-failed', IMPORT, async (page) => {
   await pressControl(page, 'Get the recipe');
   await waitForText(page, "Couldn't read that page");
 });
+captureState('import-loading', IMPORT, async (page) => {
+  await signIn(page);
+  await page.route(/\/import$/, () => {}, { times: 1 });
+  await typeText(page, 'Recipe link', 'https://recipes.invalid/leek-soup');
+  await pressControl(page, 'Get the recipe');
+});
 captureState('import-text', IMPORT, (page) => pressControl(page, 'Pasted text', 'radio'));
 captureState('import-offline', IMPORT, disconnectNetwork);
 captureState('import-signed-out', IMPORT);
@@ -84,6 +90,11 @@ captureState('scanner-denied', { scenario: 'empty' }, async (page) => {
 captureState('scanner-failed', SCANNER, async (page) => {
   await pressControl(page, 'Turn on the light');
   await page.evaluate(() => window.previewControls.getServices().barcodeScanner.failCamera());
+});
+captureState('scanner-loading', SCANNER, async (page) => {
+  await page.route(/\/barcode\//, () => {}, { times: 1 });
+  await scanProduct(page, 'Whole milk');
+  await waitForText(page, 'Looking it up');
 });
 captureState('scanner-typed', SCANNER, async (page) => {
   await pressControl(page, 'Type a barcode');

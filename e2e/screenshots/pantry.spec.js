@@ -1,4 +1,5 @@
 import { captureState } from '../support/captureState.js';
+import { addItems } from '../support/pantry.js';
 import { navigateToRoute, pressControl, typeText } from '../support/preview.js';
 import { swipeLeft } from '../support/swipeLeft.js';
 
@@ -12,13 +13,6 @@ const EXPIRED_DRAFTS = [
 const PANTRY = { route: 'Pantry' };
 const FORM = { scenario: 'empty', route: 'ItemForm' };
 const ADD_SEVERAL = { scenario: 'empty', route: 'AddSeveral' };
-
-function addItems(page, drafts) {
-  return page.evaluate(
-    async (values) => (await window.previewControls.getRuntime().actions.pantry.addItems(values)).result,
-    drafts,
-  );
-}
 
 async function openItem(page, name, routeName = 'PantryItem') {
   const items = await page.evaluate(() => window.previewControls.getRuntime().stores.pantry.getState().pantryItems);
@@ -58,6 +52,11 @@ captureState('list-low', { ...PANTRY, params: { view: 'low' } });
 captureState('list-no-results', PANTRY, (page) => typeText(page, /^Search/, 'Saffron'));
 captureState('list-nothing-soon', { ...PANTRY, params: { view: 'soon', location: 'freezer' } });
 captureState('list-swipe', PANTRY, (page) => swipeLeft(page, page.getByRole('button', { name: /^Avocado/ })));
+captureState('list-move', PANTRY, async (page) => {
+  await pressControl(page, 'Select');
+  await pressControl(page, /^Avocado/, 'checkbox');
+  await pressControl(page, 'Move');
+});
 captureState('list-selection', PANTRY, async (page) => {
   await pressControl(page, 'Select');
   await pressControl(page, /^Avocado/, 'checkbox');
@@ -83,6 +82,12 @@ captureState('form-calendar-months', FORM, async (page) => {
   await pressControl(page, /^Expires/);
   await pressControl(page, 'January 2027');
 });
+captureState('form-bought', FORM, (page) => pressControl(page, /^Bought/));
+captureState('form-discard', FORM, async (page) => {
+  await typeText(page, 'Name', 'Milk');
+  await pressControl(page, 'Back');
+});
+captureState('form-category', FORM, (page) => pressControl(page, /^Category/));
 captureState('form-long-unit', { ...FORM, params: { draft: { name: 'Spinach', qty: 2, unit: 'handful' } } });
 captureState('form-low-stock', { ...FORM, params: { draft: { name: 'Eggs' } } }, (page) =>
   pressControl(page, /^Tell me when/),
@@ -117,6 +122,10 @@ captureState('item-removal-reason', { scenario: 'empty' }, async (page) => {
 captureState('item-missing', { scenario: 'empty', route: 'PantryItem', params: { itemId: 'removed' } });
 
 captureState('review', { scenario: 'empty', route: 'ExpiredReview' }, (page) => addItems(page, EXPIRED_DRAFTS));
+captureState('review-correct-date', { scenario: 'empty', route: 'ExpiredReview' }, async (page) => {
+  await addItems(page, EXPIRED_DRAFTS);
+  await pressControl(page, /^Correct the date/);
+});
 captureState('review-done', { scenario: 'empty', route: 'ExpiredReview' });
 
 captureState('reminders', { route: 'ReminderSettings', height: 1200 });

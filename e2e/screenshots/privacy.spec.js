@@ -17,6 +17,15 @@ function raiseError(page) {
   );
 }
 
+/** Version 0 makes the first migration fail, because its tables exist. */
+function restartWithSchemaVersion(page, schemaVersion) {
+  return page.evaluate(async (version) => {
+    const connection = await window.previewControls.getServices().database.open();
+    await connection.execAsync(`PRAGMA user_version = ${version}`);
+    await window.previewControls.restartApp();
+  }, schemaVersion);
+}
+
 captureState('privacy', { scenario: 'empty', route: 'Privacy', height: 1700 });
 captureState('error-log-off', ERROR_LOG);
 captureState('error-log-empty', ENABLED_ERROR_LOG);
@@ -40,10 +49,12 @@ captureState('backup-erase', { scenario: 'empty', route: 'Backup' }, (page) => p
 captureState('about', { scenario: 'empty', route: 'About', height: 1100 });
 captureState('licenses', { scenario: 'empty', route: 'Licenses' });
 
-captureState('recovery', { scenario: 'empty' }, (page) =>
-  page.evaluate(async () => {
-    const connection = await window.previewControls.getServices().database.open();
-    await connection.execAsync('PRAGMA user_version = 999');
-    await window.previewControls.restartApp();
-  }),
-);
+captureState('recovery-newer-database', { scenario: 'empty' }, (page) => restartWithSchemaVersion(page, 999));
+captureState('recovery', { scenario: 'empty' }, (page) => restartWithSchemaVersion(page, 0));
+captureState('recovery-save-failed', { scenario: 'empty' }, async (page) => {
+  await restartWithSchemaVersion(page, 0);
+  await page.evaluate(() => {
+    window.previewControls.getServices().fileSystem.shareDatabaseFiles = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await pressControl(page, /^Save a copy/);
+});

@@ -1,11 +1,7 @@
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, navigateToRoute, pressControl } from '../support/preview.js';
+import { advanceClock, getVisibleText, navigateToRoute, pressControl } from '../support/preview.js';
 
 const LONG_NAME = 'Grandma Rosalind’s slow-roasted heirloom tomato and caramelized onion relish jar';
-
-function advanceDays(page, days) {
-  return page.evaluate((duration) => window.previewControls.getServices().clock.advance(duration), { days });
-}
 
 /** Marks the last achievement that was seen as new, and the current level too if includesLevel. */
 function resetSeenMilestones(page, { includesLevel }) {
@@ -35,10 +31,10 @@ captureState('progress-first-use', { scenario: 'empty', route: 'Progress', heigh
 captureState('levels', { route: 'Levels', height: 1500 });
 captureState('achievements', { route: 'Achievements', height: 1600 });
 captureState('achievement-earned', { route: 'Achievements' }, (page) => pressControl(page, 'First Sizzle, Earned'));
-captureState('streak', { route: 'Streak', height: 1000 }, (page) => advanceDays(page, 2));
+captureState('streak', { route: 'Streak', height: 1000 }, (page) => advanceClock(page, { days: 2 }));
 
 captureState('today-freeze-used', {}, async (page) => {
-  await advanceDays(page, 2);
+  await advanceClock(page, { days: 2 });
   await resetSeenMilestones(page, { includesLevel: false });
 });
 captureState('today-level-up', { height: 1400 }, (page) => resetSeenMilestones(page, { includesLevel: true }));

@@ -66,6 +66,10 @@ captureState('filters-plus', { ...BUILT_IN_TAB, scenario: 'empty', hasPlus: true
   await pressControl(page, 'No nightshades', 'checkbox');
 });
 
+captureState('picker-no-results', { scenario: 'empty', route: 'Rotations' }, async (page) => {
+  await pressControl(page, 'Add a rotation');
+  await typeText(page, 'Recipe or ingredient', 'xylophone');
+});
 captureState('picker', { route: 'Rotations' }, async (page) => {
   await pressControl(page, 'Add a rotation');
   await typeText(page, 'Recipe or ingredient', 'chicken');
@@ -105,6 +109,7 @@ captureState('editor-paste', NEW_RECIPE_EDITOR, async (page) => {
   await pressControl(page, 'Paste a list');
   await typeText(page, 'One ingredient a line', '2 cups flour\n3 eggs\n1 1/2 cups milk');
 });
+captureState('editor-photo-menu', NEW_RECIPE_EDITOR, (page) => pressControl(page, 'Add a photo'));
 captureState('editor-camera-denied', NEW_RECIPE_EDITOR, async (page) => {
   await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('camera', 'denied'));
   await pressControl(page, 'Add a photo');

@@ -28,5 +28,9 @@ captureState('side-menu', {}, (page) => pressControl(page, 'Open menu'));
 
 captureState('settings', { scenario: 'empty', route: 'Settings', height: 1200 });
 captureState('settings-units', { scenario: 'empty', route: 'Settings' }, (page) => pressControl(page, /^Units/));
+captureState('settings-text-size', { scenario: 'empty', route: 'Settings' }, (page) =>
+  pressControl(page, /^Text size/),
+);
+captureState('settings-currency', { scenario: 'empty', route: 'Settings' }, (page) => pressControl(page, /^Currency/));
 captureState('settings-diet', { scenario: 'empty', route: 'DietSettings', profile: { allergies: ['peanuts'] } });
 captureState('settings-meals', { scenario: 'empty', route: 'MealSettings', profile: { householdSize: 12 } });

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { pressControl, typeText } from '../support/preview.js';
+import { pressButtonsInOrder, pressControl, typeText } from '../support/preview.js';
 
 const LONG_NAME = 'Those extra large compostable kitchen caddy liners with the tie handles Sam likes'.slice(0, 80);
 const LIST = { route: 'Shopping' };
@@ -60,12 +60,17 @@ captureState('line-pack', LIST, async (page) => {
   await openPlannedLine(page);
   await pressControl(page, /^Price and pack size/);
 });
+captureState('line-amount', EMPTY_LIST, async (page) => {
+  await addText(page, '500 g ground beef');
+  await pressButtonsInOrder(page, ['Close', /ground beef/i, /^Change the amount/]);
+});
+captureState('line-note', LIST, (page) => pressButtonsInOrder(page, [/· you need/, /^Note/]));
 captureState('stock-check', LIST, (page) => pressControl(page, /^Check you still have/));
 captureState('basics', LIST, async (page) => {
   await pressControl(page, /^Already have the basics/);
   await page.getByRole('dialog').getByRole('checkbox').first().click();
 });
-captureState('templates', LIST, async (page) => {
+captureState('templates', { ...LIST, keepsToast: true }, async (page) => {
   await chooseMenuItem(page, 'Save as a template');
   await typeText(page, 'Template name', 'Big shop');
   await pressControl(page, 'Save');
@@ -73,6 +78,11 @@ captureState('templates', LIST, async (page) => {
 });
 captureState('aisles', { scenario: 'empty', route: 'AisleOrder' });
 captureState('run', LIST, (page) => startRun(page, 8));
+captureState('run-menu', LIST, async (page) => {
+  await pressControl(page, 'Start run');
+  await page.getByRole('button', { name: 'End run' }).waitFor();
+  await pressControl(page, 'More options');
+});
 captureState('run-complete', LIST, async (page) => {
   await startRun(page, Infinity);
   await chooseMenuItem(page, "Hide what's in the cart");
@@ -93,3 +103,4 @@ captureState('budget-months', { route: 'Budget', hasPlus: true }, (page) => pres
 captureState('budget-locked', { route: 'Budget' });
 captureState('budget-empty', { scenario: 'empty', route: 'Budget', hasPlus: true });
 captureState('budget-edit', { route: 'Budget' }, (page) => pressControl(page, /^Weekly budget/));
+captureState('budget-run', { route: 'Budget' }, (page) => pressControl(page, /^\w{3}, \w{3} \d/));

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { pressControl, typeText } from '../support/preview.js';
+import { pressButtonsInOrder, pressControl, typeText } from '../support/preview.js';
 
 const LONG_NAME = 'Early morning strength and conditioning circuit for the garage gym before school';
 const LONG_PROGRAM = {
@@ -50,6 +50,10 @@ captureState('week-next-workout', { ...WORKOUTS, height: 1100 });
 captureState('week-long-name', NO_HISTORY, followLongProgram);
 captureState('week-past', WORKOUTS, (page) => pressControl(page, 'Previous week'));
 captureState('week-rest-day', NO_HISTORY, (page) => pressControl(page, 'Previous week'));
+captureState('week-log-past-day', NO_HISTORY, async (page) => {
+  await followLongProgram(page);
+  await pressButtonsInOrder(page, ['Previous week', 'Log a workout']);
+});
 captureState('week-resume', NO_HISTORY, async (page) => {
   await startLongProgram(page);
   await pressControl(page, 'Plank, set 1', 'checkbox');
@@ -70,6 +74,16 @@ captureState('session-add-exercises', NO_HISTORY, async (page) => {
   await pressControl(page, 'Add exercises');
   await pressControl(page, /^Arnold press/, 'checkbox');
 });
+captureState('session-menu', WORKOUTS, (page) => pressButtonsInOrder(page, ['Start workout', 'More options']));
+captureState('session-discard', WORKOUTS, (page) =>
+  pressButtonsInOrder(page, ['Start workout', 'More options', 'Discard workout']),
+);
+captureState('session-exercise-menu', WORKOUTS, (page) =>
+  pressButtonsInOrder(page, ['Start workout', 'Options for Bench press']),
+);
+captureState('session-swap', WORKOUTS, (page) =>
+  pressButtonsInOrder(page, ['Start workout', 'Options for Bench press', 'Swap exercise']),
+);
 captureState('session-finish', WORKOUTS, openFinishSheet);
 captureState('session-none', { ...NO_HISTORY, route: 'WorkoutSession' });
 
@@ -78,6 +92,9 @@ captureState('log-summary', WORKOUTS, async (page) => {
   await pressControl(page, 'Finish');
 });
 captureState('log-past', { ...LATEST_LOG, height: 1100 });
+captureState('log-menu', LATEST_LOG, (page) => pressControl(page, 'More options'));
+captureState('log-rename', LATEST_LOG, (page) => pressButtonsInOrder(page, ['More options', 'Rename workout']));
+captureState('log-missing', { ...LATEST_LOG, scenario: 'empty' });
 captureState('log-correction', LATEST_LOG, async (page) => {
   await pressControl(page, /^Correct Back squat, set 1/);
   await typeText(page, 'Reps', '-8');
@@ -93,10 +110,19 @@ captureState('library-no-results', { ...NO_HISTORY, route: 'ExerciseList' }, (pa
   typeText(page, 'Exercise or muscle', 'zzz'),
 );
 captureState('exercise-instructions', { ...NO_HISTORY, route: 'ExerciseView', params: { exerciseId: 'deadlift' } });
+captureState('exercise-no-history', {
+  ...NO_HISTORY,
+  route: 'ExerciseView',
+  params: { exerciseId: 'deadlift', tab: 'progress' },
+});
 captureState('exercise-progress', { route: 'ExerciseView', params: { exerciseId: 'back_squat', tab: 'progress' } });
 
 captureState('program-list', { ...NO_HISTORY, route: 'ProgramList' }, followLongProgram);
 captureState('program-view', { ...NO_HISTORY, route: 'ProgramView', params: { programId: 'bodyweight' } });
+captureState('program-menu', { ...NO_HISTORY, route: 'ProgramView', params: { programId: 'bodyweight' } }, (page) =>
+  pressControl(page, 'More options'),
+);
+captureState('program-missing', { ...NO_HISTORY, route: 'ProgramView', params: { programId: 'deleted' } });
 captureState('program-editor', { ...NO_HISTORY, route: 'ProgramEditor', params: { draft: LONG_PROGRAM } });
 captureState('program-editor-errors', { ...NO_HISTORY, route: 'ProgramEditor' }, (page) =>
   pressControl(page, 'Save program'),

@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../../dev/scripts/repositoryDirectory.mjs';
-import { loadScenario, navigateToRoute, openPreview } from './preview.js';
+import { loadScenario, navigateToRoute, openPreview, setSystemTextScale } from './preview.js';
 
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'screenshots');
 const STABILIZATION_DELAY_MS = 250;
@@ -37,23 +37,27 @@ const test = baseTest.extend({
 
 /**
  * Declares one state of a screen and writes its variants side by side to screenshots/<spec file>/<name>.png.
- * options is { scenario, now, hasPlus, profile, route, params, height }, and prepare(page) reaches the state.
+ * options is { scenario, now, hasPlus, profile, route, params, height, keepsToast }, and prepare(page) reaches the state.
  * The state fails on a console error or a serious accessibility violation.
  */
-export function captureState(name, { route, params, height, ...scenarioOptions }, prepare) {
+export function captureState(name, { route, params, height, keepsToast, ...scenarioOptions }, prepare) {
   test(name, async ({ previewPage: page }, testInfo) => {
     const errorMessages = collectErrorMessages(page);
-    await page.setViewportSize({ width: VARIANTS[0].width, height: height ?? VARIANTS[0].height });
     await loadScenario(page, scenarioOptions);
+    await emulateDevice(page, { ...VARIANTS[0], height: height ?? VARIANTS[0].height });
     if (route) {
       await navigateToRoute(page, route, params);
     }
     await prepare?.(page);
+    if (keepsToast) {
+      await keepToastVisible(page);
+    }
 
     const images = [];
     const violations = [];
     for (const variant of VARIANTS) {
-      await applyVariant(page, { ...variant, height: height ?? variant.height });
+      await emulateDevice(page, { ...variant, height: height ?? variant.height });
+      await waitForStableLayout(page);
       images.push(await page.screenshot());
       violations.push(...(variant.isAudited ? await listSeriousViolations(page) : []));
     }
@@ -81,25 +85,39 @@ function collectErrorMessages(page) {
   return errorMessages;
 }
 
-async function applyVariant(page, { theme, textScale, width, height }) {
-  await page.setViewportSize({ width, height });
+/** Restores the current toast whenever its timeout hides it, so that every variant shows it. */
+async function keepToastVisible(page) {
+  await page.getByRole('status').waitFor();
+  await page.evaluate(() => {
+    const store = window.previewControls.getRuntime().stores.toast;
+    const { toast } = store.getState();
+    store.subscribe((state) => state.toast ?? store.setState({ toast }));
+  });
+}
+
+/** Changes only system settings, so that it also works while the database is unavailable. */
+async function emulateDevice(page, { theme, textScale, width, height }) {
   await page.emulateMedia({ colorScheme: theme });
-  await page.evaluate(
-    async (fields) => {
-      await window.previewControls.getRuntime()?.actions.settings.updateProfile(fields);
-    },
-    { theme, textScale },
-  );
+  // useColorScheme subscribes again after each render, so it misses a change that shares its frame with a resize.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize({ width, height });
+  await setSystemTextScale(page, textScale);
+}
+
+async function waitForStableLayout(page) {
+  await page.waitForFunction(() => {
+    const { getRuntime, getServices } = window.previewControls;
+    const isStalled = getServices().database.store.getState().fault === 'stalled';
+    return isStalled || !getRuntime()?.queryClient.isFetching({ queryKey: ['database'] });
+  });
   await page.waitForTimeout(STABILIZATION_DELAY_MS);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
 }
 
 async function listSeriousViolations(page) {
-  // scrollable-region-focusable is about scrolling by keyboard in a browser. A phone's screen reader scrolls any list.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -14,6 +14,12 @@ export function getItemRow(page, name) {
   return page.getByRole('button', { name: new RegExp(`^${name} .* · `) });
 }
 
+export function addItems(page, drafts) {
+  return page.evaluate(async (values) => {
+    await window.previewControls.getRuntime().actions.pantry.addItems(values);
+  }, drafts);
+}
+
 export async function addItemList(page, text) {
   await pressControl(page, 'Add food');
   await pressControl(page, /^Add several/);
