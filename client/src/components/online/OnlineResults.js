@@ -32,6 +32,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
   return (
     <VirtualList
       ref={listRef}
+      focusable
       data={showsHidden ? recipes : allowedRecipes}
       keyExtractor={(recipe) => recipe.id}
       renderItem={({ item }) => <OnlineRecipeCard recipe={item} matchContext={matchContext} />}
