@@ -9,20 +9,18 @@ import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { AISLE_PICTURES } from '../components/shopping/aislePictures';
 import { useLayout } from '../hooks/useLayout';
-import { useRunAction } from '../hooks/useRunAction';
-import { useProfile } from '../hooks/useStoreValue';
+import { useProfileEditor } from '../hooks/useProfileEditor';
 import { playSelectionHaptic } from '../utils/haptics';
 
 export function AisleOrderScreen() {
   const { t } = useTranslation();
-  const runAction = useRunAction();
   const { isLargeText } = useLayout();
-  const aisleOrder = useProfile((profile) => profile.aisleOrder);
-  const aisles = sortAisles(aisleOrder);
+  const { profile, onChange } = useProfileEditor();
+  const aisles = sortAisles(profile.aisleOrder);
 
   function saveOrder(nextOrder) {
     playSelectionHaptic();
-    runAction((actions) => actions.settings.updateProfile({ aisleOrder: nextOrder }));
+    onChange({ aisleOrder: nextOrder });
   }
 
   function moveAisle(aisle, targetIndex) {
@@ -57,7 +55,7 @@ export function AisleOrderScreen() {
     <Screen title={t('shopping.aisles.title')}>
       <AppText color="secondaryText">{t('shopping.aisles.message')}</AppText>
       <RowGroup>{aisles.map(renderAisle)}</RowGroup>
-      {aisleOrder.length > 0 && (
+      {profile.aisleOrder.length > 0 && (
         <Button variant="text" label={t('shopping.aisles.reset')} onPress={() => saveOrder([])} />
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { renderCooking } from '../cooking/cookingFixtures';
 import { PLAIN_RICE, createMealSlot, getSlot, renderPlanner } from '../planner/plannerFixtures';
 import { pressControl, renderApp } from '../support/renderApp';
 import { suspendWrites } from '../support/suspendWrites';
@@ -50,6 +51,22 @@ test('two steps of a shopping line before the first commit add two to its amount
   await pressControl('Close');
 
   expect(await screen.findByRole('checkbox', { name: '4 lemons' })).toBeOnTheScreen();
+});
+
+test('two aisles that are moved before the first commit both keep their new index', async () => {
+  const app = await renderApp({ route: 'AisleOrder' });
+
+  await pressBeforeFirstCommit(app, ['Move Bakery up', 'Move Meat and seafood up']);
+
+  expect(getProfile(app).aisleOrder.slice(0, 4)).toEqual(['bakery', 'produce', 'meat_seafood', 'deli']);
+});
+
+test('two presses of Next step before the first commit advance two steps', async () => {
+  const app = await renderCooking({ recipeFields: { steps: ['Rinse the rice.', 'Boil it.', 'Serve.'] } });
+
+  await pressBeforeFirstCommit(app, ['Next step', 'Next step']);
+
+  expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
 });
 
 test('a workout set is checked while its write is pending', async () => {

@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { useRunAction } from '../../hooks/useRunAction';
 import { playSelectionHaptic } from '../../utils/haptics';
 
@@ -20,15 +21,17 @@ export function useCookSteps(recipe, session) {
       ? analyzeSteps(recipe)
       : [{ text: t('cooking.noSteps'), ingredients, durations: [] }];
   }, [recipe, t]);
+  const [unclampedIndex, showDuringWrite] = useOptimisticValue(session.stepIndex);
   // An edit of the recipe can remove the stored step.
   const clampIndex = (index) => clamp(index, 0, steps.length - 1);
-  const stepIndex = clampIndex(session.stepIndex);
+  const stepIndex = clampIndex(unclampedIndex);
 
   function moveStep(offset) {
     const nextIndex = clampIndex(stepIndex + offset);
     playSelectionHaptic();
     AccessibilityInfo.announceForAccessibility(steps[nextIndex].text);
-    runAction((actions) => actions.cooking.updateCook(recipe.id, { stepIndex: nextIndex }));
+    const writePromise = runAction((actions) => actions.cooking.updateCook(recipe.id, { stepIndex: nextIndex }));
+    showDuringWrite(nextIndex, writePromise);
   }
 
   return { step: steps[stepIndex], stepIndex, stepCount: steps.length, moveStep };
