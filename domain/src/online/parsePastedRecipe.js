@@ -1,6 +1,6 @@
 import { classifyMeals } from './classifyMeals.js';
 import { parseStepLines } from './parseStepLines.js';
-import { findMinutes, findServings } from './recipeFacts.js';
+import { findMinutes, findServings, parseDurationText } from './recipeFacts.js';
 import { hasLeadingAmount, isInstructionLine, parseIngredientLines, stripListMarker } from './recipeText.js';
 import { getSectionType } from './sectionHeadings.js';
 
@@ -54,7 +54,7 @@ export function parsePastedRecipe(text) {
   const draft = {
     source: 'imported',
     title: introduction[0] ?? '',
-    minutes: findMinutes(facts),
+    minutes: findMinutes(facts) ?? parseDurationText(facts),
     servings: findServings(facts),
     ingredients: parseIngredientLines(ingredients),
     steps: parseStepLines(steps),

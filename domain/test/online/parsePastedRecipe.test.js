@@ -56,6 +56,10 @@ test.each([
   expect(parsePastedRecipe(`Makes ${recipeYield}\n2 eggs`).servings).toBe(expectedServings);
 });
 
+test('reads a time without a label beside the yield', () => {
+  expect(parsePastedRecipe('Leek soup\nServes 4, 30 mins\n3 leeks')).toMatchObject({ servings: 4, minutes: 30 });
+});
+
 test('leaves an unstated title, time and yield empty', () => {
   expect(parsePastedRecipe('2 eggs')).toMatchObject({ title: '', minutes: null, servings: null });
 });
