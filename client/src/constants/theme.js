@@ -127,4 +127,5 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADII = { tile: 12, control: 14, recipeCard: 16, card: 24, sheet: 28, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
+export const TAB_BAR_HEIGHT = 65;
 export const CONTROL_HEIGHT = 52;

@@ -27,5 +27,5 @@ export const TabButton = memo(function TabButton({ route: { name, params }, navi
 });
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, height: 64, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
 });
