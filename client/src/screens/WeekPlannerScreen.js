@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { EmptyState } from '../components/common/EmptyState';
-import { ErrorState } from '../components/common/ErrorState';
-import { LoadingState } from '../components/common/LoadingState';
+import { QueryPlaceholder } from '../components/common/QueryPlaceholder';
 import { PlanWeekPager } from '../components/planner/PlanWeekPager';
 import { WeekPlanView } from '../components/planner/week/WeekPlanView';
 import { TabScreen } from '../components/shell/TabScreen';
@@ -40,7 +39,7 @@ export function WeekPlannerScreen({ navigation, route }) {
         <WeekPlanView input={input} onShowCurrentWeek={showCurrentWeek} />
       ) : (
         <ScrollView contentContainerStyle={{ padding: SPACE.lg, paddingBottom: bottomInset + SPACE.lg }}>
-          {!input && (query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />)}
+          {!input && <QueryPlaceholder query={query} />}
           {input && (
             <EmptyState
               emoji="🍽️"

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
 import { Notice } from './Notice';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 /**
  * Renders children(query.data) once query has data, and its loading or error state until then. After a failed
@@ -11,7 +10,7 @@ export function QueryContent({ query, loadingRowCount, noticeStyle, children }) 
   const { t } = useTranslation();
   const { data, isError, refetch } = query;
   if (data === undefined) {
-    return isError ? <ErrorState onRetry={refetch} /> : <LoadingState rowCount={loadingRowCount} />;
+    return <QueryPlaceholder query={query} loadingRowCount={loadingRowCount} />;
   }
 
   return (

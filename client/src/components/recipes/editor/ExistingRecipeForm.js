@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipePhoto } from '../../../hooks/useRecipePhoto';
 import { useRecipe } from '../../../hooks/useRecipes';
-import { ErrorState } from '../../common/ErrorState';
-import { LoadingState } from '../../common/LoadingState';
+import { QueryPlaceholder } from '../../common/QueryPlaceholder';
 import { Screen } from '../../common/Screen';
 import { RecipeNotFound } from '../RecipeNotFound';
 import { RecipeForm } from './RecipeForm';
@@ -22,7 +21,7 @@ export function ExistingRecipeForm({ recipeId }) {
   if (photoQuery.data === undefined) {
     return (
       <Screen title={title}>
-        {photoQuery.isError ? <ErrorState onRetry={photoQuery.refetch} /> : <LoadingState />}
+        <QueryPlaceholder query={photoQuery} />
       </Screen>
     );
   }
