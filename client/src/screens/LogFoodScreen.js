@@ -1,6 +1,6 @@
 import { prepareFoodSuggestions } from '@thyme-left/domain/foods';
 import { createPlainDraft } from '@thyme-left/domain/nutrition';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../components/common/Button';
@@ -9,6 +9,7 @@ import { EntrySheet } from '../components/nutrition/entry/EntrySheet';
 import { DraftSearch } from '../components/nutrition/search/DraftSearch';
 import { TargetMealBar } from '../components/nutrition/search/TargetMealBar';
 import { useEntryCommands } from '../hooks/useEntryCommands';
+import { useIdleCallback } from '../hooks/useIdleCallback';
 
 /** Adds entries to the date and meal of its params. It stays open, since a meal is often several foods. */
 export function LogFoodScreen({ navigation, route }) {
@@ -20,7 +21,7 @@ export function LogFoodScreen({ navigation, route }) {
   // On a small phone, a footer above the keyboard would cover the results.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  useEffect(prepareFoodSuggestions, []);
+  useIdleCallback(prepareFoodSuggestions);
 
   const openDraft = useCallback((draft) => setOpenEntry({ ...draft, date, meal }), [date, meal]);
   const openPlainDraft = () => openDraft(createPlainDraft(query));

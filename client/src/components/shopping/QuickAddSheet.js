@@ -1,10 +1,11 @@
 import { prepareFoodSuggestions } from '@thyme-left/domain/foods';
 import { suggestItems } from '@thyme-left/domain/pantry';
 import { applySuggestion, omitListedFoods, parseEntries } from '@thyme-left/domain/shopping';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
+import { useIdleCallback } from '../../hooks/useIdleCallback';
 import { useFoodDefaults } from '../../hooks/usePantry';
 import { usePendingCallback } from '../../hooks/usePendingCallback';
 import { useQuickAddItems } from '../../hooks/useQuickAddItems';
@@ -34,10 +35,7 @@ export function QuickAddSheet({ listId, onClose }) {
   const [isErrorShown, setIsErrorShown] = useState(false);
   const { entries, error } = useMemo(() => parseEntries(text, locale), [text, locale]);
   const suggestions = entries.length === 1 ? suggestItems(entries[0].name, foodDefaults) : [];
-
-  useEffect(() => {
-    prepareFoodSuggestions();
-  }, []);
+  useIdleCallback(prepareFoodSuggestions);
 
   function changeText(nextText) {
     setText(nextText);
