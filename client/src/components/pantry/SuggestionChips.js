@@ -1,11 +1,12 @@
 import { getItemPicture } from '@thyme-left/domain/pantry';
+import { memo } from 'react';
 import { Chip } from '../common/Chip';
 import { HorizontalScroller } from '../common/HorizontalScroller';
 
 const MAX_CHIP_COUNT = 10;
 
 /** A scrolling row of foods to choose from. onSelect receives the name. */
-export function SuggestionChips({ drafts, onSelect }) {
+export const SuggestionChips = memo(function SuggestionChips({ drafts, onSelect }) {
   if (drafts.length === 0) {
     return null;
   }
@@ -17,4 +18,4 @@ export function SuggestionChips({ drafts, onSelect }) {
       ))}
     </HorizontalScroller>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { prepareFoodSuggestions } from '@thyme-left/domain/foods';
 import { getItemPicture, suggestItems } from '@thyme-left/domain/pantry';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, FONT_FAMILIES } from '../../../constants/theme';
@@ -16,14 +17,21 @@ export function NameFields({ form, autoFocus = false }) {
   const { t } = useTranslation();
   const foodDefaults = useFoodDefaults();
   const quickAddItems = useQuickAddItems();
+  const { setFields } = form;
   const { name } = form.values;
-  const suggestions = name.trim() === '' ? quickAddItems : suggestItems(name, foodDefaults);
+  const suggestions = useMemo(
+    () => (name.trim() === '' ? quickAddItems : suggestItems(name, foodDefaults)),
+    [name, quickAddItems, foodDefaults],
+  );
   useIdleCallback(prepareFoodSuggestions);
 
-  function selectSuggestion(suggestedName) {
-    form.setFields({ name: suggestedName });
-    Keyboard.dismiss();
-  }
+  const selectSuggestion = useCallback(
+    (suggestedName) => {
+      setFields({ name: suggestedName });
+      Keyboard.dismiss();
+    },
+    [setFields],
+  );
 
   return (
     <>

@@ -8,7 +8,7 @@ import {
 } from '@thyme-left/domain/pantry';
 import { formatNumberInput, parseAmount } from '@thyme-left/domain/units';
 import { isUndefined, omitBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useNow } from '../../../hooks/useNow';
 import { useFoodDefaults, usePantryItems } from '../../../hooks/usePantry';
@@ -40,11 +40,14 @@ export function useItemForm({ item = null, draft = {} }) {
     ? updatePantryItem(item, changes, context)
     : addBatches(pantryItems, [mergeDraft(draft, changes)], context).addedItems[0];
 
-  function setFields(fields) {
-    for (const [name, value] of Object.entries(fields)) {
-      setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
-    }
-  }
+  const setFields = useCallback(
+    (fields) => {
+      for (const [name, value] of Object.entries(fields)) {
+        setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+      }
+    },
+    [setValue, formState.isSubmitted],
+  );
 
   return {
     control,

@@ -27,7 +27,7 @@ export function useSetEditor({ exerciseId, set, schema, formOptions }) {
   );
   const setKey = { exerciseId, setId: set.id };
 
-  /** Passes the numbers of fieldTexts to saveInput when all of them are valid. saveInput resolves to true on success. */
+  /** Passes the numbers of fieldTexts to saveInput, which resolves to true on success, if all of them are valid. */
   async function submitTexts(fieldTexts, saveInput) {
     const input = mapValues(fieldTexts, (text, name) => parseField(text, name).data);
     setSubmittedNames((current) => union(current, Object.keys(fieldTexts)));
