@@ -82,7 +82,7 @@ export function typeText(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
-/** Screens below the top one stay in the document, so a text must be filtered by visibility. */
+/** Covered screens and preloaded tabs stay in the document, so a text must be filtered by visibility. */
 export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first();
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }).first();
 }
