@@ -32,7 +32,15 @@ export function createCookDraft(
     cookedAt,
     date,
     meal: slot?.meal ?? session?.meal ?? getMealAt(cookedAt),
-    deductions: listDeductions({ recipe, servings: cookedServings, date, pantryItems, profile, reservations }),
+    deductions: listDeductions({
+      recipe,
+      servings: cookedServings,
+      date,
+      meal: slot?.meal,
+      pantryItems,
+      profile,
+      reservations,
+    }),
     leftoverServings: areLeftoversUsable ? Math.max(0, cookedServings - servedServings) : 0,
   };
 }

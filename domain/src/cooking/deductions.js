@@ -1,7 +1,10 @@
 import { groupBy, sumBy, uniqBy } from 'es-toolkit';
 import { toCalendarDate } from '../dates/calendarDate.js';
 import { getFoodById } from '../foods/catalog.js';
+import { PACK_SIZE_TOLERANCE } from '../foods/constants.js';
 import { SHORTAGE_TOLERANCE, coverAmount } from '../pantry/coverAmount.js';
+import { listSatisfiedFoodKeys } from '../pantry/stockIndex.js';
+import { compareSlots } from '../planner/slots.js';
 import { createMatchContext, matchRecipe } from '../recipes/matchRecipe.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 
@@ -10,16 +13,21 @@ import { roundQuantity } from '../units/roundQuantity.js';
  * ingredient has the scaled amount. qty is in item.unit, and null when the amount is unknown or cannot be converted.
  * isSelected is false for an ingredient that is optional or has no amount, and for water, which is assumed to be
  * tap water. Batches added after date are not used.
+ * meal is that of the planned slot, if there is one.
  * Possible substitutes for what is missing follow, unselected and with isSubstitute true.
  */
-export function listDeductions({ recipe, servings, date, pantryItems, profile, reservations }) {
+export function listDeductions({ recipe, servings, date, meal, pantryItems, profile, reservations = [] }) {
   const heldItems = pantryItems.filter((item) => !item.addedAt || toCalendarDate(item.addedAt) <= date);
   const context = createMatchContext({ pantryItems: heldItems, today: date, profile, reservations });
   const { ingredients, shortages } = matchRecipe(recipe, context, servings);
   const getItemId = ({ item }) => item.id;
-  const deductions = Object.values(groupBy(ingredients.flatMap(listIngredientDeductions), getItemId)).map(
-    mergeBatchDeductions,
-  );
+  const laterFoodKeys = reservations
+    .filter((other) => compareSlots(other, { date, meal }) > 0)
+    .map(({ foodKey }) => foodKey);
+  const isRequiredLater = ({ item }) => listSatisfiedFoodKeys(item, profile).some((key) => laterFoodKeys.includes(key));
+  const deductions = Object.values(groupBy(ingredients.flatMap(listIngredientDeductions), getItemId))
+    .map(mergeBatchDeductions)
+    .map((deduction) => roundUpToWholeBatch(deduction, isRequiredLater(deduction)));
   const substitutes = shortages.flatMap((shortage) => listSubstituteDeductions(shortage, context));
   return uniqBy([...deductions, ...substitutes], getItemId);
 }
@@ -54,12 +62,16 @@ function mergeBatchDeductions(batchDeductions) {
   const selectedDeductions = batchDeductions.filter(({ isSelected }) => isSelected);
   const deductions = selectedDeductions.length > 0 ? selectedDeductions : batchDeductions;
   const unmeasuredDeduction = deductions.find(({ qty }) => qty === null);
-  if (unmeasuredDeduction) {
-    return unmeasuredDeduction;
-  }
-  const [{ item }] = deductions;
-  const qty = roundQuantity(sumBy(deductions, (deduction) => deduction.qty));
-  // 1 lb from a 454 g batch must not leave 0.4 g in stock.
-  const isWholeBatch = item.qty - qty <= qty * SHORTAGE_TOLERANCE;
-  return { ...deductions[0], qty: isWholeBatch ? item.qty : qty };
+  return unmeasuredDeduction ?? { ...deductions[0], qty: roundQuantity(sumBy(deductions, ({ qty }) => qty)) };
+}
+
+/**
+ * 1 lb from a 454 g batch must not leave 0.4 g in stock. The shopping list relies on the remainder of a food that
+ * isRequiredLater, so only a conversion error is rounded off it.
+ */
+function roundUpToWholeBatch(deduction, isRequiredLater) {
+  const { item, qty } = deduction;
+  const tolerance = isRequiredLater ? PACK_SIZE_TOLERANCE : SHORTAGE_TOLERANCE;
+  const isWholeBatch = qty !== null && item.qty - qty <= qty * tolerance;
+  return isWholeBatch ? { ...deduction, qty: item.qty } : deduction;
 }

@@ -31,7 +31,7 @@ export function createPlanAllocator(context) {
   return allocator;
 }
 
-/** Returns an allocator over the items of findItems(ingredient). It expects demands in chronological order. */
+/** Returns an allocator over the items of findItems(ingredient, date). It expects demands in chronological order. */
 export function createAllocator(findItems, reservations) {
   const remaindersByItem = new Map();
 
@@ -40,12 +40,12 @@ export function createAllocator(findItems, reservations) {
     return remaindersByItem.get(item) ?? [item];
   }
 
-  function listUsableStock({ slot: { date }, ingredient, amount }) {
+  function listUsableStock({ slot: { date, meal }, ingredient, amount }) {
     const itemByBatch = new Map(
-      findItems(ingredient).flatMap((item) => listRemainders(item).map((batch) => [batch, item])),
+      findItems(ingredient, date).flatMap((item) => listRemainders(item).map((batch) => [batch, item])),
     );
     const usableBatches = [...itemByBatch.keys()].filter((batch) => isUsableOn(batch, date));
-    const sortedBatches = sortBatchesForDemand(usableBatches, { ingredient, amount, date }, reservations);
+    const sortedBatches = sortBatchesForDemand(usableBatches, { ingredient, amount, date, meal }, reservations);
     return sortedBatches.map((batch) => ({ item: itemByBatch.get(batch), batch }));
   }
 

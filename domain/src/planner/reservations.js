@@ -5,9 +5,9 @@ import { isUsableOn } from '../pantry/expiry.js';
 import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
-import { getCookedServings } from './slots.js';
+import { compareSlots, getCookedServings } from './slots.js';
 
-/** Returns { foodKey, date, amount, unit } for each required ingredient of the slots that are still to be cooked. */
+/** Returns { foodKey, date, meal, amount, unit } for each required ingredient of the slots still to be cooked. */
 export function listReservations(slots, getRecipe) {
   return slots
     .filter((slot) => slot.kind === 'recipe' && slot.status === 'planned')
@@ -16,22 +16,26 @@ export function listReservations(slots, getRecipe) {
       if (!recipe) {
         return [];
       }
+      const { date, meal } = slot;
       const scale = getCookedServings(slot, slots, recipe) / recipe.servings;
       return recipe.ingredients
         .filter((ingredient) => !ingredient.optional)
-        .map(({ foodKey, amount, unit }) => ({ foodKey, date: slot.date, amount: amount && amount * scale, unit }));
+        .map(({ foodKey, amount, unit }) => ({ foodKey, date, meal, amount: amount && amount * scale, unit }));
     });
 }
 
 /**
- * Returns batches in the order in which demand, { ingredient, amount, date }, consumes them. A substitute that
+ * Returns batches in the order in which demand, { ingredient, amount, date, meal }, consumes them. A substitute that
  * reservations depend on comes last: breakfast's onion does not take the only red onion from lunch.
+ * Reservations before date and meal are ignored. Without meal, all those of date apply.
  */
 export function sortBatchesForDemand(batches, demand, reservations = []) {
   const { ingredient, date } = demand;
   const ingredientKey = getFoodKey(ingredient);
   const isSubstitute = (batch) => getItemKey(batch) !== ingredientKey;
-  const pendingReservations = batches.some(isSubstitute) ? reservations.filter((other) => other.date >= date) : [];
+  const pendingReservations = batches.some(isSubstitute)
+    ? reservations.filter((other) => compareSlots(other, demand) >= 0)
+    : [];
   const requiredDates = pendingReservations
     .filter(({ foodKey }) => foodKey === ingredientKey)
     .map((other) => other.date);
@@ -43,10 +47,7 @@ export function sortBatchesForDemand(batches, demand, reservations = []) {
   return [...unreservedBatches, ...reservedBatches];
 }
 
-/**
- * Returns true if demand would leave less of batch than the reservations that it lasts until require.
- * Other batches are ignored, so that a purchase does not change the order on which its list was calculated.
- */
+/** Returns true if demand would leave less of batch than the reservations that it lasts until require. */
 function isBatchReserved(batch, { ingredient, amount }, reservations) {
   const foodKey = getItemKey(batch);
   const toBatchQty = (value, unit) => convertAmount(value, unit, batch.unit, resolveItemFood(batch)) ?? batch.qty;

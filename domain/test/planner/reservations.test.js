@@ -39,3 +39,19 @@ test('a cook does not deduct a substitute that a later meal names', () => {
 
   expect(draft.deductions).toMatchObject([{ item: { name: 'onion' } }]);
 });
+
+test("lunch does not reserve a substitute against the same day's dinner", () => {
+  const slots = [createDinner(0, 'salad', { meal: 'lunch', servings: 1 }), createDinner(0, 'hash', { servings: 1 })];
+
+  const [, dinnerAllocation] = allocateStock(createInput({ slots, recipes: [HASH, SALAD], pantryItems: PANTRY_ITEMS }));
+
+  expect(dinnerAllocation.stockUses).toMatchObject([{ item: { name: 'red onion' } }]);
+});
+
+test('the exact food is allocated before a substitute with the same date', () => {
+  const pantryItems = ['red onion', 'onion'].map((name) => createItem(name, 1, 'item', { expiresOn: getDate(1) }));
+
+  const [allocation] = allocateStock(createInput({ slots: [createDinner(0, 'hash')], recipes: [HASH], pantryItems }));
+
+  expect(allocation.stockUses).toMatchObject([{ item: { name: 'onion' } }]);
+});
