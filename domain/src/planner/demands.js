@@ -1,3 +1,5 @@
+import { listSatisfiedFoodIds } from '../foods/catalog.js';
+import { resolveFood } from '../foods/resolveFood.js';
 import { compareSlots, getCookedServings, isPendingSlot } from './slots.js';
 
 /**
@@ -23,6 +25,11 @@ export function listSlotDemands(slot, context) {
     amount: ingredient.amount ? ingredient.amount * scale : null,
     unit: ingredient.unit ?? null,
   }));
+}
+
+/** Returns the most general food of a demand. Only demands with the same one can use the same batch. */
+export function getFoodGroup({ ingredient }) {
+  return listSatisfiedFoodIds(resolveFood(ingredient)).at(-1) ?? ingredient.foodKey;
 }
 
 /** Returns the ingredients of recipe that must be in stock or bought. */

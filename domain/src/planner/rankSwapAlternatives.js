@@ -1,10 +1,8 @@
 import { groupToMap } from '../collections/groupToMap.js';
 import { getDaysBetween } from '../dates/calendarDate.js';
-import { listSatisfiedFoodIds } from '../foods/catalog.js';
-import { resolveFood } from '../foods/resolveFood.js';
 import { fitsMeal } from '../recipes/filterRecipes.js';
 import { createAllocator } from './allocateStock.js';
-import { listDemands, listSlotDemands } from './demands.js';
+import { getFoodGroup, listDemands, listSlotDemands } from './demands.js';
 import { createRecipeHistory } from './generator/recipeHistory.js';
 import { createWeekModel, rankCandidates } from './generator/weekModel.js';
 import { createPlanContext, replaceContextSlots } from './planContext.js';
@@ -53,11 +51,6 @@ function explainAlternative(slot, { demandsByFoodGroup, preferences }, context) 
     reasons: listSlotReasons(slot, { allocations, preferences }, context),
     missingNames: listFoodNames(shortages.map((shortage) => shortage.ingredient)),
   };
-}
-
-/** Returns the most general food of a demand. Only demands with the same one can use the same batch. */
-function getFoodGroup({ ingredient }) {
-  return listSatisfiedFoodIds(resolveFood(ingredient)).at(-1) ?? ingredient.foodKey;
 }
 
 function compareDemands(first, second) {

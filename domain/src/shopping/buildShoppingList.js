@@ -1,13 +1,8 @@
-import { uniq } from 'es-toolkit';
-import { groupToMap } from '../collections/groupToMap.js';
-import { resolveFood } from '../foods/resolveFood.js';
-import { fromCents, sumPrices, toCents } from '../money/cents.js';
+import { sumPrices } from '../money/cents.js';
 import { allocatePlan } from '../planner/allocateStock.js';
 import { createPlanContext } from '../planner/planContext.js';
-import { convertAmount } from '../units/convertAmount.js';
-import { mergeAmounts } from './mergeAmounts.js';
-import { getPack, roundUpToPacks } from './packs.js';
-import { listSlotIds, planPurchaseStorage } from './purchaseStorage.js';
+import { listPurchaseShortages } from './purchaseShortages.js';
+import { mergeShortages } from './shortageItems.js';
 
 /** Returns one list item for each food that the pending slots of input.plan need and the pantry lacks. */
 export function buildShoppingList(input) {
@@ -16,54 +11,10 @@ export function buildShoppingList(input) {
 }
 
 export function buildListItems(allocations, context) {
-  const shortages = allocations.filter((allocation) => allocation.isMissing);
-  const shortagesByFoodKey = groupToMap(shortages, ({ ingredient }) => ingredient.foodKey);
-  return [...shortagesByFoodKey.values()].map((foodShortages) => buildListItem(foodShortages, context));
+  return mergeShortages(listPurchaseShortages(allocations, context), context);
 }
 
 /** Returns the total of the items that have a price. */
 export function sumEstimatedPrices(listItems) {
   return sumPrices(listItems.map((item) => item.estPrice ?? 0));
-}
-
-function buildListItem(shortages, context) {
-  const { ingredient } = shortages[0];
-  const food = resolveFood(ingredient);
-  const pack = getPack(food ?? { id: ingredient.foodKey }, context.packSizes);
-  const quantities = shortages.map(({ missingAmount, unit }) => ({ amount: missingAmount, unit }));
-  const [total, ...extraAmounts] = mergeAmounts(quantities, { food, preferredUnit: pack?.unit });
-  const need = { qty: total?.amount ?? null, unit: total?.unit ?? null };
-
-  return {
-    foodKey: ingredient.foodKey,
-    foodId: food?.id ?? null,
-    name: food?.name ?? ingredient.name,
-    aisle: food?.aisle ?? 'other',
-    ...need,
-    extraAmounts,
-    pack,
-    packs: null,
-    estPrice: null,
-    freeze: null,
-    unavailableSlotIds: [],
-    checked: false,
-    sourceRecipeIds: uniq(shortages.map(({ slot }) => slot.recipeId)),
-    slotIds: listSlotIds(shortages),
-    ...(pack && planPurchase({ need, quantities, pack, food, shortages }, context)),
-  };
-}
-
-function planPurchase({ need, quantities, pack, food, shortages }, context) {
-  const packs = roundUpToPacks({ amount: need.qty, unit: need.unit }, { pack, needs: quantities, food });
-  const uses = shortages.map(({ slot, missingAmount, unit }) => {
-    const amount = convertAmount(missingAmount, unit, pack.unit, food);
-    return { slot, amount: amount === null ? null : amount / pack.size };
-  });
-  return {
-    // A need within the tolerance of the pack size is reported as that size.
-    qty: need.unit === pack.unit ? Math.min(need.qty, packs * pack.size) : need.qty,
-    packs,
-    estPrice: pack.price === null ? null : fromCents(packs * toCents(pack.price)),
-    ...planPurchaseStorage({ ingredient: shortages[0].ingredient, pack, packs, uses }, context),
-  };
 }

@@ -1,13 +1,13 @@
-import { isEqual, pick, upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit';
 import { getFoodById } from '../foods/catalog.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
 import { countPacks } from './itemAmounts.js';
 import { getPluralName } from './listItem.js';
 import { isManualNeed, isPlanNeed, listMealNeeds } from './needs.js';
+import { toPantryQuantity } from './pantryQuantity.js';
 import { planPurchaseStorage } from './purchaseStorage.js';
 
-const PACK_SIZE_FIELDS = ['name', 'size', 'unit'];
 const FRESH_STORAGE = { frozenShare: 0, unavailableDate: null };
 
 /**
@@ -21,16 +21,14 @@ export function planLineStorage({ item, amounts }, { shoppingDate, foodDefaults 
   if (planNeeds.length === 0 || packs === null) {
     return FRESH_STORAGE;
   }
-  const lastDate = listDates(planNeeds).at(-1);
   const uses = needs
     .filter((need) => need.amount !== null || isPlanNeed(need))
     .map((need) => ({
       slot: { id: need.slotId, date: need.date ?? shoppingDate },
       amount: countUsedPacks(item, need),
     }));
-  const context = { shoppingDate, weekEnd: lastDate, foodDefaults };
   const purchase = { ingredient: item, pack: item.pack, packs, uses };
-  const { freeze, unavailableSlotIds } = planPurchaseStorage(purchase, context);
+  const { freeze, unavailableSlotIds } = planPurchaseStorage(purchase, { shoppingDate, foodDefaults });
   // What exceeds the plan is not surplus when the user also listed the food by hand.
   const isFrozen = freeze !== null && (freeze.slotIds.length > 0 || !needs.some(isManualNeed));
   const unavailableDates = listDates(planNeeds.filter((need) => unavailableSlotIds.includes(need.slotId)));
@@ -58,23 +56,6 @@ export function toPantryDrafts({ item, amounts }, frozenShare = 0) {
       openedOn: null,
     }))
     .filter((draft) => draft.qty > 0);
-}
-
-/** The pantry sizes a pack by the catalog, so a corrected pack is stored by its contents. So are eggs. */
-function toPantryQuantity({ foodId, pack }, { amount, unit }) {
-  const food = getFoodById(foodId);
-  if (unit !== pack?.name) {
-    return { qty: amount, unit };
-  }
-  // A piece is stored under the food's own name for it: a head of garlic.
-  if (unit === 'item' && food && convertAmount(1, unit, food.unit, food) === 1) {
-    return { qty: amount, unit: food.unit };
-  }
-  const isCatalogPack = food?.unit === unit && isEqual(pick(food.pack, PACK_SIZE_FIELDS), pick(pack, PACK_SIZE_FIELDS));
-  const hasUnknownContents = !food && pack.unit === 'item' && pack.size === 1;
-  return isCatalogPack || hasUnknownContents
-    ? { qty: amount, unit }
-    : { qty: roundQuantity(amount * pack.size), unit: pack.unit };
 }
 
 /** A recipe's amount converts through the catalog's food where it can, as it does when the needs are summed. */

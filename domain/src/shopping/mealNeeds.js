@@ -2,10 +2,13 @@ import { difference, differenceBy, isEqual } from 'es-toolkit';
 import { groupToMap } from '../collections/groupToMap.js';
 import { getFoodById } from '../foods/catalog.js';
 import { normalizeFoodName } from '../foods/normalizeFoodName.js';
-import { allocateStock } from '../planner/allocateStock.js';
+import { allocatePlan } from '../planner/allocateStock.js';
+import { createPlanContext } from '../planner/planContext.js';
+import { compareSlots, isPendingSlot } from '../planner/slots.js';
 import { updateItems } from './listEntries.js';
 import { isEmptyItem, setItemNeeds } from './listItem.js';
 import { createNeed, isPlanNeed } from './needs.js';
+import { listPurchaseShortages } from './purchaseShortages.js';
 import { listRequiredStock } from './requiredStock.js';
 
 /**
@@ -13,13 +16,14 @@ import { listRequiredStock } from './requiredStock.js';
  * Meals on earlier dates take their stock first, whether or not they are shopped for.
  */
 export function listPlanShortages(input, planDates) {
-  return filterNeeds(listShortages(joinWeeks(input)), (need) => planDates.includes(need.date));
+  const shortages = listShortages(joinWeeks(input, planDates), getLastDate(planDates));
+  return filterNeeds(shortages, (need) => planDates.includes(need.date));
 }
 
 /** Returns the stock that the pending meals on planDates rely on, as listRequiredStock does. */
 export function listPlanStock(input, planDates) {
-  const joinedInput = joinWeeks(input);
-  const lastDate = [...planDates].sort().at(-1);
+  const joinedInput = joinWeeks(input, planDates);
+  const lastDate = getLastDate(planDates);
   const slots = joinedInput.plan.slots.filter((slot) => slot.date <= lastDate);
   const shoppedSlotIds = slots.filter((slot) => planDates.includes(slot.date)).map((slot) => slot.id);
   return listRequiredStock({ ...joinedInput, plan: { ...joinedInput.plan, slots } }).filter(({ slotIds }) =>
@@ -41,7 +45,8 @@ export function listPlanNeedIds(item) {
 /** Returns the items that result from listing what the pantry lacks for servings of recipe, once for each recipe. */
 export function replaceRecipeNeeds({ recipe, servings, ...input }, context) {
   const plan = { weekStart: input.today, slots: [{ day: 0, meal: 'dinner', recipeId: recipe.id, servings }] };
-  const shortages = listShortages({ ...input, plan, recentPlans: [], recipes: [recipe] }).map((shortage) => ({
+  const recipeInput = { ...input, plan, recentPlans: [], recipes: [recipe] };
+  const shortages = listShortages(recipeInput, input.today).map((shortage) => ({
     ...shortage,
     needs: shortage.needs.map((need) => ({ ...need, slotId: null, date: null })),
   }));
@@ -70,6 +75,10 @@ function hasNewMeals(item, storedItem) {
   return difference(listPlanNeedIds(item), listPlanNeedIds(storedItem)).length > 0;
 }
 
+function getLastDate(dates) {
+  return [...dates].sort().at(-1);
+}
+
 function getNeedId(need, { name }) {
   return `${need.slotId}/${need.recipeId}/${normalizeFoodName(name)}`;
 }
@@ -90,9 +99,12 @@ function replaceNeeds(shortages, isReplaced, context) {
   return [...neededItems, ...unneededItems.map((item) => setNeeds(item, { needs: [] }))];
 }
 
-function listShortages(input) {
+/** Meals after lastDate are not bought for, so the packs that they would add cannot cover an earlier meal. */
+function listShortages(input, lastDate) {
+  const context = createPlanContext(input);
   const recipeById = new Map(input.recipes.map((recipe) => [recipe.id, recipe]));
-  const shortages = allocateStock(input).filter((allocation) => allocation.isMissing);
+  const shoppedAllocations = allocatePlan(context).filter(({ slot }) => slot.date <= lastDate);
+  const shortages = listPurchaseShortages(shoppedAllocations, context);
   return [...groupToMap(shortages, ({ ingredient }) => ingredient.foodKey).values()].map((allocations) => ({
     name: getFoodById(allocations[0].ingredient.foodId)?.name ?? allocations[0].ingredient.name,
     foodId: allocations[0].ingredient.foodId,
@@ -109,10 +121,17 @@ function listShortages(input) {
   }));
 }
 
-/** Returns input with the slots of every week from today on as its one plan. */
-function joinWeeks(input) {
+/**
+ * Returns input with the slots of every week from today on as its one plan. Its shoppingDate is that of the week
+ * with the first pending meal on planDates.
+ */
+function joinWeeks(input, planDates) {
   const { plan, recentPlans = [], today } = input;
-  const otherPlans = recentPlans.filter(({ weekStart }) => weekStart !== plan.weekStart);
-  const slots = [plan, ...otherPlans].flatMap((week) => week.slots).filter((slot) => slot.date >= today);
-  return { ...input, plan: { weekStart: today, slots }, recentPlans: [] };
+  const plans = [plan, ...recentPlans.filter(({ weekStart }) => weekStart !== plan.weekStart)];
+  const slots = plans.flatMap((week) => week.slots).filter((slot) => slot.date >= today);
+  const [firstSlot] = slots
+    .filter((slot) => isPendingSlot(slot, today) && planDates.includes(slot.date))
+    .sort(compareSlots);
+  const shoppingDate = plans.find((week) => week.slots.includes(firstSlot))?.shoppingDate;
+  return { ...input, plan: { weekStart: today, shoppingDate, slots }, recentPlans: [] };
 }

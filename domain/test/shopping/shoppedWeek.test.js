@@ -1,16 +1,8 @@
 import { assert, integer, property } from 'fast-check';
-import { listWeekDates, toLocalInstant } from '../../src/dates/index.js';
+import { toLocalInstant } from '../../src/dates/index.js';
 import { createPantryItem } from '../../src/pantry/index.js';
 import { generateWeekPlan, summarizePlan } from '../../src/planner/index.js';
-import {
-  buildShoppingList,
-  estimateTotal,
-  listLines,
-  listPlanShortages,
-  MAIN_LIST_ID,
-  replacePlanNeeds,
-  toPantryDrafts,
-} from '../../src/shopping/index.js';
+import { buildShoppingList, estimateTotal, toPantryDrafts } from '../../src/shopping/index.js';
 import { dinnersArbitrary, householdSizeArbitrary, pantryArbitrary } from '../planner/plannerArbitraries.js';
 import {
   createDinner,
@@ -20,6 +12,7 @@ import {
   getDate,
   WEEK_START,
 } from '../planner/plannerFixtures.js';
+import { listStoredLines } from './shoppedWeekFixtures.js';
 
 function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
   const frozenPacks = freeze?.packs ?? 0;
@@ -32,12 +25,6 @@ function createPurchasedItems({ name, foodId, pack, packs, freeze }) {
 function buildListAfterPurchase(input) {
   const purchasedItems = buildShoppingList(input).flatMap(createPurchasedItems);
   return buildShoppingList({ ...input, pantryItems: [...input.pantryItems, ...purchasedItems] });
-}
-
-function listStoredLines(input) {
-  const shortages = listPlanShortages(input, listWeekDates(WEEK_START));
-  const context = { listId: MAIN_LIST_ID, listItems: [], packSizes: input.packSizes, createId: () => 'batch' };
-  return listLines(replacePlanNeeds({ shortages, dismissedNeedIds: [] }, context), MAIN_LIST_ID);
 }
 
 test("the total of the stored list equals the planner's cost", () => {
