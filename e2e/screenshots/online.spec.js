@@ -30,6 +30,9 @@ captureState('search-corrected', { hasPlus: true, profile: { allergies: ['gluten
   searchOnline(page, 'chiken', /^Showing results/),
 );
 captureState('search-no-results', SUBSCRIBER, (page) => searchOnline(page, 'xylophone', /^No recipes/));
+captureState('search-all-hidden', { ...SUBSCRIBER, profile: { allergies: ['peanuts'] } }, (page) =>
+  searchOnline(page, 'thai', /^No match suits/),
+);
 captureState('search-loading', SUBSCRIBER, async (page) => {
   await page.route(/\/recipes\?/, () => {}, { times: 1 });
   await openOnlineTab(page, 'Online');

@@ -74,6 +74,12 @@ test('applies allergies on the phone without sending them', async () => {
   expect(JSON.stringify(searchRecipes.mock.calls)).not.toContain('peanut');
 });
 
+test('names the profile as the cause when it excludes every result', async () => {
+  await openOnlineTab(() => createResultPage([SATAY]), { profile: { allergies: ['peanuts'] } });
+
+  expect(await screen.findByText('No match suits your diet and allergies')).toBeOnTheScreen();
+});
+
 test('loads the next page when the profile excludes the first', async () => {
   const searchRecipes = ({ cursor }) =>
     cursor ? createResultPage([PILAF]) : createResultPage([SATAY], { nextCursor: '0-1' });

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useStoreValue';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
@@ -7,8 +9,8 @@ import { LoadingState } from '../common/LoadingState';
 import { NoRecipeResults } from '../recipes/NoRecipeResults';
 import { SearchOfflineState } from './SearchOfflineState';
 
-/** The state of a search that has no recipe to show. */
-export function NoOnlineResults({ request, onClear }) {
+/** The state of a search that has no recipe to show. hiddenCount is the number of results that the profile excludes. */
+export function NoOnlineResults({ request, hiddenCount, onClear }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -40,5 +42,19 @@ export function NoOnlineResults({ request, onClear }) {
       />
     );
   }
-  return !request.hasNextPage && <NoRecipeResults onShowAll={onClear} />;
+  if (request.hasNextPage) {
+    return null;
+  }
+  if (hiddenCount > 0) {
+    return (
+      <View style={styles.belowHeader}>
+        <NoRecipeResults title={t('online.search.allHidden')} onShowAll={onClear} />
+      </View>
+    );
+  }
+  return <NoRecipeResults onShowAll={onClear} />;
 }
+
+const styles = StyleSheet.create({
+  belowHeader: { paddingTop: SPACE.md },
+});

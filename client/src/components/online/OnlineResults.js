@@ -15,6 +15,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
   const [showsHidden, setShowsHidden] = useState(false);
   const listRef = useRef(null);
   const firstPage = request.data?.pages[0];
+  const hiddenCount = recipes.length - allowedRecipes.length;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -23,7 +24,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
   const header = (
     <OnlineResultsHeader
       page={firstPage}
-      hiddenCount={recipes.length - allowedRecipes.length}
+      hiddenCount={hiddenCount}
       showsHidden={showsHidden}
       onToggleHidden={() => setShowsHidden(!showsHidden)}
     />
@@ -37,7 +38,7 @@ export function OnlineResults({ query, filters, onClear, contentStyle }) {
       keyExtractor={(recipe) => recipe.id}
       renderItem={({ item }) => <OnlineRecipeCard recipe={item} matchContext={matchContext} />}
       ListHeaderComponent={recipes.length > 0 ? header : null}
-      ListEmptyComponent={<NoOnlineResults request={request} onClear={onClear} />}
+      ListEmptyComponent={<NoOnlineResults request={request} hiddenCount={hiddenCount} onClear={onClear} />}
       ListFooterComponent={<OnlineResultsFooter request={request} canLoadMore={canLoadMore} />}
       ListFooterComponentStyle={styles.footer}
       onEndReached={() => canLoadMore && request.fetchNextPage()}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common/EmptyState';
 
-export function NoRecipeResults({ onShowAll, children }) {
+export function NoRecipeResults({ title, onShowAll, children }) {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       emoji="🔍"
       sideEmojis={['🥕', '🍋', '🌿', '🧄']}
-      title={t('recipes.empty.noResults.title')}
+      title={title ?? t('recipes.empty.noResults.title')}
       message={t('recipes.empty.noResults.message')}
       actionLabel={t('recipes.empty.showAll')}
       onAction={onShowAll}
