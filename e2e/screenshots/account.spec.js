@@ -46,6 +46,7 @@ captureRoute('paywall-trial-used', 'Subscription', { hasPlus: true }, async (pag
   await expireSubscription(page);
   await pressControl(page, 'See plans');
 });
+captureRoute('paywall-sync-stopped', 'Paywall', { params: { feature: 'householdSync', isSyncStopped: true } });
 captureRoute('paywall-owned', 'Paywall', { hasPlus: true });
 
 captureRoute('subscription-free', 'Subscription');

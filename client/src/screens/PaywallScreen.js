@@ -22,8 +22,9 @@ export function PaywallScreen({ route }) {
   const hasTrial = !useEntitlement().isTrialUsed;
   const [selectedPlan, setSelectedPlan] = useState(PLANS[0]);
   const price = usePlanPrice(selectedPlan);
-  const feature = route.params?.feature;
-  const textKey = feature ? `account.features.${feature}` : 'account.paywall';
+  const { feature, isSyncStopped } = route.params ?? {};
+  const offerTextKey = feature ? `account.features.${feature}` : 'account.paywall';
+  const textKey = isSyncStopped ? 'account.paywall.syncStopped' : offerTextKey;
   const screenProps = { title: t('account.plusName'), leading: <BackButton isClose /> };
 
   if (hadPlus) {

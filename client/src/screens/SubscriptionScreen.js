@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CurrentPlanRow } from '../components/account/CurrentPlanRow';
 import { FailureNotice } from '../components/account/FailureNotice';
 import { PaidFeatureList } from '../components/account/PaidFeatureList';
 import { Button } from '../components/common/Button';
@@ -15,7 +16,7 @@ import { useSubscriptionStatus } from '../hooks/useSubscriptionStatus';
 
 export function SubscriptionScreen({ navigation }) {
   const { t } = useTranslation();
-  const { active, plan, source } = useEntitlement();
+  const { active, plan, source, willRenew } = useEntitlement();
   const { status, title, message } = useSubscriptionStatus();
   const { runRequest, failure } = useAccountRequest();
 
@@ -32,11 +33,7 @@ export function SubscriptionScreen({ navigation }) {
       </HeroCard>
       {active && source !== 'household' && (
         <RowGroup>
-          <ListRow
-            icon="calendar-outline"
-            title={t('account.subscription.plan')}
-            valueText={t(`account.plans.${plan}.name`)}
-          />
+          <CurrentPlanRow plan={plan} willRenew={willRenew} isTrial={status === 'trial'} />
           <ListRow
             icon="card-outline"
             title={t(status === 'canceled' ? 'account.subscription.resume' : 'account.subscription.manage')}

@@ -18,7 +18,7 @@ export function formatReminder(reminder, { t, format }) {
   };
   return {
     title: t(`reminders.kinds.${reminder.kind}.title`, values),
-    body: t(`reminders.kinds.${reminder.kind}.body`, values),
+    body: t(`reminders.kinds.${reminder.kind}.${reminder.isCanceled ? 'canceledBody' : 'body'}`, values),
   };
 }
 

@@ -6,6 +6,7 @@ import accountTexts from '../../src/locales/en/account.json';
 import { createBilling } from '../../src/services/billing';
 import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { createTestServices } from '../support/testRuntime';
+import { waitForReminders } from '../support/waitForReminders';
 
 const START_TRIAL = 'Start 7-day free trial';
 
@@ -98,6 +99,32 @@ describe('the paywall', () => {
 });
 
 describe('the subscription screen', () => {
+  test('shows the price that follows the trial', async () => {
+    await renderApp({ hasPlus: true, route: 'Subscription' });
+
+    expect(screen.getByText('$29.99 a year after the trial')).toBeOnTheScreen();
+  });
+
+  test('shows no price once renewal is off', async () => {
+    await renderApp({ hasPlus: true, route: 'Subscription' });
+
+    await pressControl(/Manage or cancel/);
+    await screen.findByText('Plus is canceled');
+
+    expect(screen.queryByText(/\$29\.99/)).not.toBeOnTheScreen();
+  });
+
+  test('rewrites the trial reminder once renewal is off', async () => {
+    const app = await renderApp({ hasPlus: true, route: 'Subscription' });
+
+    await pressControl(/Manage or cancel/);
+    await runInAct(() => waitForReminders(app));
+
+    expect(app.services.notifier.listPending()).toContainEqual(
+      expect.objectContaining({ id: 'trial:ending', body: expect.stringContaining("you won't be charged") }),
+    );
+  });
+
   test('shows the renewal date after the trial', async () => {
     const app = await renderApp({ hasPlus: true, route: 'Subscription' });
 

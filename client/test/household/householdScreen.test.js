@@ -146,6 +146,16 @@ describe('when the server refuses a sync', () => {
     expect(screen.queryByText('How your trial works')).not.toBeOnTheScreen();
   });
 
+  test('the paywall that a 403 opens states the cause', async () => {
+    const { owner, member } = await startHousehold(backend);
+    owner.services.billing.expireSubscription();
+    await owner.actions.account.refreshEntitlement();
+
+    await renderSignedInApp(member);
+
+    expect(await screen.findByText('Plus has ended, so sync has stopped')).toBeOnTheScreen();
+  });
+
   test('a 401 shows a notice on the open shopping list', async () => {
     const app = await renderSignedInApp(await startOwnerPhone(backend), 'Shopping');
 

@@ -32,9 +32,17 @@ export function buildTrialReminders({ entitlement }) {
   if (!entitlement?.active || !entitlement.trialEndsAt) {
     return [];
   }
-  const { trialEndsAt } = entitlement;
+  const { trialEndsAt, willRenew } = entitlement;
   const date = new Date(Date.parse(trialEndsAt) - TRIAL_WARNING_MS);
-  return [createReminder({ kind: 'trial', key: 'ending', date, trialEndsOn: toCalendarDate(trialEndsAt) })];
+  return [
+    createReminder({
+      kind: 'trial',
+      key: 'ending',
+      date,
+      trialEndsOn: toCalendarDate(trialEndsAt),
+      isCanceled: willRenew === false,
+    }),
+  ];
 }
 
 /** Returns a reminder for the end of each running timer. Its kind is 'cookingTimer' or 'restTimer'. */

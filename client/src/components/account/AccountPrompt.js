@@ -20,7 +20,7 @@ export function AccountPrompt() {
   useEffect(() => {
     if (isPaywallDue && !hasPlus) {
       dismissPrompt();
-      navigation.navigate('Paywall', { feature: 'householdSync' });
+      navigation.navigate('Paywall', { feature: 'householdSync', isSyncStopped: true });
     }
   }, [isPaywallDue, hasPlus, dismissPrompt, navigation]);
 
