@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { pressButtonsInOrder, pressControl, typeText } from '../support/preview.js';
+import { advanceClock, getVisibleText, pressButtonsInOrder, pressControl, typeText } from '../support/preview.js';
 
 const LONG_NAME = 'Early morning strength and conditioning circuit for the garage gym before school';
 const LONG_PROGRAM = {
@@ -58,6 +58,12 @@ captureState('week-resume', NO_HISTORY, async (page) => {
   await startLongProgram(page);
   await pressControl(page, 'Plank, set 1', 'checkbox');
   await pressControl(page, 'Close');
+});
+captureState('week-unfinished', WORKOUTS, async (page) => {
+  await logFirstSet(page);
+  await getVisibleText(page, '1 of 15 sets').waitFor();
+  await pressControl(page, 'Close');
+  await advanceClock(page, { days: 2 });
 });
 captureState('settings', NO_HISTORY, (page) => pressControl(page, 'Units and rest'));
 

@@ -167,6 +167,17 @@ test('resumes from Today after a restart', async () => {
   expect(await screen.findByLabelText(WEIGHT_FIELD)).toHaveDisplayValue('135');
 });
 
+test('Today shows a workout from an earlier day with its date and without its rest timer', async () => {
+  const app = await renderSession();
+  await pressControl(FIRST_SET, 'checkbox');
+  await app.navigateToRoute('Today');
+
+  await runInAct(() => app.services.clock.advance({ days: 2 }));
+
+  expect(await screen.findByText('Finish your workout from Mon, Jan 11')).toBeOnTheScreen();
+  expect(screen.queryByText("Time's up")).not.toBeOnTheScreen();
+});
+
 test('resumes above the tabs from a deep link that launches the app', async () => {
   const services = createTestServices();
   services.liveDisplay.tap('thymeleft://workout');
