@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { pressControl, renderApp, runInAct } from '../support/renderApp';
 import { waitForReminders } from '../support/waitForReminders';
 import { addExpiringItems, cookRecipe } from './progressFixtures';
@@ -26,6 +27,21 @@ test('shows the recap from Sunday at 18:00', async () => {
 
   expect(await screen.findByText('Avocado')).toBeOnTheScreen();
   expect(screen.getByText('Salmon')).toBeOnTheScreen();
+});
+
+test('collapses the foods used with days to spare after the first ten', async () => {
+  const names = range(12).map((index) => `Sauce ${index}`);
+  async function seedData({ actions, services }) {
+    await actions.pantry.addItems(names.map((name) => ({ id: name, name, expiresOn: '2027-06-01' })));
+    services.clock.setNow('2027-01-17T18:00');
+    await actions.pantry.finishItems(names, 'used');
+  }
+  await renderApp({ seedData, route: 'Recap' });
+  expect(await screen.findAllByText(/^Sauce/)).toHaveLength(10);
+
+  await pressControl('Show 2 more');
+
+  expect(screen.getAllByText(/^Sauce/)).toHaveLength(12);
 });
 
 test('opens the recap from its notification', async () => {

@@ -1,19 +1,17 @@
-import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../common/Card';
 import { HorizontalScroller } from '../../common/HorizontalScroller';
 import { SectionHeading } from '../../common/SectionHeading';
 import { StatGroup } from '../../common/StatGroup';
-import { FoodPillGroup } from '../../planner/FoodPillGroup';
 import { CookedMealTile } from './CookedMealTile';
 import { DiscardedFoodList } from './DiscardedFoodList';
 import { RecapHeadline } from './RecapHeadline';
 import { RecapTrend } from './RecapTrend';
+import { UsedFoodList } from './UsedFoodList';
 
 export function RecapReport({ recap }) {
   const { t } = useTranslation();
   const { usedFoods, discardedFoods, meals, trend } = recap;
-  const [rescuedFoods, otherFoods] = partition(usedFoods, (food) => food.wasExpiring);
   const stats = [
     { value: usedFoods.length, label: t('progress.recap.stats.used') },
     { value: meals.length, label: t('progress.recap.stats.meals') },
@@ -28,15 +26,7 @@ export function RecapReport({ recap }) {
     <>
       <RecapHeadline recap={recap} />
       <StatGroup stats={stats} />
-      {usedFoods.length > 0 && (
-        <>
-          <SectionHeading title={t('progress.recap.used')} />
-          <Card>
-            <FoodPillGroup tone="success" label={t('progress.recap.rescued')} items={rescuedFoods} />
-            <FoodPillGroup tone="neutral" label={t('progress.recap.usedEarly')} items={otherFoods} />
-          </Card>
-        </>
-      )}
+      {usedFoods.length > 0 && <UsedFoodList key={recap.weekEnd} foods={usedFoods} />}
       {meals.length > 0 && (
         <>
           <SectionHeading title={t('progress.recap.meals')} />
