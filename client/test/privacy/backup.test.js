@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BACKUP_TABLES } from '@thyme-left/domain/backup';
 import { difference } from 'es-toolkit';
 import { seedScenario } from '../../../dev/scenarios';
+import { cookRecipe } from '../progress/progressFixtures';
 import { pressControl, renderApp } from '../support/renderApp';
 import { createTestServices, saveRows, startTestRuntime } from '../support/testRuntime';
 
@@ -59,6 +60,27 @@ test('replaces the rows on the phone once the restore is confirmed', async () =>
   await pressControl('Restore');
 
   expect(listShoppingListNames(app)).toEqual(['Camping']);
+});
+
+test('labels a count of one in the singular in the restore confirmation', async () => {
+  const oldPhone = await startTestRuntime();
+  await oldPhone.actions.pantry.addItems([{ name: 'Milk' }]);
+  const app = await renderBackupScreen();
+  app.services.fileSystem.setPickedFile({ text: await exportBackupText(oldPhone) });
+
+  await pressControl('Restore a backup');
+
+  expect(await screen.findByText('pantry item')).toBeOnTheScreen();
+});
+
+test('marks the achievements of a restored backup as seen', async () => {
+  const oldPhone = await startTestRuntime();
+  await cookRecipe(oldPhone);
+  const newPhone = await startTestRuntime();
+
+  await restoreBackupText(newPhone, await exportBackupText(oldPhone));
+
+  expect(newPhone.stores.device.getState().seenMilestones.achievementIds).toHaveLength(1);
 });
 
 test('keeps the old rows when the database refuses a restored row', async () => {

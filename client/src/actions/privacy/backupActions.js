@@ -1,6 +1,8 @@
 import { BACKUP_TABLES, assertBackupSize, parseBackup, serializeBackup } from '@thyme-left/domain/backup';
 import { mergeScanUsage } from '@thyme-left/domain/barcodes';
 import { toCalendarDate } from '@thyme-left/domain/dates';
+import { findNewMilestones } from '@thyme-left/domain/progress';
+import { toKeyValueRows } from '../../utils/keyValueRows';
 import { createAccountActions } from '../accountActions';
 import { readDeviceValue } from '../deviceValues';
 
@@ -41,11 +43,14 @@ export function createBackupActions(context) {
     await accountActions.refreshEntitlement();
   }
 
-  /** Never lowers this month's count of free scans. */
+  /** Never lowers this month's count of free scans, and marks the backup's milestones as seen. */
   async function restoreBackup(backup) {
     const scanUsage = await database.runQuery((repositories) => readDeviceValue(repositories, 'scanUsage'));
-    const value = mergeScanUsage(scanUsage, backup.scanUsage, toCalendarDate(services.clock.now()));
-    await replaceAllData({ ...backup.tables, deviceState: [{ id: 'scanUsage', value }] });
+    const deviceState = toKeyValueRows({
+      scanUsage: mergeScanUsage(scanUsage, backup.scanUsage, toCalendarDate(services.clock.now())),
+      seenMilestones: findNewMilestones(toProgress(backup.tables), null)?.nextSeenMilestones ?? null,
+    });
+    await replaceAllData({ ...backup.tables, deviceState });
   }
 
   /** Also erases the scan count, as reinstalling does, because the confirmation promises that nothing is kept. */
@@ -57,4 +62,8 @@ export function createBackupActions(context) {
   }
 
   return { exportBackup, pickBackup, restoreBackup, eraseAllData };
+}
+
+function toProgress({ streaks = [], progressTotals = [] }) {
+  return { streak: streaks[0] ?? null, totals: progressTotals[0]?.counts ?? {} };
 }

@@ -14,10 +14,10 @@ export function RestoreBackupSheet({ backup, onRestored, onClose }) {
   const styles = useStyles();
   const { formatDate, formatNumber } = useFormat();
   const runAction = useRunAction();
-  const stats = COUNTED_TABLES.map((tableName) => ({
-    value: formatNumber(backup.tables[tableName].length),
-    label: t(`counts.${tableName}`),
-  }));
+  const stats = COUNTED_TABLES.map((tableName) => {
+    const count = backup.tables[tableName].length;
+    return { value: formatNumber(count), label: t(`counts.${tableName}`, { count }) };
+  });
 
   async function restoreBackup() {
     const isRestored = await runAction((actions) => actions.privacy.restoreBackup(backup), {
