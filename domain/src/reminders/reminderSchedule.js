@@ -32,7 +32,7 @@ export function buildReminderSchedule({
       ...buildTimerReminders({ timers: timers ?? [] }),
       ...buildTrialReminders({ entitlement }),
       ...(profile.reminder7pm ? buildStreakReminders({ streak }) : []),
-      ...(profile.reminderRecap ? buildRecapReminders({ now }) : []),
+      ...(profile.isOnboarded && profile.reminderRecap ? buildRecapReminders({ now }) : []),
     ],
     { now, maxCount: MAX_PENDING_REMINDERS },
   );

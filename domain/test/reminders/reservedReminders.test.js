@@ -32,9 +32,13 @@ test.each([
   ['2027-01-17', '17:59', '2027-01-17'],
   ['2027-01-17', '18:00', '2027-01-24'],
 ])('on %s at %s schedules the recap for %s at 18:00', (date, time, expectedDate) => {
-  const dates = listDates({ now: toLocalInstant(date, time), profile: { reminderRecap: true } });
+  const dates = listDates({ now: toLocalInstant(date, time), profile: { isOnboarded: true, reminderRecap: true } });
 
   expect(dates).toEqual([toLocalInstant(expectedDate, '18:00')]);
+});
+
+test('schedules no recap before onboarding, which also follows an erase', () => {
+  expect(listDates({ profile: { isOnboarded: false, reminderRecap: true } })).toEqual([]);
 });
 
 describe('the trial reminder', () => {
