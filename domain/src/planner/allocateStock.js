@@ -34,33 +34,33 @@ export function createPlanAllocator(context) {
 /** Returns an allocator over the items of findItems(ingredient, date). It expects demands in chronological order. */
 export function createAllocator(findItems, reservations) {
   const remaindersByItem = new Map();
+  const itemByRemainder = new Map();
 
   /** Returns the unallocated batches of item: opening one of several packs splits it. */
   function listRemainders(item) {
     return remaindersByItem.get(item) ?? [item];
   }
 
-  function listUsableStock({ slot: { date, meal }, ingredient, amount }) {
-    const itemByBatch = new Map(
-      findItems(ingredient, date).flatMap((item) => listRemainders(item).map((batch) => [batch, item])),
-    );
-    const usableBatches = [...itemByBatch.keys()].filter((batch) => isUsableOn(batch, date));
-    const sortedBatches = sortBatchesForDemand(usableBatches, { ingredient, amount, date, meal }, reservations);
-    return sortedBatches.map((batch) => ({ item: itemByBatch.get(batch), batch }));
+  function listUsableBatches({ slot: { date, meal }, ingredient, amount }) {
+    const usableBatches = findItems(ingredient, date)
+      .flatMap(listRemainders)
+      .filter((batch) => isUsableOn(batch, date));
+    return sortBatchesForDemand(usableBatches, { ingredient, amount, date, meal }, reservations);
   }
 
-  function consumeStock({ item, batch }, qty, date) {
-    const remainders = consumeBatch(batch, qty, { today: date, createId: () => item.id });
+  /** Subtracts qty from batch and returns { item, qty } for the pantry item that batch is a part of. */
+  function consumeStock(batch, qty, date) {
+    const item = itemByRemainder.get(batch) ?? batch;
+    const remainders = consumeBatch(batch, qty ?? 0, { today: date, createId: () => item.id });
+    remainders.forEach((remainder) => itemByRemainder.set(remainder, item));
     remaindersByItem.set(item, [...listRemainders(item).filter((other) => other !== batch), ...remainders]);
+    return { item, qty };
   }
 
   function allocateDemand(demand) {
-    const stocks = listUsableStock(demand);
-    const batches = stocks.map(({ batch }) => batch);
-    const coverage = coverAmount(demand, batches);
-    const stockUses = coverage.stockUses.map(({ qty }, index) => ({ item: stocks[index].item, qty }));
-    stockUses.forEach(({ qty }, index) => consumeStock(stocks[index], qty ?? 0, demand.slot.date));
-    return { ...demand, ...coverage, stockUses };
+    const { stockUses: batchUses, isMissing, missingAmount } = coverAmount(demand, listUsableBatches(demand));
+    const stockUses = batchUses.map(({ item, qty }) => consumeStock(item, qty, demand.slot.date));
+    return { ...demand, stockUses, isMissing, missingAmount };
   }
 
   return { allocateDemand, listRemainders };

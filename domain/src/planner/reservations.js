@@ -1,7 +1,7 @@
 import { partition, sumBy } from 'es-toolkit';
 import { getFoodKey } from '../foods/resolveFood.js';
 import { createConsumptionComparator } from '../pantry/consumptionOrder.js';
-import { isUsableOn } from '../pantry/expiry.js';
+import { compareByExpiry, isUsableOn } from '../pantry/expiry.js';
 import { getItemKey, resolveItemFood } from '../pantry/itemFood.js';
 import { convertAmount } from '../units/convertAmount.js';
 import { roundQuantity } from '../units/roundQuantity.js';
@@ -33,9 +33,10 @@ export function sortBatchesForDemand(batches, demand, reservations = []) {
   const { ingredient, date } = demand;
   const ingredientKey = getFoodKey(ingredient);
   const isSubstitute = (batch) => getItemKey(batch) !== ingredientKey;
-  const pendingReservations = batches.some(isSubstitute)
-    ? reservations.filter((other) => compareSlots(other, demand) >= 0)
-    : [];
+  if (batches.length < 2 || !batches.some(isSubstitute)) {
+    return [...batches].sort(compareByExpiry);
+  }
+  const pendingReservations = reservations.filter((other) => compareSlots(other, demand) >= 0);
   const requiredDates = pendingReservations
     .filter(({ foodKey }) => foodKey === ingredientKey)
     .map((other) => other.date);

@@ -67,6 +67,7 @@ test('Monday uses the surplus of expiring red onions, not the onion bought for S
     pantryItems: [createItem('red onion', 2, 'item', { expiresOn: getDate(1) })],
   });
 
+  expect(buildShoppingList(input)).toMatchObject([{ foodId: 'onion', packs: 1 }]);
   expect(buildListAfterPurchase(input)).toEqual([]);
 });
 
@@ -77,6 +78,7 @@ test('Monday uses the whole milk that expires on Friday, not the milk bought for
     pantryItems: [createItem('whole milk', 1, 'carton', { expiresOn: getDate(4) })],
   });
 
+  expect(buildShoppingList(input)).toMatchObject([{ foodId: 'milk', packs: 1 }]);
   expect(buildListAfterPurchase(input)).toEqual([]);
 });
 
