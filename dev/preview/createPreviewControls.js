@@ -7,6 +7,7 @@ import { createStore } from 'zustand';
 import { createFakeServices } from '../fakes';
 import { createDevDatabase } from '../fakes/devDatabase';
 import { createFakeClock } from '../fakes/fakeClock';
+import { createFakeIdleScheduler } from '../fakes/fakeIdleScheduler';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { seedScenario } from '../scenarios';
 import { downloadTextFile, pickBrowserFile } from './browserFiles';
@@ -85,7 +86,8 @@ function createPreviewServices(database) {
     sharing: { ...fakes.sharing, shareTextFile: downloadTextFile },
     createId: randomUUID,
     database,
-    idleScheduler: createIdleScheduler(),
+    // Safari has no requestIdleCallback, so the optional idle work never runs there.
+    idleScheduler: window.requestIdleCallback ? createIdleScheduler() : createFakeIdleScheduler(),
     // A browser reports no currency, units or first weekday.
     locale: { ...readDeviceLocale(), profileDefaults: {} },
   };
