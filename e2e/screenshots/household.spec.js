@@ -1,6 +1,6 @@
 import { generateEmail, signIn } from '../support/account.js';
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, navigateToRoute, pressControl, typeText } from '../support/preview.js';
+import { getVisibleText, navigateToRoute, pressControl, saveRows, typeText } from '../support/preview.js';
 
 const HOUSEHOLD = { scenario: 'empty', route: 'Household', hasPlus: true };
 const JOIN = { route: 'JoinHousehold' };
@@ -55,6 +55,9 @@ async function syncWithFullStorage(page) {
 }
 
 captureState('signed-out', HOUSEHOLD);
+captureState('former-allergies', HOUSEHOLD, (page) =>
+  saveRows(page, 'sharedAllergies', [{ id: 'formerHouseholds', allergies: ['sesame'], avoidedFoods: ['Kiwi'] }]),
+);
 captureState('setup', HOUSEHOLD, (page) => signIn(page));
 captureState('create', HOUSEHOLD, async (page) => {
   await signIn(page);

@@ -7,6 +7,7 @@ const ONLINE_TAB = { scenario: 'empty', route: 'Recipes', params: { tab: 'online
 const IMPORT = { scenario: 'empty', hasPlus: true, route: 'RecipeImport' };
 const SCANNER = { scenario: 'empty', route: 'Scanner' };
 const SUBSCRIBER = { scenario: 'empty', hasPlus: true };
+const SERVER_ERROR = { status: 500, json: { error: { code: 'internal_error' } } };
 const LONG_NAME = 'Slow-roasted heritage tomato and smoked garlic passata with basil, family bottle';
 
 const disconnectNetwork = (page) =>
@@ -25,6 +26,12 @@ async function searchOnline(page, query, expectedText) {
   await waitForText(page, expectedText);
 }
 
+async function fulfillWithFirstRecipe(route) {
+  const response = await route.fetch();
+  const body = await response.json();
+  await route.fulfill({ response, json: { ...body, recipes: body.recipes.slice(0, 1) } });
+}
+
 captureState('search', { hasPlus: true }, (page) => openOnlineTab(page));
 captureState('search-corrected', { hasPlus: true, profile: { allergies: ['gluten'] } }, (page) =>
   searchOnline(page, 'chiken', /^Showing results/),
@@ -38,8 +45,14 @@ captureState('search-loading', SUBSCRIBER, async (page) => {
   await openOnlineTab(page, 'Online');
 });
 captureState('search-error', SUBSCRIBER, async (page) => {
-  await mockResponse(page, '/recipes', { status: 500, json: { error: { code: 'internal_error' } } });
+  await mockResponse(page, '/recipes', SERVER_ERROR);
   await openOnlineTab(page, "Couldn't load recipes");
+});
+captureState('search-next-page-error', SUBSCRIBER, async (page) => {
+  await mockResponse(page, '/recipes', SERVER_ERROR);
+  // The route that is registered last answers first. A page of one recipe requests the next page at once.
+  await page.route(/\/recipes\?/, fulfillWithFirstRecipe, { times: 1 });
+  await openOnlineTab(page, "Couldn't load more recipes");
 });
 captureState('search-empty-catalog', SUBSCRIBER, async (page) => {
   await mockResponse(page, '/recipes', { json: { recipes: [], nextCursor: null, catalogSize: 0 } });

@@ -1,3 +1,4 @@
+import { BUILT_IN_RECIPES } from '../../domain/src/index.js';
 import { captureState } from '../support/captureState.js';
 import { getVisibleText, pressButtonsInOrder, pressControl, saveRows, typeText } from '../support/preview.js';
 
@@ -89,6 +90,11 @@ captureState('meal-unconfirmed', LAST_WEEK, async (page) => {
 });
 captureState('meal-swap', PLANNER, (page) => pressButtonsInOrder(page, [/^Monday's dinner/, 'Swap']));
 captureState('meal-search', PLANNER, (page) => pressButtonsInOrder(page, [/^Monday's dinner/, 'Swap', 'Search']));
+captureState('meal-swap-empty', { ...PLANNER, scenario: 'empty' }, async (page) => {
+  const feedbackRows = BUILT_IN_RECIPES.map(({ id }) => ({ id, isHidden: true }));
+  await saveRows(page, 'recipeFeedback', feedbackRows);
+  await pressControl(page, 'Add a meal');
+});
 captureState('meal-add', { ...PLANNER, scenario: 'empty' }, (page) => pressControl(page, 'Add a meal'));
 captureState('meal-move', PLANNER, (page) => pressButtonsInOrder(page, [/^Monday's dinner/, 'Move']));
 captureState('meal-leftovers', PLANNER, (page) => pressButtonsInOrder(page, [/^Tuesday's dinner/, 'Leftovers']));

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { pressControl, typeText } from '../support/preview.js';
+import { pressControl, saveRows, typeText } from '../support/preview.js';
 
 async function openOnboardingStep(page, stepNumber) {
   await pressControl(page, 'Get started');
@@ -25,6 +25,9 @@ captureState('today-empty', { scenario: 'empty' });
 captureState('today', { height: 1400 });
 captureState('add-menu', {}, (page) => pressControl(page, 'Add food'));
 captureState('side-menu', {}, (page) => pressControl(page, 'Open menu'));
+captureState('crash', { scenario: 'empty', expectedError: /Cannot convert undefined or null to object/ }, (page) =>
+  page.evaluate(() => window.previewControls.getRuntime().stores.overlays.setState({ elementById: null })),
+);
 
 captureState('settings', { scenario: 'empty', route: 'Settings', height: 1200 });
 captureState('settings-units', { scenario: 'empty', route: 'Settings' }, (page) => pressControl(page, /^Units/));
@@ -33,4 +36,7 @@ captureState('settings-text-size', { scenario: 'empty', route: 'Settings' }, (pa
 );
 captureState('settings-currency', { scenario: 'empty', route: 'Settings' }, (page) => pressControl(page, /^Currency/));
 captureState('settings-diet', { scenario: 'empty', route: 'DietSettings', profile: { allergies: ['peanuts'] } });
+captureState('settings-diet-shared', { scenario: 'empty', route: 'DietSettings' }, (page) =>
+  saveRows(page, 'sharedAllergies', [{ id: 'member', allergies: ['sesame', 'tree_nuts'], avoidedFoods: ['Kiwi'] }]),
+);
 captureState('settings-meals', { scenario: 'empty', route: 'MealSettings', profile: { householdSize: 12 } });

@@ -37,10 +37,11 @@ const test = baseTest.extend({
 
 /**
  * Declares one state of a screen and writes its variants side by side to screenshots/<spec file>/<name>.png.
- * options is { scenario, now, hasPlus, profile, route, params, height, keepsToast }, and prepare(page) reaches the state.
- * The state fails on a console error or a serious accessibility violation.
+ * options is { scenario, now, hasPlus, profile, route, params, height, expectedError, keepsToast }.
+ * prepare(page) reaches the state.
+ * The state fails on a serious accessibility violation, and on a console error that expectedError does not match.
  */
-export function captureState(name, { route, params, height, keepsToast, ...scenarioOptions }, prepare) {
+export function captureState(name, { route, params, height, expectedError, keepsToast, ...scenarioOptions }, prepare) {
   test(name, async ({ previewPage: page }, testInfo) => {
     const errorMessages = collectErrorMessages(page);
     await loadScenario(page, scenarioOptions);
@@ -67,7 +68,8 @@ export function captureState(name, { route, params, height, keepsToast, ...scena
       join(OUTPUT_DIRECTORY, basename(testInfo.titlePath[0], '.spec.js'), `${name}.png`),
     );
 
-    expect([...errorMessages, ...violations]).toEqual([]);
+    const unexpectedErrors = errorMessages.filter((message) => !expectedError?.test(message));
+    expect([...unexpectedErrors, ...violations]).toEqual([]);
   });
 }
 
