@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { pressControl, typeText } from '../support/preview.js';
+import { getVisibleText, pressControl, typeText } from '../support/preview.js';
 
 const TODAY = '2027-01-11';
 const LONG_NAME = 'Aunt Wilhelmina’s twice-baked sourdough bread pudding with salted butter caramel';
@@ -27,6 +27,7 @@ captureState('day-over-goal', { ...DAY_LOG, height: 1800 }, async (page) => {
   await saveSnacks(page, [{ name: LONG_NAME, kcal: 1900 }, { name: 'Leftover stew' }]);
   await pressControl(page, /Planned · /);
   await pressControl(page, 'Not eating this');
+  await getVisibleText(page, 'In the plan, not in your day').waitFor();
 });
 captureState('day-calendar', DAY_LOG, (page) => pressControl(page, 'Go to a day'));
 captureState('entry-planned', DAY_LOG, (page) => pressControl(page, /Planned · /));

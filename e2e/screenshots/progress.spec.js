@@ -37,7 +37,7 @@ captureState('today-freeze-used', {}, async (page) => {
   await advanceClock(page, { days: 2 });
   await resetSeenMilestones(page, { includesLevel: false });
 });
-captureState('today-level-up', { height: 1400 }, (page) => resetSeenMilestones(page, { includesLevel: true }));
+captureState('today-level-up', { height: 1700 }, (page) => resetSeenMilestones(page, { includesLevel: true }));
 captureState('today-challenge-and-recap', { height: 1800 }, (page) => getVisibleText(page, /^Sunday recap/).waitFor());
 
 captureState('recap', { route: 'Recap', height: 1600 });

@@ -73,6 +73,9 @@ captureState('session-timed', NO_HISTORY, startLongProgram);
 captureState('session-stopwatch', NO_HISTORY, async (page) => {
   await startLongProgram(page);
   await pressControl(page, 'Time Plank, set 1');
+  await getVisibleText(page, 'Stop and log').waitFor();
+  await advanceClock(page, { seconds: 30 });
+  await getVisibleText(page, /^Aim for/).waitFor();
 });
 captureState('session-empty', NO_HISTORY, (page) => pressControl(page, 'Empty workout'));
 captureState('session-add-exercises', NO_HISTORY, async (page) => {
@@ -96,6 +99,7 @@ captureState('session-none', { ...NO_HISTORY, route: 'WorkoutSession' });
 captureState('log-summary', WORKOUTS, async (page) => {
   await openFinishSheet(page);
   await pressControl(page, 'Finish');
+  await getVisibleText(page, 'You set a personal record.').waitFor();
 });
 captureState('log-past', { ...LATEST_LOG, height: 1100 });
 captureState('log-menu', LATEST_LOG, (page) => pressControl(page, 'More options'));

@@ -66,7 +66,12 @@ export function ProgramEditorScreen({ navigation, route }) {
         />
       }
     >
-      <FormTextField control={control} name="name" label={t('workouts.editor.name')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('workouts.editor.name')}
+        placeholder={t('workouts.editor.namePlaceholder')}
+      />
       {days.map((day, index) => (
         <ProgramDayFields
           key={day.id}

@@ -10,6 +10,7 @@ import { Screen } from '../components/common/Screen';
 export function RecoveryScreen({ error, services, onRetry }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'privacy.recovery' });
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [areDetailsVisible, setAreDetailsVisible] = useState(false);
 
   return (
     <Screen hasTransparentBars leading={null}>
@@ -26,9 +27,13 @@ export function RecoveryScreen({ error, services, onRetry }) {
         />
         {hasSaveFailed && <Notice tone="danger" message={t('saveFailed')} />}
       </ErrorState>
-      <AppText selectable variant="caption" color="secondaryText" align="center">
-        {t('details', { message: error.message })}
-      </AppText>
+      {areDetailsVisible ? (
+        <AppText selectable variant="caption" color="secondaryText" align="center">
+          {error.message}
+        </AppText>
+      ) : (
+        <Button isSmall variant="text" label={t('showDetails')} onPress={() => setAreDetailsVisible(true)} />
+      )}
     </Screen>
   );
 }

@@ -109,6 +109,20 @@ test.each([
   expect(listShoppingListNames(app)).toEqual(['Party']);
 });
 
+test('opens the file picker again from the error sheet', async () => {
+  const app = await renderBackupScreen();
+  const backupText = await exportBackupText(app);
+  app.services.fileSystem.setPickedFile({ text: 'milk, eggs' });
+  await pressControl('Restore a backup');
+  await screen.findByText('Nothing was changed');
+  app.services.fileSystem.setPickedFile({ text: backupText });
+
+  await pressControl('Choose another file');
+
+  expect(await screen.findByText('Restore this backup?')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing was changed')).toBeNull();
+});
+
 test('returns to the welcome screen after erasing everything', async () => {
   await renderBackupScreen();
 

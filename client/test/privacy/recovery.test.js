@@ -26,6 +26,16 @@ test('offers a copy of the database that failed to open', async () => {
   expect(services.fileSystem.store.getState().databaseShareCount).toBe(1);
 });
 
+test('shows the error message only on request', async () => {
+  renderAppWithFailedOpen();
+  await screen.findByText("We couldn't open your kitchen");
+  expect(screen.queryByText(/disk is full/)).toBeNull();
+
+  await pressControl('Show technical details');
+
+  expect(screen.getByText('database or disk is full')).toBeOnTheScreen();
+});
+
 test('keeps the rows of a database that a newer release wrote', async () => {
   const services = createTestServices();
   const connection = await services.database.open();

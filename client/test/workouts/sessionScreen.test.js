@@ -56,7 +56,7 @@ test('rejects an out-of-range set with a message for each field', async () => {
   await pressControl(FIRST_SET, 'checkbox');
 
   expect(screen.getByText("A weight can't be negative.")).toBeOnTheScreen();
-  expect(screen.getByText("That's too many. The most is 500 reps.")).toBeOnTheScreen();
+  expect(screen.getByText("That's too many. The limit is 500 reps.")).toBeOnTheScreen();
   expect(listSets(app)[0]).toMatchObject({ weight: 135, isLogged: false });
 });
 

@@ -12,15 +12,22 @@ export function RestoreBackupButton({ onRestored, ...buttonProps }) {
   const [backup, setBackup] = useState(null);
   const [error, setError] = useState(null);
 
+  function pickBackup() {
+    setError(null);
+    return privacy.pickBackup().then(setBackup, setError);
+  }
+
   return (
     <>
-      <Button
-        label={t('privacy.backup.restore.title')}
-        onPress={() => privacy.pickBackup().then(setBackup, setError)}
-        {...buttonProps}
-      />
+      <Button label={t('privacy.backup.restore.title')} onPress={pickBackup} {...buttonProps} />
       {backup && <RestoreBackupSheet backup={backup} onRestored={onRestored} onClose={() => setBackup(null)} />}
-      {error && <BackupErrorSheet error={error} onClose={() => setError(null)} />}
+      {error && (
+        <BackupErrorSheet
+          error={error}
+          footer={<Button grows label={t('privacy.backup.errors.pickAnother')} onPress={pickBackup} />}
+          onClose={() => setError(null)}
+        />
+      )}
     </>
   );
 }

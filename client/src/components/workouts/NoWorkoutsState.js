@@ -10,7 +10,7 @@ export function NoWorkoutsState({ emoji = '👟', textKey }) {
   return (
     <EmptyState
       emoji={emoji}
-      sideEmojis={['💪', '⏱️']}
+      sideEmojis={['💪', '⏱️', '✨', '💧']}
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`)}
       actionLabel={t('workouts.openWorkouts')}

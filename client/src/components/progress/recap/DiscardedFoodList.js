@@ -10,13 +10,17 @@ export function DiscardedFoodList({ recap }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { discardedFoods, discardedValue, expiredFoods } = recap;
+  const hasExpiredFoods = expiredFoods.length > 0;
+  const title = t(hasExpiredFoods ? 'progress.recap.discardedOrExpired' : 'progress.recap.discarded');
   const formatEstimate = (value) => (value > 0 ? t('progress.recap.estimate', { value: formatMoney(value) }) : null);
+  // discardedValue excludes expiredFoods, so it is the section's total only when there are none.
+  const caption = hasExpiredFoods ? null : formatEstimate(discardedValue);
 
   return (
     <>
-      <SectionHeading title={t('progress.recap.discarded')} caption={formatEstimate(discardedValue)} />
+      <SectionHeading title={title} caption={caption} />
       <RowGroup>
-        {discardedFoods.length === 0 && expiredFoods.length === 0 && (
+        {discardedFoods.length === 0 && !hasExpiredFoods && (
           <ListRow emoji="🍃" title={t('progress.recap.noWasteTitle')} subtitle={t('progress.recap.noWasteMessage')} />
         )}
         {discardedFoods.map((food) => (
@@ -27,7 +31,7 @@ export function DiscardedFoodList({ recap }) {
             subtitle={formatEstimate(food.value)}
           />
         ))}
-        {expiredFoods.length > 0 && <ExpiredFoodsRow foods={expiredFoods} />}
+        {hasExpiredFoods && <ExpiredFoodsRow foods={expiredFoods} />}
       </RowGroup>
     </>
   );

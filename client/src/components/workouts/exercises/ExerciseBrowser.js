@@ -35,7 +35,7 @@ export function ExerciseBrowser({ renderExercise, bottomPadding = 0 }) {
       ) : (
         <EmptyState
           emoji="🔍"
-          sideEmojis={['💪', '👟']}
+          sideEmojis={['💪', '👟', '⏱️', '💧']}
           title={t('workouts.library.empty.title')}
           message={t('workouts.library.empty.message')}
           actionLabel={t('workouts.library.empty.action')}

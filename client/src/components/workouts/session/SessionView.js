@@ -54,7 +54,7 @@ export function SessionView({ workout }) {
       {isEmpty ? (
         <EmptyState
           emoji="🏋️"
-          sideEmojis={['💪', '⏱️']}
+          sideEmojis={['💪', '⏱️', '👟', '💧']}
           title={t('workouts.session.empty.title')}
           message={t('workouts.session.empty.message')}
         />
