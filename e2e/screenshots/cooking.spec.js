@@ -29,11 +29,18 @@ async function startCook(page, { recipe = PAELLA, stepIndex = 0 } = {}) {
   await navigateToRoute(page, 'Cooking');
 }
 
+/** Presses the start button of duration and waits until the timer is stored, so that advanceClock affects it. */
+async function startTimer(page, duration) {
+  const name = `Start ${duration}`;
+  await pressControl(page, name);
+  await page.getByRole('button', { name }).waitFor({ state: 'detached' });
+}
+
 async function startTwoTimers(page) {
   await startCook(page);
-  await pressControl(page, 'Start 6:00');
+  await startTimer(page, '6:00');
   await pressControl(page, 'Next step');
-  await pressControl(page, 'Start 3:00');
+  await startTimer(page, '3:00');
 }
 
 async function openUnmeasuredFinish(page) {
@@ -71,7 +78,7 @@ captureState('surprise-skipped', { scenario: 'empty' }, async (page) => {
 captureState('step', {}, (page) => startCook(page));
 captureState('step-timer', {}, async (page) => {
   await startCook(page, { stepIndex: 2 });
-  await pressControl(page, 'Start 13:00');
+  await startTimer(page, '13:00');
   await advanceClock(page, { minutes: 4 });
 });
 captureState('step-timer-ended', {}, async (page) => {
@@ -106,5 +113,5 @@ captureState('no-cook', { scenario: 'empty', route: 'Cooking' });
 captureState('step-muted', {}, async (page) => {
   await page.evaluate(() => window.previewControls.getServices().permissions.setStatus('notifications', 'denied'));
   await startCook(page, { stepIndex: 2 });
-  await pressControl(page, 'Start 13:00');
+  await startTimer(page, '13:00');
 });

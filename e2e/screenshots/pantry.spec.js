@@ -9,7 +9,7 @@ const EXPIRED_DRAFTS = [
   { name: 'Kale', expiresOn: '2027-01-10' },
   { name: 'Strawberries', expiresOn: '2026-12-30' },
   { name: LONG_NAME, category: 'produce', unit: 'jar', expiresOn: '2027-01-09', lowThreshold: 1 },
-];
+].map((draft) => ({ ...draft, purchasedOn: '2026-12-28' }));
 const PANTRY = { route: 'Pantry' };
 const FORM = { scenario: 'empty', route: 'ItemForm' };
 const ADD_SEVERAL = { scenario: 'empty', route: 'AddSeveral' };
