@@ -39,16 +39,18 @@ export function RotationListScreen() {
           message={t('planner.rotations.empty.message')}
         />
       )}
-      <RowGroup>
-        {rotations.map((rotation) => (
-          <RotationRow
-            key={rotation.id}
-            rotation={rotation}
-            isPaused={getExclusion(rotation.recipeId) !== null}
-            onEdit={setEditedRecipe}
-          />
-        ))}
-      </RowGroup>
+      {rotations.length > 0 && (
+        <RowGroup>
+          {rotations.map((rotation) => (
+            <RotationRow
+              key={rotation.id}
+              rotation={rotation}
+              isPaused={getExclusion(rotation.recipeId) !== null}
+              onEdit={setEditedRecipe}
+            />
+          ))}
+        </RowGroup>
+      )}
       {isPickerOpen && (
         <RecipePickerSheet
           title={t('planner.rotations.chooseRecipe')}

@@ -21,6 +21,19 @@ describe("an item's page", () => {
     expect(screen.getByRole('radio', { name: '2 cans' })).toHaveTextContent(/Cupboard/);
   });
 
+  test('labels a past expiry date in the past tense', async () => {
+    await openItem({ name: 'Kale', daysLeft: -1 });
+
+    expect(screen.getByText('Expired')).toBeOnTheScreen();
+  });
+
+  test('shows the year of every date when the years differ', async () => {
+    await openItem({ name: 'Rice', daysLeft: 365 });
+
+    expect(screen.getByText('Jan 11, 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Jan 11, 2028')).toBeOnTheScreen();
+  });
+
   test('offers to thaw an item once it is frozen', async () => {
     const app = await openItem({ name: 'Salmon' });
 

@@ -92,7 +92,7 @@ describe('Generate', () => {
 
     expect(screen.getByText(/your budget leaves \$5\./)).toBeOnTheScreen();
     expect(screen.getByText(new RegExp(`^Tuesday's breakfast was ${PANCAKES.title}`))).toBeOnTheScreen();
-    expect(screen.getByText(new RegExp(`^${PIZZA.title} is due`))).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^“${PIZZA.title}” is due`))).toBeOnTheScreen();
   });
 
   test("plans within what the week's purchases leave of the budget", async () => {

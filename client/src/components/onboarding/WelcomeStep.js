@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { AppLogo } from '../common/AppLogo';
 import { AppText } from '../common/AppText';
 import { ArtworkScene } from '../common/ArtworkScene';
@@ -19,12 +20,13 @@ const LOGO_SIZE = 64;
 export function WelcomeStep({ onStart }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useLayout();
 
   return (
     <Screen hasTopBar={false} footer={<Button grows label={t('onboarding.welcome.start')} onPress={onStart} />}>
       <Column gap="md" style={[styles.content, { paddingTop: insets.top }]}>
         <Card isFlush>
-          <ArtworkScene emoji="🥗" sideEmojis={['🥑', '🍅', '🍋', '🥕']} tintKey="🥑" height={200} />
+          <ArtworkScene emoji="🥗" sideEmojis={['🥑', '🍅', '🍋', '🥕']} tintKey="🥑" height={isNarrow ? 140 : 200} />
           <Column align="center" gap="xs" style={styles.brand}>
             <AppLogo size={LOGO_SIZE} />
             <AppText role="heading" variant="title">

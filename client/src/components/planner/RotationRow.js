@@ -1,6 +1,7 @@
 import { getNextRotationDate } from '@thyme-left/domain/planner';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { usePlanEdits } from '../../hooks/usePlanEdits';
 import { usePlannerText } from '../../hooks/usePlannerText';
 import { useRecipe } from '../../hooks/useRecipes';
@@ -14,6 +15,7 @@ import { RecipeRow } from '../recipes/RecipeRow';
 export function RotationRow({ rotation, isPaused, onEdit }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const { isNarrow } = useLayout();
   const { formatRotation } = usePlannerText();
   const { stopRotation } = usePlanEdits();
   const today = useToday();
@@ -40,6 +42,7 @@ export function RotationRow({ rotation, isPaused, onEdit }) {
   return (
     <RecipeRow
       recipe={recipe}
+      title={(isNarrow && recipe.shortTitle) || recipe.title}
       subtitle={formatRotation(rotation)}
       detail={status}
       trailing={null}

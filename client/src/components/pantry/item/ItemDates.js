@@ -21,19 +21,20 @@ export function ItemDates({ item }) {
     thawed: item.thawedOn,
     [item.isExpiryEstimated ? 'estimatedExpiry' : 'expiry']: item.qty > 0 && item.expiresOn,
   };
+  const dateEntries = Object.entries(dateByKey).filter(([, date]) => date);
+  const years = new Set(dateEntries.map(([, date]) => format.formatDate(date, 'year')));
+  const dateStyle = years.size > 1 ? 'full' : 'monthDay';
 
   return (
     <Row wraps style={styles.dates}>
-      {Object.entries(dateByKey)
-        .filter(([, date]) => date)
-        .map(([key, date]) => (
-          <Column key={key} accessible style={styles.date}>
-            <AppText variant="caption" color="secondaryText">
-              {t(`pantry.item.${key}`)}
-            </AppText>
-            <AppText variant="label">{formatItemDate(date, { today, format, style: 'monthDay' })}</AppText>
-          </Column>
-        ))}
+      {dateEntries.map(([key, date]) => (
+        <Column key={key} accessible style={styles.date}>
+          <AppText variant="caption" color="secondaryText">
+            {t(`pantry.item.${key}`, { context: date < today ? 'past' : undefined })}
+          </AppText>
+          <AppText variant="label">{formatItemDate(date, { today, format, style: dateStyle })}</AppText>
+        </Column>
+      ))}
     </Row>
   );
 }

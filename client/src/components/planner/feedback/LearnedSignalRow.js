@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../../hooks/useLayout';
 import { usePlanEdits } from '../../../hooks/usePlanEdits';
 import { usePlannerText } from '../../../hooks/usePlannerText';
 import { Button } from '../../common/Button';
@@ -9,6 +10,7 @@ import { RecipeRow } from '../../recipes/RecipeRow';
 /** A liked or passed recipe, or a rated plan, with the button that makes the planner forget it. */
 export function LearnedSignalRow({ recipe, plan }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { formatWeekRange } = usePlannerText();
   const { clearFeedback, clearRating } = usePlanEdits();
   const name = recipe ? recipe.title : formatWeekRange(plan.weekStart);
@@ -25,7 +27,7 @@ export function LearnedSignalRow({ recipe, plan }) {
   return (
     <Card isFlush>
       {recipe ? (
-        <RecipeRow recipe={recipe} detail={forgetButton} />
+        <RecipeRow recipe={recipe} title={(isNarrow && recipe.shortTitle) || name} detail={forgetButton} />
       ) : (
         <ListRow
           emoji="⭐"

@@ -58,7 +58,7 @@ export function SwapSheet({ cell, input, hasLeftoverSources, onOpenSheet, onClos
         <EmptyState
           emoji="📖"
           sideEmojis={['🥕', '🧄']}
-          title={t('planner.swap.emptyTitle')}
+          title={t(cell.recipe ? 'planner.swap.emptyTitle' : 'planner.swap.emptyAddTitle')}
           message={t('planner.swap.emptyMessage')}
           actionLabel={t('planner.swap.addRecipe')}
           onAction={() => navigation.navigate('RecipeEditor')}

@@ -8,9 +8,13 @@ import { useLayout } from '../../../hooks/useLayout';
 import { usePlannerText } from '../../../hooks/usePlannerText';
 import { useRecipeFormat } from '../../../hooks/useRecipeFormat';
 import { Button } from '../../common/Button';
+import { Column } from '../../common/Column';
 import { Row } from '../../common/Row';
 import { CellRow } from '../CellRow';
 import { MarkBadges } from '../MarkBadges';
+
+// In a narrow layout, a longer title takes the full row width and the button moves below it.
+const MAX_INLINE_TITLE_LENGTH = 30;
 
 /** One of today's meals, with the button that confirms it, or else its status. */
 export function TodayMealRow({ cell, onPress }) {
@@ -23,19 +27,22 @@ export function TodayMealRow({ cell, onPress }) {
   const effort = slot.kind === 'leftovers' ? t('planner.cell.leftovers') : formatMinutes(recipe?.minutes);
   const canConfirm = recipe !== null && isEditable && !hasConflict;
   const confirmLabel = canConfirm && t(`planner.meal.confirm.${slot.kind}`);
+  const title = (isNarrow && recipe?.shortTitle) || formatCellContent(cell);
+  const isStacked = isLargeText || (isNarrow && title.length > MAX_INLINE_TITLE_LENGTH);
+  const Container = isStacked ? Column : Row;
 
   return (
-    <Row stacksOnLargeText style={styles.row}>
+    <Container style={styles.row}>
       <CellRow
         cell={cell}
         aria-label={formatCellLabel(cell)}
-        title={(isNarrow && recipe?.shortTitle) || formatCellContent(cell)}
+        title={title}
         subtitle={compact([t(`foods.meals.${meal}`), effort]).join(' · ')}
         trailing={null}
         onPress={onPress}
-        style={[styles.meal, !isLargeText && styles.growingMeal]}
+        style={[styles.meal, !isStacked && styles.growingMeal]}
       />
-      <View style={isLargeText && styles.stackedStatus}>
+      <View style={isStacked && styles.stackedStatus}>
         {canConfirm ? (
           <Button
             isSmall
@@ -48,7 +55,7 @@ export function TodayMealRow({ cell, onPress }) {
           <MarkBadges marks={listCellMarks(cell).slice(0, 1)} />
         )}
       </View>
-    </Row>
+    </Container>
   );
 }
 

@@ -16,7 +16,7 @@ export function HistoryFigures({ plan: { slots, rating } }) {
         { value: mealSlots.filter((slot) => slot.feedback === 'like').length, label: t('planner.figures.liked') },
         {
           value: rating ? formatFraction(rating, MAX_RATING) : t('planner.figures.unrated'),
-          label: t('planner.figures.rating'),
+          label: t(rating ? 'planner.figures.rating' : 'planner.figures.noRating'),
         },
       ]}
     />
