@@ -46,7 +46,7 @@ export function ShoppingListScreen({ navigation, route }) {
       <ListTabs listId={list.id} onSelect={selectList} />
       <SyncStoppedNotice />
       {hasLines && <ListSummary list={list} lines={lines} onPress={() => setSheetName('budget')} />}
-      {followsPlan && <PlanUpdateNotice list={list} />}
+      <DeferredContent>{followsPlan && <PlanUpdateNotice list={list} />}</DeferredContent>
       {list.id === MAIN_LIST_ID && <UnshoppedWeeks planDates={list.planDates} />}
       {!hasLines && <EmptyList planDates={list.planDates} onOpenSheet={setSheetName} />}
       <BasicsCheck lines={lines} />
