@@ -1,6 +1,7 @@
 import { listBagDrafts } from '@thyme-left/domain/barcodes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../components/common/ErrorState';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
@@ -23,15 +24,33 @@ export function BarcodeScannerScreen() {
   const [mode, setMode] = useState(bag.length > 0 ? 'bag' : 'single');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isBagMode = mode === 'bag';
   const { handleDetection, submitBarcode, isLookingUp } = useBarcodeScanning({ isBagMode });
 
-  const torchButton = permission === 'granted' && (
+  const torchButton = permission === 'granted' && !hasCameraFailed && (
     <IconButton
       icon={isTorchOn ? 'flash' : 'flash-outline'}
       color={isTorchOn ? 'primary' : 'text'}
       label={t(isTorchOn ? 'online.scanner.torchOff' : 'online.scanner.torchOn')}
       onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+  const cameraContent = hasCameraFailed ? (
+    <ErrorState
+      title={t('online.scanner.failed.title')}
+      message={t('online.scanner.failed.message')}
+      onRetry={() => setHasCameraFailed(false)}
+    />
+  ) : (
+    <CameraViewport
+      hint={t(`online.scanner.hints.${mode}`)}
+      isEnabled={permission === 'granted' && !isTyping}
+      isTorchOn={isTorchOn}
+      isLookingUp={isLookingUp}
+      isCompact={isBagMode}
+      onDetect={handleDetection}
+      onError={() => setHasCameraFailed(true)}
     />
   );
   const footer = (
@@ -50,18 +69,7 @@ export function BarcodeScannerScreen() {
         value={mode}
         onChange={setMode}
       />
-      {permission === 'denied' ? (
-        <CameraDeniedState />
-      ) : (
-        <CameraViewport
-          hint={t(`online.scanner.hints.${mode}`)}
-          isEnabled={permission === 'granted' && !isTyping}
-          isTorchOn={isTorchOn}
-          isLookingUp={isLookingUp}
-          isCompact={isBagMode}
-          onDetect={handleDetection}
-        />
-      )}
+      {permission === 'denied' ? <CameraDeniedState /> : cameraContent}
       <ScanAllowance />
       {isBagMode && <ScannedBag bag={bag} />}
       {isTyping && <BarcodeEntrySheet onSubmit={submitBarcode} onClose={() => setIsTyping(false)} />}

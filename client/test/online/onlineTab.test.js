@@ -33,7 +33,7 @@ test('lists results with their pantry match', async () => {
 test('shows the size of the catalog', async () => {
   await openOnlineTab(() => createResultPage([PILAF]));
 
-  expect(await screen.findByText('4,004 recipes online')).toBeOnTheScreen();
+  expect(await screen.findByText('From 4,004 recipes online')).toBeOnTheScreen();
 });
 
 test('shows the credit and license on the page of a result', async () => {

@@ -179,6 +179,14 @@ describe('the camera', () => {
     expect(app.services.barcodeScanner.store.getState().camera).not.toBeNull();
   });
 
+  test('hides the torch button when it cannot start', async () => {
+    const app = await openScanner();
+
+    await runInAct(app.services.barcodeScanner.failCamera);
+
+    expect(screen.queryByRole('button', { name: 'Turn on the light' })).toBeNull();
+  });
+
   test('opens the system settings when denied', async () => {
     const app = await openScanner({ seedData: denyCamera });
 

@@ -1,42 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADII, SPACE } from '../../constants/theme';
 import { useServices } from '../../hooks/useRuntime';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
-import { ErrorState } from '../common/ErrorState';
 import { Row } from '../common/Row';
 import { ScanFrame } from './ScanFrame';
 
 /** The camera's picture under a frame and a hint. The camera runs only while isEnabled and the screen has the focus. */
-export function CameraViewport({ hint, isEnabled, isTorchOn, isLookingUp, isCompact, onDetect }) {
+export function CameraViewport({ hint, isEnabled, isTorchOn, isLookingUp, isCompact, onDetect, onError }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { CameraPreview } = useServices().barcodeScanner;
   const isFocused = useIsFocused();
-  const [hasFailed, setHasFailed] = useState(false);
 
-  if (hasFailed) {
-    return (
-      <ErrorState
-        title={t('online.scanner.failed.title')}
-        message={t('online.scanner.failed.message')}
-        onRetry={() => setHasFailed(false)}
-      />
-    );
-  }
   return (
     <View style={[styles.viewport, !isCompact && styles.filling]}>
       {isEnabled && isFocused && (
-        <CameraPreview
-          isTorchOn={isTorchOn}
-          onDetect={onDetect}
-          onError={() => setHasFailed(true)}
-          style={StyleSheet.absoluteFill}
-        />
+        <CameraPreview isTorchOn={isTorchOn} onDetect={onDetect} onError={onError} style={StyleSheet.absoluteFill} />
       )}
       <ScanFrame />
       <Row style={styles.hint}>

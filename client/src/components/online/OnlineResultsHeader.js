@@ -23,10 +23,10 @@ export function OnlineResultsHeader({
       {!isOnline && (
         <Notice icon="cloud-offline" title={t('common.offline.title')} message={t('online.search.offline')} />
       )}
+      {correctedQuery && <AppText variant="label">{t('online.search.corrected', { query: correctedQuery })}</AppText>}
       <AppText variant="caption" color="secondaryText">
         {t('online.search.catalogSize', { count: catalogSize, size: formatNumber(catalogSize) })}
       </AppText>
-      {correctedQuery && <AppText variant="label">{t('online.search.corrected', { query: correctedQuery })}</AppText>}
       {hiddenCount > 0 && (
         <Chip
           icon={showsHidden ? 'eye' : 'eye-off-outline'}
