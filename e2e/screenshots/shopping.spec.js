@@ -1,7 +1,7 @@
 import { captureState } from '../support/captureState.js';
 import { pressButtonsInOrder, pressControl, typeText } from '../support/preview.js';
 
-const LONG_NAME = 'Those extra large compostable kitchen caddy liners with the tie handles Sam likes'.slice(0, 80);
+const LONG_NAME = 'Those extra large compostable kitchen caddy liners with the tie handles Jo likes';
 const LIST = { route: 'Shopping' };
 const EMPTY_LIST = { route: 'Shopping', scenario: 'empty' };
 

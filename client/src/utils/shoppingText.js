@@ -101,7 +101,7 @@ function formatLineMeals({ item }, textContext) {
     return textContext.t('shopping.line.mealCount', { count: meals.length });
   }
   return meals
-    .map(({ title, date }) => (date ? `${title} ${formatMealDay(date, 'weekday', textContext)}` : title))
+    .map(({ title, date }) => (date ? `${title}\u00a0${formatMealDay(date, 'weekday', textContext)}` : title))
     .join(', ');
 }
 

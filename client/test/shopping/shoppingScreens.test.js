@@ -349,3 +349,12 @@ describe('the grocery run', () => {
     expect(await screen.findByText('2 lemons')).toBeOnTheScreen();
   });
 });
+
+test('the empty state of spending opens the shopping list', async () => {
+  await renderApp({ route: 'Budget', hasPlus: true });
+  await screen.findByText('No spending yet');
+
+  await pressControl('Open your list');
+
+  expect(await screen.findByText('Nothing to buy yet')).toBeOnTheScreen();
+});

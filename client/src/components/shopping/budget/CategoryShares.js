@@ -21,8 +21,10 @@ export function CategoryShares({ spending: { categories } }) {
           <Row key={category} gap="md">
             <PictureTile emoji={CATEGORY_PICTURES[category]} size={40} />
             <Column fills gap="xs">
-              <Row wraps justify="space-between">
-                <AppText variant="label">{t(`foods.categories.${category}`)}</AppText>
+              <Row align="flex-end">
+                <Column fills>
+                  <AppText variant="label">{t(`foods.categories.${category}`)}</AppText>
+                </Column>
                 <AppText variant="label" color="secondaryText">
                   {formatRoundedMoney(spent, format)}
                 </AppText>

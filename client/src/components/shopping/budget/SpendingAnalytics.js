@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { SPENDING_PERIODS, listPeriodStarts, summarizeSpending } from '@thyme-left/domain/shopping';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { WasteTrend } from './WasteTrend';
 /** Spending and waste by week or by month. */
 export function SpendingAnalytics() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const weekStartsOn = useProfile((profile) => profile.weekStartsOn);
   const [period, setPeriod] = useState('week');
@@ -42,6 +44,8 @@ export function SpendingAnalytics() {
           sideEmojis={['🪙', '🥕']}
           title={t('shopping.spending.emptyTitle')}
           message={t('shopping.spending.emptyMessage')}
+          actionLabel={t('shopping.run.openList')}
+          onAction={() => navigation.popTo('Shopping')}
         />
       )}
       {(spending.spent > 0 || spending.wasted > 0) && <WasteTrend spending={spending} />}

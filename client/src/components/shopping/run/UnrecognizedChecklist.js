@@ -1,3 +1,4 @@
+import { getFoodPicture } from '@thyme-left/domain/foods';
 import { isUnrecognizedItem } from '@thyme-left/domain/shopping';
 import { StyleSheet } from 'react-native';
 import { useTextContext } from '../../../hooks/useShoppingLists';
@@ -5,7 +6,6 @@ import { formatLineTitle } from '../../../utils/shoppingText';
 import { Column } from '../../common/Column';
 import { SectionHeading } from '../../common/SectionHeading';
 import { ToggleRow } from '../../common/ToggleRow';
-import { AISLE_PICTURES } from '../aislePictures';
 
 /** The lines that may not be food. Those of nonFoodItemIds are switched off, and onToggle receives an item's id. */
 export function UnrecognizedChecklist({ lines, nonFoodItemIds, onToggle }) {
@@ -23,7 +23,7 @@ export function UnrecognizedChecklist({ lines, nonFoodItemIds, onToggle }) {
       {unrecognizedLines.map((line) => (
         <ToggleRow
           key={line.id}
-          emoji={AISLE_PICTURES[line.item.aisle]}
+          emoji={getFoodPicture(line.item)}
           title={formatLineTitle(line, format)}
           subtitle={t(isFood(line) ? 'shopping.finish.food' : 'shopping.finish.nonFood')}
           value={isFood(line)}
