@@ -61,7 +61,7 @@ captureState('filters-free', { ...BUILT_IN_TAB, scenario: 'empty', height: 1150 
   await pressControl(page, 'Dinner', 'checkbox');
   await pressControl(page, '30 min', 'checkbox');
 });
-captureState('filters-plus', { ...BUILT_IN_TAB, scenario: 'empty', hasPlus: true }, async (page) => {
+captureState('filters-plus', { ...BUILT_IN_TAB, scenario: 'empty', hasPlus: true, height: 2700 }, async (page) => {
   await pressControl(page, 'Filters');
   await pressControl(page, 'No nightshades', 'checkbox');
 });
@@ -98,7 +98,7 @@ captureState('page-menu', { scenario: 'empty', route: 'RecipeView', params: { re
 );
 captureState('page-not-found', { scenario: 'empty', route: 'RecipeView', params: { recipeId: 'deleted' } });
 
-captureState('editor-new', { ...NEW_RECIPE_EDITOR, height: 1400 });
+captureState('editor-new', { ...NEW_RECIPE_EDITOR, height: 1600 });
 captureState('editor-errors', { ...NEW_RECIPE_EDITOR, height: 1600 }, async (page) => {
   await typeText(page, 'Servings', '0');
   await typeText(page, 'Amount of ingredient 1', 'lots');

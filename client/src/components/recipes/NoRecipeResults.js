@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common/EmptyState';
 
-export function NoRecipeResults({ title, onShowAll, children }) {
+export function NoRecipeResults({ title, message, onShowAll, children }) {
   const { t } = useTranslation();
 
   return (
@@ -9,7 +9,7 @@ export function NoRecipeResults({ title, onShowAll, children }) {
       emoji="🔍"
       sideEmojis={['🥕', '🍋', '🌿', '🧄']}
       title={title ?? t('recipes.empty.noResults.title')}
-      message={t('recipes.empty.noResults.message')}
+      message={message ?? t('recipes.empty.noResults.message')}
       actionLabel={t('recipes.empty.showAll')}
       onAction={onShowAll}
     >

@@ -1,6 +1,7 @@
 import { fitsMeal, matchRecipe, rankRecipes, searchRecipes } from '@thyme-left/domain/recipes';
 import { partition } from 'es-toolkit';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useMatchContext, useRecipes, useSuggestibleRecipes } from '../../hooks/useRecipes';
@@ -13,6 +14,7 @@ import { RecipeSearchField } from './RecipeSearchField';
 
 /** Chooses a suggestible recipe and closes. Those that fit meal come first. */
 export function RecipePickerSheet({ title, subtitle, meal, onSelect, onClose }) {
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const listRef = useRef(null);
@@ -45,7 +47,7 @@ export function RecipePickerSheet({ title, subtitle, meal, onSelect, onClose }) 
 
   const emptyState = (
     <View style={styles.inset}>
-      <NoRecipeResults onShowAll={() => setQuery('')} />
+      <NoRecipeResults message={t('recipes.empty.noResults.pickerMessage')} onShowAll={() => setQuery('')} />
     </View>
   );
 

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/theme';
+import { useLayout } from '../../../hooks/useLayout';
 import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Column';
 import { IconButton } from '../../common/IconButton';
@@ -12,6 +13,7 @@ import { TextField } from '../../common/TextField';
 /** onSplit(index, texts) receives the steps of a text that has several lines. */
 export function StepFields({ control, index, isLast, onMove, onSplit, onRemove }) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   const number = index + 1;
   const label = t('recipes.editor.step', { number });
   const {
@@ -66,6 +68,7 @@ export function StepFields({ control, index, isLast, onMove, onSplit, onRemove }
         error={error && t(error.message)}
         onChangeText={changeText}
         onBlur={onBlur}
+        inputStyle={isLargeText && styles.largeTextInput}
       />
     </Column>
   );
@@ -75,4 +78,5 @@ const styles = StyleSheet.create({
   fields: { padding: SPACE.md, paddingTop: SPACE.xs },
   header: { gap: 0, marginRight: -SPACE.xs },
   label: { flex: 1, paddingLeft: SPACE.xs },
+  largeTextInput: { minHeight: 192 },
 });

@@ -25,6 +25,6 @@ export function ConflictToggle({ conflictCount, showsConflicts, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginVertical: -SPACE.sm },
+  row: { marginVertical: -SPACE.sm, marginRight: -SPACE.md },
   text: { flexShrink: 1, paddingVertical: SPACE.sm },
 });

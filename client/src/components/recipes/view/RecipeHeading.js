@@ -6,6 +6,8 @@ import { Column } from '../../common/Column';
 
 /** Only the first of these that a recipe meets is named. */
 const HEADLINE_DIETS = ['vegan', 'vegetarian', 'gluten_free', 'dairy_free'];
+/** The word joiner (U+2060) prevents a line break after the hyphen. */
+const NO_BREAK_HYPHEN = '-\u2060';
 
 export function RecipeHeading({ recipe }) {
   const { t } = useTranslation();
@@ -15,7 +17,7 @@ export function RecipeHeading({ recipe }) {
     formatMinutes(recipe.minutes),
     formatMeals(recipe.meals ?? [], t),
     recipe.cuisine && t(`foods.cuisines.${recipe.cuisine}`, { defaultValue: recipe.cuisine }),
-    headlineDiet && t(`foods.diets.${headlineDiet}.label`),
+    headlineDiet && t(`foods.diets.${headlineDiet}.label`).replace('-', NO_BREAK_HYPHEN),
   ].filter(Boolean);
 
   return (
