@@ -1,6 +1,6 @@
 import { generateEmail, signIn } from '../support/account.js';
 import { captureState } from '../support/captureState.js';
-import { getVisibleText, navigateToRoute, pressControl, saveRows, typeText } from '../support/preview.js';
+import { advanceClock, getVisibleText, navigateToRoute, pressControl, saveRows, typeText } from '../support/preview.js';
 
 const HOUSEHOLD = { scenario: 'empty', route: 'Household', hasPlus: true };
 const JOIN = { route: 'JoinHousehold' };
@@ -99,7 +99,12 @@ captureState('failed', HOUSEHOLD, async (page) => {
 });
 captureState('storage-full', HOUSEHOLD, syncWithFullStorage);
 captureState('list-storage-full', { ...HOUSEHOLD, route: 'Shopping' }, syncWithFullStorage);
-captureState('plus-required', HOUSEHOLD, (page) => syncAfterDeleting(page, '/dev/subscription'));
+captureState('plus-required', HOUSEHOLD, async (page) => {
+  await syncAfterDeleting(page, '/dev/subscription');
+  await page.evaluate(() => window.previewControls.getServices().billing.expireSubscription());
+  await advanceClock(page, { minutes: 1 });
+  await getVisibleText(page, 'Sync needs Plus').waitFor();
+});
 captureState('session-expired', HOUSEHOLD, (page) => syncAfterDeleting(page, '/auth/session'));
 captureState('list-sync-stopped', { route: 'Shopping', hasPlus: true }, (page) =>
   syncAfterDeleting(page, '/auth/session'),
@@ -108,10 +113,14 @@ captureState('run-sync-stopped', { route: 'Shopping', hasPlus: true }, async (pa
   await pressControl(page, 'Start run');
   await syncAfterDeleting(page, '/auth/session');
 });
-captureState('prompt-sign-in', { ...HOUSEHOLD, route: 'Today' }, (page) => syncAfterDeleting(page, '/auth/session'));
-captureState('prompt-removed', { ...HOUSEHOLD, route: 'Today' }, (page) =>
-  syncAfterDeleting(page, '/household/membership'),
-);
+captureState('prompt-sign-in', { ...HOUSEHOLD, route: 'Today' }, async (page) => {
+  await syncAfterDeleting(page, '/auth/session');
+  await getVisibleText(page, 'Please sign in again').waitFor();
+});
+captureState('prompt-removed', { ...HOUSEHOLD, route: 'Today' }, async (page) => {
+  await syncAfterDeleting(page, '/household/membership');
+  await getVisibleText(page, "You're no longer in the household").waitFor();
+});
 
 captureState('join', JOIN, (page) => signIn(page));
 captureState('join-answered', { ...JOIN, height: 1700 }, async (page) => {
