@@ -29,10 +29,10 @@ export function useNutritionDays(startDate, endDate) {
   return { data: days, isPending: query.isPending, isError: query.isError, refetch: query.refetch };
 }
 
-/** Returns { day, isPending }. day is undefined unless the read has succeeded. */
+/** Returns { day, isPending, isError, refetch }. day is undefined unless the read has succeeded. */
 export function useNutritionDay(date) {
-  const { data: days, isPending } = useNutritionDays(date, date);
-  return { day: days?.[0], isPending };
+  const { data: days, ...query } = useNutritionDays(date, date);
+  return { day: days?.[0], ...query };
 }
 
 /** Reads once for each mount, so that adding a recent entry does not reorder the list between two taps. */

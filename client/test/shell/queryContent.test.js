@@ -83,3 +83,14 @@ test('keeps the streak calendar when its days cannot be read', async () => {
   expect(await screen.findByText("Couldn't load this month.")).toBeOnTheScreen();
   expect(screen.getByText('January 2027')).toBeOnTheScreen();
 });
+
+test("Today's rings offer a retry after a failed read", async () => {
+  const { queryClient, services } = await openWithFault('failing', 'Today');
+  await runInAct(() => queryClient.resetQueries({ queryKey: ['database', 'nutritionRecords'] }));
+  await screen.findByText("Couldn't load today's calories.");
+  services.database.setFault(null);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('2,000 left')).toBeOnTheScreen();
+});

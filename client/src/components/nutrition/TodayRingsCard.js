@@ -7,6 +7,7 @@ import { SPACE } from '../../constants/theme';
 import { useGoals, useNutritionDay } from '../../hooks/useNutrition';
 import { useToday } from '../../hooks/useStoreValue';
 import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { GramRing } from './GramRing';
 import { KcalBalance } from './KcalBalance';
@@ -20,9 +21,19 @@ export function TodayRingsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goals = useGoals();
-  const { day, isPending } = useNutritionDay(useToday());
+  const { day, isPending, isError, refetch } = useNutritionDay(useToday());
   const { totals, plannedKcal } = day ?? UNKNOWN_DAY;
 
+  if (isError) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('nutrition.day.ringsFailed')}
+        actionLabel={t('common.retry')}
+        onAction={refetch}
+      />
+    );
+  }
   return (
     <Card
       aria-label={isPending ? t('common.loading') : undefined}
