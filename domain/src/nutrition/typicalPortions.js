@@ -39,6 +39,8 @@ export const TYPICAL_PORTIONS = [
       pecorino plant_creamer sour_cream unsalted_butter vegan_butter wakame whipped_cream whipped_topping`,
   },
   { us: [1, 'tsp'], foodIds: 'baking_powder bitters instant_coffee matcha sugar sweetener' },
+  { us: [0.75, 'cup'], metric: [150, 'g'], foodIds: 'greek_yogurt yogurt' },
+  { us: [1, 'sheet'], foodIds: 'rice_paper' },
   { us: [1, 'clove'], foodIds: 'garlic' },
   {
     us: [1, 'item'],
