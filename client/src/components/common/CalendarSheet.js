@@ -72,7 +72,7 @@ export function CalendarSheet({ title, subtitle, value, minDate, maxDate, onSele
         {isPickingMonth ? (
           <MonthPicker monthStart={monthStart} onSelect={selectMonth} />
         ) : (
-          <MonthGrid monthStart={monthStart} renderDay={renderDay} />
+          <MonthGrid monthStart={monthStart} rowGap={2} renderDay={renderDay} />
         )}
       </View>
     </Sheet>
@@ -82,5 +82,5 @@ export function CalendarSheet({ title, subtitle, value, minDate, maxDate, onSele
 const styles = StyleSheet.create({
   period: { flex: 1 },
   // The height of a six-week month, so that the arrows keep their position while paging.
-  page: { minHeight: 288 },
+  page: { minHeight: 300 },
 });

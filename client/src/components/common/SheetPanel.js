@@ -115,6 +115,8 @@ const useStyles = createStylesHook((colors) => ({
     width: 44,
     height: 5,
     marginTop: 10,
+    // Offsets the header's smaller right padding.
+    marginRight: SPACE.lg - SPACE.sm,
     marginBottom: SPACE.xs,
     borderRadius: RADII.pill,
     backgroundColor: colors.border,

@@ -9,7 +9,7 @@ export function CountPill({ emoji, tone, count }) {
   const { colors } = useTheme();
 
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: colors[`${tone}Fill`] }]}>
+    <Row gap="xs" justify="center" style={[styles.pill, { backgroundColor: colors[`${tone}Fill`] }]}>
       <Picture emoji={emoji} size={18} />
       <AppText variant="label" color={tone} maxScale={1.6}>
         {count}
