@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from './Notice';
 import { QueryPlaceholder } from './QueryPlaceholder';
+import { RetryNotice } from './RetryNotice';
 
 /**
  * Renders children(query.data) once query has data, and its loading or error state until then. After a failed
@@ -15,15 +15,7 @@ export function QueryContent({ query, loadingRowCount, noticeStyle, children }) 
 
   return (
     <>
-      {isError && (
-        <Notice
-          tone="warning"
-          message={t('common.error.staleMessage')}
-          actionLabel={t('common.retry')}
-          onAction={refetch}
-          style={noticeStyle}
-        />
-      )}
+      {isError && <RetryNotice message={t('common.error.staleMessage')} onRetry={refetch} style={noticeStyle} />}
       {children(data)}
     </>
   );

@@ -7,7 +7,7 @@ import { SPACE } from '../../constants/theme';
 import { useGoals, useNutritionDay } from '../../hooks/useNutrition';
 import { useToday } from '../../hooks/useStoreValue';
 import { Card } from '../common/Card';
-import { Notice } from '../common/Notice';
+import { RetryNotice } from '../common/RetryNotice';
 import { Row } from '../common/Row';
 import { GramRing } from './GramRing';
 import { KcalBalance } from './KcalBalance';
@@ -25,14 +25,7 @@ export function TodayRingsCard() {
   const { totals, plannedKcal } = day ?? UNKNOWN_DAY;
 
   if (isError) {
-    return (
-      <Notice
-        tone="warning"
-        message={t('nutrition.day.ringsFailed')}
-        actionLabel={t('common.retry')}
-        onAction={refetch}
-      />
-    );
+    return <RetryNotice message={t('nutrition.day.ringsFailed')} onRetry={refetch} />;
   }
   return (
     <Card

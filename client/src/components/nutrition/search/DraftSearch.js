@@ -6,7 +6,7 @@ import { SPACE } from '../../../constants/theme';
 import { useLatestLogsQuery } from '../../../hooks/useNutrition';
 import { Column } from '../../common/Column';
 import { LoadingState } from '../../common/LoadingState';
-import { Notice } from '../../common/Notice';
+import { RetryNotice } from '../../common/RetryNotice';
 import { SearchField } from '../../common/SearchField';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { DraftList } from './DraftList';
@@ -27,13 +27,7 @@ export function DraftSearch({ header, query, onChangeQuery, onOpen, onAdd, onEnt
     />
   );
   const errorNotice = (
-    <Notice
-      tone="warning"
-      message={t('nutrition.search.recentsFailed')}
-      actionLabel={t('common.retry')}
-      onAction={logsQuery.refetch}
-      style={styles.notice}
-    />
+    <RetryNotice message={t('nutrition.search.recentsFailed')} onRetry={logsQuery.refetch} style={styles.notice} />
   );
 
   return (

@@ -7,7 +7,7 @@ import { useStreakDaysQuery } from '../../../hooks/useProgress';
 import { useToday } from '../../../hooks/useStoreValue';
 import { MonthGrid } from '../../calendar/MonthGrid';
 import { Card } from '../../common/Card';
-import { Notice } from '../../common/Notice';
+import { RetryNotice } from '../../common/RetryNotice';
 import { MonthPager } from './MonthPager';
 import { StreakCalendarDay } from './StreakCalendarDay';
 
@@ -39,14 +39,7 @@ export function StreakCalendar() {
         canGoForward={monthOffset < 0}
         onStep={(monthCount) => setMonthOffset(monthOffset + monthCount)}
       />
-      {isError && (
-        <Notice
-          tone="warning"
-          message={t('progress.streak.daysFailed')}
-          actionLabel={t('common.retry')}
-          onAction={refetch}
-        />
-      )}
+      {isError && <RetryNotice message={t('progress.streak.daysFailed')} onRetry={refetch} />}
       <MonthGrid monthStart={monthStart} rowGap={ROW_GAP} renderDay={renderDay} />
     </Card>
   );
