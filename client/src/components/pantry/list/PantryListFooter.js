@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { usePantryCommands } from '../../../hooks/usePantryCommands';
 import { Button } from '../../common/Button';
 import { Column } from '../../common/Column';
-import { DeferredContent } from '../../common/DeferredContent';
 import { CommonFoodGrid } from '../CommonFoodGrid';
 import { ExpiringItemRecipes } from './ExpiringItemRecipes';
 import { NoMatchingItems } from './NoMatchingItems';
@@ -35,9 +34,5 @@ export function PantryListFooter({ items, filters, onClearFilters }) {
       </Column>
     );
   }
-  return isEqual(filters, DEFAULT_PANTRY_FILTERS) ? (
-    <DeferredContent>
-      <CommonFoodGrid />
-    </DeferredContent>
-  ) : null;
+  return isEqual(filters, DEFAULT_PANTRY_FILTERS) ? <CommonFoodGrid /> : null;
 }

@@ -1,7 +1,7 @@
 import { getItemKey } from '@thyme-left/domain/pantry';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants/theme';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useToday } from '../../../hooks/useStoreValue';
@@ -9,14 +9,20 @@ import { SectionHeading } from '../../common/SectionHeading';
 import { VirtualList } from '../../common/VirtualList';
 import { PantryListRow } from './PantryListRow';
 
+// Unlike ListFooterComponent, an entry is not rendered until it is near the viewport.
+const FOOTER_ENTRY = { type: 'footer', key: 'footer' };
+
 /** The pantry's sections as one recycling list. selectedIds is null outside selection mode. */
 export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, handlers, header, footer }) {
   const { t } = useTranslation();
   const today = useToday();
   const bottomInset = useBottomInset();
-  const entries = useMemo(() => sections.flatMap(listEntries), [sections]);
+  const entries = useMemo(() => [...sections.flatMap(listEntries), FOOTER_ENTRY], [sections]);
 
   function renderEntry({ item: entry }) {
+    if (entry.type === 'footer') {
+      return <View style={styles.footer}>{footer}</View>;
+    }
     if (entry.type === 'heading') {
       return (
         <SectionHeading
@@ -46,8 +52,6 @@ export function PantrySectionList({ sections, view, lowItemKeys, selectedIds, ha
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
       contentContainerStyle={{ padding: SPACE.lg, paddingBottom: SPACE.lg + (selectedIds ? 0 : bottomInset) }}
     />
   );
