@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { startTransition, useState } from 'react';
+import { VirtualListCell } from './VirtualListCell';
 
 // A list that is filtered or sorted again stays at its scroll offset instead of following its first visible row.
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -12,6 +13,7 @@ export function VirtualList(listProps) {
 
   return (
     <FlashList
+      CellRendererComponent={VirtualListCell}
       drawDistance={isLoaded ? DRAW_DISTANCE : 0}
       onLoad={() => startTransition(() => setIsLoaded(true))}
       keyboardDismissMode="on-drag"
