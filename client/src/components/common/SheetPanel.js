@@ -122,7 +122,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
   },
   titles: { gap: 2, paddingTop: SPACE.sm },
-  scroller: { flexGrow: 0 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 }));
