@@ -66,11 +66,11 @@ function listExpiredUses(batch, pack, uses) {
 }
 
 /** The first meal opens a pack, which can shorten its date. The share of every meal after that date is frozen. */
-function planFreezing(batch, uses) {
-  const [firstDate] = uses.map(({ slot }) => slot.date).sort();
+function planFreezing(batch, sortedUses) {
+  const firstDate = sortedUses[0]?.slot.date;
   const [freshPack] =
     firstDate && canOpenBatch(batch) ? openBatch({ ...batch, qty: 1 }, { today: firstDate }) : [batch];
-  const [frozenUses, freshUses] = partition(uses, ({ slot }) => isExpired(freshPack, slot.date));
+  const [frozenUses, freshUses] = partition(sortedUses, ({ slot }) => isExpired(freshPack, slot.date));
   const packs = roundQuantity(batch.qty - sumBy(freshUses, (use) => use.amount ?? batch.qty));
   const minPacks = frozenUses.length > 0 ? 0 : MIN_FROZEN_SURPLUS_PACKS;
   return packs > minPacks ? { packs, slotIds: listSlotIds(frozenUses) } : null;
